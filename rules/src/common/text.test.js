@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import fc from 'fast-check';
+import {
+  countCharacters,
+  foldForSearch,
+  optionalText,
+  requiredText,
+  text,
+} from './text.js';
+
+test('a limit counts what the reader sees, not code points', () => {
+  assert.equal(text(2000).safeParse('🏇🏽'.repeat(2000)).success, true);
+  assert.equal(
+    text(2000).safeParse('🏇🏽'.repeat(2001)).error.issues[0].message,
+    'Use at most 2,000 characters.',
+  );
+});
+
+test('one character cannot smuggle in unbounded bytes', () => {
+  assert.equal(text(10).safeParse(`e${'\u0301'.repeat(160)}`).success, false);
+});
+
+test('text that the database cannot store is refused', () => {
+  assert.equal(text(10).safeParse('a\0b').success, false);
+  assert.equal(text(10).safeParse('a\ud83c').success, false);
+});
+
+test('blank text is no text', () => {
+  assert.equal(optionalText(10).parse(' \n '), null);
+  assert.equal(
+    requiredText(10, 'Name it.').safeParse('  ').error.issues[0].message,
+    'Name it.',
+  );
+});
+
+test('counting agrees with the platform segmenter', () => {
+  const pieces = fc.constantFrom(
+    'a',
+    'é',
+    'e\u0301',
+    '🏇🏽',
+    '👩‍👩‍👧',
+    '🇮🇸',
+    '\r\n',
+    '馬',
+  );
+  const segmenter = new Intl.Segmenter();
+  fc.assert(
+    fc.property(
+      fc.string({unit: pieces}),
+      value => countCharacters(value) === [...segmenter.segment(value)].length,
+    ),
+    {seed: 1},
+  );
+});
+
+test('search ignores case, accents and apostrophes', () => {
+  assert.equal(foldForSearch('  Sadler’s  WELLS '), 'sadlers wells');
+  assert.equal(foldForSearch('Sóley-Þruma'), 'soley thruma');
+  assert.equal(foldForSearch('100%_'), '100');
+});

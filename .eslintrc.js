@@ -65,6 +65,7 @@ module.exports = {
     sourceType: 'module',
   },
   env: {es2022: true},
+  globals: {TextEncoder: 'readonly'},
   rules: {
     'no-undef': 'error',
     'no-unused-vars': [

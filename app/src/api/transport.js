@@ -1,0 +1,113 @@
+import {onlineManager} from '@tanstack/react-query';
+import {API_URL, withParams} from './address';
+import {doubtConnection} from './connectivity';
+import {ApiError, NetworkError} from './errors';
+
+const TIMEOUT_MS = 15000;
+// A request is still tried when the last probe failed, but not for long.
+const OFFLINE_TIMEOUT_MS = 4000;
+const UPLOAD_STALL_MS = 45000;
+
+function unanswered(timedOut) {
+  doubtConnection();
+  return new NetworkError({timedOut});
+}
+
+function readAnswer(status, text) {
+  const succeeded = status >= 200 && status < 300;
+  let body = null;
+  try {
+    body = text ? JSON.parse(text) : null;
+  } catch {
+    if (succeeded) {
+      // A Wi-Fi sign-in page answered in the server's place.
+      throw unanswered(false);
+    }
+  }
+  if (!succeeded) {
+    throw new ApiError({...body?.error, status});
+  }
+  return body;
+}
+
+const headersFor = ({token, idempotencyKey}) => ({
+  Accept: 'application/json',
+  ...(token && {Authorization: `Bearer ${token}`}),
+  ...(idempotencyKey && {'Idempotency-Key': idempotencyKey}),
+});
+
+/** One JSON request to our server; the path cannot name another host. */
+export async function sendJson(method, path, options = {}) {
+  const {body, params, signal} = options;
+  const timeoutMs =
+    options.timeoutMs ??
+    (onlineManager.isOnline() ? TIMEOUT_MS : OFFLINE_TIMEOUT_MS);
+  if (!/^\/[^/]/.test(path)) {
+    throw new Error(`"${path}" is not a path on the server.`);
+  }
+  const url = API_URL + withParams(path, params);
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  const timer = setTimeout(abort, timeoutMs);
+  signal?.addEventListener('abort', abort);
+
+  let response;
+  let text;
+  try {
+    response = await fetch(url, {
+      method,
+      headers: {
+        ...headersFor(options),
+        ...(body !== undefined && {'Content-Type': 'application/json'}),
+      },
+      body: JSON.stringify(body),
+      signal: controller.signal,
+    });
+    text = await response.text();
+  } catch (error) {
+    throw signal?.aborted ? error : unanswered(controller.signal.aborted);
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
+  }
+  return readAnswer(response.status, text);
+}
+
+/**
+ * One multipart upload. `fetch` reports no progress, hence XMLHttpRequest.
+ * A slow upload may take as long as it needs; only a stalled one times out.
+ */
+export async function sendFile(path, file, options) {
+  const {status, responseText} = await new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest();
+    let stallTimer;
+    const expectProgress = () => {
+      clearTimeout(stallTimer);
+      stallTimer = setTimeout(() => request.abort(), UPLOAD_STALL_MS);
+    };
+    request.upload.onprogress = ({loaded, total}) => {
+      expectProgress();
+      if (total > 0) {
+        options.onProgress?.(loaded / total);
+      }
+    };
+    request.onload = () => resolve(request);
+    request.onerror = () => reject(unanswered(false));
+    request.onabort = () => reject(unanswered(true));
+    request.onloadend = () => clearTimeout(stallTimer);
+
+    request.open('POST', API_URL + withParams(path, options.params));
+    Object.entries(headersFor(options)).forEach(([name, value]) =>
+      request.setRequestHeader(name, value),
+    );
+    const form = new FormData();
+    form.append('file', {
+      uri: file.uri,
+      name: file.name ?? 'photo.jpg',
+      type: file.type ?? 'image/jpeg',
+    });
+    expectProgress();
+    request.send(form);
+  });
+  return readAnswer(status, responseText);
+}

@@ -1,0 +1,98 @@
+import {QueryClientProvider} from '@tanstack/react-query';
+import {createContext, useContext, useEffect, useMemo, useState} from 'react';
+import {useStore} from 'zustand';
+import {watchConnectivity} from '../api/connectivity';
+import {createQueryClient} from '../api/queryClient';
+import {
+  endSession,
+  restoreSession,
+  sessionStore,
+  signIn,
+  signOut,
+  updateUser,
+} from '../api/session';
+import {openAccount} from './openAccount';
+
+const SessionContext = createContext(null);
+
+/**
+ * `{status, user, signIn, signOut, updateUser, forgetAccount}` and, while
+ * signed in, the account's `storage` and `outbox`. `status` is 'loading',
+ * 'signedOut', 'needsProfile' or 'signedIn'.
+ */
+export const useSession = () => useContext(SessionContext);
+
+export const SessionProvider = ({children}) => {
+  const {restored, session, user} = useStore(sessionStore);
+  const account = useOpenAccount(user ? session : null);
+  const [visitorClient] = useState(createQueryClient);
+  const status = statusOf({restored, session, user, account});
+
+  useEffect(() => {
+    restoreSession();
+    return watchConnectivity();
+  }, []);
+
+  const value = useMemo(
+    () => ({
+      status,
+      user: account ? user : null,
+      storage: account?.storage,
+      outbox: account?.outbox,
+      signIn,
+      signOut,
+      updateUser,
+      /** For after the server has deleted the account: leaves nothing here. */
+      forgetAccount: async () => {
+        await endSession();
+        await account.storage.kept.clear();
+      },
+    }),
+    [status, user, account],
+  );
+
+  // The key remounts every screen, so none carries state between accounts.
+  return (
+    <SessionContext.Provider value={value}>
+      <QueryClientProvider
+        key={account ? user.id : 'visitor'}
+        client={account?.queryClient ?? visitorClient}>
+        {children}
+      </QueryClientProvider>
+    </SessionContext.Provider>
+  );
+};
+
+function statusOf({restored, session, user, account}) {
+  if (!session) {
+    return restored ? 'signedOut' : 'loading';
+  }
+  if (!user) {
+    return 'needsProfile';
+  }
+  return account ? 'signedIn' : 'loading';
+}
+
+function useOpenAccount(session) {
+  const [account, setAccount] = useState(null);
+
+  useEffect(() => {
+    if (!session) {
+      return undefined;
+    }
+    const {user} = sessionStore.getState();
+    const opening = openAccount(session, user);
+    opening.then(setAccount);
+    return () => {
+      const signedOut = sessionStore.getState().session !== session;
+      opening.then(opened => {
+        opened.close();
+        if (signedOut) {
+          opened.storage.cache.clear();
+        }
+      });
+    };
+  }, [session]);
+
+  return session && account?.session === session ? account : null;
+}

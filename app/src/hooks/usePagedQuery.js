@@ -1,0 +1,29 @@
+import {useInfiniteQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import {api} from '../api';
+
+/**
+ * An infinite query over a route that answers `{items, nextCursor}`. Takes
+ * `path`, `params` and any query option; adds the flat `items`, and `loadMore`
+ * for a list's `onEndReached`.
+ */
+export function usePagedQuery({path, params, ...options}) {
+  const query = useInfiniteQuery({
+    queryFn: ({pageParam, signal}) =>
+      api.get(path, {params: {...params, cursor: pageParam}, signal}),
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    ...options,
+  });
+  const items = useMemo(
+    () => query.data?.pages.flatMap(page => page.items) ?? [],
+    [query.data],
+  );
+  // After a failed page the retry row asks again, not every scroll.
+  const loadMore = () => {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
+      query.fetchNextPage();
+    }
+  };
+  return {...query, items, loadMore};
+}

@@ -1,0 +1,109 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {API_URL} from '../api/address';
+import {createTurns} from '../utils/createTurns';
+
+const FORMAT = 'v1';
+
+// Android cannot read back a value over 2 MB. A part is at most 750 KB.
+const PART_LENGTH = 250000;
+const PART_MARK = '\u001f';
+const SPLIT_VALUE = /^parts:(\d+)$/;
+
+const inTurn = createTurns();
+const partKey = (key, index) => `${key}${PART_MARK}${index}`;
+
+function split(text) {
+  const parts = [];
+  for (let start = 0; start < text.length; ) {
+    let end = start + PART_LENGTH;
+    if (text.codePointAt(end - 1) > 0xffff) {
+      end += 1;
+    }
+    parts.push(text.slice(start, end));
+    start = end;
+  }
+  return parts;
+}
+
+async function removeParts(key, from) {
+  for (let index = from; ; index += 1) {
+    if ((await AsyncStorage.getItem(partKey(key, index))) === null) {
+      return;
+    }
+    await AsyncStorage.removeItem(partKey(key, index));
+  }
+}
+
+async function write(key, text) {
+  const parts = text.length > PART_LENGTH ? split(text) : [];
+  await AsyncStorage.setMany({
+    ...Object.fromEntries(
+      parts.map((part, index) => [partKey(key, index), part]),
+    ),
+    [key]: parts.length > 0 ? `parts:${parts.length}` : text,
+  });
+  await removeParts(key, parts.length);
+}
+
+async function parse(key, stored) {
+  const count = Number(SPLIT_VALUE.exec(stored)?.[1] ?? 0);
+  const keys = Array.from({length: count}, (_, index) => partKey(key, index));
+  const parts = count > 0 ? await AsyncStorage.getMany(keys) : null;
+  try {
+    return JSON.parse(parts ? keys.map(k => parts[k]).join('') : stored);
+  } catch {
+    return null;
+  }
+}
+
+const keysUnder = async prefix =>
+  (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix));
+
+/** JSON values of any size. Calls take effect in the order they are made. */
+const createArea = area => ({
+  /** Resolves to null when there is no such value. */
+  get: name =>
+    inTurn(async () =>
+      parse(area + name, await AsyncStorage.getItem(area + name)),
+    ),
+  set: (name, value) => inTurn(() => write(area + name, JSON.stringify(value))),
+  remove: name =>
+    inTurn(async () => {
+      await AsyncStorage.removeItem(area + name);
+      await removeParts(area + name, 0);
+    }),
+  /** `[name, value]` for each name that starts with `prefix`, in no order. */
+  entries: (prefix = '') =>
+    inTurn(async () => {
+      const keys = (await keysUnder(area + prefix)).filter(
+        key => !key.includes(PART_MARK),
+      );
+      const stored = await AsyncStorage.getMany(keys);
+      const entries = await Promise.all(
+        keys.map(async key => [
+          key.slice(area.length),
+          await parse(key, stored[key]),
+        ]),
+      );
+      return entries.filter(([, value]) => value !== null);
+    }),
+  /** Removes each name that starts with `prefix`. */
+  clear: (prefix = '') =>
+    inTurn(async () => AsyncStorage.removeMany(await keysUnder(area + prefix))),
+});
+
+/**
+ * Names one account on one server. A server that starts afresh numbers its
+ * accounts from 1 again, so the id alone is not enough.
+ */
+export const accountKey = user =>
+  [FORMAT, API_URL, user.id, user.createdAt].join('|');
+
+/**
+ * What the phone stores for one account. `cache` holds copies of the server's
+ * data and goes at sign-out. `kept` holds the user's own unsent work and stays.
+ */
+export const accountStorage = user => ({
+  cache: createArea(`${accountKey(user)}|cache|`),
+  kept: createArea(`${accountKey(user)}|kept|`),
+});

@@ -1,0 +1,34 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {useTranslation} from 'react-i18next';
+import {errorMessage} from '../i18n';
+import {EmptyState} from './EmptyState';
+
+/** Why something didn't load, with Retry wherever trying again could help. */
+export const ErrorState = ({error, offline, onRetry, ...props}) => {
+  const {t} = useTranslation();
+
+  if (isGone(error)) {
+    return (
+      <EmptyState
+        icon={EyeOff}
+        title={t('common.failed.goneTitle')}
+        message={errorMessage(error)}
+        {...props}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={offline ? WifiOff : CircleAlert}
+      title={t(offline ? 'common.offline.title' : 'common.failed.title')}
+      message={offline ? t('common.offline.message') : errorMessage(error)}
+      action={onRetry && {title: t('common.retry'), onPress: () => onRetry()}}
+      {...props}
+    />
+  );
+};
+
+/** The server says that this is deleted, or not for this reader. */
+export const isGone = error => error?.status === 403 || error?.status === 404;

@@ -1,0 +1,94 @@
+import FastImage from '@d11/react-native-fast-image';
+import {onlineManager} from '@tanstack/react-query';
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {absoluteUrl, authHeaders} from '../api';
+import {colors} from '../theme';
+import {coverFrame} from './coverFrame';
+import {Initial} from './Initial';
+
+function sourceOf(photo, size, authorised) {
+  if (photo?.uri) {
+    return {uri: photo.uri};
+  }
+  if (!photo?.url) {
+    return null;
+  }
+  const uri = absoluteUrl(
+    size === 'full' ? photo.url : `${photo.url}?size=${size}`,
+  );
+  // The web cache mode obeys no-store, which keeps private pictures off the disk.
+  return authorised
+    ? {uri, headers: authHeaders(), cache: FastImage.cacheControl.web}
+    : {uri};
+}
+
+/**
+ * Fills the box that `style` gives it. `photo` has a server `url` or a local
+ * `uri`; `size` is grid, feed or full. Without a photo it shows the initial of
+ * `name`, and without a `label` screen readers skip it.
+ */
+export const Photo = ({
+  photo,
+  uri,
+  size = 'grid',
+  fit = 'cover',
+  name,
+  label,
+  authorised,
+  onLoad,
+  style,
+}) => {
+  const [box, setBox] = useState(null);
+  const [failedUri, setFailedUri] = useState(null);
+  const source = sourceOf(uri ? {uri} : photo, size, authorised);
+  const showsImage = source && source.uri !== failedUri;
+  const covers = fit === 'cover';
+  const hasFocus = covers && photo?.width > 0 && Number.isFinite(photo.focusX);
+
+  useEffect(() => {
+    if (failedUri) {
+      return onlineManager.subscribe(online => online && setFailedUri(null));
+    }
+  }, [failedUri]);
+
+  return (
+    <View
+      {...(label
+        ? {accessible: true, role: 'img', 'aria-label': label}
+        : {'aria-hidden': true})}
+      // Always measured: a recycled row may get a photo with a focus later.
+      onLayout={({nativeEvent: {layout}}) => layout.width > 0 && setBox(layout)}
+      style={[
+        styles.box,
+        covers && {
+          backgroundColor: (showsImage && photo?.colour) || colors.tile,
+        },
+        style,
+      ]}>
+      {showsImage && (
+        <FastImage
+          // A recycled row must not show its last photo while the next loads.
+          key={source.uri}
+          source={source}
+          resizeMode={fit}
+          onLoad={onLoad}
+          onError={() => setFailedUri(source.uri)}
+          style={[styles.image, hasFocus && box && coverFrame(photo, box)]}
+        />
+      )}
+      {!showsImage && Boolean(name) && box && (
+        <Initial
+          name={name}
+          boxSize={Math.min(box.width, box.height)}
+          color={colors.muted}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  box: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+  image: {position: 'absolute', top: 0, left: 0, width: '100%', height: '100%'},
+});

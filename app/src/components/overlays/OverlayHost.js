@@ -1,0 +1,42 @@
+import {useState} from 'react';
+import {clearOverlay, useOverlays} from './store';
+import {Toast} from './Toast';
+
+/**
+ * Shows the current dialog and toast. The app has one host and each Sheet
+ * another, and the topmost acts: iOS presents a modal only from inside the one
+ * on screen.
+ */
+export const OverlayHost = ({sheetId}) => {
+  const {sheets, dialog, toast} = useOverlays();
+
+  if (sheets.at(-1) !== sheetId) {
+    return null;
+  }
+  return (
+    <>
+      {toast && <Toast key={toast.id} {...toast} />}
+      {dialog && <Dialog key={dialog.id} {...dialog} />}
+    </>
+  );
+};
+
+const Dialog = ({id, Content, props, resolve}) => {
+  const [outcome, setOutcome] = useState(null);
+  const answer = value => setOutcome(first => first ?? {value});
+
+  const finish = () => {
+    if (outcome) {
+      clearOverlay('dialog', id);
+      resolve(outcome.value);
+    }
+  };
+
+  return (
+    <Content
+      {...props}
+      answer={answer}
+      sheet={{visible: !outcome, onClose: () => answer(), onClosed: finish}}
+    />
+  );
+};

@@ -1,0 +1,70 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {useEffect} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, radii, shadows, sizes, spacing} from '../../theme';
+import {Button} from '../Button';
+import {Icon} from '../Icon';
+import {SurfaceContext} from '../surface';
+import {Text} from '../Text';
+import {clearOverlay} from './store';
+
+const BRIEF_MS = 3000;
+const LONG_MS = 6000;
+
+// Under the header, where neither the keyboard nor a footer can hide it.
+export const Toast = ({id, message, failed, action}) => {
+  const top = useSafeAreaInsets().top + sizes.touch + spacing.md;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(
+      () => clearOverlay('toast', id),
+      failed || action ? LONG_MS : BRIEF_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [id, message, failed, action]);
+
+  const act = () => {
+    clearOverlay('toast', id);
+    action.onPress();
+  };
+
+  return (
+    <SurfaceContext value="dark">
+      <View style={[styles.dock, action && styles.tappable, {top}]}>
+        <View role={failed ? 'alert' : 'status'} style={styles.toast}>
+          {failed && <Icon icon={CircleAlert} size={18} tone="danger" />}
+          <Text variant="label" style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <Button small variant="plain" title={action.title} onPress={act} />
+          )}
+        </View>
+      </View>
+    </SurfaceContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  dock: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  tappable: {pointerEvents: 'box-none'},
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.xl,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.darkTile,
+    ...shadows.raised,
+  },
+  message: {flexShrink: 1, paddingVertical: spacing.md},
+});

@@ -1,0 +1,31 @@
+import advisers from './advisers.json';
+import auth from './auth.json';
+import calendar from './calendar.json';
+import classes from './classes.json';
+import common from './common.json';
+import compose from './compose.json';
+import credits from './credits.json';
+import feed from './feed.json';
+import groups from './groups.json';
+import horses from './horses.json';
+import moderation from './moderation.json';
+import pedigree from './pedigree.json';
+import profile from './profile.json';
+import rides from './rides.json';
+
+export const en = {
+  advisers,
+  auth,
+  calendar,
+  classes,
+  common,
+  compose,
+  credits,
+  feed,
+  groups,
+  horses,
+  moderation,
+  pedigree,
+  profile,
+  rides,
+};

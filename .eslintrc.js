@@ -62,6 +62,7 @@ module.exports = {
   parserOptions: {
     ecmaVersion: 'latest',
     requireConfigFile: false,
+    babelOptions: {parserOpts: {plugins: ['jsx']}},
     sourceType: 'module',
   },
   env: {es2022: true},

@@ -46,6 +46,7 @@ export const SessionProvider = ({children}) => {
       forgetAccount: async () => {
         await endSession();
         await account.storage.kept.clear();
+        await account.storage.files.clear();
       },
     }),
     [status, user, account],

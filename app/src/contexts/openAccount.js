@@ -1,4 +1,7 @@
+import {apiFor} from '../api/client';
 import {createQueryClient} from '../api/queryClient';
+import {createOutbox} from '../outbox/createOutbox';
+import {outboxKinds} from '../outbox/kinds';
 import {accountStorage} from '../storage/accountStorage';
 import {persistQueries} from '../storage/persistQueries';
 
@@ -7,12 +10,20 @@ export async function openAccount(session, user) {
   const storage = accountStorage(user);
   const queryClient = createQueryClient();
   const stopPersisting = await persistQueries(queryClient, storage.cache);
+  const outbox = await createOutbox({
+    kinds: outboxKinds,
+    api: apiFor(session),
+    storage,
+    queryClient,
+  });
 
   return {
     session,
     storage,
     queryClient,
+    outbox,
     close() {
+      outbox.stop();
       stopPersisting();
       queryClient.clear();
     },

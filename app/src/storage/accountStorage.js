@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {API_URL} from '../api/address';
 import {createTurns} from '../utils/createTurns';
+import {accountFiles} from './accountFiles';
 
 const FORMAT = 'v1';
 
@@ -96,14 +97,15 @@ const createArea = area => ({
  * Names one account on one server. A server that starts afresh numbers its
  * accounts from 1 again, so the id alone is not enough.
  */
-export const accountKey = user =>
-  [FORMAT, API_URL, user.id, user.createdAt].join('|');
+const accountKey = user => [FORMAT, API_URL, user.id, user.createdAt].join('|');
 
 /**
  * What the phone stores for one account. `cache` holds copies of the server's
- * data and goes at sign-out. `kept` holds the user's own unsent work and stays.
+ * data and goes at sign-out. `kept` and `files` hold the user's own unsent
+ * work, and stay.
  */
 export const accountStorage = user => ({
   cache: createArea(`${accountKey(user)}|cache|`),
   kept: createArea(`${accountKey(user)}|kept|`),
+  files: accountFiles(accountKey(user)),
 });

@@ -1,0 +1,3 @@
+export const postKind = {
+  send: (post, {id, api}) => api.post('/posts', post, {idempotencyKey: id}),
+};

@@ -1,0 +1,3 @@
+export const rideKind = {
+  send: (ride, {id, api}) => api.post('/rides', ride, {idempotencyKey: id}),
+};

@@ -1,1 +1,3 @@
-export {};
+export * from './distance.js';
+export * from './schemas.js';
+export * from './trace.js';

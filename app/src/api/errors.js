@@ -1,9 +1,9 @@
-import i18next from 'i18next';
+import {i18n} from '../i18n';
 
 /** The server answered with an error. `message` is fit to show. */
 export class ApiError extends Error {
   constructor({status, code, message, field}) {
-    super(message ?? i18next.t('network.serverFault'));
+    super(message ?? i18n.t('network.serverFault'));
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
@@ -14,7 +14,7 @@ export class ApiError extends Error {
 /** No answer came, so the server may or may not have acted. */
 export class NetworkError extends Error {
   constructor({timedOut = false} = {}) {
-    super(i18next.t(timedOut ? 'network.timedOut' : 'network.unreachable'));
+    super(i18n.t(timedOut ? 'network.timedOut' : 'network.unreachable'));
     this.name = 'NetworkError';
     this.timedOut = timedOut;
   }
@@ -23,7 +23,7 @@ export class NetworkError extends Error {
 /** The account that began the request is no longer signed in. */
 export class SignedOutError extends Error {
   constructor() {
-    super(i18next.t('network.signedOut'));
+    super(i18n.t('network.signedOut'));
     this.name = 'SignedOutError';
   }
 }

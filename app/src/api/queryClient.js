@@ -1,4 +1,4 @@
-import {QueryClient, onlineManager} from '@tanstack/react-query';
+import {QueryClient} from '@tanstack/react-query';
 import {ApiError, NetworkError} from './errors';
 
 const isPassingFault = error =>
@@ -6,18 +6,15 @@ const isPassingFault = error =>
   (error instanceof ApiError && error.status >= 500);
 
 /**
- * Nothing pauses offline: a read or a write fails at once, so that its screen
- * can say so. A failed read keeps its `data`, and runs again on reconnecting.
+ * Offline, a read waits (`isPaused`) and runs on reconnecting. A write never
+ * waits: it fails at once, so that its screen can say so.
  */
 export const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
       queries: {
-        networkMode: 'always',
-        refetchOnReconnect: true,
         staleTime: 30000,
-        retry: (failures, error) =>
-          failures < 1 && onlineManager.isOnline() && isPassingFault(error),
+        retry: (failures, error) => failures < 1 && isPassingFault(error),
         retryDelay: 400,
       },
       mutations: {networkMode: 'always'},

@@ -4,8 +4,7 @@ import {api} from '../api';
 
 /**
  * An infinite query over a route that answers `{items, nextCursor}`. Takes
- * `path`, `params` and any query option; adds the flat `items`, and `loadMore`
- * for a list's `onEndReached`.
+ * `path`, `params` and any query option; adds the flat `items`.
  */
 export function usePagedQuery({path, params, ...options}) {
   const query = useInfiniteQuery({
@@ -19,11 +18,5 @@ export function usePagedQuery({path, params, ...options}) {
     () => query.data?.pages.flatMap(page => page.items) ?? [],
     [query.data],
   );
-  // After a failed page the retry row asks again, not every scroll.
-  const loadMore = () => {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      query.fetchNextPage();
-    }
-  };
-  return {...query, items, loadMore};
+  return {...query, items};
 }

@@ -1,6 +1,6 @@
 import {IMAGE_TOO_LARGE, MAX_IMAGE_BYTES} from '@equestrian/rules';
-import i18next from 'i18next';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {i18n} from '../i18n';
 
 // 'compatible' makes iOS hand over JPEG in place of HEIC; Android always does.
 const ANY_IMAGE = {mediaType: 'photo', assetRepresentationMode: 'compatible'};
@@ -19,10 +19,10 @@ export class PickError extends Error {
 
 function explain(errorCode, source) {
   if (errorCode === 'permission') {
-    return new PickError(i18next.t(`photos.denied.${source}`), {denied: true});
+    return new PickError(i18n.t(`photos.denied.${source}`), {denied: true});
   }
   return new PickError(
-    i18next.t(
+    i18n.t(
       errorCode === 'camera_unavailable' ? 'photos.noCamera' : 'photos.failed',
     ),
   );

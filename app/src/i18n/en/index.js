@@ -9,7 +9,9 @@ import feed from './feed.json';
 import groups from './groups.json';
 import horses from './horses.json';
 import moderation from './moderation.json';
+import network from './network.json';
 import pedigree from './pedigree.json';
+import photos from './photos.json';
 import profile from './profile.json';
 import rides from './rides.json';
 
@@ -25,7 +27,9 @@ export const en = {
   groups,
   horses,
   moderation,
+  network,
   pedigree,
+  photos,
   profile,
   rides,
 };

@@ -1,6 +1,12 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useImperativeHandle, useRef} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {errorMessage} from '../i18n';
@@ -41,6 +47,7 @@ export const PagedList = ({
 }) => {
   const {t} = useTranslation();
   const list = useRef(null);
+  const [endReachedAt, setEndReachedAt] = useState(null);
   const paddingBottom = useBottomClearance({floatingButton});
   const refreshControl = usePullToRefresh(onRefresh);
   const Gap = useCallback(() => <View style={{height: gap}} />, [gap]);
@@ -51,11 +58,12 @@ export const PagedList = ({
   const settled = !query.isFetching && !query.isPaused;
   const refreshFailed = rows.length > 0 && settled && query.isRefetchError;
 
-  const loadMore = () => {
-    if (query.hasNextPage && !query.isFetchNextPageError) {
-      query.fetchNextPage({cancelRefetch: false});
+  // FlashList reports the end once, and may do so in the middle of a refresh.
+  useEffect(() => {
+    if (settled && endReachedAt === rows.length) {
+      query.loadMore?.();
     }
-  };
+  }, [settled, endReachedAt, rows.length, query]);
 
   return (
     <FlashList
@@ -86,7 +94,7 @@ export const PagedList = ({
           {footer}
         </>
       }
-      onEndReached={loadMore}
+      onEndReached={() => setEndReachedAt(rows.length)}
       onEndReachedThreshold={SCREENS_AHEAD}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={NO_ANCHORING}

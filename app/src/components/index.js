@@ -10,6 +10,7 @@ export {DarkPanel} from './DarkPanel';
 export {DateTimeField} from './DateTimeField';
 export {Divider} from './Divider';
 export {EmptyState} from './EmptyState';
+export {ErrorBoundary} from './ErrorBoundary';
 export {ErrorState} from './ErrorState';
 export {Field} from './Field';
 export {FieldFrame} from './FieldFrame';

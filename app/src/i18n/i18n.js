@@ -1,4 +1,4 @@
-import {createInstance} from 'i18next';
+import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import {getLocales} from 'react-native-localize';
 import {en} from './en';
@@ -6,7 +6,7 @@ import {en} from './en';
 /** The phone's language and region, such as "en-GB". */
 export const locale = getLocales()[0].languageTag;
 
-export const i18n = createInstance();
+export const i18n = i18next;
 
 i18n.use(initReactI18next).init({
   lng: locale,

@@ -26,7 +26,7 @@ export const radii = {
 export const sizes = {
   touch: 44,
   control: 52,
-  tabBar: 52,
+  tabBar: 50,
 };
 
 export const shadows = {

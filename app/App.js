@@ -1,0 +1,22 @@
+import './src/i18n';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {ErrorBoundary, OverlayHost} from './src/components';
+import {SessionProvider} from './src/contexts/SessionContext';
+import {RootNavigator} from './src/navigation/RootNavigator';
+
+export const App = () => (
+  <GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <SessionProvider>
+        <ErrorBoundary>
+          <RootNavigator />
+          <OverlayHost />
+        </ErrorBoundary>
+      </SessionProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);

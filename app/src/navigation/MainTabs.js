@@ -1,0 +1,18 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {TabBar} from './TabBar';
+import {TABS} from './tabs';
+import {TabStack} from './TabStack';
+
+const Tabs = createBottomTabNavigator();
+
+const renderTabBar = props => <TabBar {...props} />;
+
+export const MainTabs = () => (
+  <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+    {TABS.map(({name, root}) => (
+      <Tabs.Screen key={name} name={name}>
+        {() => <TabStack root={root} />}
+      </Tabs.Screen>
+    ))}
+  </Tabs.Navigator>
+);

@@ -1,0 +1,114 @@
+import {BlurView} from '@react-native-community/blur';
+import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Platform, StyleSheet, View} from 'react-native';
+import {Avatar, Text, Touchable} from '../components';
+import {useSession} from '../contexts/SessionContext';
+import {colors, sizes, spacing} from '../theme';
+import {hidesTabBar} from './routes';
+import {TABS} from './tabs';
+
+const ICON_SIZE = 26;
+
+export const TabBar = ({state, navigation, insets}) => {
+  if (hidesTabBar(getFocusedRouteNameFromRoute(state.routes[state.index]))) {
+    return null;
+  }
+
+  // A stack pops, and a list scrolls to the top, on hearing `tabPress`.
+  const press = (route, selected) => {
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
+    if (!selected && !event.defaultPrevented) {
+      navigation.navigate(route.name);
+    }
+  };
+
+  return (
+    <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      <Backdrop />
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            tab={TABS[index]}
+            selected={index === state.index}
+            onPress={() => press(route, index === state.index)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+};
+
+// Android blurs by redrawing the whole screen for each frame, which a list feels.
+const Backdrop = () =>
+  Platform.OS === 'android' ? (
+    <View style={[StyleSheet.absoluteFill, styles.solid]} />
+  ) : (
+    <>
+      <BlurView
+        blurType="dark"
+        blurAmount={20}
+        reducedTransparencyFallbackColor={colors.tabBar}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={[StyleSheet.absoluteFill, styles.wash]} />
+    </>
+  );
+
+const Tab = ({tab: {root, icon: Glyph}, selected, onPress}) => {
+  const {t} = useTranslation();
+  const {user} = useSession();
+  const label = t(`common.tabs.${root}`);
+  const color = selected ? colors.onDark : colors.tabIdle;
+
+  return (
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={selected}
+      // The bar can't grow with the font, so iOS enlarges a tab that is held.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      style={styles.tab}>
+      {Glyph ? (
+        <Glyph aria-hidden size={ICON_SIZE} color={color} />
+      ) : (
+        <Avatar person={user} size={ICON_SIZE} />
+      )}
+      <Text
+        variant="tab"
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        style={[{color}, selected && styles.selected]}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {position: 'absolute', left: 0, right: 0, bottom: 0},
+  solid: {backgroundColor: colors.tabBar},
+  wash: {backgroundColor: colors.tabBarWash},
+  tabs: {
+    flexDirection: 'row',
+    height: sizes.tabBar,
+    paddingHorizontal: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.tabBarLine,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 1,
+    paddingTop: spacing.xs,
+  },
+  selected: {fontWeight: '700'},
+});

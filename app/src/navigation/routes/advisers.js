@@ -1,0 +1,7 @@
+export const advisersRoutes = [
+  {
+    name: 'Advisers',
+    getComponent: () =>
+      require('../../screens/advisers/AdvisersScreen').AdvisersScreen,
+  },
+];

@@ -1,0 +1,6 @@
+export const feedRoutes = [
+  {
+    name: 'Feed',
+    getComponent: () => require('../../screens/feed/FeedScreen').FeedScreen,
+  },
+];

@@ -1,0 +1,7 @@
+export const horsesRoutes = [
+  {
+    name: 'Horses',
+    getComponent: () =>
+      require('../../screens/horses/HorsesScreen').HorsesScreen,
+  },
+];

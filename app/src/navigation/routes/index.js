@@ -1,0 +1,27 @@
+import {advisersRoutes} from './advisers';
+import {calendarRoutes} from './calendar';
+import {classesRoutes} from './classes';
+import {composeRoutes} from './compose';
+import {feedRoutes} from './feed';
+import {groupsRoutes} from './groups';
+import {horsesRoutes} from './horses';
+import {moderationRoutes} from './moderation';
+import {profileRoutes} from './profile';
+import {ridesRoutes} from './rides';
+
+/** Each is `{name, getComponent, options}`; a screen's code loads when it is first shown. */
+export const routes = [
+  ...advisersRoutes,
+  ...calendarRoutes,
+  ...classesRoutes,
+  ...composeRoutes,
+  ...feedRoutes,
+  ...groupsRoutes,
+  ...horsesRoutes,
+  ...moderationRoutes,
+  ...profileRoutes,
+  ...ridesRoutes,
+];
+
+export const hidesTabBar = name =>
+  routes.some(route => route.name === name && route.options?.hideTabBar);

@@ -1,0 +1,7 @@
+export const profileRoutes = [
+  {
+    name: 'Profile',
+    getComponent: () =>
+      require('../../screens/profile/ProfileScreen').ProfileScreen,
+  },
+];

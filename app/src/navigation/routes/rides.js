@@ -1,0 +1,6 @@
+export const ridesRoutes = [
+  {
+    name: 'Ride',
+    getComponent: () => require('../../screens/rides/RideScreen').RideScreen,
+  },
+];

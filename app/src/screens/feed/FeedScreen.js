@@ -1,0 +1,11 @@
+import {useTranslation} from 'react-i18next';
+import {Screen, ScreenHeader} from '../../components';
+
+export const FeedScreen = () => {
+  const {t} = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('common.tabs.Feed')} />
+    </Screen>
+  );
+};

@@ -1,0 +1,11 @@
+import {useTranslation} from 'react-i18next';
+import {Screen, ScreenHeader} from '../../components';
+
+export const RideScreen = () => {
+  const {t} = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('common.tabs.Ride')} />
+    </Screen>
+  );
+};

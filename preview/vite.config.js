@@ -67,6 +67,11 @@ export default defineConfig(({mode}) => ({
     assetsInlineLimit: 0,
     minify: mode !== 'development',
     reportCompressedSize: false,
-    rolldownOptions: {moduleTypes: {'.js': 'jsx'}},
+    rolldownOptions: {
+      moduleTypes: {'.js': 'jsx'},
+      // Libraries mark files 'use client', which means nothing here.
+      onLog: (level, log, report) =>
+        log.code === 'MODULE_LEVEL_DIRECTIVE' || report(level, log),
+    },
   },
 }));

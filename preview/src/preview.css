@@ -52,6 +52,21 @@ body * {
   scrollbar-width: none;
 }
 
+/* Inter sets a little wider than the phones' fonts. */
+body,
+button,
+input,
+textarea {
+  letter-spacing: -0.17px;
+}
+
+/* A screen behind another keeps its layout, and so its lists keep their place. */
+#root [aria-hidden='true'][style*='display: none'],
+#root [style*='z-index: -1']:has(> [aria-hidden='true']) {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* The element from which react-native-safe-area-context reads the insets. */
 body > [style*='safe-area-inset'] {
   padding: var(--top-inset) 0 var(--bottom-inset) !important;

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacing} from '../theme';
 import {Screen} from './Screen';
 import {ScrollArea} from './ScrollArea';
@@ -11,7 +11,9 @@ export const FormScreen = ({
   scrollRef,
   children,
 }) => (
-  <Screen surface={surface} footer={footer}>
+  <Screen
+    surface={surface}
+    footer={footer && <View style={styles.footer}>{footer}</View>}>
     {header}
     <ScrollArea ref={scrollRef} contentContainerStyle={styles.fields}>
       {children}
@@ -20,6 +22,10 @@ export const FormScreen = ({
 );
 
 const styles = StyleSheet.create({
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.formGutter - spacing.gutter,
+  },
   fields: {
     gap: spacing.xl,
     paddingTop: spacing.sm,

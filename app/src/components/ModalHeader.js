@@ -1,17 +1,31 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../theme';
 import {Button} from './Button';
 import {Text} from './Text';
+
+// Large text leaves the title no room between the buttons.
+const STACK_ABOVE_FONT_SCALE = 1.2;
 
 /** Cancel, a centred title and the screen's one `action`. */
 export const ModalHeader = ({title, action, onCancel}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const stacked = useWindowDimensions().fontScale > STACK_ABOVE_FONT_SCALE;
+  const heading = (
+    <Text
+      centred
+      role="heading"
+      variant="section"
+      numberOfLines={2}
+      style={stacked ? styles.ownLine : styles.title}>
+      {title}
+    </Text>
+  );
 
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, stacked && styles.stacked]}>
       <View style={styles.side}>
         <Button
           variant="plain"
@@ -20,15 +34,9 @@ export const ModalHeader = ({title, action, onCancel}) => {
           onPress={onCancel ?? (() => navigation.goBack())}
         />
       </View>
-      <Text
-        centred
-        role="heading"
-        variant="section"
-        numberOfLines={2}
-        style={styles.title}>
-        {title}
-      </Text>
+      {!stacked && heading}
       <View style={[styles.side, styles.end]}>{action}</View>
+      {stacked && heading}
     </View>
   );
 };
@@ -45,4 +53,6 @@ const styles = StyleSheet.create({
   side: {flexGrow: 1, minWidth: 88, alignItems: 'flex-start'},
   end: {alignItems: 'flex-end'},
   title: {flexShrink: 1},
+  stacked: {flexWrap: 'wrap'},
+  ownLine: {width: '100%'},
 });

@@ -1,4 +1,4 @@
-const style = (fontSize, lineHeight, fontWeight, letterSpacing = 0) => ({
+const style = (fontSize, lineHeight, fontWeight, letterSpacing) => ({
   fontSize,
   lineHeight,
   fontWeight,
@@ -27,4 +27,9 @@ export const textStyles = {
 };
 
 /** How far the system font size may enlarge text: headings start large. */
-export const maxFontScale = ({fontSize}) => (fontSize >= 20 ? 1.4 : 2);
+export function maxFontScale({fontSize}) {
+  if (fontSize >= 28) {
+    return 1.25;
+  }
+  return fontSize >= 20 ? 1.5 : 2;
+}

@@ -7,7 +7,6 @@ import {
   endSession,
   restoreSession,
   sessionStore,
-  signIn,
   signOut,
   updateUser,
 } from '../api/session';
@@ -16,7 +15,7 @@ import {openAccount} from './openAccount';
 const SessionContext = createContext(null);
 
 /**
- * `{status, user, signIn, signOut, updateUser, forgetAccount}` and, while
+ * `{status, user, signOut, updateUser, forgetAccount}` and, while
  * signed in, the account's `storage` and `outbox`. `status` is 'loading',
  * 'signedOut', 'needsProfile' or 'signedIn'.
  */
@@ -39,7 +38,6 @@ export const SessionProvider = ({children}) => {
       user: account ? user : null,
       storage: account?.storage,
       outbox: account?.outbox,
-      signIn,
       signOut,
       updateUser,
       /** For after the server has deleted the account: leaves nothing here. */

@@ -1,0 +1,75 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Banner, Button, FormField, FormScreen, Text} from '../../components';
+import {AccountTypeField} from '../../components/auth/AccountTypeField';
+import {Terms} from '../../components/auth/Terms';
+import {useSession} from '../../contexts/SessionContext';
+import {useFirstLoginForm} from '../../hooks/auth/useFirstLogin';
+import {errorMessage} from '../../i18n';
+import {spacing} from '../../theme';
+
+export const FirstLoginScreen = () => {
+  const {t} = useTranslation();
+  const {signOut} = useSession();
+  const {control, setFocus, submit, isSubmitting, formError} =
+    useFirstLoginForm();
+
+  return (
+    <FormScreen
+      footer={
+        <View style={styles.footer}>
+          {formError && (
+            <Banner tone="danger" message={errorMessage(formError)} />
+          )}
+          <Button
+            title={t('auth.firstLogin.continue')}
+            loading={isSubmitting}
+            onPress={submit}
+          />
+          <Text centred variant="caption" tone="muted">
+            {t('auth.firstLogin.agreement')}
+          </Text>
+        </View>
+      }>
+      <View style={styles.heading}>
+        <Text role="heading" variant="title">
+          {t('auth.firstLogin.title')}
+        </Text>
+        <Text tone="muted">{t('auth.firstLogin.subtitle')}</Text>
+      </View>
+      <FormField
+        control={control}
+        name="displayName"
+        label={t('auth.firstLogin.displayName')}
+        autoCapitalize="words"
+        autoComplete="name"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('handle')}
+      />
+      <FormField
+        control={control}
+        name="handle"
+        label={t('auth.firstLogin.handle')}
+        hint={t('auth.firstLogin.handleHint')}
+        icon={AtSign}
+        transform={text => text.toLowerCase()}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <AccountTypeField control={control} />
+      <Terms />
+      <Button
+        small
+        variant="plain"
+        title={t('auth.firstLogin.switchAccount')}
+        onPress={signOut}
+      />
+    </FormScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: {gap: spacing.xs, paddingTop: spacing.lg},
+  footer: {gap: spacing.sm},
+});

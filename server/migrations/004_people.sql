@@ -1,0 +1,17 @@
+create table follows (
+  follower_id bigint not null references users,
+  followee_id bigint not null references users,
+  created_at timestamptz(3) not null default now(),
+  primary key (follower_id, followee_id),
+  check (follower_id <> followee_id)
+);
+create index on follows (followee_id, created_at desc, follower_id desc);
+
+create table blocks (
+  blocker_id bigint not null references users,
+  blocked_id bigint not null references users,
+  created_at timestamptz(3) not null default now(),
+  primary key (blocker_id, blocked_id),
+  check (blocker_id <> blocked_id)
+);
+create index on blocks (blocked_id, blocker_id);

@@ -1,0 +1,37 @@
+import {
+  DeleteObjectCommand,
+  GetObjectCommand,
+  NoSuchKey,
+  PutObjectCommand,
+  S3Client,
+} from '@aws-sdk/client-s3';
+
+const TIMEOUT_MS = 15_000;
+
+export function s3Storage(settings) {
+  const client = new S3Client({
+    endpoint: settings.S3_ENDPOINT,
+    region: settings.S3_REGION,
+    forcePathStyle: true,
+    credentials: {
+      accessKeyId: settings.S3_ACCESS_KEY_ID,
+      secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
+    },
+  });
+  const send = (Command, Key, fields) =>
+    client.send(new Command({Bucket: settings.S3_BUCKET, Key, ...fields}), {
+      abortSignal: AbortSignal.timeout(TIMEOUT_MS),
+    });
+
+  return {
+    put: (name, Body) =>
+      send(PutObjectCommand, name, {Body, ContentType: 'image/jpeg'}),
+    get: name =>
+      send(GetObjectCommand, name).then(
+        async ({Body}) => Buffer.from(await Body.transformToByteArray()),
+        error =>
+          error instanceof NoSuchKey ? undefined : Promise.reject(error),
+      ),
+    remove: name => send(DeleteObjectCommand, name),
+  };
+}

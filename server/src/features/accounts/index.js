@@ -1,0 +1,47 @@
+import {newAccountSchema, profileChangesSchema} from '../../rules.js';
+import {userSchema} from './schemas.js';
+import {createUser, deleteUser, loadUser, updateUser} from './users.js';
+
+const routes = [
+  {
+    method: 'POST',
+    path: '/users',
+    summary: 'Create your profile, on first login',
+    access: 'identity',
+    creates: true,
+    body: newAccountSchema,
+    response: userSchema,
+    handle: ({db, viewer, body}) => createUser(db, viewer.identityId, body),
+  },
+  {
+    method: 'GET',
+    path: '/users/me',
+    summary: 'Your profile',
+    response: userSchema,
+    handle: ({db, viewer}) => loadUser(db, viewer.id, viewer.id),
+  },
+  {
+    method: 'PATCH',
+    path: '/users/me',
+    summary: 'Edit your profile',
+    body: profileChangesSchema,
+    response: userSchema,
+    handle: ({db, viewer, body}) => updateUser(db, viewer.id, body),
+  },
+  {
+    method: 'DELETE',
+    path: '/users/me',
+    summary: 'Delete your account and all that it holds',
+    handle: ({db, services, viewer}) =>
+      deleteUser(db, services.features, viewer.id),
+  },
+  {
+    method: 'GET',
+    path: '/users/:id',
+    summary: 'A profile',
+    response: userSchema,
+    handle: ({db, viewer, params}) => loadUser(db, viewer.id, params.id),
+  },
+];
+
+export const accounts = {routes};

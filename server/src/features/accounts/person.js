@@ -1,0 +1,25 @@
+import {raw} from '../../db/sql.js';
+import {mediaUrlOf} from '../media/photos.js';
+
+const personFields = user => ({
+  id: `${user}.id::text`,
+  handle: `${user}.handle`,
+  displayName: `${user}.display_name`,
+  type: `${user}.type`,
+  avatarUrl: mediaUrlOf(`${user}.avatar_key`).text,
+  demo: `${user}.demo`,
+});
+
+/** The columns of a Person, from the `users` row named `user`. */
+export const personColumns = user =>
+  raw(
+    Object.entries(personFields(user))
+      .map(([field, value]) => `${value} as "${field}"`)
+      .join(),
+  );
+
+/** A Person as one JSON column, for nesting in another record. */
+export const personJson = user =>
+  raw(
+    `(select to_json(person) from (select ${personColumns(user).text}) person)`,
+  );

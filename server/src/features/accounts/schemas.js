@@ -1,0 +1,27 @@
+import {z} from 'zod';
+import {ACCOUNT_TYPES} from '../../rules.js';
+
+export const personSchema = z
+  .object({
+    id: z.string(),
+    handle: z.string(),
+    displayName: z.string(),
+    type: z.enum(ACCOUNT_TYPES),
+    avatarUrl: z.string().nullable(),
+    demo: z.boolean(),
+  })
+  .meta({id: 'Person'});
+
+export const userSchema = personSchema
+  .extend({
+    bio: z.string(),
+    createdAt: z.iso.datetime(),
+    deleted: z.boolean(),
+    postCount: z.int(),
+    followerCount: z.int(),
+    followingCount: z.int(),
+    horseCount: z.int(),
+    following: z.boolean(),
+    moderator: z.boolean().optional().describe('Only on your own account'),
+  })
+  .meta({id: 'User'});

@@ -1,0 +1,84 @@
+import {columnsAndValues, sql, updateRow} from '../../db/sql.js';
+import {conflict, found} from '../../errors.js';
+import {foldForSearch} from '../../rules.js';
+import {attachPicture} from '../media/photos.js';
+import {canSeeUser, isPublicPost, notBlocked} from '../visibility/policy.js';
+import {personColumns} from './person.js';
+
+/** A profile as the viewer sees it. Each count is of the list that the viewer would get. */
+export async function loadUser(db, viewerId, userId) {
+  const {moderator, ...user} = found(
+    await db.one(sql`
+      select ${personColumns('u')}, u.bio, u.created_at, u.deleted, u.moderator,
+        (select count(*)::int from posts p where p.author_id = u.id and ${isPublicPost(
+          'p',
+        )}) as post_count,
+        (select count(*)::int from follows
+          where followee_id = u.id and ${notBlocked(
+            viewerId,
+            'follower_id',
+          )}) as follower_count,
+        (select count(*)::int from follows
+          where follower_id = u.id and ${notBlocked(
+            viewerId,
+            'followee_id',
+          )}) as following_count,
+        (select count(*)::int from horses where owner_id = u.id) as horse_count,
+        exists (select from follows where follower_id = ${viewerId} and followee_id = u.id) as following
+      from users u
+      where u.id = ${userId} and ${canSeeUser(viewerId, 'u')}`),
+    'profile',
+  );
+  return viewerId === userId ? {...user, moderator} : user;
+}
+
+function explainTakenHandle(error) {
+  throw error.constraint === 'users_handle_taken'
+    ? conflict('That handle is taken. Try another.', {
+        code: 'handle_taken',
+        field: 'handle',
+      })
+    : error;
+}
+
+export async function createUser(db, identityId, fields) {
+  const {userId} = await db.one(
+    sql`select user_id from identities where id = ${identityId} for no key update`,
+  );
+  if (userId) {
+    throw conflict('You already have a profile.', {code: 'profile_exists'});
+  }
+  const {id} = await db
+    .one(
+      sql`insert into users ${columnsAndValues({
+        ...fields,
+        searchName: foldForSearch(fields.displayName),
+      })} returning id`,
+    )
+    .catch(explainTakenHandle);
+  await db.run(
+    sql`update identities set user_id = ${id} where id = ${identityId}`,
+  );
+  return loadUser(db, id, id);
+}
+
+export async function updateUser(db, id, {avatarUrl, ...fields}) {
+  await updateRow(db, 'users', id, {
+    ...fields,
+    searchName: fields.displayName && foldForSearch(fields.displayName),
+    avatarKey: await attachPicture(db, id, avatarUrl, {field: 'avatarUrl'}),
+  }).catch(explainTakenHandle);
+  return loadUser(db, id, id);
+}
+
+/** Each feature removes its own part, in this one transaction. */
+export async function deleteUser(db, features, id) {
+  await db.run(sql`delete from identities where user_id = ${id}`);
+  await db.run(sql`
+    update users
+    set deleted = true, display_name = '', search_name = '', bio = '', avatar_key = null, moderator = false
+    where id = ${id}`);
+  for (const feature of features) {
+    await feature.onAccountDeleted?.(db, id);
+  }
+}

@@ -1,0 +1,38 @@
+import {SignJWT, jwtVerify} from 'jose';
+
+const ACCESS_LIFETIME = '15m';
+const alg = 'HS256';
+
+/**
+ * Both tokens name a session, whose row decides whether they still count. The
+ * refresh token also carries the session's generation, and is never stored.
+ */
+export async function createTokens(secret) {
+  const key = await crypto.subtle.importKey(
+    'raw',
+    Buffer.from(secret),
+    {name: 'HMAC', hash: 'SHA-256'},
+    false,
+    ['sign', 'verify'],
+  );
+
+  const start = (audience, claims) =>
+    new SignJWT(claims).setProtectedHeader({alg}).setAudience(audience);
+
+  const read = (audience, token) =>
+    jwtVerify(token, key, {audience, algorithms: [alg]}).then(
+      ({payload}) => payload,
+      () => undefined,
+    );
+
+  return {
+    issue: async ({id: sessionId, generation}) => ({
+      accessToken: await start('access', {sessionId, generation})
+        .setExpirationTime(ACCESS_LIFETIME)
+        .sign(key),
+      refreshToken: await start('refresh', {sessionId, generation}).sign(key),
+    }),
+    readAccess: token => read('access', token),
+    readRefresh: token => read('refresh', token),
+  };
+}

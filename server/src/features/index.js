@@ -1,0 +1,39 @@
+import {accounts} from './accounts/index.js';
+import {advisers} from './advisers/index.js';
+import {auth} from './auth/index.js';
+import {calendar} from './calendar/index.js';
+import {classes} from './classes/index.js';
+import {credits} from './credits/index.js';
+import {feed} from './feed/index.js';
+import {groups} from './groups/index.js';
+import {health} from './health/index.js';
+import {horses} from './horses/index.js';
+import {media} from './media/index.js';
+import {moderation} from './moderation/index.js';
+import {pedigree} from './pedigree/index.js';
+import {people} from './people/index.js';
+import {posts} from './posts/index.js';
+import {rides} from './rides/index.js';
+
+// Routes match, and a deleted account is cleared, in this order. Classes come
+// before credits, which they refund, and horses before their pedigree entries.
+export const features = [
+  feed,
+  health,
+  auth,
+  accounts,
+  people,
+  media,
+  moderation,
+  posts,
+  groups,
+  classes,
+  credits,
+  advisers,
+  rides,
+  calendar,
+  horses,
+  pedigree,
+];
+
+export const routes = features.flatMap(feature => feature.routes);

@@ -1,0 +1,78 @@
+import {z} from 'zod';
+import {STORED_BYTES, spend} from '../../allowances.js';
+import {sql} from '../../db/sql.js';
+import {found} from '../../errors.js';
+import {oneOf} from '../../rules.js';
+import {requireVisiblePicture} from '../visibility/pictures.js';
+import {photoSchema} from './photos.js';
+import {receiveUpload} from './receiveUpload.js';
+import {SIZES} from './resize.js';
+import {
+  emptyTrash,
+  fileName,
+  recordPicture,
+  storePicture,
+  sweepUnusedUploads,
+} from './store.js';
+
+// Phones keep a public picture for good. Shared caches ask each time, so that
+// a hidden or deleted one stops being served.
+const KEEP_ON_PHONE = 'public, max-age=31536000, s-maxage=0, immutable';
+
+const binary = z.unknown().meta({type: 'string', format: 'binary'});
+
+const routes = [
+  {
+    method: 'POST',
+    path: '/media',
+    summary:
+      'Upload a JPEG or PNG of up to 10 MB. It is removed after two days unless something uses it.',
+    creates: true,
+    query: z.object({purpose: oneOf(['photo', 'xray']).default('photo')}),
+    bodyType: 'multipart/form-data',
+    readBody: receiveUpload,
+    body: z.object({file: binary}),
+    response: photoSchema,
+    async prepare({services, viewer, query, body: {file}}) {
+      await spend(services.db, STORED_BYTES, viewer.id, file.size);
+      return storePicture(services, file.path, query.purpose);
+    },
+    handle: ({db, viewer, prepared}) => recordPicture(db, viewer.id, prepared),
+  },
+  {
+    method: 'GET',
+    path: '/media/:key',
+    summary: 'A picture. X-rays and group photos need the bearer token.',
+    access: 'optional',
+    params: {key: z.uuid().lowercase()},
+    query: z.object({size: oneOf(Object.keys(SIZES)).default('full')}),
+    responseType: 'image/jpeg',
+    response: binary,
+    handle: async ({db, services, viewer, params: {key}, query}) => ({
+      ...(await requireVisiblePicture(db, viewer, key)),
+      bytes: found(
+        await services.storage.get(fileName(key, query.size)),
+        'picture',
+      ),
+    }),
+    send: (response, {isPublic, bytes}) =>
+      response
+        .type('jpeg')
+        .set('Cache-Control', isPublic ? KEEP_ON_PHONE : 'private, no-store')
+        .send(bytes),
+  },
+];
+
+export const media = {
+  routes,
+  chores: [
+    {name: 'unused uploads', everySeconds: 600, run: sweepUnusedUploads},
+  ],
+  start: services =>
+    services.db.listen({
+      media_trashed: () => services.inBackground(emptyTrash(services)),
+    }),
+  // Attached pictures go with the posts, horses and chats that hold them.
+  onAccountDeleted: (db, userId) =>
+    db.run(sql`delete from media where owner_id = ${userId} and not attached`),
+};

@@ -1,0 +1,66 @@
+// What other features use to hold pictures. The database stores keys; only
+// this file knows how they become addresses.
+import {z} from 'zod';
+import {raw, sql} from '../../db/sql.js';
+import {AppError} from '../../errors.js';
+
+const PREFIX = '/media/';
+const KEY_IN_URL =
+  /\/media\/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})(?:\?|$)/;
+
+export const photoSchema = z
+  .object({
+    url: z
+      .string()
+      .describe(
+        'Relative to the server. Add ?size=grid or ?size=feed for a smaller picture.',
+      ),
+    width: z.int(),
+    height: z.int(),
+    colour: z
+      .string()
+      .describe('The average colour, to show while the picture loads'),
+  })
+  .meta({id: 'Photo'});
+
+export const mediaUrl = key => key && PREFIX + key;
+
+/** SQL for the address of the key in `column`; null for null. */
+export const mediaUrlOf = column => raw(`('${PREFIX}' || ${column})`);
+
+/** SQL for the Photo of the key in `column`, with `extra` pairs such as `'alt', pp.alt`. */
+export const photoJson = (column, extra) =>
+  raw(`(
+    select json_build_object(
+      'url', '${PREFIX}' || m.key, 'width', m.width, 'height', m.height, 'colour', m.colour
+      ${extra ? `, ${extra}` : ''})
+    from media m where m.key = ${column})`);
+
+/**
+ * The key of one of the owner's own uploads, now kept for as long as a row
+ * refers to it. A null or undefined `url` is returned as it is.
+ */
+export async function attachPicture(
+  db,
+  ownerId,
+  url,
+  {field, purpose = 'photo'},
+) {
+  if (url === null || url === undefined) {
+    return url;
+  }
+  const key = KEY_IN_URL.exec(url)?.[1];
+  const isOwn =
+    key &&
+    (await db.run(sql`
+      update media set attached = true
+      where key = ${key} and owner_id = ${ownerId} and purpose = ${purpose}`));
+  if (!isOwn) {
+    const message =
+      purpose === 'xray'
+        ? 'Attach a picture that you uploaded as an X-ray.'
+        : 'Attach a photo that you uploaded yourself. This one is not yours, is an X-ray, or has expired.';
+    throw new AppError('invalid', message, {code: 'unknown_upload', field});
+  }
+  return key;
+}

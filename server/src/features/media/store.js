@@ -1,0 +1,60 @@
+import {randomUUID} from 'node:crypto';
+import {columnsAndValues, sql} from '../../db/sql.js';
+import {mediaUrl} from './photos.js';
+import {SIZES, resizePicture} from './resize.js';
+
+const TRASH_BATCH = 50;
+
+export const fileName = (key, size) => `${key}-${size}.jpg`;
+
+/**
+ * Resizes and stores a picture, outside any transaction. Its key starts in the
+ * trash, so the files are swept up unless `recordPicture` follows.
+ */
+export async function storePicture({db, storage}, source, purpose = 'photo') {
+  const {files, ...facts} = await resizePicture(source, purpose);
+  const key = randomUUID();
+  await db.run(
+    sql`insert into media_trash (key, due_at) values (${key}, now() + interval '1 hour')`,
+  );
+  await Promise.all(
+    files.map(([size, bytes]) => storage.put(fileName(key, size), bytes)),
+  );
+  return {key, purpose, ...facts};
+}
+
+export async function recordPicture(db, ownerId, picture) {
+  const {key, width, height, colour} = picture;
+  await db.run(
+    sql`insert into media ${columnsAndValues({...picture, ownerId})}`,
+  );
+  await db.run(sql`delete from media_trash where key = ${key}`);
+  return {url: mediaUrl(key), width, height, colour};
+}
+
+/** Postponing a batch claims it: other servers skip it, and a failure is retried later. */
+export async function emptyTrash({db, storage}) {
+  for (;;) {
+    const batch = await db.all(sql`
+      update media_trash set due_at = now() + interval '10 minutes'
+      where key in (select key from media_trash where due_at <= now() limit ${TRASH_BATCH} for update skip locked)
+      returning key`);
+    if (batch.length === 0) {
+      return;
+    }
+    const keys = batch.map(({key}) => key);
+    await Promise.all(
+      keys.flatMap(key =>
+        Object.keys(SIZES).map(size => storage.remove(fileName(key, size))),
+      ),
+    );
+    await db.run(sql`delete from media_trash where key = any(${keys})`);
+  }
+}
+
+export async function sweepUnusedUploads(services) {
+  await services.db.run(
+    sql`delete from media where not attached and created_at < now() - interval '2 days'`,
+  );
+  await emptyTrash(services);
+}

@@ -1,0 +1,97 @@
+import {z} from 'zod';
+import {idSchema} from '../rules.js';
+import {successStatus} from './serveRoute.js';
+
+const errorSchema = z
+  .object({
+    error: z.object({
+      code: z.string(),
+      message: z.string(),
+      field: z.string().optional(),
+    }),
+  })
+  .meta({id: 'Error'});
+
+const IDEMPOTENCY_KEY = {
+  name: 'Idempotency-Key',
+  in: 'header',
+  description:
+    'A repeat with the same key gets the first result and creates nothing.',
+  schema: {type: 'string'},
+};
+
+const SECURITY = {anyone: [], optional: [{}, {bearer: []}]};
+
+/** The OpenAPI description of the routes, from their zod schemas. */
+export function describeApi(routes) {
+  const schemas = {};
+
+  function describe(schema) {
+    const converted = z.toJSONSchema(z.object({root: schema}), {
+      io: 'input',
+      unrepresentable: 'any',
+    });
+    const {$defs, properties} = JSON.parse(
+      JSON.stringify(converted).replaceAll('#/$defs/', '#/components/schemas/'),
+    );
+    Object.assign(schemas, $defs);
+    return properties.root;
+  }
+
+  const content = (schema, type = 'application/json') => ({
+    [type]: {schema: describe(schema)},
+  });
+
+  function parameters({path, params, query, creates}) {
+    const inPath = [...path.matchAll(/:(\w+)/g)].map(([, name]) => ({
+      name,
+      in: 'path',
+      required: true,
+      schema: describe(params?.[name] ?? idSchema),
+    }));
+    const {properties = {}, required = []} = query ? describe(query) : {};
+    const inQuery = Object.entries(properties).map(([name, schema]) => ({
+      name,
+      in: 'query',
+      required: required.includes(name),
+      schema,
+    }));
+    return [...inPath, ...inQuery, ...(creates ? [IDEMPOTENCY_KEY] : [])];
+  }
+
+  const paths = {};
+  for (const route of routes) {
+    const path = route.path.replace(/:(\w+)/g, '{$1}');
+    paths[path] ??= {};
+    paths[path][route.method.toLowerCase()] = {
+      summary: route.summary,
+      security: SECURITY[route.access],
+      parameters: parameters(route),
+      requestBody: route.body && {content: content(route.body, route.bodyType)},
+      responses: {
+        [successStatus(route)]: {
+          description: 'Success',
+          content:
+            route.response && content(route.response, route.responseType),
+        },
+        default: {$ref: '#/components/responses/Refusal'},
+      },
+    };
+  }
+
+  const Refusal = {
+    description: 'A refusal, with a message fit to show',
+    content: content(errorSchema),
+  };
+  return {
+    openapi: '3.1.0',
+    info: {title: 'Equestrian Social Network', version: '1'},
+    security: [{bearer: []}],
+    paths,
+    components: {
+      securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}},
+      responses: {Refusal},
+      schemas,
+    },
+  };
+}

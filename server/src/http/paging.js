@@ -1,0 +1,59 @@
+import {z} from 'zod';
+import {idSchema, instantSchema} from '../rules.js';
+
+export const PAGE_SIZE = 20;
+
+const BROKEN_CURSOR = 'This cursor is not one that the server gave out.';
+
+function decode(cursor) {
+  try {
+    return JSON.parse(Buffer.from(cursor, 'base64url'));
+  } catch {
+    return undefined;
+  }
+}
+
+/**
+ * A `?cursor=` holding one value for each schema, or undefined on the first
+ * page. It holds values, not a row, so it outlives the deletion of that row.
+ */
+export function cursorOf(...schemas) {
+  const values = z.tuple(schemas);
+  return z
+    .string({error: BROKEN_CURSOR})
+    .optional()
+    .transform((cursor, context) => {
+      const {success, data} = cursor
+        ? values.safeParse(decode(cursor))
+        : {success: true};
+      if (!success) {
+        context.addIssue(BROKEN_CURSOR);
+      }
+      return data;
+    });
+}
+
+/** The query of a list ordered by `(createdAt, id)`. */
+export const timePageQuery = z.object({
+  cursor: cursorOf(instantSchema, idSchema),
+});
+
+export const encodeCursor = values =>
+  Buffer.from(JSON.stringify(values)).toString('base64url');
+
+/** Takes up to `size + 1` rows: the extra one only shows that a next page exists. */
+export function toPage(
+  rows,
+  cursorValues = row => [row.createdAt, row.id],
+  size = PAGE_SIZE,
+) {
+  const items = rows.slice(0, size);
+  return {
+    items,
+    nextCursor:
+      rows.length > size ? encodeCursor(cursorValues(items.at(-1))) : null,
+  };
+}
+
+export const pageOf = item =>
+  z.object({items: z.array(item), nextCursor: z.string().nullable()});

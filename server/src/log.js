@@ -1,0 +1,11 @@
+import pino from 'pino';
+
+// Only these fields of an error are logged: drivers attach queries, rows and
+// request headers to the others.
+const err = ({name, message, code, stack}) => ({name, message, code, stack});
+
+export const createLog = ({LOG_LEVEL}) =>
+  pino(
+    {level: LOG_LEVEL, base: undefined, serializers: {err}},
+    pino.destination({sync: false}),
+  );

@@ -19,7 +19,7 @@ function sourceOf(photo, size, authorised) {
   );
   // The web cache mode obeys no-store, which keeps private pictures off the disk.
   return authorised
-    ? {uri, headers: authHeaders(), cache: FastImage.cacheControl.web}
+    ? {uri, headers: authHeaders(uri), cache: FastImage.cacheControl.web}
     : {uri};
 }
 
@@ -40,17 +40,21 @@ export const Photo = ({
   style,
 }) => {
   const [box, setBox] = useState(null);
-  const [failedUri, setFailedUri] = useState(null);
+  const [failedAttempt, setFailedAttempt] = useState(null);
   const source = sourceOf(uri ? {uri} : photo, size, authorised);
-  const showsImage = source && source.uri !== failedUri;
+  // A private picture that failed is tried again once the token is renewed.
+  const attempt = JSON.stringify(source);
+  const showsImage = source && attempt !== failedAttempt;
   const covers = fit === 'cover';
   const hasFocus = covers && photo?.width > 0 && Number.isFinite(photo.focusX);
 
   useEffect(() => {
-    if (failedUri) {
-      return onlineManager.subscribe(online => online && setFailedUri(null));
+    if (failedAttempt) {
+      return onlineManager.subscribe(
+        online => online && setFailedAttempt(null),
+      );
     }
-  }, [failedUri]);
+  }, [failedAttempt]);
 
   return (
     <View
@@ -73,7 +77,7 @@ export const Photo = ({
           source={source}
           resizeMode={fit}
           onLoad={onLoad}
-          onError={() => setFailedUri(source.uri)}
+          onError={() => setFailedAttempt(attempt)}
           style={[styles.image, hasFocus && box && coverFrame(photo, box)]}
         />
       )}

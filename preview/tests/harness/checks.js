@@ -1,0 +1,40 @@
+import {join} from 'node:path';
+import {expect} from '@playwright/test';
+import axe from 'axe-core';
+
+const AXE_OPTIONS = {
+  runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+  rules: {
+    // Takes the initial in an avatar for a control's visible label.
+    'label-content-name-mismatch': {enabled: false},
+    // Concerns scrolling by keyboard, which is the browser's and not the app's.
+    'scrollable-region-focusable': {enabled: false},
+  },
+};
+
+const SHEET_SLIDE_MS = 300;
+
+/** Fails on whatever axe-core finds against WCAG 2.2 AA on the screen. */
+export async function expectAccessible(page) {
+  await page.evaluate(axe.source);
+  const violations = () =>
+    page.evaluate(async options => {
+      const results = await window.axe.run(options);
+      return results.violations.flatMap(({id, nodes}) =>
+        nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
+      );
+    }, AXE_OPTIONS);
+  // Polled, since colours are wrong while something fades in.
+  await expect.poll(violations).toEqual([]);
+}
+
+/** Saves `name`.png in the folder that SCREENSHOTS names, if it is set. */
+export async function screenshot(page, name) {
+  if (process.env.SCREENSHOTS) {
+    await page.waitForTimeout(SHEET_SLIDE_MS);
+    await page.waitForFunction(() =>
+      [...document.images].every(image => image.complete),
+    );
+    await page.screenshot({path: join(process.env.SCREENSHOTS, `${name}.png`)});
+  }
+}

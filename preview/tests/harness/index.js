@@ -1,0 +1,73 @@
+import {test as base, expect} from '@playwright/test';
+import {startTestServer} from '../../../server/testing/server.js';
+
+export {expect};
+export {jpeg} from '../../../server/testing/pictures.js';
+export * from './actions.js';
+export * from './checks.js';
+
+const SERVER_START_MS = 120_000;
+
+/** Taps Sign in, with the stand-in provider answering as `account`. */
+export async function signInAs(page, {credential}) {
+  await page.route(
+    '**/auth/session',
+    route => route.continue({postData: {provider: 'local', credential}}),
+    {times: 1},
+  );
+  await page.getByRole('button', {name: 'Sign in', exact: true}).click();
+  await page.getByRole('tab', {name: 'Feed'}).waitFor();
+}
+
+export const test = base.extend({
+  /** The API tests' server, which here serves the preview too: `server.signUp()`. */
+  server: [
+    // Playwright reads what a fixture needs from this pattern.
+    async ({}, provide) => {
+      const server = await startTestServer({preview: true});
+      await provide(server);
+      await server.stop();
+    },
+    {scope: 'worker', timeout: SERVER_START_MS},
+  ],
+
+  baseURL: ({server}, provide) => provide(server.url),
+
+  /**
+   * `openApp(account, {width, height, fontScale})` gives the page, signed in if
+   * there is an account. The first call uses the test's `page`, and each later
+   * one a phone of its own.
+   */
+  openApp: async ({browser, page: firstPage}, provide) => {
+    const pages = [];
+    const faults = [];
+
+    await provide(
+      async (account, {width = 390, height = 844, fontScale} = {}) => {
+        const page = pages.length
+          ? await (await browser.newContext()).newPage()
+          : firstPage;
+        pages.push(page);
+        page.on('pageerror', error => faults.push(error.stack));
+        // React logs what the app's error boundary catches, and throws nothing.
+        page.on('console', message => {
+          if (
+            message.type() === 'error' &&
+            /^\w*Error\b/.test(message.text())
+          ) {
+            faults.push(message.text());
+          }
+        });
+        await page.setViewportSize({width, height});
+        await page.goto(fontScale ? `/?fontScale=${fontScale}` : '/');
+        if (account) {
+          await signInAs(page, account);
+        }
+        return page;
+      },
+    );
+
+    await Promise.all(pages.slice(1).map(page => page.context().close()));
+    expect(faults, 'errors in the page').toEqual([]);
+  },
+});

@@ -1,6 +1,9 @@
 // Imports nothing of the server, so the screen and browser tests use it too.
 import {randomUUID} from 'node:crypto';
 
+// Taken now: the screen tests go on to replace it with the phone's network.
+const {fetch} = global;
+
 /**
  * Calls the API. `request` gives `{status, headers, body}` whatever happens;
  * `get`, `post` and the rest give the body, and throw unless it is a success.

@@ -60,7 +60,6 @@ export function signOut() {
   const session = currentSession();
   if (session) {
     sendJson('DELETE', '/auth/session', {
-      token: session.accessToken,
       body: {refreshToken: session.refreshToken},
     }).catch(() => {});
   }

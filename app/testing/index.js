@@ -1,0 +1,17 @@
+export {jpeg} from '../../server/testing/pictures';
+export {createAccount, uniqueName} from './accounts';
+export {storedValues} from './mocks/asyncStorage';
+export {files} from './mocks/fileAccess';
+export {keychainEntries} from './mocks/keychain';
+export {network} from './network';
+export {photoOnPhone, willPick} from './photos';
+export {
+  currentRoute,
+  navigate,
+  renderApp,
+  renderHookSignedIn,
+  renderScreen,
+  renderSignedIn,
+  restartApp,
+  switchAccount,
+} from './render';

@@ -1,0 +1,29 @@
+const listeners = new Set();
+let configuration;
+let connected = true;
+
+function announce() {
+  listeners.forEach(listener =>
+    listener({isConnected: connected, isInternetReachable: connected}),
+  );
+  if (connected) {
+    configuration?.reachabilityTest({ok: true, status: 200});
+  }
+}
+
+export function setConnected(value) {
+  connected = value;
+  announce();
+}
+
+export default {
+  configure: jest.fn(value => {
+    configuration = value;
+  }),
+  refresh: async () => announce(),
+  addEventListener(listener) {
+    listeners.add(listener);
+    announce();
+    return () => listeners.delete(listener);
+  },
+};

@@ -9,7 +9,7 @@ import {
   MAX_RIDE_POINTS,
   measureRide,
   metresBetween,
-  rideSchema,
+  newRideSchema,
   sampleTrace,
   writePoint,
 } from './index.js';
@@ -131,7 +131,7 @@ describe('a ride as sent', () => {
   const sent = (...points) => ({points: points.map(writePoint)});
 
   test('needs no points, and lasts from start to end by default', () => {
-    assert.equal(rideSchema.parse(ride()).durationSec, 3600);
+    assert.equal(newRideSchema.parse(ride()).durationSec, 3600);
   });
 
   const refusals = [
@@ -148,7 +148,7 @@ describe('a ride as sent', () => {
   ];
   for (const [field, changes] of refusals) {
     test(`is refused once, at ${field}`, () => {
-      const {issues} = rideSchema.safeParse(ride(changes)).error;
+      const {issues} = newRideSchema.safeParse(ride(changes)).error;
       assert.deepEqual(
         issues.map(issue => issue.path.join('.')),
         [field],
@@ -176,7 +176,7 @@ const gpxPoints = gpx =>
 test('real tracks give their lengths', {skip: !existsSync(tracks)}, () => {
   for (const track of parse(readTrack('expected.csv'), {columns: true})) {
     const sent = gpxPoints(readTrack(track.file));
-    const {points} = rideSchema.parse({
+    const {points} = newRideSchema.parse({
       startedAt: sent[0].t,
       endedAt: sent.at(-1).t,
       points: sent,

@@ -11,7 +11,7 @@ const CLOCK_SLACK_MS = 24 * 60 * 60 * 1000;
 const between = (min, max, error) =>
   z.number({error}).min(min, error).max(max, error);
 
-const pointSchema = z.object(
+export const ridePointSchema = z.object(
   {
     lat: between(-90, 90, 'A latitude is a number from -90 to 90.'),
     lng: between(-180, 180, 'A longitude is a number from -180 to 180.'),
@@ -66,7 +66,7 @@ const readRide = (ride, context) => {
 
   const points = [];
   for (const [index, input] of ride.points.entries()) {
-    const {data, error} = pointSchema.safeParse(input);
+    const {data, error} = ridePointSchema.safeParse(input);
     if (error) {
       const [{path, message}] = error.issues;
       return refuse(['points', index, ...path], message);
@@ -85,10 +85,8 @@ const readRide = (ride, context) => {
   };
 };
 
-const {$schema, ...pointDocumentation} = z.toJSONSchema(pointSchema);
-
 /** A ride as sent; it comes out with its points' times in milliseconds. */
-export const rideSchema = z
+export const newRideSchema = z
   .object({
     horseId: idSchema.nullish(),
     startedAt: instantSchema,
@@ -97,10 +95,11 @@ export const rideSchema = z
       .nullish()
       .describe('Time on the clock, without pauses. Default: start to end.'),
     points: z
-      .array(z.unknown().meta(pointDocumentation), {
+      .array(z.unknown(), {
         error: 'Give the ride’s points as a list, which may be empty.',
       })
-      .max(MAX_RIDE_POINTS, TOO_MANY_POINTS),
+      .max(MAX_RIDE_POINTS, TOO_MANY_POINTS)
+      .describe('RidePoint objects, in time order.'),
   })
   .transform(readRide);
 

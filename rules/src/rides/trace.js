@@ -1,3 +1,9 @@
+import polyline from '@mapbox/polyline';
+
+/** Points enough for a map, and for a thumbnail in a list. */
+export const TRACE_POINTS = 1500;
+export const OUTLINE_POINTS = 80;
+
 /**
  * A ride's lines for drawing: one list of `[lat, lng]` a segment, from at most
  * `limit` evenly spread points. Its cost does not grow with the ride.
@@ -17,3 +23,7 @@ export const sampleTrace = (points, limit) => {
   }
   return lines;
 };
+
+/** Lines travel and are stored as encoded polylines. */
+export const encodeTrace = lines => lines.map(line => polyline.encode(line));
+export const decodeTrace = lines => lines.map(line => polyline.decode(line));

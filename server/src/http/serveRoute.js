@@ -83,7 +83,7 @@ export const serveRoute = (route, services) => async (request, response) => {
 
   response.status(successStatus(route));
   if (route.send) {
-    route.send(response, result);
+    await route.send(response, result, context);
   } else if (route.response) {
     response.json(result);
   } else {

@@ -1,1 +1,88 @@
-export const people = {routes: []};
+import {z} from 'zod';
+import {cursorOf, pageOf, timePageQuery} from '../../http/paging.js';
+import {TEXT_LIMITS, idSchema, text, wholeNumber} from '../../rules.js';
+import {personSchema} from '../accounts/schemas.js';
+import {listBlocked, listFollowers, listFollowing} from './lists.js';
+import {
+  block,
+  follow,
+  removeRelations,
+  unblock,
+  unfollow,
+} from './relations.js';
+import {searchPeople} from './search.js';
+
+const listedPerson = personSchema.extend({
+  following: z.boolean().describe('Whether you follow this account'),
+});
+
+const relatedPeople = pageOf(listedPerson.extend({since: z.iso.datetime()}));
+
+const routes = [
+  {
+    method: 'GET',
+    path: '/users',
+    summary:
+      'Search people by name or handle; without a query, the newest accounts',
+    query: z.object({
+      q: text(TEXT_LIMITS.name).optional(),
+      cursor: cursorOf(wholeNumber(0, 4), idSchema),
+    }),
+    response: pageOf(
+      listedPerson.extend({rank: z.int().describe('Higher is a closer match')}),
+    ),
+    handle: ({db, viewer, query}) => searchPeople(db, viewer.id, query),
+  },
+  {
+    method: 'PUT',
+    path: '/users/:id/follow',
+    summary: 'Follow an account',
+    handle: ({db, viewer, params}) => follow(db, viewer.id, params.id),
+  },
+  {
+    method: 'DELETE',
+    path: '/users/:id/follow',
+    summary: 'Stop following an account',
+    handle: ({db, viewer, params}) => unfollow(db, viewer.id, params.id),
+  },
+  {
+    method: 'GET',
+    path: '/users/:id/followers',
+    summary: 'Who follows an account, latest first',
+    query: timePageQuery,
+    response: relatedPeople,
+    handle: ({db, viewer, params, query}) =>
+      listFollowers(db, viewer.id, params.id, query.cursor),
+  },
+  {
+    method: 'GET',
+    path: '/users/:id/following',
+    summary: 'Whom an account follows, latest first',
+    query: timePageQuery,
+    response: relatedPeople,
+    handle: ({db, viewer, params, query}) =>
+      listFollowing(db, viewer.id, params.id, query.cursor),
+  },
+  {
+    method: 'PUT',
+    path: '/users/:id/block',
+    summary: 'Block an account, which ends follows both ways',
+    handle: ({db, viewer, params}) => block(db, viewer.id, params.id),
+  },
+  {
+    method: 'DELETE',
+    path: '/users/:id/block',
+    summary: 'Unblock an account',
+    handle: ({db, viewer, params}) => unblock(db, viewer.id, params.id),
+  },
+  {
+    method: 'GET',
+    path: '/users/me/blocks',
+    summary: 'The accounts that you have blocked, latest first',
+    query: timePageQuery,
+    response: relatedPeople,
+    handle: ({db, viewer, query}) => listBlocked(db, viewer.id, query.cursor),
+  },
+];
+
+export const people = {routes, onAccountDeleted: removeRelations};

@@ -1,0 +1,88 @@
+// Follows and blocks. An account's follows change under its own lock, and a
+// block takes the locks of both accounts, so no follow can slip past a block.
+import {lock, raw, sql} from '../../db/sql.js';
+import {conflict, found, invalid} from '../../errors.js';
+import {requireVisibleUser} from '../visibility/policy.js';
+
+export const MAX_FOLLOWS = 10_000;
+
+const lockFollowsOf = (db, userId) => lock(db, `follows:${userId}`);
+
+/** Makes the other account's deletion wait for this transaction, or answers 404. */
+const holdOtherAccount = async (db, userId) =>
+  found(
+    await db.one(
+      sql`select from users where id = ${userId} and not deleted for share`,
+    ),
+    'profile',
+  );
+
+/** SQL: the viewer follows the account in `column`. */
+export const isFollowing = (viewerId, column) => sql`
+  exists (select from follows where follower_id = ${viewerId} and followee_id = ${raw(
+  column,
+)})`;
+
+export async function follow(db, viewerId, userId) {
+  if (userId === viewerId) {
+    throw invalid(undefined, 'You cannot follow yourself.');
+  }
+  await lockFollowsOf(db, viewerId);
+  await holdOtherAccount(db, userId);
+  await requireVisibleUser(db, viewerId, userId);
+  const {others} = await db.one(sql`
+    select count(*)::int as others from follows
+    where follower_id = ${viewerId} and followee_id <> ${userId}`);
+  if (others >= MAX_FOLLOWS) {
+    throw conflict(
+      `You follow ${MAX_FOLLOWS.toLocaleString(
+        'en',
+      )} accounts, which is the limit. Unfollow one first.`,
+      {code: 'follow_limit'},
+    );
+  }
+  await db.run(sql`
+    insert into follows (follower_id, followee_id) values (${viewerId}, ${userId})
+    on conflict do nothing`);
+}
+
+export async function unfollow(db, viewerId, userId) {
+  await requireVisibleUser(db, viewerId, userId);
+  await db.run(
+    sql`delete from follows where follower_id = ${viewerId} and followee_id = ${userId}`,
+  );
+}
+
+/** Works on someone who has blocked you too: your block must outlast theirs. */
+export async function block(db, viewerId, userId) {
+  if (userId === viewerId) {
+    throw invalid(undefined, 'You cannot block yourself.');
+  }
+  for (const id of [viewerId, userId].sort()) {
+    await lockFollowsOf(db, id);
+  }
+  await holdOtherAccount(db, userId);
+  await db.run(sql`
+    insert into blocks (blocker_id, blocked_id) values (${viewerId}, ${userId})
+    on conflict do nothing`);
+  await db.run(sql`
+    delete from follows
+    where follower_id = ${viewerId} and followee_id = ${userId}
+      or follower_id = ${userId} and followee_id = ${viewerId}`);
+}
+
+export async function unblock(db, viewerId, userId) {
+  await holdOtherAccount(db, userId);
+  await db.run(
+    sql`delete from blocks where blocker_id = ${viewerId} and blocked_id = ${userId}`,
+  );
+}
+
+export async function removeRelations(db, userId) {
+  await db.run(
+    sql`delete from follows where follower_id = ${userId} or followee_id = ${userId}`,
+  );
+  await db.run(
+    sql`delete from blocks where blocker_id = ${userId} or blocked_id = ${userId}`,
+  );
+}

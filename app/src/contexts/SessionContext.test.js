@@ -67,7 +67,7 @@ test('signing out drops the cache, and keeps unsent work for that account alone'
 test('a deleted account leaves nothing on the phone', async () => {
   const {app} = await openApp();
   await app.current.storage.kept.set('note', 'Unsent');
-  await app.current.storage.files.keep(await photoOnPhone());
+  await app.current.storage.files.keep(await photoOnPhone(), 'draft');
 
   await act(() => app.current.forgetAccount());
 

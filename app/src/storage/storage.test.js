@@ -35,7 +35,10 @@ describe('account storage', () => {
   });
 
   test('finds a kept file by name after the app’s folder has moved', async () => {
-    const name = await accountStorage(user).files.keep(await photoOnPhone());
+    const name = await accountStorage(user).files.keep(
+      await photoOnPhone(),
+      'draft',
+    );
     const moved = jest.replaceProperty(Dirs, 'DocumentDir', '/moved');
 
     expect(accountStorage(user).files.uriOf(name)).toMatch(

@@ -1,3 +1,12 @@
+import {removeDraft} from '../../compose/drafts';
+import {sendPost} from '../../compose/sendPost';
+
 export const postKind = {
-  send: (post, {id, api}) => api.post('/posts', post, {idempotencyKey: id}),
+  send: (draft, context) =>
+    sendPost(
+      draft,
+      body => context.api.post('/posts', body, {idempotencyKey: context.id}),
+      context,
+    ),
+  cleanUp: (_draft, {id, storage}) => removeDraft(storage, id),
 };

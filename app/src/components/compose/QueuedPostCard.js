@@ -1,0 +1,117 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button, Card, Icon, Text} from '..';
+import {useOnline} from '../../hooks/useOnline';
+import {errorMessage} from '../../i18n';
+import {radii, spacing} from '../../theme';
+import {DraftPhoto} from './DraftPhoto';
+import {ProgressBar} from './ProgressBar';
+
+const ICONS = {waiting: Clock, sending: CloudUpload, refused: CircleAlert};
+
+export const QueuedPostCard = ({item, onRetry, onEdit, onDiscard}) => {
+  const {t} = useTranslation();
+  const {status, payload: draft} = item;
+  const refused = status === 'refused';
+  const tone = refused ? 'danger' : 'main';
+  const excerpt = draft.text.trim() || draft.externalLink;
+
+  return (
+    <Card dashed testID="queued-post" style={styles.card}>
+      <View style={styles.summary}>
+        {draft.photos.length > 0 && (
+          <DraftPhoto photo={draft.photos[0]} style={styles.photo} />
+        )}
+        <View style={styles.texts}>
+          <View style={styles.heading}>
+            <Icon
+              icon={ICONS[status]}
+              size={16}
+              strokeWidth={2.5}
+              tone={tone}
+            />
+            <Text variant="row" tone={tone} style={styles.texts}>
+              {t(`compose.queued.${status}`)}
+            </Text>
+            {draft.photos.length > 0 && (
+              <Text variant="caption" tone="muted">
+                {t('compose.queued.photos', {count: draft.photos.length})}
+              </Text>
+            )}
+          </View>
+          {Boolean(excerpt) && (
+            <Text variant="small" tone="long" numberOfLines={2}>
+              {excerpt}
+            </Text>
+          )}
+        </View>
+      </View>
+
+      {refused && (
+        <Text role="alert" variant="chip" tone="danger">
+          {errorMessage(item.error)}
+        </Text>
+      )}
+      <View style={styles.footer}>
+        {!refused && <Outlook item={item} />}
+        <Button
+          small
+          variant="plain"
+          tone="danger"
+          title={t('common.discard')}
+          onPress={onDiscard}
+          style={styles.discard}
+        />
+        {status !== 'sending' && (
+          <Button
+            small
+            variant="quiet"
+            title={t('common.retry')}
+            onPress={onRetry}
+          />
+        )}
+        {refused && <Button small title={t('common.edit')} onPress={onEdit} />}
+      </View>
+    </Card>
+  );
+};
+
+const Outlook = ({item}) => {
+  const {t} = useTranslation();
+  const online = useOnline();
+  if (item.status === 'sending') {
+    return (
+      <ProgressBar
+        label={t('compose.queued.sending')}
+        progress={item.progress}
+        style={styles.outlook}
+      />
+    );
+  }
+  const onlineOutlook = item.delay ? 'willRetry' : 'soon';
+  return (
+    <Text variant="caption" tone="muted" style={styles.outlook}>
+      {t(`compose.queued.${online ? onlineOutlook : 'whenOnline'}`)}
+    </Text>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.md},
+  summary: {flexDirection: 'row', gap: spacing.md},
+  photo: {width: 56, height: 56, borderRadius: radii.photo},
+  texts: {flex: 1, gap: 2},
+  heading: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
+  outlook: {flexGrow: 1, flexBasis: 88},
+  discard: {paddingHorizontal: spacing.sm},
+});

@@ -13,6 +13,7 @@ export const ModalHeader = ({title, action, onCancel}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const stacked = useWindowDimensions().fontScale > STACK_ABOVE_FONT_SCALE;
+  const side = [styles.side, !stacked && styles.equalSide];
   const heading = (
     <Text
       centred
@@ -26,7 +27,7 @@ export const ModalHeader = ({title, action, onCancel}) => {
 
   return (
     <View style={[styles.header, stacked && styles.stacked]}>
-      <View style={styles.side}>
+      <View style={side}>
         <Button
           variant="plain"
           tone="muted"
@@ -35,7 +36,7 @@ export const ModalHeader = ({title, action, onCancel}) => {
         />
       </View>
       {!stacked && heading}
-      <View style={[styles.side, styles.end]}>{action}</View>
+      <View style={[side, styles.end]}>{action}</View>
       {stacked && heading}
     </View>
   );
@@ -50,7 +51,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.formGutter,
   },
-  side: {flexGrow: 1, minWidth: 88, alignItems: 'flex-start'},
+  side: {flexGrow: 1, alignItems: 'flex-start'},
+  equalSide: {flexBasis: 96},
   end: {alignItems: 'flex-end'},
   title: {flexShrink: 1},
   stacked: {flexWrap: 'wrap'},

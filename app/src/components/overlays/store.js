@@ -1,12 +1,12 @@
 import {create} from 'zustand';
 
 /**
- * `sheets` are the ids of those open, topmost last, and `leaving` counts those
- * still sliding away.
+ * `sheets` are the ids of those open, topmost last, and `leaving` holds a timer
+ * for each that is still sliding away.
  */
 export const useOverlays = create(() => ({
   sheets: [],
-  leaving: 0,
+  leaving: [],
   dialog: null,
   toast: null,
 }));

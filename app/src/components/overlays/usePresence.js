@@ -6,8 +6,15 @@ const ENTER_MS = 240;
 const EXIT_MS = 160;
 const NATIVE_DISMISSAL_MS = 60;
 
-const countLeaving = change =>
-  useOverlays.setState(({leaving}) => ({leaving: leaving + change}));
+function holdOthersBack(onGone) {
+  const timer = setTimeout(() => {
+    useOverlays.setState(({leaving}) => ({
+      leaving: leaving.filter(other => other !== timer),
+    }));
+    onGone();
+  }, EXIT_MS + NATIVE_DISMISSAL_MS);
+  useOverlays.setState(({leaving}) => ({leaving: [...leaving, timer]}));
+}
 
 /**
  * Keeps a sheet presented while it slides away, and holds a new one back until
@@ -16,25 +23,19 @@ const countLeaving = change =>
 export function usePresence(visible, onClosed) {
   const [presented, setPresented] = useState(false);
   const [progress] = useState(() => new Animated.Value(0));
-  const mustWait = useOverlays(({leaving}) => visible && leaving > 0);
+  const mustWait = useOverlays(({leaving}) => visible && leaving.length > 0);
   const notifyClosed = useEffectEvent(() => onClosed?.());
   const open = visible && presented;
 
   useLayoutEffect(() => {
     if (open) {
-      return () => {
-        countLeaving(1);
-        setTimeout(() => {
-          countLeaving(-1);
-          notifyClosed();
-        }, EXIT_MS + NATIVE_DISMISSAL_MS);
-      };
+      return () => holdOthersBack(() => notifyClosed());
     }
   }, [open]);
 
   useEffect(() => {
     // Read afresh: another sheet may have begun to leave in this same commit.
-    if (visible && useOverlays.getState().leaving === 0) {
+    if (visible && useOverlays.getState().leaving.length === 0) {
       setPresented(true);
     }
   }, [visible, mustWait]);

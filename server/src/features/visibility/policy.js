@@ -3,12 +3,15 @@
 import {raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 
+/** The accounts that the viewer has blocked, and those that have blocked the viewer. */
+export const blockedAccounts = viewerId => sql`
+  select blocked_id from blocks where blocker_id = ${viewerId}
+  union all
+  select blocker_id from blocks where blocked_id = ${viewerId}`;
+
 /** Neither the viewer nor the account in `column` has blocked the other. */
-export const notBlocked = (viewerId, column) => sql`
-  ${raw(column)} not in (
-    select blocked_id from blocks where blocker_id = ${viewerId}
-    union all
-    select blocker_id from blocks where blocked_id = ${viewerId})`;
+export const notBlocked = (viewerId, column) =>
+  sql`${raw(column)} not in (${blockedAccounts(viewerId)})`;
 
 export const canSeeUser = (viewerId, user) =>
   sql`not ${raw(user)}.deleted and ${notBlocked(viewerId, `${user}.id`)}`;
@@ -32,6 +35,13 @@ export const canSeePost = (viewerId, post) => sql`
   viewerId,
   `${post}.group_id`,
 )})`;
+
+/** Among the comments of a post that the viewer can see. */
+export const canSeeComment = (viewerId, comment) =>
+  sql`not ${raw(comment)}.hidden and ${notBlocked(
+    viewerId,
+    `${comment}.author_id`,
+  )}`;
 
 /** The account's `{id, type}`, or 404 when it is deleted, blocked or unknown. */
 export const requireVisibleUser = async (db, viewerId, userId) =>

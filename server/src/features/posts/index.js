@@ -1,1 +1,125 @@
-export const posts = {routes: []};
+import {z} from 'zod';
+import {pageOf, timePageQuery} from '../../http/paging.js';
+import {
+  idSchema,
+  newCommentSchema,
+  newPostSchema,
+  postChangesSchema,
+} from '../../rules.js';
+import {addComment, deleteComment, listComments} from './comments.js';
+import {listGroupPosts, listHorsePosts, listUserPosts} from './lists.js';
+import {loadPost} from './read.js';
+import {commentSchema, likeSchema, postSchema} from './schemas.js';
+import {
+  createPost,
+  deletePost,
+  editPost,
+  removeAllBy,
+  setLiked,
+} from './write.js';
+
+const routes = [
+  {
+    method: 'POST',
+    path: '/posts',
+    summary: 'Publish a post, or a group’s news',
+    creates: true,
+    keyLastsWith: 'posts',
+    body: newPostSchema,
+    response: postSchema,
+    handle: ({db, viewer, body}) => createPost(db, viewer.id, body),
+  },
+  {
+    method: 'GET',
+    path: '/posts/:id',
+    summary: 'A post',
+    response: postSchema,
+    handle: ({db, viewer, params}) => loadPost(db, viewer.id, params.id),
+  },
+  {
+    method: 'PATCH',
+    path: '/posts/:id',
+    summary: 'Edit your post; it keeps its place',
+    body: postChangesSchema,
+    response: postSchema,
+    handle: ({db, viewer, params, body}) =>
+      editPost(db, viewer.id, params.id, body),
+  },
+  {
+    method: 'DELETE',
+    path: '/posts/:id',
+    summary: 'Delete your post, with its photos and comments',
+    handle: ({db, viewer, params}) => deletePost(db, viewer.id, params.id),
+  },
+  {
+    method: 'PUT',
+    path: '/posts/:id/like',
+    summary: 'Like a post',
+    response: likeSchema,
+    handle: ({db, viewer, params}) => setLiked(db, viewer.id, params.id, true),
+  },
+  {
+    method: 'DELETE',
+    path: '/posts/:id/like',
+    summary: 'Take a like back',
+    response: likeSchema,
+    handle: ({db, viewer, params}) => setLiked(db, viewer.id, params.id, false),
+  },
+  {
+    method: 'GET',
+    path: '/posts/:id/comments',
+    summary: 'A post’s comments, oldest first',
+    query: timePageQuery,
+    response: pageOf(commentSchema),
+    handle: ({db, viewer, params, query}) =>
+      listComments(db, viewer.id, params.id, query),
+  },
+  {
+    method: 'POST',
+    path: '/posts/:id/comments',
+    summary: 'Comment on a post',
+    creates: true,
+    body: newCommentSchema,
+    response: commentSchema,
+    handle: ({db, viewer, params, body}) =>
+      addComment(db, viewer.id, params.id, body),
+  },
+  {
+    method: 'DELETE',
+    path: '/comments/:id',
+    summary: 'Remove your comment, or one on your post',
+    handle: ({db, viewer, params}) => deleteComment(db, viewer.id, params.id),
+  },
+  {
+    method: 'GET',
+    path: '/users/:id/posts',
+    summary:
+      'An account’s posts, newest first, perhaps only those with one horse',
+    query: timePageQuery.extend({
+      horseId: idSchema.or(z.literal('')).optional(),
+    }),
+    response: pageOf(postSchema),
+    handle: ({db, viewer, params, query}) =>
+      listUserPosts(db, viewer.id, params.id, query),
+  },
+  {
+    method: 'GET',
+    path: '/horses/:id/posts',
+    summary: 'Posts with this horse, newest first',
+    query: timePageQuery,
+    response: pageOf(postSchema),
+    handle: ({db, viewer, params, query}) =>
+      listHorsePosts(db, viewer.id, params.id, query),
+  },
+  {
+    method: 'GET',
+    path: '/groups/:id/posts',
+    summary: 'A group’s news, newest first; for its members',
+    query: timePageQuery,
+    response: pageOf(postSchema),
+    handle: ({db, viewer, params, query}) =>
+      listGroupPosts(db, viewer.id, params.id, query),
+  },
+];
+
+export const posts = {routes, onAccountDeleted: removeAllBy};

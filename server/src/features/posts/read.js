@@ -1,0 +1,94 @@
+import {empty, raw, sql} from '../../db/sql.js';
+import {found} from '../../errors.js';
+import {PAGE_SIZE, toPage} from '../../http/paging.js';
+import {personJson} from '../accounts/person.js';
+import {photoJson} from '../media/photos.js';
+import {blockedAccounts, canSeePost} from '../visibility/policy.js';
+
+/** A page and one row more. A literal, so that a prepared plan knows how few rows it needs. */
+export const PAGE_ROWS = raw(String(PAGE_SIZE + 1));
+
+const START = ['infinity', '0'];
+
+/** The rows past a `(createdAt, id)` cursor, in a list that runs newest first. */
+export const olderThan = ([createdAt, id] = START, columns) =>
+  sql`(${raw(columns)}) < (${createdAt}::text::timestamptz, ${id}::bigint)`;
+
+const photos = sql`
+  select json_agg(${photoJson(
+    'pp.media_key',
+    "'alt', pp.alt",
+  )} order by pp.position)
+  from post_photos pp where pp.post_id = p.id`;
+
+const horsePhoto = photoJson(
+  'h.photo_key',
+  "'focusX', h.photo_focus_x, 'focusY', h.photo_focus_y",
+);
+
+const horses = sql`
+  select json_agg((
+    select json_build_object('id', h.id::text, 'name', h.name, 'photo', ${horsePhoto})
+    from horses h where h.id = ph.horse_id) order by ph.position)
+  from post_horses ph where ph.post_id = p.id`;
+
+// The stored count, less the comments that a block keeps from this viewer.
+const commentCount = viewerId => sql`
+  p.comment_count - case when p.comment_count = 0 then 0 else (
+    select count(*)::int from comments c
+    where c.author_id = any (array(${blockedAccounts(
+      viewerId,
+    )})) and c.post_id = p.id and not c.hidden) end`;
+
+const selectPosts = viewerId => sql`
+  select p.id, p.author_id, p.text, p.external_link, p.link_domain, p.group_id,
+    p.created_at, p.edited_at, p.hidden, p.like_count,
+    ${commentCount(viewerId)} as comment_count,
+    p.like_count > 0 and (select true from likes where user_id = ${viewerId} and post_id = p.id) is true as liked,
+    (select ${personJson('u')} from users u where u.id = p.author_id) as author,
+    (${photos}) as photos,
+    (${horses}) as horses`;
+
+function toPost(row) {
+  row.photos ??= [];
+  row.horses ??= [];
+  row.mediaUrls = row.photos.map(photo => photo.url);
+  row.horseIds = row.horses.map(horse => horse.id);
+  return row;
+}
+
+const visiblePost = (viewerId, postId) =>
+  sql`from posts p where p.id = ${postId} and ${canSeePost(viewerId, 'p')}`;
+
+export const loadPost = async (db, viewerId, postId) =>
+  toPost(
+    found(
+      await db.one(
+        sql`${selectPosts(viewerId)} ${visiblePost(viewerId, postId)}`,
+      ),
+      'post',
+    ),
+  );
+
+/**
+ * The post's `{authorId}`, or 404. With `hold`, other writes to the post, and
+ * its deletion, wait until this transaction ends.
+ */
+export const requireVisiblePost = async (db, viewerId, postId, {hold} = {}) =>
+  found(
+    await db.one(
+      sql`select p.author_id ${visiblePost(viewerId, postId)} ${
+        hold ? sql`for no key update` : empty
+      }`,
+    ),
+    'post',
+  );
+
+/** One statement: `choice` picks up to `PAGE_ROWS` ids, and only those are filled in. */
+export async function pageOfPosts(db, viewerId, choice) {
+  const rows = await db.all(sql`
+    ${selectPosts(viewerId)}
+    from posts p where p.id = any (array(${choice}))
+    order by p.created_at desc, p.id desc`);
+  return toPage(rows.map(toPost));
+}

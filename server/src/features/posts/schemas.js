@@ -1,0 +1,45 @@
+import {z} from 'zod';
+import {personSchema} from '../accounts/schemas.js';
+import {photoSchema} from '../media/photos.js';
+
+export const likeSchema = z.object({liked: z.boolean(), likeCount: z.int()});
+
+export const postSchema = z
+  .object({
+    id: z.string(),
+    authorId: z.string(),
+    author: personSchema,
+    text: z.string(),
+    photos: z.array(photoSchema.extend({alt: z.string().nullable()})),
+    mediaUrls: z.array(z.string()),
+    horses: z.array(
+      z.object({
+        id: z.string(),
+        name: z.string(),
+        photo: photoSchema
+          .extend({focusX: z.number(), focusY: z.number()})
+          .nullable(),
+      }),
+    ),
+    horseIds: z.array(z.string()),
+    externalLink: z.string().nullable(),
+    linkDomain: z.string().nullable().describe('In punycode'),
+    groupId: z.string().nullable(),
+    createdAt: z.iso.datetime(),
+    editedAt: z.iso.datetime().nullable(),
+    ...likeSchema.shape,
+    commentCount: z.int().describe('Of the comments that you can see'),
+    hidden: z.boolean(),
+  })
+  .meta({id: 'Post'});
+
+export const commentSchema = z
+  .object({
+    id: z.string(),
+    postId: z.string(),
+    authorId: z.string(),
+    author: personSchema,
+    text: z.string(),
+    createdAt: z.iso.datetime(),
+  })
+  .meta({id: 'Comment'});

@@ -1,0 +1,81 @@
+import {REPORT_REASONS, TEXT_LIMITS, reportedKinds} from '@equestrian/rules';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  Banner,
+  Button,
+  Chip,
+  ChipRow,
+  FieldFrame,
+  FormField,
+  Text,
+  useToast,
+} from '..';
+import {useReportForm} from '../../hooks/moderation/useReportForm';
+import {errorMessage} from '../../i18n';
+import {SheetFrame} from '../overlays/SheetFrame';
+
+export const ReportSheet = ({target, answer, sheet}) => {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const [kind] = reportedKinds(target);
+  const {control, submit, isSubmitting, formError} = useReportForm(
+    target,
+    report => {
+      answer(report);
+      toast.show(t('moderation.report.sent'));
+    },
+  );
+  const {field, fieldState} = useController({control, name: 'reason'});
+
+  return (
+    <SheetFrame
+      {...sheet}
+      title={t(`moderation.report.title.${kind}`)}
+      footer={
+        <>
+          {formError && (
+            <Banner tone="danger" message={errorMessage(formError)} />
+          )}
+          <Button
+            title={t('moderation.report.send')}
+            loading={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }>
+      <Text tone="muted">
+        {t(
+          kind === 'reply'
+            ? 'moderation.report.replyNote'
+            : 'moderation.report.note',
+        )}
+      </Text>
+      <FieldFrame
+        label={t('moderation.report.reason')}
+        error={fieldState.error}>
+        <ChipRow
+          wrap
+          role="radiogroup"
+          aria-label={t('moderation.report.reason')}>
+          {REPORT_REASONS.map(reason => (
+            <Chip
+              key={reason}
+              title={t(`moderation.reasons.${reason}`)}
+              selected={reason === field.value}
+              onPress={() => field.onChange(reason)}
+            />
+          ))}
+        </ChipRow>
+      </FieldFrame>
+      <FormField
+        multiline
+        control={control}
+        name="details"
+        label={t('moderation.report.details')}
+        aside={t('common.optional')}
+        limit={TEXT_LIMITS.comment}
+      />
+    </SheetFrame>
+  );
+};

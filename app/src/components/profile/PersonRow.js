@@ -1,0 +1,65 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {Avatar, Divider, Text, Touchable} from '..';
+import {useSession} from '../../contexts/SessionContext';
+import {spacing} from '../../theme';
+import {FollowToggle} from './FollowToggle';
+import {personLine} from './personLine';
+
+/**
+ * Opens the person's profile, unless `onPress` replaces that or is null. Its
+ * `action` is by default Follow, when the record says whether you follow.
+ * `divided` draws a hairline above.
+ */
+export const PersonRow = ({
+  person,
+  subtitle = personLine(person),
+  action,
+  divided,
+  onPress,
+  style,
+}) => {
+  const navigation = useNavigation();
+  const isOwn = useSession().user.id === person.id;
+  const canFollow = !isOwn && person.following !== undefined;
+  const Box = onPress === null ? View : Touchable;
+  const target = onPress !== null && {
+    label: `${person.displayName}, ${subtitle}`,
+    onPress: onPress ?? (() => navigation.push('Profile', {userId: person.id})),
+  };
+
+  return (
+    <View>
+      {divided && <Divider />}
+      <View style={[styles.row, style]}>
+        <Box style={styles.person} {...target}>
+          <Avatar person={person} size={44} />
+          <View style={styles.texts}>
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {person.displayName}
+            </Text>
+            <Text variant="small" tone="muted" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          </View>
+        </Box>
+        {action ??
+          (canFollow && <FollowToggle person={person} style={styles.follow} />)}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  person: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  texts: {flex: 1},
+  // As wide for Follow as for Following, so that a tap moves nothing.
+  follow: {minWidth: 100, paddingHorizontal: spacing.md},
+});

@@ -1,1 +1,4 @@
-export {};
+export * from './changes.js';
+export * from './occurrences.js';
+export * from './repeats.js';
+export * from './schemas.js';

@@ -1,0 +1,129 @@
+// An event is a schedule with its details, and `exceptions`: one for each
+// occurrence that was done (`doneAt`), moved (`movedTo`), `skipped` or given
+// details of its own. An occurrence is named by its `scheduledAt`.
+import {
+  addDaysInZone,
+  addMs,
+  daysApartInZone,
+  isScheduledAt,
+  scheduledAfter,
+  scheduledTimes,
+} from './repeats.js';
+
+export const isOpen = ({done, skipped}) => !done && !skipped;
+
+export const exceptionAt = (event, scheduledAt) =>
+  event.exceptions.find(exception => exception.scheduledAt === scheduledAt);
+
+function toOccurrence({exceptions, stoppedAt, ...event}, exception) {
+  const {doneAt, movedTo, skipped = false, ...own} = exception;
+  return {
+    ...event,
+    ...own,
+    startAt: doneAt ?? movedTo ?? own.scheduledAt,
+    done: Boolean(doneAt),
+    skipped,
+  };
+}
+
+export function occurrenceAt(event, scheduledAt, offsetAt) {
+  const exception = exceptionAt(event, scheduledAt);
+  return exception || isScheduledAt(event, scheduledAt, offsetAt)
+    ? toOccurrence(event, exception ?? {scheduledAt})
+    : undefined;
+}
+
+/** A sold or deceased horse's repeats end at `stoppedAt`; what was done stays. */
+const isStopped = ({repeatWeeks, stoppedAt}, {done, startAt}) =>
+  Boolean(repeatWeeks && stoppedAt) && !done && startAt >= stoppedAt;
+
+const exceptionalOccurrences = event =>
+  event.exceptions
+    .map(exception => toOccurrence(event, exception))
+    .filter(occurrence => !isStopped(event, occurrence));
+
+function* regularOccurrences(event, from, offsetAt) {
+  const excepted = new Set(event.exceptions.map(each => each.scheduledAt));
+  for (const scheduledAt of scheduledTimes(event, from, offsetAt)) {
+    if (isStopped(event, {startAt: scheduledAt})) {
+      return;
+    }
+    if (!excepted.has(scheduledAt)) {
+      yield toOccurrence(event, {scheduledAt});
+    }
+  }
+}
+
+export const inTimeOrder = (a, b) =>
+  a.startAt === b.startAt ? a.id - b.id : a.startAt < b.startAt ? -1 : 1;
+
+/** The event's occurrences that start from `from` until just before `to`, in no order. */
+export function occurrencesBetween(event, from, to, offsetAt) {
+  const found = exceptionalOccurrences(event).filter(
+    ({startAt}) => startAt >= from && startAt < to,
+  );
+  for (const occurrence of regularOccurrences(event, from, offsetAt)) {
+    if (occurrence.startAt >= to) {
+      break;
+    }
+    found.push(occurrence);
+  }
+  return found;
+}
+
+/** The first occurrence at or after `from` that is neither done nor skipped. */
+export function nextOpenOccurrence(event, from, offsetAt) {
+  const [regular] = regularOccurrences(event, from, offsetAt);
+  return [...exceptionalOccurrences(event), ...(regular ? [regular] : [])]
+    .filter(occurrence => isOpen(occurrence) && occurrence.startAt >= from)
+    .sort(inTimeOrder)[0];
+}
+
+const lastDoneAt = event =>
+  event.exceptions
+    .flatMap(({doneAt}) => doneAt ?? [])
+    .sort()
+    .at(-1);
+
+/**
+ * The vet or farrier visit that the horse is waiting for, whether or not its
+ * day has passed. A visit that took place settles every one missed before it.
+ */
+export function dueOccurrence(event, offsetAt) {
+  if (event.kind === 'training') {
+    return undefined;
+  }
+  const settled = event.repeatWeeks && lastDoneAt(event);
+  const from = settled ? addMs(settled, 1) : eventSpan(event).firstAt;
+  return nextOpenOccurrence(event, from, offsetAt);
+}
+
+/** Bounds on when the event's occurrences start. `lastAt` is null when it never ends. */
+export function eventSpan({startAt, repeatWeeks, repeatUntil, exceptions}) {
+  const times = [
+    startAt,
+    repeatUntil ?? startAt,
+    ...exceptions.map(each => each.doneAt ?? each.movedTo ?? each.scheduledAt),
+  ].sort();
+  return {
+    firstAt: times[0],
+    lastAt: repeatWeeks && !repeatUntil ? null : times.at(-1),
+  };
+}
+
+/**
+ * For the latest visit of a series, when it took place on another day than
+ * planned: the change that restores a full interval, as `{from, startAt}`.
+ */
+export function shiftAfter(event, scheduledAt, offsetAt) {
+  const {repeatWeeks, timeZone, stoppedAt} = event;
+  const doneAt = exceptionAt(event, scheduledAt)?.doneAt;
+  if (!repeatWeeks || stoppedAt || !doneAt || doneAt !== lastDoneAt(event)) {
+    return undefined;
+  }
+  const from = scheduledAfter(event, scheduledAt, offsetAt);
+  const late = daysApartInZone(scheduledAt, doneAt, timeZone, offsetAt);
+  return from && late !== 0
+    ? {from, startAt: addDaysInZone(from, late, timeZone, offsetAt)}
+    : undefined;
+}

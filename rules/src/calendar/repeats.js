@@ -1,0 +1,80 @@
+// The dates of a series, by arithmetic alone. The caller supplies
+// `offsetAt(timeZone, ms)`, the zone's offset from UTC in milliseconds, so
+// nothing here needs `Intl`, which is slow everywhere and partial on the phone.
+
+const DAY_MS = 86_400_000;
+const WEEK_MS = 7 * DAY_MS;
+
+/** The offset at `ms`, from a zone's `[[since, offset], …]` in time order. */
+export const offsetFrom = (clockChanges, ms) =>
+  (clockChanges.findLast(([since]) => since <= ms) ?? clockChanges[0])[1];
+
+/** What the zone's clocks read at an instant, as if that were UTC. */
+function wallTime(instant, timeZone, offsetAt) {
+  const ms = Date.parse(instant);
+  return ms + offsetAt(timeZone, ms);
+}
+
+// As in RFC 5545: a time that happens twice means the first, and one that the
+// clocks jump over moves forward with them.
+function instantOf(wall, timeZone, offsetAt) {
+  const before = offsetAt(timeZone, wall - DAY_MS);
+  const after = offsetAt(timeZone, wall + DAY_MS);
+  const holds = offset => offsetAt(timeZone, wall - offset) === offset;
+  const offset = holds(before) || !holds(after) ? before : after;
+  return new Date(wall - offset).toISOString();
+}
+
+/** The same time on the zone's clocks, a number of days later. */
+export const addDaysInZone = (instant, days, timeZone, offsetAt) =>
+  days === 0
+    ? instant
+    : instantOf(
+        wallTime(instant, timeZone, offsetAt) + days * DAY_MS,
+        timeZone,
+        offsetAt,
+      );
+
+/** How many calendar days `later` is after `earlier`, in the zone. */
+export const daysApartInZone = (earlier, later, timeZone, offsetAt) =>
+  Math.floor(wallTime(later, timeZone, offsetAt) / DAY_MS) -
+  Math.floor(wallTime(earlier, timeZone, offsetAt) / DAY_MS);
+
+/** Yields each time that the event is scheduled for, at or after `from`. */
+export function* scheduledTimes(event, from, offsetAt) {
+  const {startAt, repeatWeeks, repeatUntil, timeZone} = event;
+  if (!repeatWeeks) {
+    if (startAt >= from) {
+      yield startAt;
+    }
+    return;
+  }
+  const elapsed = Date.parse(from) - Date.parse(startAt);
+  const first = Math.max(0, Math.floor(elapsed / (repeatWeeks * WEEK_MS)));
+  for (let index = first; ; index += 1) {
+    const days = index * repeatWeeks * 7;
+    const time = addDaysInZone(startAt, days, timeZone, offsetAt);
+    if (repeatUntil && time >= repeatUntil) {
+      return;
+    }
+    if (time >= from) {
+      yield time;
+    }
+  }
+}
+
+export const isScheduledAt = (event, time, offsetAt) =>
+  scheduledTimes(event, time, offsetAt).next().value === time;
+
+export const addMs = (instant, ms) =>
+  new Date(Date.parse(instant) + ms).toISOString();
+
+export const scheduledAfter = (event, time, offsetAt) =>
+  scheduledTimes(event, addMs(time, 1), offsetAt).next().value;
+
+/** The scheduled time less than `days` away from `time`, if there is one. */
+export function scheduledNear(event, time, days, offsetAt) {
+  const reach = days * DAY_MS;
+  const near = scheduledAfter(event, addMs(time, -reach), offsetAt);
+  return near < addMs(time, reach) ? near : undefined;
+}

@@ -1,0 +1,84 @@
+import {z} from 'zod';
+import {idSchema, instantSchema, oneOf, wholeNumber} from '../common/fields.js';
+import {requiredText, text} from '../common/text.js';
+
+export const EVENT_KINDS = ['training', 'vet', 'farrier'];
+
+export const CALENDAR_LIMITS = {
+  title: 100,
+  notes: 2000,
+  durationMin: 24 * 60,
+  repeatWeeks: 52,
+  rangeYears: 5,
+  occurrences: 5000,
+  eventsPerHorse: 5000,
+  exceptionsPerEvent: 1000,
+  horsesPerVisit: 50,
+  calendarsPerRequest: 25,
+};
+
+/** Routine care, with the usual interval as a starting point. */
+export const EVENT_PRESETS = {
+  shoeing: {kind: 'farrier', durationMin: 60, repeatWeeks: 6},
+  vaccination: {kind: 'vet', durationMin: 30, repeatWeeks: 52},
+  worming: {kind: 'vet', durationMin: 15, repeatWeeks: 12},
+  dentist: {kind: 'vet', durationMin: 45, repeatWeeks: 52},
+};
+
+export const UNKNOWN_TIME_ZONE = 'Give a time zone such as Europe/London.';
+
+const flag = z.boolean({error: 'Give true or false.'}).optional();
+
+const notes = text(CALENDAR_LIMITS.notes)
+  .nullable()
+  .transform(value => value ?? '')
+  .optional();
+
+const eventFields = z.object({
+  kind: oneOf(EVENT_KINDS),
+  title: requiredText(CALENDAR_LIMITS.title, 'Give the event a title.'),
+  startAt: instantSchema,
+  durationMin: wholeNumber(1, CALENDAR_LIMITS.durationMin),
+  notes,
+  repeatWeeks: wholeNumber(1, CALENDAR_LIMITS.repeatWeeks).nullish(),
+  // Whether the zone exists is the server's to say: a phone's list may be older.
+  timeZone: z
+    .string({error: UNKNOWN_TIME_ZONE})
+    .regex(/^[a-z][\w+/-]{0,63}$/i, UNKNOWN_TIME_ZONE)
+    .nullish(),
+  done: flag.describe('Of the first occurrence'),
+});
+
+const allHorses = flag.describe('Also for the other horses of the visit');
+
+export const newEventSchema = eventFields.extend({
+  withHorseIds: z
+    .array(idSchema, {error: 'Give a list of horse ids.'})
+    .max(
+      CALENDAR_LIMITS.horsesPerVisit - 1,
+      `One visit takes at most ${CALENDAR_LIMITS.horsesPerVisit} horses.`,
+    )
+    .optional(),
+});
+
+export const eventChangesSchema = eventFields.partial().extend({
+  from: instantSchema
+    .optional()
+    .describe('The scheduledAt of the first occurrence to change'),
+  allHorses,
+});
+
+export const occurrenceChangesSchema = z
+  .object({
+    done: flag,
+    skipped: flag,
+    startAt: instantSchema.optional(),
+    notes,
+    allHorses,
+  })
+  .refine(({done, skipped}) => !(done && skipped), {
+    path: ['skipped'],
+    error: 'An event cannot be both done and skipped.',
+  });
+
+export const shiftSchema = z.object({scheduledAt: instantSchema, allHorses});

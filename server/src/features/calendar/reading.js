@@ -1,0 +1,57 @@
+import {sql} from '../../db/sql.js';
+import {invalid} from '../../errors.js';
+import {CALENDAR_LIMITS, inTimeOrder, occurrencesBetween} from '../../rules.js';
+import {eventsJson, isoText, loadEvents} from './store.js';
+import {offsetAt, zonesOf} from './zones.js';
+
+/**
+ * A horse's occurrences from `from` until just before `to` (ISO strings in UTC),
+ * in time order, skipped ones included. The caller checks who owns the horse.
+ */
+export async function listOccurrences(db, horseId, {from, to}) {
+  const events = await loadEvents(
+    db,
+    sql`e.horse_id = ${horseId} and e.first_at < ${to} and (e.last_at is null or e.last_at >= ${from})`,
+  );
+  const occurrences = [];
+  for (const event of events) {
+    occurrences.push(...occurrencesBetween(event, from, to, offsetAt));
+    if (occurrences.length > CALENDAR_LIMITS.occurrences) {
+      throw invalid(
+        'to',
+        `This range holds more than ${CALENDAR_LIMITS.occurrences.toLocaleString(
+          'en',
+        )} occurrences. Ask for a shorter one.`,
+      );
+    }
+  }
+  return occurrences.sort(inTimeOrder);
+}
+
+/** Whole calendars, as the phone keeps them. Others' horses are left out. */
+export async function loadCalendars(db, ownerId, horseIds) {
+  const calendars = await db.all(sql`
+    select c.horse_id, c.revision, ${eventsJson(
+      sql`e.horse_id = c.horse_id`,
+    )} as events
+    from calendars c join horses h on h.id = c.horse_id
+    where h.owner_id = ${ownerId} and c.horse_id = any(${horseIds}::bigint[])
+    order by c.horse_id`);
+  return calendars.map(each => ({...each, zones: zonesOf(each.events)}));
+}
+
+/** For each of the owner's horses, its calendar's revision and the care it needs first. */
+export const listCare = async (db, ownerId) =>
+  (
+    await db.one(sql`
+      select coalesce(json_agg(item), '[]') as items from (
+        select c.horse_id::text as "horseId", c.revision, (
+          select json_build_object('id', e.id::text, 'kind', e.kind, 'title', e.title,
+            'startAt', ${isoText(sql`e.due_at`)})
+          from horse_events e
+          where e.horse_id = c.horse_id and e.due_at is not null and c.stopped_at is null
+          order by e.due_at, e.id limit 1) as due
+        from horses h join calendars c on c.horse_id = h.id
+        where h.owner_id = ${ownerId}
+        order by c.horse_id) item`)
+  ).items;

@@ -1,0 +1,7 @@
+import {colors} from '../../theme';
+
+export const KIND_COLORS = {
+  training: colors.brand,
+  vet: colors.success,
+  farrier: colors.amber,
+};

@@ -1,1 +1,87 @@
-export const rides = {routes: []};
+import {sql} from '../../db/sql.js';
+import {found} from '../../errors.js';
+import {timePageQuery} from '../../http/paging.js';
+import {newRideSchema} from '../../rules.js';
+import {readRideBody} from './readRideBody.js';
+import {
+  createRide,
+  deleteRide,
+  digestPoints,
+  getRide,
+  listRides,
+  pointsOf,
+} from './rides.js';
+import {ridePageSchema, rideQuery, rideSchema} from './schemas.js';
+
+// The points join the answer here, so the Idempotency-Key keeps no copy of them.
+const sendRide = async (response, ride, {db, query}) =>
+  response.json(
+    query.points === 'all'
+      ? {...ride, points: await pointsOf(db, ride.id)}
+      : ride,
+  );
+
+const routes = [
+  {
+    method: 'POST',
+    path: '/rides',
+    summary:
+      'Save a ride of up to 16 MB and 100,000 points. If its horse is gone it is saved without one.',
+    creates: true,
+    keyLastsWith: 'rides',
+    query: rideQuery,
+    readBody: readRideBody,
+    body: newRideSchema,
+    response: rideSchema,
+    prepare: ({body}) => digestPoints(body.points),
+    handle: ({db, viewer, body, prepared}) =>
+      createRide(db, viewer.id, body, prepared),
+    send: sendRide,
+  },
+  {
+    method: 'GET',
+    path: '/rides',
+    summary: 'Your rides, with or without a horse, newest first',
+    query: timePageQuery,
+    response: ridePageSchema,
+    handle: ({db, viewer, query}) =>
+      listRides(db, {userId: viewer.id, ...query}),
+  },
+  {
+    method: 'GET',
+    path: '/horses/:id/rides',
+    summary: 'The rides on one of your horses, newest first',
+    query: timePageQuery,
+    response: ridePageSchema,
+    async handle({db, viewer, params, query}) {
+      found(
+        await db.one(
+          sql`select id from horses where id = ${params.id} and owner_id = ${viewer.id}`,
+        ),
+        'horse',
+      );
+      return listRides(db, {userId: viewer.id, horseId: params.id, ...query});
+    },
+  },
+  {
+    method: 'GET',
+    path: '/rides/:id',
+    summary: 'One of your rides',
+    query: rideQuery,
+    response: rideSchema,
+    handle: ({db, viewer, params}) => getRide(db, viewer.id, params.id),
+    send: sendRide,
+  },
+  {
+    method: 'DELETE',
+    path: '/rides/:id',
+    summary: 'Delete one of your rides',
+    handle: ({db, viewer, params}) => deleteRide(db, viewer.id, params.id),
+  },
+];
+
+export const rides = {
+  routes,
+  onAccountDeleted: (db, userId) =>
+    db.run(sql`delete from rides where user_id = ${userId}`),
+};

@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme';
+import {Figure} from '../index';
+
+/** A row of figures, each under the label that its key names in `rides`. */
+export const Figures = ({figures, variant, columns}) => {
+  const {t} = useTranslation();
+  return (
+    <View style={[styles.row, !columns && styles.spaced]}>
+      {Object.entries(figures).map(([name, figure]) => (
+        <Figure
+          key={name}
+          label={t(`rides.${name}`)}
+          variant={variant}
+          style={columns && {minWidth: `${100 / columns}%`}}
+          {...figure}
+        />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.md,
+  },
+  spaced: {columnGap: spacing.sm},
+});

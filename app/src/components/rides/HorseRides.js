@@ -1,0 +1,19 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {RideList} from './RideList';
+
+/** A horse's Rides tab: a list that scrolls by itself, with an optional `header`. */
+export const HorseRides = ({horseId, header}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <RideList
+      horseId={horseId}
+      header={header}
+      emptyAction={{
+        title: t('rides.list.record'),
+        onPress: () => navigation.navigate('RideTab'),
+      }}
+    />
+  );
+};

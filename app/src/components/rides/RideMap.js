@@ -1,0 +1,23 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Config from 'react-native-config';
+import {GoogleTrace} from './GoogleTrace';
+import {PlainTrace} from './PlainTrace';
+
+// Google's map stops the app if it is shown without a key.
+const Trace = Config.GOOGLE_MAPS_API_KEY ? GoogleTrace : PlainTrace;
+
+/** Fills its parent with a route: one list of `[lat, lng]` for each segment. */
+export const RideMap = memo(props => {
+  const {t} = useTranslation();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('rides.route')}
+      style={StyleSheet.absoluteFill}>
+      <Trace {...props} />
+    </View>
+  );
+});

@@ -1,0 +1,34 @@
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {api} from '../../api';
+import {removeFromRideLists, rideKey, rideListKey} from '../../rides/rideCache';
+import {usePagedQuery} from '../usePagedQuery';
+
+const firstPage = ({pages, pageParams}) => ({
+  pages: pages.slice(0, 1),
+  pageParams: pageParams.slice(0, 1),
+});
+
+/** One horse's rides, or without `horseId` all of yours, with their `totals`. */
+export function useRides(horseId) {
+  const query = usePagedQuery({
+    queryKey: rideListKey(horseId),
+    path: horseId ? `/horses/${horseId}/rides` : '/rides',
+    meta: {persist: true, trim: firstPage},
+  });
+  return {...query, totals: query.data?.pages[0].totals};
+}
+
+export const useRide = rideId =>
+  useQuery({
+    queryKey: rideKey(rideId),
+    queryFn: ({signal}) =>
+      api.get(`/rides/${rideId}`, {params: {points: 'none'}, signal}),
+  });
+
+export function useDeleteRide() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: ride => api.delete(`/rides/${ride.id}`),
+    onSuccess: (_, ride) => removeFromRideLists(queryClient, ride),
+  });
+}

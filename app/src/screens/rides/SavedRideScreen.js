@@ -1,0 +1,58 @@
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  QueryState,
+  Screen,
+  ScreenHeader,
+  ScrollArea,
+  Text,
+  useConfirm,
+  useToast,
+} from '../../components';
+import {SavedRideCard} from '../../components/rides/SavedRideCard';
+import {useDeleteRide, useRide} from '../../hooks/rides/useRides';
+
+export const SavedRideScreen = ({navigation, route}) => {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const query = useRide(route.params.rideId);
+  const deletion = useDeleteRide();
+
+  const onDelete = async () => {
+    const confirmed = await confirm({
+      title: t('rides.delete.title'),
+      message: t('rides.delete.message'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (confirmed) {
+      deletion.mutate(query.data, {
+        onSuccess: () => navigation.goBack(),
+        onError: error => toast.error(error),
+      });
+    }
+  };
+
+  return (
+    <Screen>
+      <ScreenHeader back title={t('rides.saved.title')} />
+      <QueryState query={query}>
+        {ride => (
+          <ScrollArea>
+            <SavedRideCard ride={ride} />
+            <Text centred variant="small" tone="muted">
+              {t('rides.saved.private')}
+            </Text>
+            <Button
+              variant="danger"
+              title={t('rides.delete.action')}
+              loading={deletion.isPending}
+              onPress={onDelete}
+            />
+          </ScrollArea>
+        )}
+      </QueryState>
+    </Screen>
+  );
+};

@@ -1,0 +1,104 @@
+import {promisify} from 'node:util';
+import zlib from 'node:zlib';
+import {STORED_BYTES, spend} from '../../allowances.js';
+import {columnsAndValues, empty, sql} from '../../db/sql.js';
+import {forbidden, found, notFound} from '../../errors.js';
+import {PAGE_SIZE, toPage} from '../../http/paging.js';
+import {
+  OUTLINE_POINTS,
+  TRACE_POINTS,
+  encodeTrace,
+  isAccurate,
+  measureRide,
+  sampleTrace,
+  writePoint,
+} from '../../rules.js';
+import {canSeeHorse} from '../visibility/policy.js';
+
+const gzip = promisify(zlib.gzip);
+const gunzip = promisify(zlib.gunzip);
+
+const SUMMARY = sql`
+  id, user_id, horse_id, (select name from horses where id = horse_id) as horse_name,
+  started_at, ended_at, duration_sec, moving_sec, distance_m, outline`;
+
+/** The columns that follow from a ride's points, and their size as JSON. */
+export async function digestPoints(sentPoints) {
+  const points = sentPoints.filter(isAccurate);
+  const {distanceM, movingSec} = measureRide(points);
+  const json = JSON.stringify(points.map(writePoint));
+  return {
+    bytes: json.length,
+    distanceM,
+    movingSec: Math.round(movingSec),
+    outline: encodeTrace(sampleTrace(points, OUTLINE_POINTS)),
+    trace: encodeTrace(sampleTrace(points, TRACE_POINTS)),
+    points: await gzip(json, {level: zlib.constants.Z_BEST_SPEED}),
+  };
+}
+
+/** A ride may wait on the phone for days, so a horse that has gone is no error. */
+async function linkableHorseId(db, userId, horseId) {
+  const horse = await db.one(sql`
+    select id, owner_id from horses h
+    where id = ${horseId} and ${canSeeHorse(userId, 'h')} for key share`);
+  if (horse && horse.ownerId !== userId) {
+    throw forbidden('You can only save a ride to your own horse.', {
+      field: 'horseId',
+    });
+  }
+  return horse?.id;
+}
+
+export async function createRide(db, userId, ride, {bytes, ...measured}) {
+  await spend(db, STORED_BYTES, userId, bytes);
+  const horseId = await linkableHorseId(db, userId, ride.horseId ?? null);
+  return db.one(sql`
+    insert into rides ${columnsAndValues({
+      ...ride,
+      ...measured,
+      userId,
+      horseId,
+    })}
+    returning ${SUMMARY}, trace`);
+}
+
+export const getRide = async (db, userId, rideId) =>
+  found(
+    await db.one(
+      sql`select ${SUMMARY}, trace from rides where id = ${rideId} and user_id = ${userId}`,
+    ),
+    'ride',
+  );
+
+/** Empty once the ride is deleted, which a repeated POST can find. */
+export async function pointsOf(db, rideId) {
+  const ride = await db.one(sql`select points from rides where id = ${rideId}`);
+  return ride ? JSON.parse(await gunzip(ride.points)) : [];
+}
+
+/** Newest first, with the totals of the whole list. */
+export async function listRides(db, {userId, horseId, cursor}) {
+  const listed = horseId ? sql`horse_id = ${horseId}` : sql`true`;
+  const own = sql`user_id = ${userId} and ${listed}`;
+  const older = cursor
+    ? sql`and (started_at, id) < (${cursor[0]}, ${cursor[1]})`
+    : empty;
+  const rows = await db.all(sql`
+    select ${SUMMARY} from rides where ${own} ${older}
+    order by started_at desc, id desc limit ${PAGE_SIZE + 1}`);
+  const totals = await db.one(sql`
+    select count(*)::int as count, coalesce(sum(distance_m), 0) as distance_m,
+      coalesce(sum(duration_sec), 0) as duration_sec
+    from rides where ${own}`);
+  return {...toPage(rows, ride => [ride.startedAt, ride.id]), totals};
+}
+
+export async function deleteRide(db, userId, rideId) {
+  const deleted = await db.run(
+    sql`delete from rides where id = ${rideId} and user_id = ${userId}`,
+  );
+  if (!deleted) {
+    throw notFound('ride');
+  }
+}

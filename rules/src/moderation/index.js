@@ -12,6 +12,8 @@ export const REPORT_REASONS = [
   'other',
 ];
 
+export const REPORT_STATUSES = ['open', 'resolved'];
+
 /** The field that names each kind of thing that can be reported. */
 export const REPORT_TARGETS = {
   post: 'postId',

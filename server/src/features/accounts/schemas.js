@@ -23,5 +23,9 @@ export const userSchema = personSchema
     horseCount: z.int(),
     following: z.boolean(),
     moderator: z.boolean().optional().describe('Only on your own account'),
+    hidden: z
+      .boolean()
+      .optional()
+      .describe('Only on your own account: a moderator has hidden it'),
   })
   .meta({id: 'User'});

@@ -2,34 +2,29 @@ import {columnsAndValues, sql, updateRow} from '../../db/sql.js';
 import {conflict, found} from '../../errors.js';
 import {foldForSearch} from '../../rules.js';
 import {attachPicture} from '../media/photos.js';
+import {isFollowing} from '../people/relations.js';
 import {canSeeUser, isPublicPost, notBlocked} from '../visibility/policy.js';
 import {personColumns} from './person.js';
 
 /** A profile as the viewer sees it. Each count is of the list that the viewer would get. */
 export async function loadUser(db, viewerId, userId) {
-  const {moderator, ...user} = found(
+  const {moderator, hidden, ...user} = found(
     await db.one(sql`
-      select ${personColumns('u')}, u.bio, u.created_at, u.deleted, u.moderator,
-        (select count(*)::int from posts p where p.author_id = u.id and ${isPublicPost(
-          'p',
-        )}) as post_count,
-        (select count(*)::int from follows
-          where followee_id = u.id and ${notBlocked(
-            viewerId,
-            'follower_id',
-          )}) as follower_count,
-        (select count(*)::int from follows
-          where follower_id = u.id and ${notBlocked(
-            viewerId,
-            'followee_id',
-          )}) as following_count,
+      select ${personColumns('u')},
+        u.bio, u.created_at, u.deleted, u.moderator, u.hidden,
+        (select count(*)::int from posts p
+          where p.author_id = u.id and ${isPublicPost('p')}) as post_count,
+        (select count(*)::int from follows where followee_id = u.id
+          and ${notBlocked(viewerId, 'follower_id')}) as follower_count,
+        (select count(*)::int from follows where follower_id = u.id
+          and ${notBlocked(viewerId, 'followee_id')}) as following_count,
         (select count(*)::int from horses where owner_id = u.id) as horse_count,
-        exists (select from follows where follower_id = ${viewerId} and followee_id = u.id) as following
+        ${isFollowing(viewerId, 'u.id')} as following
       from users u
       where u.id = ${userId} and ${canSeeUser(viewerId, 'u')}`),
     'profile',
   );
-  return viewerId === userId ? {...user, moderator} : user;
+  return viewerId === userId ? {...user, moderator, hidden} : user;
 }
 
 function explainTakenHandle(error) {

@@ -1,1 +1,80 @@
-export const moderation = {routes: []};
+import {z} from 'zod';
+import {pageOf, timePageQuery} from '../../http/paging.js';
+import {
+  REPORT_STATUSES,
+  newReportSchema,
+  oneOf,
+  resolutionSchema,
+} from '../../rules.js';
+import {personSchema} from '../accounts/schemas.js';
+import {photoSchema} from '../media/photos.js';
+import {listQueue} from './queue.js';
+import {fileReport, forgetAccount, resolveReport} from './reports.js';
+
+const reportSchema = z
+  .object({
+    id: z.string(),
+    reporterId: z
+      .string()
+      .nullable()
+      .describe('Null once that account is deleted'),
+    postId: z.string().nullable(),
+    commentId: z.string().nullable(),
+    userId: z.string().nullable(),
+    aiMessageId: z.string().nullable(),
+    reason: z.string(),
+    details: z.string().nullable(),
+    status: z.enum(REPORT_STATUSES),
+    createdAt: z.iso.datetime(),
+  })
+  .meta({id: 'Report'});
+
+const queuedReportSchema = reportSchema
+  .extend({
+    listedAt: z.iso
+      .datetime()
+      .describe('When it was filed or, once resolved, resolved'),
+    reporter: personSchema.nullable(),
+    content: z.object({
+      author: personSchema.nullable().describe('Null for an adviser’s reply'),
+      text: z.string().describe('Of a profile, its bio'),
+      photos: z.array(photoSchema),
+      link: z.string().nullable(),
+      hidden: z.boolean(),
+    }),
+  })
+  .meta({id: 'QueuedReport'});
+
+const routes = [
+  {
+    method: 'POST',
+    path: '/reports',
+    summary: 'Report a post, comment, profile or adviser’s reply',
+    creates: true,
+    body: newReportSchema,
+    response: reportSchema,
+    handle: ({db, viewer, body}) => fileReport(db, viewer.id, body),
+  },
+  {
+    method: 'GET',
+    path: '/reports',
+    summary: 'Open or resolved reports with their content, latest first',
+    access: 'moderator',
+    query: timePageQuery.extend({
+      status: oneOf(REPORT_STATUSES).default('open'),
+    }),
+    response: pageOf(queuedReportSchema),
+    handle: ({db, query}) => listQueue(db, query),
+  },
+  {
+    method: 'POST',
+    path: '/reports/:id/resolve',
+    summary: 'Resolve a report, and hide or restore its content',
+    access: 'moderator',
+    body: resolutionSchema,
+    response: queuedReportSchema,
+    handle: ({db, params, body}) => resolveReport(db, params.id, body),
+  },
+];
+
+export const moderation = {routes, onAccountDeleted: forgetAccount};

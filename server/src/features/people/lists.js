@@ -1,25 +1,23 @@
-import {empty, raw, sql} from '../../db/sql.js';
-import {PAGE_SIZE, toPage} from '../../http/paging.js';
+import {raw, sql} from '../../db/sql.js';
+import {toPage} from '../../http/paging.js';
 import {personColumns} from '../accounts/person.js';
+import {PAGE_ROWS, olderThan} from '../posts/read.js';
 import {notBlocked, requireVisibleUser} from '../visibility/policy.js';
 import {isFollowing} from './relations.js';
 
-/** A page of the accounts in the column `listed` of a table of follows or blocks, latest first. */
-async function listRelated(db, viewerId, {table, listed, where}, cursor) {
-  const after = cursor
-    ? sql`and (created_at, ${raw(listed)}) < (${cursor[0]}::timestamptz, ${
-        cursor[1]
-      }::bigint)`
-    : empty;
+/** The columns of the account `u` as a row of any list of people. */
+export const rowColumns = viewerId =>
+  sql`${personColumns('u')}, ${isFollowing(viewerId, 'u.id')} as following`;
+
+/** A page of the accounts in the column `listed` of some follows or blocks, latest first. */
+async function listRelated(db, viewerId, relations, listed, cursor) {
+  const isPastCursor = olderThan(cursor, `created_at, ${listed}`);
   const rows = await db.all(sql`
-    select ${personColumns('u')}, ${isFollowing(
-    viewerId,
-    'u.id',
-  )} as following, page.since
+    select ${rowColumns(viewerId)}, page.since
     from (
-      select ${raw(listed)} as id, created_at as since from ${raw(table)}
-      where ${where} ${after}
-      order by since desc, id desc limit ${raw(`${PAGE_SIZE + 1}`)}) page
+      select ${raw(listed)} as id, created_at as since
+      from ${relations} and ${isPastCursor}
+      order by since desc, id desc limit ${PAGE_ROWS}) page
     join users u using (id)
     order by page.since desc, page.id desc`);
   return toPage(rows, row => [row.since, row.id]);
@@ -27,25 +25,16 @@ async function listRelated(db, viewerId, {table, listed, where}, cursor) {
 
 const followList = (owner, listed) => async (db, viewerId, userId, cursor) => {
   await requireVisibleUser(db, viewerId, userId);
-  const where = sql`${raw(owner)} = ${userId} and ${notBlocked(
-    viewerId,
-    listed,
-  )}`;
-  return listRelated(db, viewerId, {table: 'follows', listed, where}, cursor);
+  const isVisible = notBlocked(viewerId, listed);
+  const follows = sql`follows where ${raw(owner)} = ${userId} and ${isVisible}`;
+  return listRelated(db, viewerId, follows, listed, cursor);
 };
 
 export const listFollowers = followList('followee_id', 'follower_id');
 
 export const listFollowing = followList('follower_id', 'followee_id');
 
-export const listBlocked = (db, viewerId, cursor) =>
-  listRelated(
-    db,
-    viewerId,
-    {
-      table: 'blocks',
-      listed: 'blocked_id',
-      where: sql`blocker_id = ${viewerId}`,
-    },
-    cursor,
-  );
+export function listBlocked(db, viewerId, cursor) {
+  const blocks = sql`blocks where blocker_id = ${viewerId}`;
+  return listRelated(db, viewerId, blocks, 'blocked_id', cursor);
+}

@@ -19,9 +19,8 @@ const holdOtherAccount = async (db, userId) =>
 
 /** SQL: the viewer follows the account in `column`. */
 export const isFollowing = (viewerId, column) => sql`
-  exists (select from follows where follower_id = ${viewerId} and followee_id = ${raw(
-  column,
-)})`;
+  exists (select from follows
+    where follower_id = ${viewerId} and followee_id = ${raw(column)})`;
 
 export async function follow(db, viewerId, userId) {
   if (userId === viewerId) {
@@ -34,10 +33,9 @@ export async function follow(db, viewerId, userId) {
     select count(*)::int as others from follows
     where follower_id = ${viewerId} and followee_id <> ${userId}`);
   if (others >= MAX_FOLLOWS) {
+    const limit = MAX_FOLLOWS.toLocaleString('en');
     throw conflict(
-      `You follow ${MAX_FOLLOWS.toLocaleString(
-        'en',
-      )} accounts, which is the limit. Unfollow one first.`,
+      `You can follow at most ${limit} accounts. Unfollow one first.`,
       {code: 'follow_limit'},
     );
   }

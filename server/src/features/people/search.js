@@ -1,9 +1,9 @@
-import {empty, raw, sql} from '../../db/sql.js';
-import {PAGE_SIZE, toPage} from '../../http/paging.js';
+import {empty, sql} from '../../db/sql.js';
+import {toPage} from '../../http/paging.js';
 import {foldForSearch, handleSchema} from '../../rules.js';
-import {personColumns} from '../accounts/person.js';
+import {PAGE_ROWS} from '../posts/read.js';
 import {canSeeUser} from '../visibility/policy.js';
-import {isFollowing} from './relations.js';
+import {rowColumns} from './lists.js';
 
 // One or two Latin letters occur inside half of all names, so they must start a word.
 const patternFor = word =>
@@ -41,14 +41,11 @@ export async function searchPeople(db, viewerId, {q, cursor}) {
     ? sql`and (${rank}, id) < (${cursor[0]}::int, ${cursor[1]}::bigint)`
     : empty;
   const rows = await db.all(sql`
-    select ${personColumns('u')}, ${isFollowing(
-    viewerId,
-    'u.id',
-  )} as following, page.rank
+    select ${rowColumns(viewerId)}, page.rank
     from (
       select id, ${rank} as rank from users
       where ${where} and ${canSeeUser(viewerId, 'users')} ${after}
-      order by rank desc, id desc limit ${raw(`${PAGE_SIZE + 1}`)}) page
+      order by rank desc, id desc limit ${PAGE_ROWS}) page
     join users u using (id)
     order by page.rank desc, page.id desc`);
   return toPage(rows, row => [row.rank, row.id]);

@@ -7,10 +7,14 @@ const inPost = condition => sql`
 
 /**
  * Whether a picture is public: its unguessable address is then enough. An X-ray
- * is for its uploader, a group's photo for members, a hidden post's for nobody.
+ * is for its uploader, a group's photo for members (and moderators, once it is
+ * reported), a hidden post's for nobody.
  */
 export async function requireVisiblePicture(db, viewer, key) {
   const viewerId = viewer?.id ?? null;
+  const isForModerator = sql`${Boolean(viewer?.moderator)}
+    and exists (select from reports where post_id = p.id)`;
+  const canSee = sql`(${canSeePost(viewerId, 'p')} or ${isForModerator})`;
   const {isHidden, isPublic, isForViewer} = found(
     await db.one(sql`
       select ${inPost(sql`p.hidden`)} as is_hidden,
@@ -19,9 +23,8 @@ export async function requireVisiblePicture(db, viewer, key) {
           or ${inPost(sql`p.group_id is null`)}
           or exists (select from horses where photo_key = m.key)
           or exists (select from users where avatar_key = m.key)) as is_public,
-        purpose = 'xray' and owner_id = ${viewerId} or ${inPost(
-      canSeePost(viewerId, 'p'),
-    )} as is_for_viewer
+        purpose = 'xray' and owner_id = ${viewerId}
+          or ${inPost(canSee)} as is_for_viewer
       from media m where key = ${key}`),
     'picture',
   );

@@ -3,11 +3,16 @@
 import {raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 
-/** The accounts that the viewer has blocked, and those that have blocked the viewer. */
+/**
+ * The accounts that the viewer has blocked, and those that have blocked the
+ * viewer. One that a moderator has hidden counts as blocked by everyone else.
+ */
 export const blockedAccounts = viewerId => sql`
   select blocked_id from blocks where blocker_id = ${viewerId}
   union all
-  select blocker_id from blocks where blocked_id = ${viewerId}`;
+  select blocker_id from blocks where blocked_id = ${viewerId}
+  union all
+  select id from users where hidden and id <> ${viewerId}`;
 
 /** Neither the viewer nor the account in `column` has blocked the other. */
 export const notBlocked = (viewerId, column) =>

@@ -2,14 +2,13 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {v4 as uuid} from 'uuid';
-import {isRefusal} from '../api';
 
 /**
  * A react-hook-form form, checked by a zod `schema` and sent by
  * `send(values, {idempotencyKey})`. Other options go to `useForm`.
  *
  * Adds `submit`, `isSubmitting` and `formError`: the message of a failure that
- * belongs to no field. The key lasts until the server has said yes or no, so
+ * belongs to no field. The key lasts until the server has said yes, so
  * trying again after a lost answer creates nothing twice.
  */
 export function useApiForm({schema, send, onSuccess, ...options}) {
@@ -32,7 +31,8 @@ export function useApiForm({schema, send, onSuccess, ...options}) {
     try {
       result = await send(values, {idempotencyKey: attempt.key});
     } catch (error) {
-      if (isRefusal(error)) {
+      // The key itself may be the conflict, if the form now names another route.
+      if (error.status === 409) {
         attempt.key = null;
       }
       showError(error);

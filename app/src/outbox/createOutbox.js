@@ -29,7 +29,8 @@ const asListed = item => ({
  * `kinds/index.js` says what a kind provides.
  */
 export async function createOutbox({kinds, api, storage, queryClient}) {
-  const stored = await storage.kept.entries(PREFIX);
+  // If storage cannot be read the app still opens; the items wait for next time.
+  const stored = await storage.kept.entries(PREFIX).catch(() => []);
   const state = createStore(() => ({
     items: stored
       .map(([, item]) => asListed(item))

@@ -67,7 +67,10 @@ const createArea = area => ({
     inTurn(async () =>
       parse(area + name, await AsyncStorage.getItem(area + name)),
     ),
-  set: (name, value) => inTurn(() => write(area + name, JSON.stringify(value))),
+  set(name, value) {
+    const text = JSON.stringify(value);
+    return inTurn(() => write(area + name, text));
+  },
   remove: name =>
     inTurn(async () => {
       await AsyncStorage.removeItem(area + name);

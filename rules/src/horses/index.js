@@ -1,1 +1,5 @@
-export {};
+export * from './breeds.js';
+export * from './colours.js';
+export * from './facts.js';
+export * from './height.js';
+export * from './schemas.js';

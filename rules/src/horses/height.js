@@ -1,0 +1,67 @@
+const CM_PER_INCH = 2.54;
+const INCHES_PER_HAND = 4;
+
+// From a newborn miniature to the tallest Shire on record, with room to spare.
+export const HEIGHT_RANGE_CM = {min: 30, max: 230};
+
+const UNITS = {
+  hands: /^(hh?|hands?( high)?)$/,
+  cm: /^(cms?|centimet(re|er)s?)$/,
+  metres: /^(m|met(re|er)s?)$/,
+  inches: /^(in|ins|inch|inches|"|”|″)$/,
+};
+
+const UNREADABLE = 'Enter a height such as 15.2 hh or 157 cm.';
+const NOT_INCHES =
+  'A hand is 4 inches, so the digit after the point is 0 to 3: 15.3 is followed by 16.0.';
+const OUT_OF_RANGE = `Enter a height from ${HEIGHT_RANGE_CM.min} to ${HEIGHT_RANGE_CM.max} cm, or from 3 to 22.2 hands.`;
+
+// No horse is 15 cm or 15 m tall, so the size of a bare number gives its unit.
+function unitOf(suffix, whole) {
+  if (suffix) {
+    return Object.keys(UNITS).find(unit => UNITS[unit].test(suffix));
+  }
+  return whole < 3 ? 'metres' : whole < HEIGHT_RANGE_CM.min ? 'hands' : 'cm';
+}
+
+/** Reads a height as people type it, and gives `{cm}` or `{error}`. */
+export function parseHeight(typed) {
+  const [, whole, fraction = '0', suffix] =
+    /^(\d{1,4})(?:[.,](\d{1,3}))? ?([^\d]{0,12})$/.exec(
+      typed
+        .trim()
+        .toLowerCase()
+        .replace(/\s+/g, ' ')
+        .replace(/\.$/, '')
+        // "15h2" and the French "1m57" put the unit in place of the point.
+        .replace(/^(\d{1,2}) ?(hh?|m) ?(\d{1,2})$/, '$1.$3$2'),
+    ) ?? [];
+  const unit = whole && unitOf(suffix, Number(whole));
+  if (!unit) {
+    return {error: UNREADABLE};
+  }
+  if (unit === 'hands' && !/^[0-3]$/.test(fraction)) {
+    return {error: NOT_INCHES};
+  }
+  const number = Number(`${whole}.${fraction}`);
+  const cm = Math.round(
+    {
+      hands: (whole * INCHES_PER_HAND + Number(fraction)) * CM_PER_INCH,
+      cm: number,
+      metres: number * 100,
+      inches: number * CM_PER_INCH,
+    }[unit],
+  );
+  return cm >= HEIGHT_RANGE_CM.min && cm <= HEIGHT_RANGE_CM.max
+    ? {cm}
+    : {error: OUT_OF_RANGE};
+}
+
+/** "15.2": hands, then inches, to the nearest inch. */
+export function formatHands(cm) {
+  const inches = Math.round(cm / CM_PER_INCH);
+  return `${Math.floor(inches / INCHES_PER_HAND)}.${inches % INCHES_PER_HAND}`;
+}
+
+/** "15.2 hh · 157 cm" */
+export const formatHeight = cm => `${formatHands(cm)} hh · ${cm} cm`;

@@ -1,0 +1,122 @@
+// One schema serves form and server: numbers may arrive as typed text, and an
+// emptied field becomes null.
+import {z} from 'zod';
+import {
+  idSchema,
+  mediaUrlSchema,
+  oneOf,
+  wholeNumber,
+} from '../common/fields.js';
+import {TEXT_LIMITS, optionalText, requiredText} from '../common/text.js';
+import {HORSE_STATUSES, SEXES} from './facts.js';
+import {HEIGHT_RANGE_CM, parseHeight} from './height.js';
+
+export const MAX_HORSES = 500;
+export const STORY_LIMIT = 2000;
+
+// The oldest studbook records reach back to the seventeenth century.
+export const EARLIEST_BIRTH_YEAR = 1600;
+
+// The year that has begun somewhere on Earth, so that phone and server agree.
+export const latestBirthYear = () =>
+  new Date(Date.now() + 14 * 3600_000).getUTCFullYear();
+
+/** An optional field whose text `read(text, context)` turns into its value. */
+const typedAs = (read, schema) =>
+  z
+    .preprocess((value, context) => {
+      if (typeof value !== 'string') {
+        return value;
+      }
+      return value.trim() ? read(value.trim(), context) : null;
+    }, schema.nullable())
+    .optional();
+
+const readDigits = typed => (/^\d+$/.test(typed) ? Number(typed) : typed);
+
+const YEAR_RULE = 'Enter the year of birth in full, such as 2015.';
+
+export const birthYearSchema = typedAs(
+  readDigits,
+  z
+    .int({error: YEAR_RULE})
+    .min(EARLIEST_BIRTH_YEAR, YEAR_RULE)
+    .refine(
+      year => year <= latestBirthYear(),
+      'The year of birth cannot be in the future.',
+    ),
+);
+
+function readHeight(typed, context) {
+  const {cm, error} = parseHeight(typed);
+  if (error) {
+    context.addIssue(error);
+  }
+  return cm;
+}
+
+const withoutSeparators = typed =>
+  typed.toUpperCase().replace(/[\s./*\u2010-\u2015-]/g, '');
+
+const UELN_RULE =
+  'A UELN has 15 digits or letters and starts with a country number, such as 372 414 001234567.';
+
+// German passports print "DE" in place of the country number.
+const readUeln = typed =>
+  withoutSeparators(typed)
+    .replace(/^UELN:?/, '')
+    .replace(/^DE(?=\w{12}$)/, '276');
+
+const MICROCHIP_RULE =
+  'A microchip number has 15 digits; an older chip has 9 digits, or 10 digits and letters.';
+
+const FOCUS_RULE = 'Give a share of the photo from 0 to 1.';
+const focusSchema = z
+  .number({error: FOCUS_RULE})
+  .min(0, FOCUS_RULE)
+  .max(1, FOCUS_RULE)
+  .transform(share => Math.round(share * 1000) / 1000)
+  .optional();
+
+export const newHorseSchema = z.object({
+  name: requiredText(TEXT_LIMITS.name, 'Enter the horse’s name.'),
+  sex: oneOf(SEXES, 'Choose mare, stallion or gelding.'),
+  registeredName: optionalText(TEXT_LIMITS.name),
+  breed: optionalText(TEXT_LIMITS.name),
+  birthYear: birthYearSchema,
+  colour: optionalText(TEXT_LIMITS.name),
+  heightCm: typedAs(
+    readHeight,
+    wholeNumber(HEIGHT_RANGE_CM.min, HEIGHT_RANGE_CM.max),
+  ),
+  conditionScore: typedAs(readDigits, wholeNumber(1, 9)),
+  story: optionalText(STORY_LIMIT),
+  status: oneOf(HORSE_STATUSES).optional(),
+  passportNumber: typedAs(
+    readUeln,
+    z.string({error: UELN_RULE}).regex(/^\d{3}[\dA-Z]{12}$/, UELN_RULE),
+  ),
+  microchipNumber: typedAs(
+    withoutSeparators,
+    z
+      .string({error: MICROCHIP_RULE})
+      .regex(/^(\d{15}|\d{9}|[\dA-F]{10})$/, MICROCHIP_RULE),
+  ),
+  photoUrl: mediaUrlSchema.nullish(),
+  focusX: focusSchema,
+  focusY: focusSchema,
+  sireId: idSchema.nullish(),
+  damId: idSchema.nullish(),
+  pedigreeId: idSchema
+    .nullish()
+    .describe('A base entry to link the horse to; null unlinks it'),
+});
+
+export const horseChangesSchema = newHorseSchema.partial();
+
+export const horseOrderSchema = z.object({
+  horseIds: z
+    .array(idSchema, {error: 'List your horses’ ids in their new order.'})
+    .max(MAX_HORSES, `List at most ${MAX_HORSES} horses.`)
+    .refine(ids => new Set(ids).size === ids.length, 'List each horse once.'),
+});

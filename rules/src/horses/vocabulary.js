@@ -1,0 +1,36 @@
+import {foldForSearch} from '../common/text.js';
+
+const MAX_SUGGESTIONS = 6;
+
+/** From lines of "Name | alias | alias", commonest first, which is also the order of equal suggestions. */
+export function createVocabulary(lines) {
+  const terms = lines
+    .trim()
+    .split('\n')
+    .map(line => line.split('|').map(spelling => spelling.trim()))
+    .map(spellings => ({
+      name: spellings[0],
+      spellings: spellings.map(foldForSearch),
+    }));
+
+  const matching = test =>
+    terms.filter(({spellings}) => spellings.some(test)).map(({name}) => name);
+
+  return {
+    canonical(typed) {
+      const folded = foldForSearch(typed ?? '');
+      return matching(spelling => spelling === folded)[0] ?? typed;
+    },
+    suggest(typed) {
+      const folded = foldForSearch(typed ?? '');
+      const names = new Set([
+        ...matching(spelling => spelling === folded),
+        ...terms
+          .filter(({spellings: [name]}) => name.startsWith(folded))
+          .map(({name}) => name),
+        ...matching(spelling => ` ${spelling}`.includes(` ${folded}`)),
+      ]);
+      return [...names].slice(0, MAX_SUGGESTIONS);
+    },
+  };
+}

@@ -1,1 +1,98 @@
-export const horses = {routes: []};
+import {pageOf} from '../../http/paging.js';
+import {
+  horseChangesSchema,
+  horseOrderSchema,
+  newHorseSchema,
+} from '../../rules.js';
+import {requireVisibleUser} from '../visibility/policy.js';
+import {
+  createHorse,
+  deleteHorse,
+  deleteHorsesOf,
+  reorderHorses,
+  updateHorse,
+} from './horses.js';
+import {
+  horseSearchQuery,
+  listRelatives,
+  rankedPageQuery,
+  searchHorses,
+} from './lists.js';
+import {loadHorsesOf, requireVisibleHorse} from './read.js';
+import {familySchema, horseSchema} from './schemas.js';
+
+export {requireOwnHorse, requireVisibleHorse} from './read.js';
+
+const routes = [
+  {
+    method: 'POST',
+    path: '/horses',
+    summary: 'Add a horse to your profile',
+    creates: true,
+    body: newHorseSchema,
+    response: horseSchema,
+    handle: ({db, viewer, body}) => createHorse(db, viewer.id, body),
+  },
+  {
+    method: 'GET',
+    path: '/horses',
+    summary: 'Search horses by name or registered name',
+    query: horseSearchQuery,
+    response: pageOf(horseSchema),
+    handle: ({db, viewer, query}) => searchHorses(db, viewer.id, query),
+  },
+  {
+    method: 'PUT',
+    path: '/horses/order',
+    summary: 'Put your horses in order; any left out follow the rest',
+    body: horseOrderSchema,
+    handle: ({db, viewer, body}) => reorderHorses(db, viewer.id, body.horseIds),
+  },
+  {
+    method: 'GET',
+    path: '/horses/:id',
+    summary: 'A horse',
+    response: horseSchema,
+    handle: ({db, viewer, params}) =>
+      requireVisibleHorse(db, viewer.id, params.id),
+  },
+  {
+    method: 'PATCH',
+    path: '/horses/:id',
+    summary: 'Edit your horse',
+    body: horseChangesSchema,
+    response: horseSchema,
+    handle: ({db, viewer, params, body}) =>
+      updateHorse(db, viewer.id, params.id, body),
+  },
+  {
+    method: 'DELETE',
+    path: '/horses/:id',
+    summary: 'Delete your horse with its events; its posts and rides stay',
+    handle: ({db, viewer, params}) => deleteHorse(db, viewer.id, params.id),
+  },
+  {
+    method: 'GET',
+    path: '/horses/:id/relatives',
+    summary: 'A horse’s relatives that have a profile, closest first',
+    query: rankedPageQuery,
+    response: familySchema,
+    handle: ({db, viewer, params, query}) =>
+      listRelatives(db, viewer.id, params.id, query),
+  },
+  {
+    method: 'GET',
+    path: '/users/:id/horses',
+    summary: 'All of an account’s horses in one page, in its owner’s order',
+    response: pageOf(horseSchema),
+    async handle({db, viewer, params}) {
+      await requireVisibleUser(db, viewer.id, params.id);
+      return {
+        items: await loadHorsesOf(db, viewer.id, params.id),
+        nextCursor: null,
+      };
+    },
+  },
+];
+
+export const horses = {routes, onAccountDeleted: deleteHorsesOf};

@@ -24,6 +24,13 @@ export const canSeeUser = (viewerId, user) =>
 export const canSeeHorse = (viewerId, horse) =>
   notBlocked(viewerId, `${horse}.owner_id`);
 
+/** A horse's own pedigree entry is as visible as the horse. It still fills its slot in others' trees. */
+export const canSeeEntry = (viewerId, entry) => sql`
+  (${raw(entry)}.source = 'base' or not exists (
+    select from horses h where h.pedigree_id = ${raw(
+      entry,
+    )}.id and not ${canSeeHorse(viewerId, 'h')}))`;
+
 export const isMember = (viewerId, groupColumn) => sql`
   exists (select from group_members where group_id = ${raw(
     groupColumn,

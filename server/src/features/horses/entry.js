@@ -1,0 +1,93 @@
+// A horse's place in the pedigrees: an entry of its own that mirrors it, or a
+// base entry that its owner links it to.
+import {raw, sql} from '../../db/sql.js';
+import {invalid} from '../../errors.js';
+import {PARENT_ROLES, suitsRole} from '../../rules.js';
+import {findEntry, insertEntry, updateEntry} from '../pedigree/entries.js';
+import {checkDepth, settleOffspring} from '../pedigree/links.js';
+
+const entryFields = ({
+  name,
+  registeredName,
+  sex,
+  breed,
+  birthYear,
+  sireId,
+  damId,
+}) => ({
+  name: registeredName ?? name,
+  sex,
+  breed,
+  birthYear,
+  sireId,
+  damId,
+});
+
+async function requireFittingBaseEntry(db, horse, changes, field) {
+  const entry = await findEntry(db, horse.pedigreeId);
+  if (entry?.source !== 'base') {
+    throw invalid('pedigreeId', 'Choose an entry of the pedigree base.');
+  }
+  if (!suitsRole(entry.sex, horse.sex === 'mare' ? 'dam' : 'sire')) {
+    throw invalid(
+      field,
+      `In the pedigree base, ${entry.name} is a ${entry.sex}. Change the sex or the link.`,
+    );
+  }
+  for (const role of PARENT_ROLES) {
+    const parentId = changes[`${role}Id`];
+    // A form sends its empty fields along with a new link.
+    const isLeftOut =
+      parentId === undefined || (!parentId && field === 'pedigreeId');
+    if (!isLeftOut && parentId !== entry[`${role}Id`]) {
+      throw invalid(
+        `${role}Id`,
+        `The ${role} comes from the pedigree base. Unlink the horse to choose another.`,
+      );
+    }
+  }
+  return entry;
+}
+
+/** The id of the entry for a horse that has none yet, or is leaving the one it had. */
+export const chooseEntry = async (db, ownerId, horse, changes = horse) =>
+  horse.pedigreeId
+    ? (await requireFittingBaseEntry(db, horse, changes, 'pedigreeId')).id
+    : insertEntry(db, ownerId, entryFields(horse));
+
+// Offspring follow the horse to its new entry. Those of a base entry were
+// chosen as that studbook horse's, so only the owner's own leave it.
+async function moveOffspring(db, {ownerId, pedigreeId, baseEntry}, entryId) {
+  for (const role of PARENT_ROLES) {
+    const column = raw(`${role}_id`);
+    await db.run(sql`
+      update pedigree_entries set ${column} = ${entryId}
+      where ${column} = ${pedigreeId} and (${!baseEntry} or creator_id = ${ownerId})`);
+  }
+  const entry = await findEntry(db, entryId);
+  await settleOffspring(db, ownerId, entry, 'pedigreeId');
+  await checkDepth(db, 'pedigreeId', entry);
+}
+
+/** Applies a horse's `changes` to the pedigrees, and gives the id of its entry. */
+export async function applyToEntry(db, before, changes) {
+  const horse = {...before, ...changes};
+  const keepsEntry =
+    horse.pedigreeId === before.pedigreeId ||
+    (!horse.pedigreeId && !before.baseEntry);
+  if (!keepsEntry) {
+    const entryId = await chooseEntry(db, before.ownerId, horse, changes);
+    await moveOffspring(db, before, entryId);
+    return entryId;
+  }
+  if (before.baseEntry) {
+    await requireFittingBaseEntry(db, horse, changes, 'sex');
+  } else {
+    await updateEntry(
+      db,
+      await findEntry(db, before.pedigreeId),
+      entryFields(horse),
+    );
+  }
+  return before.pedigreeId;
+}

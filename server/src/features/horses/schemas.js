@@ -1,0 +1,50 @@
+import {z} from 'zod';
+import {pageOf} from '../../http/paging.js';
+import {HORSE_STATUSES, RELATIONS, SEXES} from '../../rules.js';
+import {personSchema} from '../accounts/schemas.js';
+import {photoSchema} from '../media/photos.js';
+import {parentSchema} from '../pedigree/schemas.js';
+
+const forOwner = schema =>
+  schema.nullable().optional().describe('Only on your own horse');
+
+export const horsePhotoSchema = photoSchema
+  .extend({focusX: z.number(), focusY: z.number()})
+  .meta({
+    id: 'HorsePhoto',
+    description: 'The focus, from 0 to 1, is the point that every crop keeps',
+  });
+
+export const horseSchema = z
+  .object({
+    id: z.string(),
+    ownerId: z.string(),
+    owner: personSchema,
+    name: z.string(),
+    registeredName: z.string().nullable(),
+    breed: z.string().nullable(),
+    sex: z.enum(SEXES),
+    birthYear: z.int().nullable(),
+    colour: z.string().nullable(),
+    heightCm: z.int().nullable(),
+    story: z.string().nullable(),
+    status: z.enum(HORSE_STATUSES),
+    photoUrl: z.string().nullable(),
+    photo: horsePhotoSchema.nullable(),
+    pedigreeId: z.string(),
+    baseEntry: parentSchema
+      .nullable()
+      .describe('The base entry that it is linked to, which fixes its parents'),
+    sireId: z.string().nullable(),
+    damId: z.string().nullable(),
+    sire: parentSchema.nullable(),
+    dam: parentSchema.nullable(),
+    conditionScore: forOwner(z.int()),
+    passportNumber: forOwner(z.string()),
+    microchipNumber: forOwner(z.string()),
+  })
+  .meta({id: 'Horse'});
+
+export const familySchema = pageOf(
+  horseSchema.extend({relation: z.enum(RELATIONS)}),
+).extend({total: z.int()});

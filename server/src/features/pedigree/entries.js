@@ -1,0 +1,106 @@
+// Writing users' entries: those they type, and those that mirror their horses.
+import {columnsAndValues, lock, sql, updateRow} from '../../db/sql.js';
+import {overLimit} from '../../errors.js';
+import {MAX_TYPED_ENTRIES, foldForSearch} from '../../rules.js';
+import {checkParents, lockParentage, settleOffspring} from './links.js';
+
+const LINK_FACTS = ['sex', 'birthYear', 'sireId', 'damId'];
+
+export const findEntry = (db, id) =>
+  db.one(sql`
+    select id, name, sex, breed, birth_year, country, sire_id, dam_id, source, creator_id
+    from pedigree_entries where id = ${id}`);
+
+/** Returns the new entry's id. */
+export async function insertEntry(db, creatorId, fields) {
+  if (fields.sireId || fields.damId) {
+    await lockParentage(db);
+    await checkParents(db, creatorId, fields);
+  }
+  const {id} = await db.one(
+    sql`insert into pedigree_entries ${columnsAndValues({
+      ...fields,
+      searchName: foldForSearch(fields.name),
+      source: 'user',
+      creatorId,
+    })} returning id`,
+  );
+  return id;
+}
+
+export async function typeEntry(db, creatorId, fields) {
+  await lock(db, `typed entries of ${creatorId}`);
+  const {typed} = await db.one(sql`
+    select (select count(*)::int from pedigree_entries where creator_id = ${creatorId})
+      - (select count(*)::int from horses h join pedigree_entries e on e.id = h.pedigree_id
+          where h.owner_id = ${creatorId} and e.source = 'user') as typed`);
+  if (typed >= MAX_TYPED_ENTRIES) {
+    throw overLimit(
+      `An account can type ${MAX_TYPED_ENTRIES.toLocaleString(
+        'en',
+      )} pedigree entries, and yours has.`,
+      {code: 'entry_limit'},
+    );
+  }
+  return insertEntry(db, creatorId, fields);
+}
+
+/** `before` is the entry as read under `lockParentage`. */
+export async function updateEntry(db, before, changes) {
+  const changed = LINK_FACTS.filter(
+    fact => changes[fact] !== undefined && changes[fact] !== before[fact],
+  );
+  const entry = {
+    ...before,
+    ...Object.fromEntries(changed.map(fact => [fact, changes[fact]])),
+  };
+  if (changed.length > 0) {
+    await checkParents(db, before.creatorId, entry, before);
+  }
+  if (changed.includes('sex') || changed.includes('birthYear')) {
+    await settleOffspring(db, before.creatorId, entry);
+  }
+  await updateRow(db, 'pedigree_entries', before.id, {
+    ...changes,
+    searchName: changes.name && foldForSearch(changes.name),
+  });
+  if (changed.length > 0) {
+    await sweep(db, [before.sireId, before.damId]);
+  }
+}
+
+/** Deletes those of these released entries that have no offspring, and so on upwards. */
+async function sweep(db, ids) {
+  const gone = await db.all(sql`
+    delete from pedigree_entries e
+    where id = any(${ids}::bigint[]) and released
+      and not exists (select from pedigree_entries where sire_id = e.id offset 0)
+      and not exists (select from pedigree_entries where dam_id = e.id offset 0)
+    returning sire_id, dam_id`);
+  if (gone.length > 0) {
+    await sweep(
+      db,
+      gone.flatMap(({sireId, damId}) => [sireId, damId]),
+    );
+  }
+}
+
+/** Deletes a user's entry as soon as no descendant uses it. A base entry stays. */
+export async function releaseEntry(db, id) {
+  await lockParentage(db);
+  await db.run(
+    sql`update pedigree_entries set released = true where id = ${id} and source = 'user'`,
+  );
+  await sweep(db, [id]);
+}
+
+export async function releaseEntriesOf(db, userId) {
+  await lockParentage(db);
+  const entries = await db.all(sql`
+    update pedigree_entries set released = true, creator_id = null
+    where creator_id = ${userId} returning id`);
+  await sweep(
+    db,
+    entries.map(({id}) => id),
+  );
+}

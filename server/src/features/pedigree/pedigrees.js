@@ -1,0 +1,84 @@
+// Reading entries as a viewer sees them.
+import {sql} from '../../db/sql.js';
+import {found} from '../../errors.js';
+import {
+  TREE_GENERATIONS,
+  completeness,
+  generationCounter,
+  inbreedingOf,
+  repeatedAncestors,
+} from '../../rules.js';
+import {canSeeEntry, canSeeHorse} from '../visibility/policy.js';
+import {loadAncestry} from './ancestry.js';
+
+/** The PedigreeEntry of each id that exists, in the order given. */
+export const loadEntries = (db, viewerId, ids) =>
+  db.all(sql`
+    select e.id, e.name, e.sex, e.breed, e.birth_year, e.country, e.sire_id, e.dam_id,
+      (select name from pedigree_entries where id = e.sire_id) as sire_name,
+      (select name from pedigree_entries where id = e.dam_id) as dam_name,
+      e.source, e.generated, e.creator_id is not distinct from ${viewerId} as editable,
+      (select h.id from horses h where h.pedigree_id = e.id and ${canSeeHorse(
+        viewerId,
+        'h',
+      )}
+        order by h.owner_id = ${viewerId} desc, h.id limit 1) as horse_id
+    from unnest(${ids}::bigint[]) with ordinality wanted (id, place)
+    join pedigree_entries e using (id)
+    order by place`);
+
+export const requireVisibleEntry = async (db, viewerId, id) =>
+  found(
+    await db.one(
+      sql`select id from pedigree_entries e where id = ${id} and ${canSeeEntry(
+        viewerId,
+        'e',
+      )}`,
+    ),
+    'pedigree',
+  );
+
+const byId = entries => new Map(entries.map(entry => [entry.id, entry]));
+
+function idsInTree(entries, id, generations) {
+  const entry = entries.get(id);
+  return entry && generations >= 0
+    ? [
+        id,
+        ...idsInTree(entries, entry.sireId, generations - 1),
+        ...idsInTree(entries, entry.damId, generations - 1),
+      ]
+    : [];
+}
+
+function nest(entries, id, generations) {
+  const entry = entries.get(id);
+  return entry && generations >= 0
+    ? {
+        ...entry,
+        sire: nest(entries, entry.sireId, generations - 1),
+        dam: nest(entries, entry.damId, generations - 1),
+      }
+    : null;
+}
+
+/** The four-generation tree, with what every recorded generation says of it. */
+export async function loadPedigree(db, viewerId, id) {
+  await requireVisibleEntry(db, viewerId, id);
+  const ancestry = await loadAncestry(db, [id]);
+  const entries = await loadEntries(
+    db,
+    viewerId,
+    idsInTree(byId(ancestry), id, TREE_GENERATIONS),
+  );
+  const tree = found(nest(byId(entries), id, TREE_GENERATIONS), 'pedigree');
+  return {
+    ...tree,
+    inbreeding: inbreedingOf(ancestry, tree),
+    completeness: {
+      ...completeness(tree),
+      generations: generationCounter(ancestry)(id),
+    },
+    repeatedAncestors: repeatedAncestors(tree),
+  };
+}

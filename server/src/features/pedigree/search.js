@@ -1,0 +1,160 @@
+import {z} from 'zod';
+import {empty, sql} from '../../db/sql.js';
+import {PAGE_SIZE, cursorOf, encodeCursor} from '../../http/paging.js';
+import {SEXES, foldForSearch, oneOf, text} from '../../rules.js';
+import {canSeeHorse} from '../visibility/policy.js';
+import {loadEntries} from './pedigrees.js';
+
+const MAX_MATCHES = 200;
+const MIN_LENGTH_FOR_TYPOS = 4;
+const LETTERS = 'abcdefghijklmnopqrstuvwxyz ';
+
+export const searchTextSchema = text(100, 'Type part of a name.').default('');
+
+export const entrySearchQuery = z.object({
+  q: searchTextSchema,
+  sex: z
+    .preprocess(
+      value => value || undefined,
+      oneOf([...SEXES, 'male']).optional(),
+    )
+    .describe('`male` finds whatever can be a sire: stallions and geldings'),
+  cursor: cursorOf(z.int().min(0).max(MAX_MATCHES)),
+});
+
+/** A range of the name index, which unlike `like` also serves a prepared statement. */
+export const startsWith = (column, prefix) =>
+  sql`(${column} >= ${prefix} and ${column} < ${prefix} || chr(1114111))`;
+
+/** Folded text holds no `%` or `_`, so it is safe in a pattern. */
+export const hasLaterWord = (column, prefix) =>
+  sql`${column} like '% ' || ${prefix} || '%'`;
+
+/** Every spelling that one dropped, added, wrong or swapped letter turns into `typed`. */
+function corrections(typed) {
+  const letters = [...typed];
+  const alphabet = [...new Set(LETTERS + typed)];
+  const spellings = letters.flatMap((letter, place) => {
+    const head = letters.slice(0, place).join('');
+    const [next = '', ...rest] = letters.slice(place + 1);
+    const tail = rest.join('');
+    return [
+      head + next + tail,
+      head + next + letter + tail,
+      ...alphabet.flatMap(other => [
+        head + other + next + tail,
+        head + other + letter + next + tail,
+      ]),
+    ];
+  });
+  return [...new Set(spellings)];
+}
+
+const NAME = sql`e.search_name`;
+
+// Each gives `(id, closeness)`, and runs only when those before it found too few.
+function matchesAsTyped(viewerId, typed, isWanted) {
+  const closeness = name => sql`
+    case when ${name} = ${typed} then 0 when ${startsWith(
+    name,
+    typed,
+  )} then 1 else 2 end`;
+  const hasWord = name => sql`strpos(' ' || ${name}, ' ' || ${typed}) > 0`;
+  const horseName = sql`h.search_name`;
+  // The viewer's own are looked up apart, so that no crowd of namesakes hides them.
+  return sql`
+    (select id, ${closeness(NAME)} as closeness from pedigree_entries e
+      where ${startsWith(
+        NAME,
+        typed,
+      )} and ${isWanted} order by ${NAME} limit ${MAX_MATCHES})
+    union all
+    (select id, ${closeness(NAME)} from pedigree_entries e
+      where creator_id = ${viewerId} and ${hasWord(
+    NAME,
+  )} and ${isWanted} limit ${MAX_MATCHES})
+    union all
+    (select e.id, ${closeness(
+      horseName,
+    )} from horses h join pedigree_entries e on e.id = h.pedigree_id
+      where ${startsWith(horseName, typed)} and ${canSeeHorse(
+    viewerId,
+    'h',
+  )} and ${isWanted}
+      order by ${horseName} limit ${MAX_MATCHES})`;
+}
+
+const matchesInLaterWord = (typed, isWanted) => sql`
+  select id, 2 as closeness
+  from (select * from pedigree_entries e where ${hasLaterWord(
+    NAME,
+    typed,
+  )} offset 0) e
+  where ${isWanted} limit ${MAX_MATCHES}`;
+
+// Trigrams miss a typo in a short name; trying each correction in the index misses none.
+const matchesWithTypo = (typed, isWanted) => sql`
+  select id, case when ${NAME} = spelling then 3 else 4 end as closeness
+  from unnest(${corrections(typed)}::text[]) spelling, lateral (
+    select id, search_name from pedigree_entries e
+    where ${startsWith(
+      NAME,
+      sql`spelling`,
+    )} and ${isWanted} order by ${NAME} limit 50) e`;
+
+const matchesAlike = (typed, isWanted) => sql`
+  select id, 6 - word_similarity(${typed}, ${NAME}) as closeness
+  from (select * from pedigree_entries e where ${typed} <% ${NAME} offset 0) e
+  where ${isWanted} limit ${MAX_MATCHES}`;
+
+async function rank(db, viewerId, matches) {
+  const rows = await db.all(sql`
+    select e.id
+    from (select id, min(closeness) as closeness from (${matches}) found group by id) best
+    join pedigree_entries e using (id)
+    order by closeness, coalesce(birth_year, sire_id, dam_id) is null,
+      creator_id is distinct from ${viewerId}, coalesce(sire_id, dam_id) is null, ${NAME}, id
+    limit ${MAX_MATCHES}`);
+  return rows.map(({id}) => id);
+}
+
+/** The best matches among the base, the network's horses and the viewer's typed entries. */
+export async function searchEntries(
+  db,
+  viewerId,
+  {q, sex, cursor: [start] = [0]},
+) {
+  const typed = foldForSearch(q);
+  const sexes = sex === 'male' ? ['stallion', 'gelding'] : [sex];
+  const isWanted = sql`
+    (e.source = 'base' or e.creator_id = ${viewerId} or exists (
+      select from horses h where h.pedigree_id = e.id and ${canSeeHorse(
+        viewerId,
+        'h',
+      )} offset 0))
+    ${sex ? sql`and e.sex = any(${sexes}::text[])` : empty}`;
+
+  const end = start + PAGE_SIZE;
+  const ids = new Set();
+  const add = async matches =>
+    (await rank(db, viewerId, matches)).forEach(id => ids.add(id));
+  const allowsTypos = typed.length >= MIN_LENGTH_FOR_TYPOS;
+  if (typed) {
+    await add(matchesAsTyped(viewerId, typed, isWanted));
+  }
+  if (ids.size <= end && typed.length > 1) {
+    await add(matchesInLaterWord(typed, isWanted));
+  }
+  if (ids.size <= end && allowsTypos) {
+    await add(matchesWithTypo(typed, isWanted));
+  }
+  if (ids.size === 0 && allowsTypos) {
+    await add(matchesAlike(typed, isWanted));
+  }
+
+  const best = [...ids].slice(0, MAX_MATCHES);
+  return {
+    items: await loadEntries(db, viewerId, best.slice(start, end)),
+    nextCursor: best.length > end ? encodeCursor([end]) : null,
+  };
+}

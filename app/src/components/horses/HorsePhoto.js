@@ -1,0 +1,11 @@
+import {radii} from '../../theme';
+import {Photo} from '../Photo';
+
+/** A horse's square picture, or its initial. */
+export const HorsePhoto = ({horse, size, radius = radii.photo}) => (
+  <Photo
+    photo={horse.photo}
+    name={horse.name}
+    style={{width: size, height: size, borderRadius: radius}}
+  />
+);

@@ -1,0 +1,29 @@
+import {formatHeight, horseAge, sexTerm} from '@equestrian/rules';
+import {i18n} from '../../i18n';
+
+export const joinFacts = facts => facts.filter(Boolean).join(' · ');
+
+function ageFact({birthYear, status}) {
+  if (!birthYear) {
+    return null;
+  }
+  // The year of death is not recorded, and a dead horse grows no older.
+  if (status === 'deceased') {
+    return i18n.t('horses.facts.born', {year: birthYear});
+  }
+  const count = horseAge(birthYear);
+  return i18n.t(count ? 'horses.facts.age' : 'horses.facts.foal', {count});
+}
+
+/** "Arabian · Gelding · 17 yrs", with `height` added or `breed` left out on request. */
+export const horseFacts = (horse, {breed = true, height = false} = {}) =>
+  joinFacts([
+    breed && horse.breed,
+    i18n.t(`horses.sex.${sexTerm(horse)}`),
+    ageFact(horse),
+    height && horse.heightCm && formatHeight(horse.heightCm),
+  ]);
+
+/** "Retired", "Sold" or "Deceased"; null for a horse in work. */
+export const statusWord = ({status}) =>
+  status === 'active' ? null : i18n.t(`horses.status.${status}`);

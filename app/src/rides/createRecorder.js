@@ -17,6 +17,8 @@ import {readPoints, removePoints, storePoints} from './storedPoints.js';
 
 const RIDE_KEY = 'ride-in-progress';
 const TICK_MS = 1000;
+// The most time on the clock that a killed app loses; it loses no points.
+const CLOCK_STORED_EVERY_MS = 5000;
 // After this long a fix no longer says where the phone is, or how fast it goes.
 const FIX_LIFE_MS = 10000;
 // A refusal this soon is the answer to the system's question, not a lost ride.
@@ -44,6 +46,7 @@ export function createRecorder({storage, location}) {
   let ride = null;
   let points = [];
   let storedCount = 0;
+  let storedRide = null;
   // While recording: when it began, its latest fix, and how to end it.
   let run = null;
 
@@ -57,7 +60,14 @@ export function createRecorder({storage, location}) {
         await storePoints(storage, current.id, points, storedCount);
         storedCount = count;
       }
-      await storage.kept.set(RIDE_KEY, current);
+      const isRecent =
+        run &&
+        storedRide?.segment === current.segment &&
+        current.elapsedMs - storedRide.elapsedMs < CLOCK_STORED_EVERY_MS;
+      if (!isRecent) {
+        await storage.kept.set(RIDE_KEY, current);
+        storedRide = current;
+      }
     });
 
   // What fails to be stored stays in memory, and goes with the next write.
@@ -165,6 +175,7 @@ export function createRecorder({storage, location}) {
       ride = null;
       points = [];
       storedCount = 0;
+      storedRide = null;
       setState(IDLE);
     });
 

@@ -1,2 +1,4 @@
+export * from './excerpt.js';
 export * from './links.js';
+export * from './order.js';
 export * from './schemas.js';

@@ -1,0 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '..';
+import {usePostMenu} from '../../hooks/feed/usePostMenu';
+import {spacing} from '../../theme';
+import {Byline} from './Byline';
+import {HorseTags} from './HorseTags';
+import {LinkTile} from './LinkTile';
+import {PostActions} from './PostActions';
+import {PostPhotos} from './PostPhotos';
+import {PostText} from './PostText';
+
+/**
+ * In a list, a card shortens its text and opens its post. On the post's own
+ * screen it is `full`, and takes `onComment` and `onDeleted`.
+ */
+export const PostCard = memo(({post, full, onComment, onDeleted}) => {
+  const navigation = useNavigation();
+  const showMenu = usePostMenu(post, onDeleted);
+  const open = () => navigation.push('Post', {postId: post.id});
+
+  return (
+    <Card role="article" testID={`post-${post.id}`} style={styles.card}>
+      <Byline record={post} onMenu={showMenu} />
+      {post.text ? (
+        <PostText post={post} full={full} onOpen={open} />
+      ) : (
+        <View style={styles.noText} />
+      )}
+      {post.photos.length > 0 && <PostPhotos post={post} />}
+      {post.horses.length > 0 && <HorseTags horses={post.horses} />}
+      {Boolean(post.externalLink) && (
+        <LinkTile url={post.externalLink} domain={post.linkDomain} />
+      )}
+      <PostActions post={post} onComment={onComment ?? open} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {paddingTop: spacing.md, paddingBottom: spacing.xs},
+  noText: {height: spacing.sm},
+});

@@ -1,0 +1,95 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Badge, Photo, Touchable} from '..';
+import {radii, spacing} from '../../theme';
+import {photoLabel} from './photoLabel';
+
+const TALLEST = 4 / 5;
+const WIDEST = 16 / 9;
+// The share of the strip that one photo takes, so that the next peeks in.
+const SLIDE_SHARE = 0.83;
+
+const shapeOf = ({width, height}) =>
+  Math.min(WIDEST, Math.max(TALLEST, width / height));
+
+/** The photos' own shapes give the height, so nothing moves as they load. */
+export const PostPhotos = ({post}) => {
+  const [stripWidth, setStripWidth] = useState(0);
+  const {photos} = post;
+  const shape =
+    photos.reduce((sum, photo) => sum + shapeOf(photo), 0) / photos.length;
+
+  if (photos.length === 1) {
+    return (
+      <Slide
+        post={post}
+        index={0}
+        style={[styles.part, {aspectRatio: shape}]}
+      />
+    );
+  }
+
+  const width = Math.round(stripWidth * SLIDE_SHARE);
+  return (
+    <View style={[styles.part, styles.strip]}>
+      <View
+        onLayout={({nativeEvent: {layout}}) => setStripWidth(layout.width)}
+        style={{aspectRatio: shape / SLIDE_SHARE}}>
+        {stripWidth > 0 && (
+          <ScrollView
+            // A recycled row starts again from its first photo.
+            key={post.id}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            snapToInterval={width + spacing.sm}
+            decelerationRate="fast"
+            disableIntervalMomentum
+            style={StyleSheet.absoluteFill}
+            contentContainerStyle={styles.slides}>
+            {photos.map((_photo, index) => (
+              <Slide key={index} post={post} index={index} style={{width}} />
+            ))}
+          </ScrollView>
+        )}
+      </View>
+    </View>
+  );
+};
+
+const Slide = ({post, index, style}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const total = post.photos.length;
+
+  return (
+    <Touchable
+      label={photoLabel(post, index)}
+      accessibilityHint={t('feed.photos.openHint')}
+      onPress={() => navigation.push('PhotoViewer', {postId: post.id, index})}
+      style={style}>
+      <Photo
+        photo={post.photos[index]}
+        size="feed"
+        authorised={Boolean(post.groupId)}
+        style={styles.photo}
+      />
+      {total > 1 && (
+        <Badge
+          tone="inverse"
+          title={t('feed.photos.badge', {number: index + 1, total})}
+          style={styles.badge}
+        />
+      )}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  part: {marginVertical: spacing.xs},
+  strip: {marginHorizontal: -spacing.lg},
+  slides: {gap: spacing.sm, paddingHorizontal: spacing.lg},
+  photo: {flex: 1, borderRadius: radii.photo},
+  badge: {position: 'absolute', top: spacing.sm, right: spacing.sm},
+});

@@ -1,1 +1,115 @@
-export const calendar = {routes: []};
+import {z} from 'zod';
+import {
+  eventChangesSchema,
+  instantSchema,
+  newEventSchema,
+  occurrenceChangesSchema,
+  shiftSchema,
+} from '../../rules.js';
+import {requireOwnHorse} from '../horses/read.js';
+import {
+  addEvent,
+  deleteEvent,
+  shiftSeries,
+  updateEvent,
+  updateOccurrence,
+} from './events.js';
+import {listCare, listOccurrences, loadCalendars} from './reading.js';
+import {
+  calendarSchema,
+  calendarsQuery,
+  careSchema,
+  deletionQuery,
+  occurrenceSchema,
+  rangeQuery,
+} from './schemas.js';
+
+const listOf = item => z.object({items: z.array(item)});
+
+const routes = [
+  {
+    method: 'GET',
+    path: '/horses/:id/events',
+    summary: 'Every occurrence in a range of your horse’s calendar',
+    query: rangeQuery,
+    response: listOf(occurrenceSchema),
+    async handle({db, viewer, params, query}) {
+      await requireOwnHorse(db, viewer.id, params.id);
+      return {items: await listOccurrences(db, params.id, query)};
+    },
+  },
+  {
+    method: 'POST',
+    path: '/horses/:id/events',
+    summary: 'Add an event, for one horse or several',
+    creates: true,
+    body: newEventSchema,
+    response: occurrenceSchema,
+    async handle({db, viewer, params, body}) {
+      await requireOwnHorse(db, viewer.id, params.id);
+      return addEvent(db, viewer.id, params.id, body);
+    },
+  },
+  {
+    method: 'PATCH',
+    path: '/events/:id',
+    summary: 'Edit an event, or a series from one occurrence on',
+    body: eventChangesSchema,
+    response: occurrenceSchema,
+    handle: ({db, viewer, params, body}) =>
+      updateEvent(db, viewer.id, params.id, body),
+  },
+  {
+    method: 'DELETE',
+    path: '/events/:id',
+    summary: 'Delete an event, or end a series before one occurrence',
+    query: deletionQuery,
+    handle: ({db, viewer, params, query}) =>
+      deleteEvent(db, viewer.id, params.id, query),
+  },
+  {
+    method: 'PATCH',
+    path: '/events/:id/occurrences/:scheduledAt',
+    summary: 'Mark one occurrence done or skipped, move it, or undo that',
+    params: {scheduledAt: instantSchema},
+    body: occurrenceChangesSchema,
+    response: occurrenceSchema,
+    handle: ({db, viewer, params, body}) =>
+      updateOccurrence(
+        db,
+        viewer.id,
+        params.id,
+        instantSchema.parse(params.scheduledAt),
+        body,
+      ),
+  },
+  {
+    method: 'POST',
+    path: '/events/:id/shift',
+    summary: 'Count the rest of a series from a visit that was late or early',
+    body: shiftSchema,
+    response: occurrenceSchema,
+    handle: ({db, viewer, params, body}) =>
+      shiftSeries(db, viewer.id, params.id, body),
+  },
+  {
+    method: 'GET',
+    path: '/calendars',
+    summary: 'Whole calendars of your horses, to keep on a phone',
+    query: calendarsQuery,
+    response: listOf(calendarSchema),
+    handle: async ({db, viewer, query}) => ({
+      items: await loadCalendars(db, viewer.id, query.horseIds),
+    }),
+  },
+  {
+    method: 'GET',
+    path: '/calendars/care',
+    summary: 'The next due or overdue care of each of your horses',
+    response: listOf(careSchema),
+    handle: async ({db, viewer}) => ({items: await listCare(db, viewer.id)}),
+  },
+];
+
+// A deleted account's calendars go with its horses.
+export const calendar = {routes};

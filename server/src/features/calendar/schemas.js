@@ -1,0 +1,120 @@
+import {z} from 'zod';
+import {
+  CALENDAR_LIMITS,
+  EVENT_KINDS,
+  idSchema,
+  instantSchema,
+} from '../../rules.js';
+
+const {rangeYears, calendarsPerRequest} = CALENDAR_LIMITS;
+
+const instant = z.iso.datetime();
+
+const details = z.object({
+  kind: z.enum(EVENT_KINDS),
+  title: z.string(),
+  durationMin: z.int(),
+  notes: z.string(),
+});
+
+const event = details.extend({
+  id: z.string(),
+  horseId: z.string(),
+  startAt: instant,
+  timeZone: z.string(),
+  repeatWeeks: z.int().nullable(),
+  repeatUntil: instant.nullable(),
+  createdBy: z.enum(['user', 'coachAi']),
+  visitId: z.string().nullable(),
+  withHorseIds: z.array(z.string()),
+});
+
+export const occurrenceSchema = event
+  .extend({
+    scheduledAt: instant.describe('Names this occurrence within its event'),
+    done: z.boolean(),
+    skipped: z.boolean(),
+  })
+  .meta({id: 'HorseEvent'});
+
+const exception = details.partial().extend({
+  scheduledAt: instant,
+  doneAt: instant.optional(),
+  movedTo: instant.optional(),
+  skipped: z.boolean().optional(),
+});
+
+export const calendarSchema = z
+  .object({
+    horseId: z.string(),
+    revision: z.int(),
+    events: z.array(
+      event.extend({
+        exceptions: z.array(exception),
+        stoppedAt: instant.nullable(),
+      }),
+    ),
+    zones: z
+      .record(z.string(), z.array(z.tuple([z.number(), z.number()])))
+      .describe('By zone, each [since, offset from UTC], in milliseconds'),
+  })
+  .meta({id: 'Calendar'});
+
+export const careSchema = z
+  .object({
+    horseId: z.string(),
+    revision: z.int(),
+    due: event
+      .pick({id: true, kind: true, title: true, startAt: true})
+      .nullable(),
+  })
+  .meta({id: 'Care'});
+
+function addYears(time, years) {
+  const date = new Date(time);
+  date.setUTCFullYear(date.getUTCFullYear() + years);
+  return date.toISOString();
+}
+
+// A bare date means its start in UTC, and an unescaped "+" arrives as a space.
+const bound = z.preprocess(
+  value =>
+    typeof value === 'string'
+      ? value
+          .replace(/^\d{4}-\d\d-\d\d$/, '$&T00:00:00Z')
+          .replace(/ (?=\d\d:\d\d$)/, '+') || undefined
+      : value,
+  instantSchema.optional(),
+);
+
+export const rangeQuery = z
+  .object({
+    from: bound.describe('By default, now'),
+    to: bound.describe('Not included. By default, a year after `from`'),
+  })
+  .transform(({from = new Date().toISOString(), to = addYears(from, 1)}) => ({
+    from,
+    to,
+  }))
+  .refine(({from, to}) => to >= from, {
+    path: ['to'],
+    error: 'The range ends before it starts.',
+  })
+  .refine(({from, to}) => to <= addYears(from, rangeYears), {
+    path: ['to'],
+    error: `Ask for at most ${rangeYears} years at a time.`,
+  });
+
+export const deletionQuery = z.object({
+  from: bound.describe('The scheduledAt of the first occurrence to delete'),
+  allHorses: z.stringbool({error: 'Give true or false.'}).optional(),
+});
+
+const tooManyHorses = `Give 1 to ${calendarsPerRequest} horse ids, with commas between.`;
+
+export const calendarsQuery = z.object({
+  horseIds: z
+    .string({error: tooManyHorses})
+    .transform(ids => ids.split(','))
+    .pipe(z.array(idSchema).max(calendarsPerRequest, tooManyHorses)),
+});

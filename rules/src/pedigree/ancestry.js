@@ -9,7 +9,7 @@ export const PARENT_ROLES = ['sire', 'dam'];
 export const suitsRole = (sex, role) =>
   !sex || (sex === 'mare') === (role === 'dam');
 
-export const isOlder = (parent, foal) =>
+export const isBornBefore = (parent, foal) =>
   !parent.birthYear || !foal.birthYear || parent.birthYear < foal.birthYear;
 
 /** Why `parent` cannot be the `role` of `foal`, as `{cause, message}`; null when it can. */
@@ -20,7 +20,7 @@ export function parentProblem(role, parent, foal) {
       message: `${parent.name} cannot be both a ${parent.sex} and the ${role} of ${foal.name}.`,
     };
   }
-  if (!isOlder(parent, foal)) {
+  if (!isBornBefore(parent, foal)) {
     return {
       cause: 'birthYear',
       message: `A ${role} is older than the foal, but ${parent.name} was born in ${parent.birthYear} and ${foal.name} in ${foal.birthYear}.`,

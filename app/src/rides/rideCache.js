@@ -3,6 +3,14 @@ const LISTS = ['rides', 'list'];
 export const rideListKey = horseId => [...LISTS, horseId ?? 'all'];
 export const rideKey = rideId => ['rides', 'one', rideId];
 
+export function listedRide(queryClient, rideId) {
+  const ride = queryClient
+    .getQueriesData({queryKey: LISTS})
+    .flatMap(([, list]) => list?.pages.flatMap(page => page.items) ?? [])
+    .find(item => item.id === rideId);
+  return ride && {...ride, trace: ride.outline};
+}
+
 /** Shows a change at once in the lists that hold `ride`, then asks the server. */
 function changeLists(queryClient, ride, changeItems) {
   for (const horseId of new Set([null, ride.horseId])) {

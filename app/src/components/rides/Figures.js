@@ -4,16 +4,16 @@ import {spacing} from '../../theme';
 import {Figure} from '../index';
 
 /** A row of figures, each under the label that its key names in `rides`. */
-export const Figures = ({figures, variant, columns}) => {
+export const Figures = ({figures, variant, columns = 3}) => {
   const {t} = useTranslation();
   return (
-    <View style={[styles.row, !columns && styles.spaced]}>
+    <View style={styles.row}>
       {Object.entries(figures).map(([name, figure]) => (
         <Figure
           key={name}
           label={t(`rides.${name}`)}
           variant={variant}
-          style={columns && {minWidth: `${100 / columns}%`}}
+          style={{minWidth: `${90 / columns}%`}}
           {...figure}
         />
       ))}
@@ -26,7 +26,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    rowGap: spacing.md,
+    gap: spacing.md,
   },
-  spaced: {columnGap: spacing.sm},
 });

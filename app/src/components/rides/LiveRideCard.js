@@ -10,7 +10,7 @@ import {RiderIcon} from '../../assets/icons';
 import {useRecorder} from '../../hooks/rides/useRecorder';
 import {distanceFigure, speedFigure, timeFigure} from '../../rides/format';
 import {spacing} from '../../theme';
-import {Badge, Button, EmptyState, haptics, Text} from '../index';
+import {Badge, Button, EmptyState, Figure, haptics, Text} from '../index';
 import {Figures} from './Figures';
 import {FinishRideSheet} from './FinishRideSheet';
 import {RideCard} from './RideCard';
@@ -37,21 +37,7 @@ export const LiveRideCard = () => {
 
   return (
     <RideCard map={<LiveMap recorder={recorder} underWay={underWay} />}>
-      {underWay && (
-        <Badge
-          tone={recording ? 'success' : 'warning'}
-          title={t(`rides.status.${status}`)}
-          style={styles.status}
-        />
-      )}
-      <Figures
-        columns={3}
-        figures={{
-          time: timeFigure(recorder.elapsedMs / 1000),
-          distance: distanceFigure(recorder.totals.distanceM),
-          speed: speedFigure(recorder.speed),
-        }}
-      />
+      {underWay && <LiveFigures recorder={recorder} />}
       {underWay ? (
         <View style={styles.controls}>
           <Button
@@ -91,6 +77,28 @@ export const LiveRideCard = () => {
   );
 };
 
+const LiveFigures = ({recorder: {status, elapsedMs, totals, speed}}) => {
+  const {t} = useTranslation();
+  return (
+    <>
+      <View style={styles.clock}>
+        <Figure label={t('rides.time')} {...timeFigure(elapsedMs / 1000)} />
+        <Badge
+          tone={status === 'recording' ? 'success' : 'warning'}
+          title={t(`rides.status.${status}`)}
+        />
+      </View>
+      <Figures
+        columns={2}
+        figures={{
+          distance: distanceFigure(totals.distanceM),
+          speed: speedFigure(speed),
+        }}
+      />
+    </>
+  );
+};
+
 const LiveMap = ({recorder: {problem, pointCount, trace}, underWay}) => {
   const {t} = useTranslation();
   const lines = useMemo(() => (pointCount ? trace() : []), [pointCount, trace]);
@@ -125,7 +133,12 @@ const LiveMap = ({recorder: {problem, pointCount, trace}, underWay}) => {
 };
 
 const styles = StyleSheet.create({
-  status: {alignSelf: 'flex-start'},
+  clock: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+  },
   controls: {flexDirection: 'row', gap: spacing.md},
   control: {flex: 1, paddingHorizontal: spacing.sm},
 });

@@ -2,7 +2,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {colors, radii, spacing} from '../../theme';
 import {DarkPanel} from '../index';
 
-const MAP_SHARE_OF_SCREEN = 0.34;
+const MAP_SHARE_OF_SCREEN = 0.3;
 
 /** The dark card of a ride: a `map`, or a message in its place, over its figures. */
 export const RideCard = ({map, children}) => {

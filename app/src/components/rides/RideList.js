@@ -36,10 +36,10 @@ export const RideList = ({horseId, header, emptyAction}) => {
       header={
         <View style={styles.header}>
           {header}
-          {rides.totals?.count > 0 && <Totals {...rides.totals} />}
           {queued.map(item => (
             <QueuedRide key={item.id} item={item} showHorse={!horseId} />
           ))}
+          {rides.totals?.count > 0 && <Totals {...rides.totals} />}
         </View>
       }
       empty={
@@ -59,7 +59,7 @@ export const RideList = ({horseId, header, emptyAction}) => {
 const Totals = ({count, distanceM, durationSec}) => (
   <View style={styles.totals}>
     <Figures
-      variant="name"
+      variant="heading"
       figures={{
         count: {value: formatNumber(count)},
         distance: distanceFigure(distanceM),

@@ -1,6 +1,11 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
-import {removeFromRideLists, rideKey, rideListKey} from '../../rides/rideCache';
+import {
+  listedRide,
+  removeFromRideLists,
+  rideKey,
+  rideListKey,
+} from '../../rides/rideCache';
 import {usePagedQuery} from '../usePagedQuery';
 
 const firstPage = ({pages, pageParams}) => ({
@@ -18,12 +23,17 @@ export function useRides(horseId) {
   return {...query, totals: query.data?.pages[0].totals};
 }
 
-export const useRide = rideId =>
-  useQuery({
+/** One ride. It starts as a list has it, so it opens offline too. */
+export function useRide(rideId) {
+  const queryClient = useQueryClient();
+  return useQuery({
     queryKey: rideKey(rideId),
     queryFn: ({signal}) =>
       api.get(`/rides/${rideId}`, {params: {points: 'none'}, signal}),
+    initialData: () => listedRide(queryClient, rideId),
+    initialDataUpdatedAt: 0,
   });
+}
 
 export function useDeleteRide() {
   const queryClient = useQueryClient();

@@ -3,6 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
 import {Figure} from '../index';
 
+// Least widths: a longer figure takes more, and wraps only if it must.
+const COLUMN_WIDTHS = {2: '45%', 3: '24%'};
+
 /** A row of figures, each under the label that its key names in `rides`. */
 export const Figures = ({figures, variant, columns = 3}) => {
   const {t} = useTranslation();
@@ -13,7 +16,7 @@ export const Figures = ({figures, variant, columns = 3}) => {
           key={name}
           label={t(`rides.${name}`)}
           variant={variant}
-          style={{minWidth: `${90 / columns}%`}}
+          style={{minWidth: COLUMN_WIDTHS[columns]}}
           {...figure}
         />
       ))}
@@ -26,6 +29,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    rowGap: spacing.md,
+    columnGap: spacing.sm,
   },
 });

@@ -1,4 +1,6 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useCallback} from 'react';
 import {api} from '../../api';
 import {
   listedRide,
@@ -20,6 +22,13 @@ export function useRides(horseId) {
     path: horseId ? `/horses/${horseId}/rides` : '/rides',
     meta: {persist: true, trim: firstPage},
   });
+  const {refetch} = query;
+  // The list stays mounted while its horses are renamed or deleted elsewhere.
+  useFocusEffect(
+    useCallback(() => {
+      refetch({cancelRefetch: false});
+    }, [refetch]),
+  );
   return {...query, totals: query.data?.pages[0].totals};
 }
 

@@ -1,7 +1,7 @@
 import {sql} from '../../db/sql.js';
-import {found} from '../../errors.js';
 import {timePageQuery} from '../../http/paging.js';
 import {newRideSchema} from '../../rules.js';
+import {requireOwnHorse} from '../horses/index.js';
 import {readRideBody} from './readRideBody.js';
 import {
   createRide,
@@ -54,12 +54,7 @@ const routes = [
     query: timePageQuery,
     response: ridePageSchema,
     async handle({db, viewer, params, query}) {
-      found(
-        await db.one(
-          sql`select id from horses where id = ${params.id} and owner_id = ${viewer.id}`,
-        ),
-        'horse',
-      );
+      await requireOwnHorse(db, viewer.id, params.id);
       return listRides(db, {userId: viewer.id, horseId: params.id, ...query});
     },
   },

@@ -122,7 +122,7 @@ test('only its owner sees or deletes a ride', async () => {
   await assertRefused(follower.request('DELETE', path), 404);
   await assertRefused(
     follower.request('GET', `/horses/${horse.id}/rides`),
-    404,
+    403,
   );
   await assertRefused(follower.request('POST', '/rides', sent), 403, {
     field: 'horseId',

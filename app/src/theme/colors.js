@@ -5,6 +5,7 @@ export const colors = {
   track: '#E9E9EC',
   hairline: '#ECECEC',
   line: '#D6D6D9',
+  connector: '#B4B4B9',
   outline: '#888888',
 
   text: '#1A1A1A',

@@ -4,4 +4,9 @@ export const horsesRoutes = [
     getComponent: () =>
       require('../../screens/horses/HorsesScreen').HorsesScreen,
   },
+  {
+    name: 'Pedigree',
+    getComponent: () =>
+      require('../../screens/pedigree/PedigreeScreen').PedigreeScreen,
+  },
 ];

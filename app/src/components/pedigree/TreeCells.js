@@ -1,0 +1,157 @@
+import Plus from 'lucide-react-native/icons/plus';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {colors, radii, sizes, spacing} from '../../theme';
+import {joinFacts} from '../horses/horseFacts';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
+import {RepeatCount} from './RepeatCount';
+import {placeName, slotLabel} from './wording';
+
+function fillOf({entry, crossing, count}) {
+  if (crossing) {
+    return styles.crossing;
+  }
+  return count ? styles.repeat : entry ? styles.known : styles.bare;
+}
+
+const quietTone = ({crossing, count}) =>
+  crossing ? 'inverse' : count ? 'long' : 'muted';
+
+/** The sire or the dam, across the whole tree. `stacked` gives each part a line. */
+export const ParentBar = ({slot, stacked, onPress}) => {
+  const facts = joinFacts([slot.entry?.breed, slot.entry?.birthYear]);
+  return (
+    <Cell
+      slots={[slot]}
+      onPress={onPress}
+      style={[fillOf(slot), styles.bar, !stacked && styles.oneLine]}>
+      <Text variant="overline" tone={quietTone(slot)}>
+        {placeName(slot.path)}
+      </Text>
+      <Name
+        slot={slot}
+        variant="bodyStrong"
+        lines={stacked ? 3 : 1}
+        style={styles.barName}
+      />
+      {facts !== '' && (
+        <Text
+          variant="caption"
+          tone={quietTone(slot)}
+          numberOfLines={stacked ? 2 : 1}
+          style={!stacked && styles.barFacts}>
+          {facts}
+        </Text>
+      )}
+    </Cell>
+  );
+};
+
+export const GrandparentCell = ({slot, onPress}) => (
+  <Cell
+    slots={[slot]}
+    onPress={onPress}
+    style={[fillOf(slot), styles.padded, styles.tall]}>
+    <Text variant="caption" tone={quietTone(slot)} numberOfLines={1}>
+      {placeName(slot.path)}
+    </Text>
+    <Name slot={slot} variant="chip" lines={2} hideCount />
+    <View style={styles.line}>
+      <Text variant="caption" tone={quietTone(slot)} style={styles.grow}>
+        {slot.entry?.birthYear}
+      </Text>
+      <RepeatCount count={slot.count} />
+    </View>
+  </Cell>
+);
+
+export const GreatGrandparentCell = ({slot, onPress}) => (
+  <Cell
+    slots={[slot]}
+    onPress={onPress}
+    style={[fillOf(slot), styles.padded, styles.grow]}>
+    <Name slot={slot} variant="captionStrong" lines={2} />
+  </Cell>
+);
+
+/** Two of the fourth generation: each alone would be too low for a thumb. */
+export const PairCell = ({slots, onPress}) => (
+  <Cell slots={slots} onPress={onPress} style={styles.grow}>
+    {slots.map(slot => (
+      <Name
+        key={slot.role}
+        slot={slot}
+        variant="caption"
+        lines={1}
+        style={[fillOf(slot), styles.padded, styles.grow]}
+      />
+    ))}
+  </Cell>
+);
+
+const Cell = ({slots, onPress, style, children}) => {
+  const label = slots.map(slotLabel).join('. ');
+  const frame = [
+    styles.cell,
+    slots.every(({entry}) => !entry) && styles.dashed,
+    slots.every(({crossing}) => crossing) && styles.crossingEdge,
+    style,
+  ];
+  return slots.some(({entry, fillable}) => entry || fillable) ? (
+    <Touchable label={label} onPress={() => onPress(slots)} style={frame}>
+      {children}
+    </Touchable>
+  ) : (
+    <View accessible role="group" aria-label={label} style={frame}>
+      {children}
+    </View>
+  );
+};
+
+const Name = ({slot, variant, lines, hideCount, style}) => {
+  const {t} = useTranslation();
+  const {entry, crossing, count, marked, fillable} = slot;
+  return (
+    <View style={[styles.line, style]}>
+      <Text
+        variant={variant}
+        tone={crossing ? 'inverse' : entry ? 'main' : 'muted'}
+        numberOfLines={lines}
+        style={[styles.name, marked && styles.marked, !entry && styles.light]}>
+        {entry?.name ?? t('pedigree.unknown')}
+      </Text>
+      {!hideCount && <RepeatCount count={count} />}
+      {fillable && <Icon icon={Plus} size={14} strokeWidth={3} tone="brand" />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  cell: {
+    justifyContent: 'center',
+    minHeight: sizes.touch,
+    overflow: 'hidden',
+    borderRadius: radii.photo,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+  dashed: {borderStyle: 'dashed', borderColor: colors.outline},
+  crossingEdge: {borderColor: colors.brand},
+  known: {backgroundColor: colors.card},
+  crossing: {backgroundColor: colors.brand},
+  repeat: {backgroundColor: colors.brandDisc},
+  bare: {backgroundColor: colors.page},
+  bar: {paddingVertical: spacing.sm, paddingHorizontal: 10},
+  oneLine: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  barName: {flexGrow: 1, flexShrink: 1},
+  barFacts: {maxWidth: '42%'},
+  padded: {paddingLeft: 7, paddingRight: spacing.xs},
+  tall: {minHeight: '84%'},
+  grow: {flexGrow: 1},
+  line: {flexDirection: 'row', alignItems: 'center', gap: 2},
+  name: {flexGrow: 1, flexShrink: 1},
+  marked: {fontStyle: 'italic'},
+  light: {fontWeight: '400'},
+});

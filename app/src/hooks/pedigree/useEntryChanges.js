@@ -1,0 +1,70 @@
+import {isOlder, newEntrySchema, parentProblem} from '@equestrian/rules';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {api} from '../../api';
+import {horseKeys} from '../horses/horseCache';
+import {useApiForm} from '../useApiForm';
+import {useRecordSaver} from '../useRecordSaver';
+import {pedigreeKeys} from './usePedigree';
+
+/** One entry stands in many trees, and is named on its foals' pages. */
+function useRefreshAncestry() {
+  const queryClient = useQueryClient();
+  return () => {
+    queryClient.invalidateQueries({queryKey: pedigreeKeys.all});
+    queryClient.invalidateQueries({queryKey: horseKeys.all});
+  };
+}
+
+// Checked before the entry is made, so that a slip in the year leaves none behind.
+const parentSchema = (role, foal) =>
+  newEntrySchema.superRefine((parent, context) => {
+    if (!isOlder(parent, foal)) {
+      const {message} = parentProblem(role, parent, foal);
+      context.addIssue({code: 'custom', path: ['birthYear'], message});
+    }
+  });
+
+/**
+ * The form for a typed `entry`, or for a new one that will be the `role` of
+ * `foal`. If `onSaved` rejects, the form shows why.
+ */
+export function useEntryForm({entry, role, foal, onSaved}) {
+  const save = useRecordSaver('/pedigree', entry?.id);
+  const refresh = useRefreshAncestry();
+
+  return useApiForm({
+    schema: entry ? newEntrySchema : parentSchema(role, foal),
+    defaultValues: {
+      name: entry?.name ?? '',
+      sex: entry?.sex ?? (role === 'dam' ? 'mare' : 'stallion'),
+      breed: entry?.breed ?? '',
+      birthYear: String(entry?.birthYear ?? ''),
+      country: entry?.country ?? '',
+      sireId: entry?.sireId ?? null,
+      damId: entry?.damId ?? null,
+    },
+    async send(values, options) {
+      const saved = await save(values, options);
+      refresh();
+      // The refusal of a link names the foal's field, which is not this form's.
+      await onSaved(saved).catch(({message}) =>
+        Promise.reject(new Error(message)),
+      );
+    },
+  });
+}
+
+export function useSetParent() {
+  return useMutation({
+    mutationFn: ({foal, role, parent}) =>
+      api.patch(`/pedigree/${foal.id}`, {[`${role}Id`]: parent.id}),
+    onSuccess: useRefreshAncestry(),
+  });
+}
+
+export function useDeleteEntry() {
+  return useMutation({
+    mutationFn: entry => api.delete(`/pedigree/${entry.id}`),
+    onSuccess: useRefreshAncestry(),
+  });
+}

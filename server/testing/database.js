@@ -37,6 +37,18 @@ async function administer(statement) {
   await client.query(statement).finally(() => client.end());
 }
 
+const addressOf = name =>
+  Object.assign(new URL(TEST_DATABASE_URL), {pathname: name}).href;
+
+/** The address of a PostgreSQL database that is made once and left in place. */
+export async function keptDatabase(name) {
+  const ALREADY_EXISTS = '42P04';
+  await administer(`create database ${name}`).catch(
+    error => error.code === ALREADY_EXISTS || Promise.reject(error),
+  );
+  return addressOf(name);
+}
+
 /**
  * The settings of an empty installation: on PostgreSQL when TEST_DATABASE_URL
  * is set, and otherwise embedded.
@@ -52,8 +64,7 @@ export async function createInstallation({embedded = !onPostgres} = {}) {
   return {
     env: {
       DATA_DIR,
-      DATABASE_URL: Object.assign(new URL(TEST_DATABASE_URL), {pathname: name})
-        .href,
+      DATABASE_URL: addressOf(name),
     },
     remove: () =>
       Promise.all([

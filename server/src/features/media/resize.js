@@ -25,11 +25,12 @@ const open = source =>
   sharp(source, {autoOrient: true, failOn: 'error', limitInputPixels: false});
 
 async function inspect(source) {
-  const {width, height, channels, depth} = await open(source)
-    .metadata()
-    .catch(damaged);
+  const {width, height, channels, depth, isProgressive, chromaSubsampling} =
+    await open(source).metadata().catch(damaged);
   const isDeep = depth === 'ushort';
-  const decodedBytes = width * height * channels * (isDeep ? 2 : 1);
+  // A progressive JPEG is held as 16-bit samples; subsampling halves them.
+  const isWide = isProgressive && chromaSubsampling?.startsWith('4:4:4');
+  const decodedBytes = width * height * channels * (isDeep || isWide ? 2 : 1);
   if (width * height > MAX_PIXELS) {
     throw tooLarge(
       'This image is larger than 100 megapixels. Choose a smaller one.',

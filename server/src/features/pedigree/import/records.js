@@ -1,0 +1,154 @@
+// From a table's rows to one record for each horse.
+import {keyOf, readSex, readText, readYear} from './cells.js';
+import {refusal} from './problems.js';
+
+const MAX_ROWS = 2_000_000;
+const PROGRESS_EVERY = 25_000;
+
+// Longer than an account's names may be: old studbooks describe a mare in place of naming her.
+const MAX_CELL_LENGTH = 200;
+
+const READERS = {
+  birthYear: [
+    readYear,
+    'is not a year of birth. Write it in full, such as 1998, or leave it empty.',
+  ],
+  sex: [
+    readSex,
+    'is not a sex. Use m or f, 1 or 2, or stallion, mare or gelding.',
+  ],
+};
+
+const LABELS = {
+  birthYear: 'year',
+  sireId: 'sire',
+  sireName: 'sire',
+  damId: 'dam',
+  damName: 'dam',
+};
+
+function rowProblem(cells, width) {
+  if (cells.length === 1) {
+    return `"${cells[0].slice(
+      0,
+      60,
+    )}" is not a row of the table. Remove it, or start it with #.`;
+  }
+  if (cells.slice(width).some(Boolean)) {
+    return `it has more than the table’s ${width} cells. Put quotes around a name that holds the separator.`;
+  }
+  return null;
+}
+
+function readRecord({row, cells}, fields, problems) {
+  const record = {row};
+  for (const [field, position] of fields) {
+    const cell = cells[position] ?? '';
+    if (cell.includes('\ufffd')) {
+      throw refusal(
+        `Row ${row} is not UTF-8 text: "${cell.slice(
+          0,
+          60,
+        )}". Save the file as "CSV UTF-8".`,
+      );
+    }
+    const [read, complaint] = READERS[field] ?? [readText];
+    record[field] = cell.length > MAX_CELL_LENGTH ? undefined : read(cell);
+    if (record[field] === undefined) {
+      problems.add(
+        [row],
+        `"${cell.slice(0, 60)}" ${
+          complaint ?? `is longer than ${MAX_CELL_LENGTH} characters.`
+        }`,
+      );
+    }
+  }
+  return record;
+}
+
+/** A repeated row may fill in the first one's gaps, but not contradict it. */
+function merge(first, repeat, fields, conflicts) {
+  for (const [field] of fields) {
+    first[field] ??= repeat[field];
+    if (
+      repeat[field] &&
+      keyOf(`${first[field]}`) !== keyOf(`${repeat[field]}`)
+    ) {
+      const conflict = conflicts.get(first) ?? {
+        rows: [first.row],
+        field,
+        other: repeat[field],
+      };
+      conflict.rows.push(repeat.row);
+      conflicts.set(first, conflict);
+    }
+  }
+}
+
+/** Gives `records`, by the key of their id or else their name, and how many rows were `repeats`. */
+export async function readRecords(
+  {columns, width, rows},
+  problems,
+  onProgress,
+) {
+  const fields = Object.entries(columns);
+  const keyField = 'id' in columns ? 'id' : 'name';
+  const records = new Map();
+  const conflicts = new Map();
+  let count = 0;
+  let repeats = 0;
+
+  for await (const each of rows) {
+    count += 1;
+    if (count > MAX_ROWS) {
+      throw refusal(
+        `A file can hold ${MAX_ROWS.toLocaleString(
+          'en',
+        )} rows. Split it, and import the parts under one --source.`,
+      );
+    }
+    if (count % PROGRESS_EVERY === 0) {
+      onProgress('Rows read', count);
+    }
+    const problem = rowProblem(each.cells, width);
+    const record = problem ? {} : readRecord(each, fields, problems);
+    if (!record[keyField]) {
+      const cell = each.cells[columns[keyField]];
+      problems.add(
+        [each.row],
+        problem ??
+          (cell
+            ? `"${cell.slice(
+                0,
+                60,
+              )}" cannot be a horse’s ${keyField}, since it stands for an unknown parent.`
+            : `the ${keyField} is empty.`),
+      );
+      continue;
+    }
+    const key = keyOf(record[keyField]);
+    if (records.has(key)) {
+      repeats += 1;
+      merge(records.get(key), record, fields, conflicts);
+    } else {
+      records.set(key, record);
+    }
+  }
+  if (count === 0) {
+    throw refusal('The file has a header but no horses.');
+  }
+  onProgress('Rows read', count);
+
+  for (const [first, {rows: differing, field, other}] of conflicts) {
+    problems.add(
+      differing,
+      `conflicting rows for ${first.name ?? first.id}: the ${
+        LABELS[field] ?? field
+      } is both "${first[field]}" and "${other}".` +
+        (keyField === 'name'
+          ? ' Namesakes need different names, or an id column.'
+          : ''),
+    );
+  }
+  return {records, repeats};
+}

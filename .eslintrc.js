@@ -66,7 +66,7 @@ module.exports = {
     sourceType: 'module',
   },
   env: {es2022: true},
-  globals: {TextEncoder: 'readonly'},
+  globals: {TextEncoder: 'readonly', btoa: 'readonly'},
   rules: {
     'no-undef': 'error',
     'no-unused-vars': [

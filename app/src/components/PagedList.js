@@ -58,12 +58,16 @@ export const PagedList = ({
   const settled = !query.isFetching && !query.isPaused;
   const refreshFailed = rows.length > 0 && settled && query.isRefetchError;
 
+  // After a failed page, only the retry row asks again.
+  const canLoadMore =
+    settled && query.hasNextPage && !query.isFetchNextPageError;
+
   // FlashList reports the end once, and may do so in the middle of a refresh.
   useEffect(() => {
-    if (settled && endReachedAt === rows.length) {
-      query.loadMore?.();
+    if (canLoadMore && endReachedAt === rows.length) {
+      query.fetchNextPage();
     }
-  }, [settled, endReachedAt, rows.length, query]);
+  }, [canLoadMore, endReachedAt, rows.length, query]);
 
   return (
     <FlashList

@@ -7,7 +7,7 @@ import {colors} from '../theme';
 import {coverFrame} from './coverFrame';
 import {Initial} from './Initial';
 
-function sourceOf(photo, size, authorised) {
+export function photoSource(photo, size, authorised) {
   if (photo?.uri) {
     return {uri: photo.uri};
   }
@@ -41,7 +41,7 @@ export const Photo = ({
 }) => {
   const [box, setBox] = useState(null);
   const [failedAttempt, setFailedAttempt] = useState(null);
-  const source = sourceOf(uri ? {uri} : photo, size, authorised);
+  const source = photoSource(uri ? {uri} : photo, size, authorised);
   // A private picture that failed is tried again once the token is renewed.
   const attempt = JSON.stringify(source);
   const showsImage = source && attempt !== failedAttempt;

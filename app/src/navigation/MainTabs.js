@@ -1,4 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {CalendarSync} from '../components/calendar/CalendarSync';
 import {TabBar} from './TabBar';
 import {TABS} from './tabs';
 import {TabStack} from './TabStack';
@@ -8,11 +9,14 @@ const Tabs = createBottomTabNavigator();
 const renderTabBar = props => <TabBar {...props} />;
 
 export const MainTabs = () => (
-  <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
-    {TABS.map(({name, root}) => (
-      <Tabs.Screen key={name} name={name}>
-        {() => <TabStack root={root} />}
-      </Tabs.Screen>
-    ))}
-  </Tabs.Navigator>
+  <>
+    <CalendarSync />{' '}
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      {TABS.map(({name, root}) => (
+        <Tabs.Screen key={name} name={name}>
+          {() => <TabStack root={root} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  </>
 );

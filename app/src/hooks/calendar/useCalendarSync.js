@@ -1,0 +1,62 @@
+import {CALENDAR_LIMITS} from '@equestrian/rules';
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useEffect, useRef} from 'react';
+import {useOwnHorses} from '../horses/useHorses';
+import {calendarKeys} from './keys';
+import {emptyCalendar, fetchCalendars} from './useCalendar';
+import {careQuery} from './useNextCare';
+
+async function syncCalendars(queryClient, care, signal) {
+  const save = calendar =>
+    queryClient.setQueryData(calendarKeys.horse(calendar.horseId), saved =>
+      saved?.revision > calendar.revision ? undefined : calendar,
+    );
+
+  const owned = new Set(care.map(({horseId}) => horseId));
+  queryClient.setQueryDefaults(calendarKeys.horses, {meta: {persist: true}});
+  queryClient.removeQueries({
+    queryKey: calendarKeys.horses,
+    type: 'inactive',
+    predicate: ({queryKey}) => !owned.has(queryKey.at(-1)),
+  });
+
+  const behind = [];
+  for (const {horseId, revision} of care) {
+    const saved = queryClient.getQueryData(calendarKeys.horse(horseId));
+    if (!saved && revision === 0) {
+      save(emptyCalendar(horseId));
+    } else if (!saved || saved.revision < revision) {
+      behind.push(horseId);
+    }
+  }
+  while (behind.length > 0) {
+    const batch = behind.splice(0, CALENDAR_LIMITS.calendarsPerRequest);
+    (await fetchCalendars(batch, signal)).forEach(save);
+  }
+}
+
+/** Keeps your horses and every one's calendar on the phone, fetching only what changed. */
+export function useCalendarSync() {
+  const queryClient = useQueryClient();
+  const horses = useOwnHorses().data;
+  const {data: care, dataUpdatedAt} = useQuery(careQuery);
+
+  // A horse added, deleted or sold changes what is due.
+  const roll = horses?.map(({id, status}) => id + status).join();
+  const lastRoll = useRef(roll);
+  useEffect(() => {
+    if (lastRoll.current !== undefined && lastRoll.current !== roll) {
+      queryClient.invalidateQueries({queryKey: calendarKeys.care});
+    }
+    lastRoll.current = roll;
+  }, [queryClient, roll]);
+
+  useEffect(() => {
+    if (care) {
+      const controller = new AbortController();
+      // What fails now is still behind at the next refresh, and is fetched then.
+      syncCalendars(queryClient, care, controller.signal).catch(() => {});
+      return () => controller.abort();
+    }
+  }, [queryClient, care, dataUpdatedAt]);
+}

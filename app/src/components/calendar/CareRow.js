@@ -4,9 +4,10 @@ import {Text} from '..';
 import {useToday} from '../../hooks/calendar/useToday';
 import {formatDay} from '../../i18n';
 import {colors, radii, spacing} from '../../theme';
+import {joinFacts} from '../horses/horseFacts';
 import {ColorBar} from './ColorBar';
 import {KIND_COLORS} from './kinds';
-import {countdown, dotted, dueWhen, kindName} from './wording';
+import {countdown, dueWhen, kindName} from './wording';
 
 // A longer title would push the due date out of the headline.
 const HEADLINE_TITLE_LENGTH = 20;
@@ -35,10 +36,10 @@ export const CareRow = ({item, style}) => {
           {t('calendar.due.headline', {what, when: dueWhen(due)})}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={2}>
-          {dotted(
+          {joinFacts([
             detail !== what && detail,
             overdue ? t('calendar.due.wasDue', {day}) : day,
-          )}
+          ])}
         </Text>
       </View>
     </View>

@@ -1,9 +1,6 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {i18n} from '../../i18n';
 
-/** The parts that are there, as "Farrier · 09:00". */
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
-
 export const kindName = kind => i18n.t(`calendar.kinds.${kind}`);
 
 /** How far off a time is: `days`, negative when past, and a rounded `count` of a `unit`. */
@@ -25,3 +22,17 @@ export function dueWhen({days, unit, count}) {
     unit: i18n.t(`calendar.units.${unit}`, {count}),
   });
 }
+
+export const durationText = minutes =>
+  minutes < 120 || minutes % 60 > 0
+    ? i18n.t('common.time.minutes', {count: minutes})
+    : i18n.t('common.time.hours', {count: minutes / 60});
+
+export const repeatText = weeks =>
+  i18n.t('calendar.repeat.every', {count: weeks});
+
+/** "Bracken", "Bracken and Conker" or "Bracken and 3 others". */
+export const namesText = ([first, ...rest]) =>
+  rest.length === 0
+    ? first
+    : i18n.t('calendar.names', {first, second: rest[0], count: rest.length});

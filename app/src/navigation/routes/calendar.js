@@ -1,1 +1,20 @@
-export const calendarRoutes = [];
+import {MODAL} from '../options';
+
+export const calendarRoutes = [
+  {
+    name: 'HorseDetail',
+    getComponent: () =>
+      require('../../screens/calendar/HorseDetailScreen').HorseDetailScreen,
+  },
+  {
+    name: 'HorseHistory',
+    getComponent: () =>
+      require('../../screens/calendar/HorseHistoryScreen').HorseHistoryScreen,
+  },
+  {
+    name: 'EventEditor',
+    getComponent: () =>
+      require('../../screens/calendar/EventEditorScreen').EventEditorScreen,
+    options: MODAL,
+  },
+];

@@ -1,0 +1,87 @@
+import {isPastHorse} from '@equestrian/rules';
+import Search from 'lucide-react-native/icons/search';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ChipRow, IconButton} from '..';
+import {useOwnHorses} from '../../hooks/horses/useHorses';
+import {spacing} from '../../theme';
+import {HorseChip} from '../horses/HorseChip';
+import {HorseFinder} from './HorseFinder';
+
+const SEARCH_ABOVE = 8;
+// Nobody swipes further than this, and the search reaches the rest.
+const NEIGHBOURS = 12;
+// Shows the end of the chip before, so it is clear that there is one.
+const PEEK = 32;
+
+/** Chips for your horses, opening on the current one. */
+export const HorseSwitcher = ({horseId, onChange}) => {
+  const {t} = useTranslation();
+  const all = useOwnHorses().data ?? [];
+  const scroller = useRef(null);
+  const [centreId, setCentreId] = useState(horseId);
+  const [isFinding, setIsFinding] = useState(false);
+
+  const horses = all.filter(
+    horse => !isPastHorse(horse) || [centreId, horseId].includes(horse.id),
+  );
+  const centre = horses.findIndex(({id}) => id === centreId);
+  const first = Math.max(0, centre - NEIGHBOURS);
+  const hasSearch = all.length > SEARCH_ABOVE;
+
+  const reveal = ({nativeEvent: {layout}}) =>
+    scroller.current?.scrollTo({
+      x: Math.max(0, layout.x - PEEK),
+      animated: false,
+    });
+  const jumpTo = id => {
+    setIsFinding(false);
+    setCentreId(id);
+    onChange(id);
+  };
+
+  return (
+    <View style={styles.row}>
+      <ChipRow
+        key={centreId}
+        ref={scroller}
+        role="radiogroup"
+        aria-label={t('calendar.detail.switch')}
+        bleed={0}
+        contentContainerStyle={styles.chips}
+        style={[styles.scroller, !hasSearch && styles.toEdge]}>
+        {horses.slice(first, first + 2 * NEIGHBOURS + 1).map(horse => (
+          <HorseChip
+            key={horse.id}
+            horse={horse}
+            selected={horse.id === horseId}
+            onLayout={horse.id === centreId ? reveal : undefined}
+            onPress={() => onChange(horse.id)}
+          />
+        ))}
+      </ChipRow>
+      {hasSearch && (
+        <IconButton
+          icon={Search}
+          label={t('calendar.finder.title')}
+          onPress={() => setIsFinding(true)}
+        />
+      )}
+      <HorseFinder
+        visible={isFinding}
+        horses={all}
+        chosen={[horseId]}
+        onChoose={jumpTo}
+        onClose={() => setIsFinding(false)}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  scroller: {flexGrow: 1, flexShrink: 1, marginLeft: -spacing.xs},
+  toEdge: {marginRight: -spacing.gutter},
+  chips: {gap: spacing.sm, paddingRight: spacing.gutter},
+});

@@ -1,0 +1,95 @@
+import {addMinutes} from 'date-fns/addMinutes';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import Clock from 'lucide-react-native/icons/clock';
+import Globe from 'lucide-react-native/icons/globe';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Users from 'lucide-react-native/icons/users';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text} from '..';
+import {offsetsOf} from '../../hooks/calendar/agenda';
+import {formatDay, formatDayAndTime, formatTime} from '../../i18n';
+import {colors, radii, spacing} from '../../theme';
+import {joinFacts} from '../horses/horseFacts';
+import {namesText, repeatText} from './wording';
+
+/** The time on the clocks of the series' own zone, when the phone's differ. */
+function timeAtHome(calendar, {startAt, timeZone, repeatWeeks}) {
+  const ms = Date.parse(startAt);
+  const time =
+    repeatWeeks && formatTime(ms + offsetsOf(calendar)(timeZone, ms), 'UTC');
+  return time !== formatTime(ms) && time;
+}
+
+export const OccurrenceFacts = ({calendar, occurrence, companions}) => {
+  const {t} = useTranslation();
+  const {startAt, scheduledAt, repeatWeeks, notes} = occurrence;
+  const homeTime = timeAtHome(calendar, occurrence);
+
+  const facts = [
+    [
+      Clock,
+      joinFacts([
+        formatDay(startAt),
+        t('calendar.sheet.hours', {
+          start: formatTime(startAt),
+          end: formatTime(addMinutes(startAt, occurrence.durationMin)),
+        }),
+      ]),
+    ],
+    occurrence.done && [CircleCheck, t('calendar.states.done'), 'success'],
+    occurrence.skipped && [CircleSlash, t('calendar.states.skipped')],
+    homeTime && [
+      Globe,
+      t('calendar.sheet.zone', {
+        time: homeTime,
+        place: occurrence.timeZone.split('/').at(-1).replaceAll('_', ' '),
+      }),
+    ],
+    startAt !== scheduledAt && [
+      CalendarClock,
+      t('calendar.sheet.planned', {when: formatDayAndTime(scheduledAt)}),
+    ],
+    repeatWeeks && [Repeat, repeatText(repeatWeeks)],
+    companions.length > 0 && [
+      Users,
+      t('calendar.with', {names: namesText(companions)}),
+    ],
+    occurrence.createdBy === 'coachAi' && [Sparkles, t('calendar.fromCoach')],
+  ];
+
+  return (
+    <View style={styles.facts}>
+      {facts.filter(Boolean).map(([icon, text, tone], index) => (
+        <View key={text} style={styles.fact}>
+          <Icon icon={icon} size={18} tone={tone ?? 'muted'} />
+          <Text
+            variant={index === 0 || tone ? 'bodyStrong' : 'body'}
+            tone={tone}
+            style={styles.text}>
+            {text}
+          </Text>
+        </View>
+      ))}
+      {Boolean(notes) && (
+        <Text selectable tone="long" style={styles.notes}>
+          {notes}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  facts: {gap: spacing.md},
+  fact: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  text: {flex: 1},
+  notes: {
+    padding: spacing.md,
+    borderRadius: radii.photo,
+    backgroundColor: colors.page,
+  },
+});

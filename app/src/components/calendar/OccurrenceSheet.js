@@ -1,0 +1,198 @@
+import {isOpen} from '@equestrian/rules';
+import {useNavigation} from '@react-navigation/native';
+import {isSameDay} from 'date-fns/isSameDay';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Check from 'lucide-react-native/icons/check';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import FastForward from 'lucide-react-native/icons/fast-forward';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash-2';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button, IconButton, ListRow, Sheet, useConfirm} from '..';
+import {findOccurrence} from '../../hooks/calendar/agenda';
+import {useCompanions} from '../../hooks/calendar/useCompanions';
+import {useOccurrenceActions} from '../../hooks/calendar/useOccurrenceActions';
+import {useToday} from '../../hooks/calendar/useToday';
+import {formatDay} from '../../i18n';
+import {sizes, spacing} from '../../theme';
+import {AllHorsesChoice} from './AllHorsesChoice';
+import {OccurrenceFacts} from './OccurrenceFacts';
+import {DoneStep, MoveStep, NotesStep} from './OccurrenceSteps';
+import {kindName} from './wording';
+
+const STEPS = {done: DoneStep, move: MoveStep, notes: NotesStep};
+
+/** One occurrence and all that can be done to it. Mount it to open it. */
+export const OccurrenceSheet = ({calendar, opened, onClosed}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const today = useToday();
+  const [visible, setVisible] = useState(true);
+  const [step, setStep] = useState(null);
+  const [hasTyped, setHasTyped] = useState(false);
+  const [allHorses, setAllHorses] = useState(true);
+  const close = () => setVisible(false);
+
+  // Once deleted it is gone from the calendar, but the sheet has yet to leave.
+  const occurrence = findOccurrence(calendar, opened) ?? opened;
+  const {id, horseId, scheduledAt, startAt, done, repeatWeeks} = occurrence;
+  const companions = useCompanions(occurrence);
+  const actions = useOccurrenceActions({
+    calendar,
+    occurrence,
+    allHorses,
+    onDone: close,
+  });
+
+  const leaveStep = then => async () => {
+    const mayLeave =
+      !hasTyped ||
+      (await confirm({
+        title: t('common.leave.title'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.leave.stay'),
+        destructive: true,
+      }));
+    if (mayLeave) {
+      setHasTyped(false);
+      then();
+    }
+  };
+
+  const edit = () => {
+    close();
+    navigation.push('EventEditor', {horseId, id, scheduledAt, allHorses});
+  };
+
+  // Care may have been early or late; a past training session seldom was.
+  const happenedAsPlanned =
+    isSameDay(startAt, today) ||
+    (occurrence.kind === 'training' && Date.parse(startAt) < today);
+  const mainAction = isOpen(occurrence)
+    ? {
+        icon: Check,
+        title: t('calendar.actions.done'),
+        onPress: () =>
+          happenedAsPlanned ? actions.markDone() : setStep('done'),
+      }
+    : {
+        variant: 'black',
+        title: t(
+          done ? 'calendar.actions.notDone' : 'calendar.actions.restore',
+        ),
+        onPress: actions.reopen,
+      };
+
+  const rows = [
+    actions.shiftOffer && {
+      icon: FastForward,
+      title: t('calendar.shift.row'),
+      subtitle: t('calendar.shift.rowHint', {
+        day: formatDay(actions.shiftOffer.startAt),
+      }),
+      onPress: actions.shift,
+    },
+    !occurrence.skipped && {
+      icon: CalendarClock,
+      title: t(done ? 'calendar.actions.redate' : 'calendar.actions.moveOne'),
+      onPress: () => setStep(done ? 'done' : 'move'),
+    },
+    isOpen(occurrence) && {
+      icon: CircleSlash,
+      title: t('calendar.actions.skip'),
+      onPress: actions.skip,
+    },
+    {
+      icon: NotebookPen,
+      title: t(`calendar.actions.${occurrence.notes ? 'editNote' : 'addNote'}`),
+      onPress: () => setStep('notes'),
+    },
+  ];
+
+  const footer = (
+    <View style={styles.footer}>
+      <IconButton
+        icon={Trash}
+        variant="danger"
+        size={sizes.control}
+        label={t('calendar.actions.delete')}
+        onPress={actions.remove}
+      />
+      {!(done && repeatWeeks) && (
+        <IconButton
+          icon={Pencil}
+          size={sizes.control}
+          label={t('calendar.editor.edit')}
+          onPress={edit}
+        />
+      )}
+      <Button loading={actions.isPending} style={styles.main} {...mainAction} />
+    </View>
+  );
+
+  const Step = STEPS[step];
+  const horsesChoice = step !== 'notes' && (
+    <AllHorsesChoice
+      companions={companions}
+      value={allHorses}
+      onChange={setAllHorses}
+    />
+  );
+
+  return (
+    <Sheet
+      visible={visible}
+      overline={kindName(occurrence.kind)}
+      title={occurrence.title}
+      footer={!Step && footer}
+      onClose={leaveStep(close)}
+      onClosed={onClosed}>
+      {Step ? (
+        <>
+          {horsesChoice}
+          <Step
+            occurrence={occurrence}
+            actions={actions}
+            onDirty={() => setHasTyped(true)}
+            onBack={leaveStep(() => setStep(null))}
+          />
+        </>
+      ) : (
+        <>
+          <OccurrenceFacts
+            calendar={calendar}
+            occurrence={occurrence}
+            companions={companions}
+          />
+          {horsesChoice}
+          <View style={styles.rows}>
+            {rows.filter(Boolean).map(row => (
+              <ListRow
+                key={row.title}
+                divided
+                chevron={false}
+                disabled={actions.isPending}
+                {...row}
+              />
+            ))}
+          </View>
+        </>
+      )}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  rows: {marginHorizontal: -spacing.lg},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  main: {flexGrow: 1},
+});

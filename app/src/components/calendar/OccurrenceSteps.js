@@ -1,0 +1,128 @@
+import {CALENDAR_LIMITS, occurrenceChangesSchema} from '@equestrian/rules';
+import {endOfDay} from 'date-fns/endOfDay';
+import {isSameDay} from 'date-fns/isSameDay';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Banner, Button, Chip, ChipRow, DateTimeField, FormField} from '..';
+import {useToday} from '../../hooks/calendar/useToday';
+import {useApiForm} from '../../hooks/useApiForm';
+import {errorMessage} from '../../i18n';
+import {spacing} from '../../theme';
+
+function sameTimeOn(day, time) {
+  const date = new Date(day);
+  date.setHours(new Date(time).getHours(), new Date(time).getMinutes());
+  return date;
+}
+
+/** Asks when a visit took place, since the next may be counted from it. */
+export const DoneStep = ({occurrence, actions, onBack}) => {
+  const {t} = useTranslation();
+  const today = useToday();
+  const planned = new Date(occurrence.startAt);
+  const todayAtTime = sameTimeOn(today, planned);
+  const [when, setWhen] = useState(occurrence.done ? planned : todayAtTime);
+  const shortcuts = [
+    [t('calendar.strip.today'), todayAtTime],
+    !occurrence.done &&
+      planned < today && [t('calendar.sheet.asPlanned'), planned],
+  ];
+
+  return (
+    <>
+      <DateTimeField
+        label={t('calendar.sheet.doneWhen')}
+        value={when}
+        maximumDate={endOfDay(today)}
+        onChange={setWhen}
+      />
+      <ChipRow wrap>
+        {shortcuts.filter(Boolean).map(([title, date]) => (
+          <Chip
+            key={title}
+            title={title}
+            selected={isSameDay(date, when)}
+            onPress={() => setWhen(date)}
+          />
+        ))}
+      </ChipRow>
+      <StepButtons
+        title={t(occurrence.done ? 'common.save' : 'calendar.actions.done')}
+        loading={actions.isPending}
+        onPress={() => actions.markDone(when.toISOString())}
+        onBack={onBack}
+      />
+    </>
+  );
+};
+
+export const MoveStep = ({occurrence, actions, onBack}) => {
+  const {t} = useTranslation();
+  const [when, setWhen] = useState(new Date(occurrence.startAt));
+
+  return (
+    <>
+      <DateTimeField
+        label={t('calendar.sheet.moveTo')}
+        hint={occurrence.repeatWeeks && t('calendar.sheet.moveHint')}
+        value={when}
+        onChange={setWhen}
+      />
+      <StepButtons
+        title={t('calendar.actions.move')}
+        loading={actions.isPending}
+        onPress={() => actions.move(when.toISOString())}
+        onBack={onBack}
+      />
+    </>
+  );
+};
+
+export const NotesStep = ({occurrence, actions, onBack, onDirty}) => {
+  const {t} = useTranslation();
+  const form = useApiForm({
+    schema: occurrenceChangesSchema,
+    defaultValues: {notes: occurrence.notes},
+    send: ({notes}) => actions.saveNotes(notes),
+  });
+
+  return (
+    <>
+      <FormField
+        autoFocus
+        multiline
+        control={form.control}
+        name="notes"
+        label={t('calendar.editor.notes')}
+        placeholder={t('calendar.sheet.notesExample')}
+        limit={CALENDAR_LIMITS.notes}
+        onChange={onDirty}
+      />
+      {form.formError && (
+        <Banner tone="danger" message={errorMessage(form.formError)} />
+      )}
+      <StepButtons
+        title={t('common.save')}
+        loading={form.isSubmitting}
+        onPress={form.submit}
+        onBack={onBack}
+      />
+    </>
+  );
+};
+
+const StepButtons = ({onBack, ...main}) => {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.buttons}>
+      <Button variant="quiet" title={t('common.back')} onPress={onBack} />
+      <Button style={styles.main} {...main} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  main: {flexGrow: 1},
+});

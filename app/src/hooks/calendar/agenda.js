@@ -1,0 +1,67 @@
+// What the screens ask of a saved calendar. Days are the phone's own.
+import {
+  dueOccurrence,
+  eventSpan,
+  inTimeOrder,
+  nextOpenOccurrence,
+  occurrenceAt,
+  occurrencesBetween,
+  offsetFrom,
+} from '@equestrian/rules';
+
+const iso = time => new Date(time).toISOString();
+
+export const offsetsOf =
+  ({zones}) =>
+  (timeZone, ms) =>
+    offsetFrom(zones[timeZone], ms);
+
+const collect = (calendar, find) =>
+  calendar.events
+    .flatMap(event => find(event, offsetsOf(calendar)) ?? [])
+    .sort(inTimeOrder);
+
+export const occurrenceKey = ({id, scheduledAt}) => `${id} ${scheduledAt}`;
+
+export function occurrencesIn(calendar, from, to) {
+  const range = [iso(from), iso(to)];
+  return collect(calendar, (event, offsetAt) =>
+    occurrencesBetween(event, ...range, offsetAt),
+  );
+}
+
+/** Each event's next open occurrence, soonest first. */
+export function upcoming(calendar, from) {
+  const start = iso(from);
+  return collect(calendar, (event, offsetAt) =>
+    nextOpenOccurrence(event, start, offsetAt),
+  );
+}
+
+/** Vet and farrier visits whose day has passed, oldest first. */
+export const overdueCare = (calendar, today) =>
+  collect(calendar, (event, offsetAt) =>
+    event.stoppedAt ? null : dueOccurrence(event, offsetAt),
+  ).filter(({startAt}) => Date.parse(startAt) < today);
+
+/** Whatever was done, or was planned before today, newest first. */
+export const history = (calendar, today) =>
+  collect(calendar, (event, offsetAt) => [
+    ...occurrencesBetween(
+      event,
+      eventSpan(event).firstAt,
+      iso(today),
+      offsetAt,
+    ),
+    ...event.exceptions
+      .filter(({doneAt}) => Date.parse(doneAt) >= today)
+      .map(({scheduledAt}) => occurrenceAt(event, scheduledAt, offsetAt)),
+  ]).reverse();
+
+export const findEvent = (calendar, id) =>
+  calendar.events.find(event => event.id === id);
+
+export function findOccurrence(calendar, {id, scheduledAt}) {
+  const event = findEvent(calendar, id);
+  return event && occurrenceAt(event, scheduledAt, offsetsOf(calendar));
+}

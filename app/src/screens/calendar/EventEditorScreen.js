@@ -1,0 +1,79 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Banner,
+  Button,
+  FormScreen,
+  ModalHeader,
+  useLeaveGuard,
+  useToast,
+} from '../../components';
+import {AllHorsesChoice} from '../../components/calendar/AllHorsesChoice';
+import {EventFields} from '../../components/calendar/EventFields';
+import {findOccurrence} from '../../hooks/calendar/agenda';
+import {useCalendar} from '../../hooks/calendar/useCalendar';
+import {useCompanions} from '../../hooks/calendar/useCompanions';
+import {useEventForm} from '../../hooks/calendar/useEventForm';
+import {errorMessage, formatDay} from '../../i18n';
+
+/** Params: `horseId`, then `id` and `scheduledAt` to edit, or a `day` or `preset` to start from. */
+export const EventEditorScreen = ({navigation, route: {params}}) => {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const calendar = useCalendar(params.horseId).data;
+  // As it was on opening: saving may split the series or move this date away.
+  const [occurrence] = useState(
+    () => params.id && findOccurrence(calendar, params),
+  );
+  const [allHorses, setAllHorses] = useState(params.allHorses);
+  const companions = useCompanions(occurrence);
+
+  const form = useEventForm({
+    ...params,
+    occurrence,
+    allHorses,
+    onSaved: ({startAt}) => {
+      release();
+      navigation.goBack();
+      toast.show(t('calendar.toast.saved', {day: formatDay(startAt)}));
+    },
+  });
+  const release = useLeaveGuard(form.formState.isDirty);
+
+  return (
+    <FormScreen
+      header={
+        <ModalHeader
+          title={t(occurrence ? 'calendar.editor.edit' : 'calendar.editor.new')}
+          action={
+            <Button
+              small
+              title={t('common.save')}
+              loading={form.isSubmitting}
+              onPress={form.submit}
+            />
+          }
+        />
+      }
+      footer={
+        form.formError && (
+          <Banner tone="danger" message={errorMessage(form.formError)} />
+        )
+      }>
+      {Boolean(occurrence?.repeatWeeks) && (
+        <Banner
+          tone="brand"
+          message={t('calendar.editor.seriesNote', {
+            day: formatDay(occurrence.scheduledAt),
+          })}
+        />
+      )}
+      <AllHorsesChoice
+        companions={companions}
+        value={allHorses}
+        onChange={setAllHorses}
+      />
+      <EventFields form={form} horseId={params.horseId} isNew={!occurrence} />
+    </FormScreen>
+  );
+};

@@ -1,0 +1,36 @@
+import {StyleSheet} from 'react-native';
+import {QueryState, Screen, ScreenHeader} from '../../components';
+import {HorseSwitcher} from '../../components/calendar/HorseSwitcher';
+import {HorseTabs} from '../../components/calendar/HorseTabs';
+import {useHorse} from '../../hooks/horses/useHorses';
+import {spacing} from '../../theme';
+
+export const HorseDetailScreen = ({navigation, route}) => {
+  const {horseId, tab = 'calendar'} = route.params;
+  const query = useHorse(horseId);
+
+  return (
+    <Screen surface="white">
+      <ScreenHeader back>
+        <HorseSwitcher
+          horseId={horseId}
+          onChange={id => navigation.setParams({horseId: id})}
+        />
+      </ScreenHeader>
+      <QueryState query={query} style={styles.state}>
+        {horse => (
+          <HorseTabs
+            key={horse.id}
+            horse={horse}
+            tab={tab}
+            onTab={value => navigation.setParams({tab: value})}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  state: {marginHorizontal: spacing.gutter},
+});

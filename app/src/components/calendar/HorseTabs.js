@@ -7,6 +7,7 @@ import {OfflineBanner, ScrollArea, TextTabs} from '..';
 import {useAgenda} from '../../hooks/calendar/useAgenda';
 import {useCalendar} from '../../hooks/calendar/useCalendar';
 import {spacing} from '../../theme';
+import {PedigreePanel} from '../pedigree/PedigreePanel';
 import {HorseRides} from '../rides/HorseRides';
 import {Agenda} from './Agenda';
 import {HorseHeading} from './HorseHeading';
@@ -65,7 +66,12 @@ export const HorseTabs = ({horse, tab, onTab}) => {
           onOpen={setOpened}
         />
       )}
-      {tab === 'pedigree' && <ScrollArea>{header}</ScrollArea>}
+      {tab === 'pedigree' && (
+        <ScrollArea>
+          {header}
+          <PedigreePanel pedigreeId={horse.pedigreeId} horseId={horse.id} />
+        </ScrollArea>
+      )}
       {tab === 'rides' && <HorseRides horseId={horse.id} header={header} />}
       {opened && (
         <OccurrenceSheet

@@ -2,6 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
 import {haptics, useToast} from '../../components';
 import {useSession} from '../../contexts/SessionContext';
+import {authorFollowed, authorUnfollowed} from '../feed/postCache';
 import {useOptimisticToggle} from '../useOptimisticToggle';
 import {peopleKeys, userKeys} from './keys';
 
@@ -47,7 +48,8 @@ export function useFollow({id, following}) {
     value: following,
     show: on => showFollowing(queryClient, id, on),
     send: on => api[on ? 'put' : 'delete'](`/users/${id}/follow`),
-    onSettled: () => {
+    onSettled: on => {
+      (on ? authorFollowed : authorUnfollowed)(queryClient, id);
       queryClient.invalidateQueries({queryKey: userKeys.one(id)});
       queryClient.invalidateQueries({queryKey: userKeys.one(viewerId)});
       // An open list keeps its rows, so that a slip of the thumb can be undone.

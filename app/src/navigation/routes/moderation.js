@@ -1,1 +1,7 @@
-export const moderationRoutes = [];
+export const moderationRoutes = [
+  {
+    name: 'Reports',
+    getComponent: () =>
+      require('../../screens/moderation/ReportsScreen').ReportsScreen,
+  },
+];

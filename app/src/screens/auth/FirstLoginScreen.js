@@ -1,9 +1,9 @@
-import AtSign from 'lucide-react-native/icons/at-sign';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Banner, Button, FormField, FormScreen, Text} from '../../components';
+import {Banner, Button, FormScreen, Text} from '../../components';
 import {AccountTypeField} from '../../components/auth/AccountTypeField';
 import {Terms} from '../../components/auth/Terms';
+import {NameFields} from '../../components/profile/NameFields';
 import {useSession} from '../../contexts/SessionContext';
 import {useFirstLoginForm} from '../../hooks/auth/useFirstLogin';
 import {errorMessage} from '../../i18n';
@@ -38,25 +38,7 @@ export const FirstLoginScreen = () => {
         </Text>
         <Text tone="muted">{t('auth.firstLogin.subtitle')}</Text>
       </View>
-      <FormField
-        control={control}
-        name="displayName"
-        label={t('auth.firstLogin.displayName')}
-        autoCapitalize="words"
-        autoComplete="name"
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('handle')}
-      />
-      <FormField
-        control={control}
-        name="handle"
-        label={t('auth.firstLogin.handle')}
-        hint={t('auth.firstLogin.handleHint')}
-        icon={AtSign}
-        transform={text => text.toLowerCase()}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <NameFields control={control} setFocus={setFocus} />
       <AccountTypeField control={control} />
       <Terms />
       <Button

@@ -1,0 +1,76 @@
+import {useNavigation} from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import {useTranslation} from 'react-i18next';
+import {IconButton, ScreenHeader, Text, useActionMenu} from '..';
+import {useReport} from '../../hooks/moderation/useReport';
+import {useBlock} from '../../hooks/profile/useBlock';
+
+/** The fixed bar above a profile. It takes over the name once that has scrolled away. */
+export const ProfileBar = ({user, isOwn, back, showsName}) => (
+  <ScreenHeader
+    back={back}
+    actions={isOwn ? <OwnActions /> : user && <VisitorMenu user={user} />}>
+    {showsName && (
+      <Text variant="section" numberOfLines={1}>
+        {user?.displayName}
+      </Text>
+    )}
+  </ScreenHeader>
+);
+
+const OwnActions = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <IconButton
+        icon={Search}
+        label={t('profile.findPeople')}
+        onPress={() => navigation.push('Search')}
+      />
+      <IconButton
+        icon={Settings}
+        label={t('profile.settings.title')}
+        onPress={() => navigation.push('Settings')}
+      />
+    </>
+  );
+};
+
+const VisitorMenu = ({user}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const showMenu = useActionMenu();
+  const report = useReport();
+  const block = useBlock(user, () => navigation.goBack());
+
+  const open = () =>
+    showMenu({
+      actions: [
+        {
+          label: t('moderation.report.title.profile'),
+          icon: Flag,
+          onPress: () => report({userId: user.id}),
+        },
+        {
+          label: t('profile.block.title'),
+          icon: Ban,
+          destructive: true,
+          onPress: block.start,
+        },
+      ],
+    });
+
+  return (
+    <IconButton
+      icon={Ellipsis}
+      label={t('profile.menu', {name: user.displayName})}
+      loading={block.isPending}
+      onPress={open}
+    />
+  );
+};

@@ -1,0 +1,91 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button, Skeleton, Text, Touchable} from '..';
+import {formatCount} from '../../i18n';
+import {radii, sizes, spacing} from '../../theme';
+import {FollowToggle} from './FollowToggle';
+
+/** Posts, followers and following, beside the profile's one main action. */
+export const ProfileCounts = ({userId, user, isOwn}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const open = list => () => navigation.push('Follows', {userId, list});
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.counts}>
+        <Count name="posts" count={user?.postCount} />
+        <Count
+          name="followers"
+          count={user?.followerCount}
+          onPress={open('followers')}
+        />
+        <Count
+          name="following"
+          count={user?.followingCount}
+          onPress={open('following')}
+        />
+      </View>
+      <View style={styles.action}>
+        {isOwn && (
+          <Button
+            small
+            variant="white"
+            title={t('profile.edit.title')}
+            onPress={() => navigation.push('EditProfile')}
+          />
+        )}
+        {!isOwn &&
+          (user?.following === undefined ? (
+            <Skeleton height={sizes.touch} radius={radii.pill} />
+          ) : (
+            <FollowToggle person={user} />
+          ))}
+      </View>
+    </View>
+  );
+};
+
+const Count = ({name, count, onPress}) => {
+  const {t} = useTranslation();
+  const Box = onPress ? Touchable : View;
+  const label = t(`profile.counts.${name}`);
+  const value = count === undefined ? '–' : formatCount(count);
+
+  return (
+    <Box
+      accessible
+      {...(onPress && {
+        onPress,
+        label: t('profile.counts.label', {label, value}),
+      })}
+      style={styles.count}>
+      <Text variant="section" tone={count === undefined ? 'muted' : 'main'}>
+        {value}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+    </Box>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xl,
+    rowGap: spacing.sm,
+  },
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    columnGap: spacing.xl,
+  },
+  count: {justifyContent: 'center', minHeight: sizes.touch},
+  // Without this much room beside the counts, it takes a line of its own.
+  action: {flexGrow: 1, minWidth: 120},
+});

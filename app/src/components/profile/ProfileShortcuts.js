@@ -1,0 +1,36 @@
+import {useNavigation} from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Users from 'lucide-react-native/icons/users';
+import Wallet from 'lucide-react-native/icons/wallet';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '..';
+import {spacing} from '../../theme';
+
+const ICONS = {Classes: CalendarDays, Wallets: Wallet, Groups: Users};
+
+/** The ways from your own profile to your classes, credits and groups. */
+export const ProfileShortcuts = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.row}>
+      {Object.entries(ICONS).map(([screen, icon]) => (
+        <Button
+          key={screen}
+          small
+          variant="quiet"
+          icon={icon}
+          title={t(`profile.shortcuts.${screen}`)}
+          onPress={() => navigation.push(screen)}
+          style={styles.shortcut}
+        />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  shortcut: {flexGrow: 1, paddingHorizontal: spacing.sm},
+});

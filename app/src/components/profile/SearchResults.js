@@ -1,0 +1,86 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {EmptyState, Overline, PagedList} from '..';
+import {useHorseSearch} from '../../hooks/profile/useHorseSearch';
+import {useOpenHorse} from '../../hooks/profile/useOpenHorse';
+import {usePeopleSearch} from '../../hooks/profile/usePeople';
+import {spacing} from '../../theme';
+import {horseFacts} from '../horses/horseFacts';
+import {HorseRow} from '../horses/HorseRow';
+import {PeopleList} from './PeopleList';
+
+/** With nothing typed, the newest accounts: somewhere for a newcomer to start. */
+export const PeopleResults = ({query}) => {
+  const {t} = useTranslation();
+  const people = usePeopleSearch(query);
+  return (
+    <PeopleList
+      // Each search starts from the top.
+      key={query}
+      query={people}
+      keyboardDismissMode="on-drag"
+      header={
+        !query &&
+        people.items.length > 0 && (
+          <Overline style={styles.heading}>
+            {t('profile.search.newest')}
+          </Overline>
+        )
+      }
+      empty={
+        query ? (
+          <EmptyState
+            icon={SearchX}
+            title={t('profile.search.noPeople', {query})}
+            message={t('profile.search.noPeopleMessage')}
+          />
+        ) : (
+          <EmptyState
+            icon={Users}
+            title={t('profile.search.aloneTitle')}
+            message={t('profile.search.aloneMessage')}
+          />
+        )
+      }
+    />
+  );
+};
+
+export const HorseResults = ({query}) => {
+  const {t} = useTranslation();
+  const horses = useHorseSearch(query);
+  const openHorse = useOpenHorse();
+
+  const renderHorse = ({item}) => (
+    <HorseRow
+      horse={item}
+      subtitle={`${horseFacts(item)}\n${item.owner.displayName}`}
+      onPress={() => openHorse(item)}
+      style={styles.horse}
+    />
+  );
+
+  return (
+    <PagedList
+      key={query}
+      query={horses}
+      gap={0}
+      renderItem={renderHorse}
+      keyboardDismissMode="on-drag"
+      empty={
+        <EmptyState
+          icon={SearchX}
+          title={t('profile.search.noHorses', {query})}
+          message={t('profile.search.horsesMessage')}
+        />
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: {paddingTop: spacing.sm, paddingBottom: spacing.xs},
+  horse: {paddingHorizontal: 0},
+});

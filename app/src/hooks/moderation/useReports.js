@@ -1,0 +1,26 @@
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {api} from '../../api';
+import {useToast} from '../../components';
+import {usePagedQuery} from '../usePagedQuery';
+
+export const useReports = status =>
+  usePagedQuery({
+    queryKey: ['reports', status],
+    path: '/reports',
+    params: {status},
+    staleTime: 0,
+  });
+
+/** `mutate({hide})`: true hides the content, false restores it, and neither leaves it. */
+export function useResolveReport(reportId) {
+  const queryClient = useQueryClient();
+  const toast = useToast();
+  return useMutation({
+    mutationFn: decision => api.post(`/reports/${reportId}/resolve`, decision),
+    onError: error => toast.error(error),
+    // The content may be on any open screen, or have been deleted meanwhile.
+    onSettled: () => {
+      queryClient.invalidateQueries();
+    },
+  });
+}

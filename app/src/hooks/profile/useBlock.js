@@ -1,0 +1,55 @@
+// A block reaches posts, horses, families, classes and every list of people,
+// so making or lifting one refreshes everything that is loaded.
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import {api} from '../../api';
+import {useConfirm, useToast} from '../../components';
+import {isGone} from '../../components/ErrorState';
+import {authorBlocked} from '../feed/postCache';
+
+/** `start` asks, then blocks. */
+export function useBlock({id, displayName: name}, onBlocked) {
+  const {t} = useTranslation();
+  const queryClient = useQueryClient();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const block = useMutation({
+    mutationFn: () => api.put(`/users/${id}/block`),
+    onSuccess: () => {
+      authorBlocked(queryClient, id);
+      queryClient.invalidateQueries();
+      toast.show(t('profile.block.done', {name}));
+    },
+    onError: error => toast.error(error),
+  });
+
+  const start = async () => {
+    const confirmed = await confirm({
+      title: t('profile.block.question', {name}),
+      message: t('profile.block.message'),
+      confirmLabel: t('profile.block.title'),
+      destructive: true,
+    });
+    if (confirmed) {
+      block.mutate(undefined, {onSuccess: onBlocked});
+    }
+  };
+
+  return {start, isPending: block.isPending};
+}
+
+export function useUnblock({id, displayName: name}) {
+  const {t} = useTranslation();
+  const queryClient = useQueryClient();
+  const toast = useToast();
+
+  return useMutation({
+    mutationFn: () => api.delete(`/users/${id}/block`),
+    onSuccess: () => {
+      toast.show(t('profile.blocked.done', {name}));
+      queryClient.resetQueries({predicate: ({state}) => isGone(state.error)});
+      queryClient.invalidateQueries();
+    },
+    onError: error => toast.error(error),
+  });
+}

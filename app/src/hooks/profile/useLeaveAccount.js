@@ -1,0 +1,66 @@
+import {useMutation} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import {api} from '../../api';
+import {useConfirm, useToast} from '../../components';
+import {useSession} from '../../contexts/SessionContext';
+
+/** Returns the function that asks once, then signs out. */
+export function useSignOut() {
+  const {t} = useTranslation();
+  const {user, signOut} = useSession();
+  const confirm = useConfirm();
+
+  return async () => {
+    const confirmed = await confirm({
+      title: t('profile.signOut.question'),
+      message: t('profile.signOut.message', {handle: user.handle}),
+      confirmLabel: t('profile.signOut.title'),
+    });
+    if (confirmed) {
+      await signOut();
+    }
+  };
+}
+
+/** `start` asks twice, then deletes the account and all that the phone holds of it. */
+export function useDeleteAccount() {
+  const {t} = useTranslation();
+  const {user, forgetAccount} = useSession();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const deletion = useMutation({
+    mutationFn: () => api.delete('/users/me'),
+    onSuccess: async () => {
+      await forgetAccount();
+      toast.show(t('profile.delete.done'));
+    },
+    onError: error => toast.error(error),
+  });
+
+  const start = async () => {
+    const confirmed =
+      (await confirm({
+        title: t('profile.delete.question'),
+        message: [
+          t('profile.delete.message'),
+          user.type !== 'rider' && t(`profile.delete.also.${user.type}`),
+        ]
+          .filter(Boolean)
+          .join('\n\n'),
+        confirmLabel: t('profile.delete.continue'),
+        destructive: true,
+      })) &&
+      (await confirm({
+        title: t('profile.delete.lastQuestion', {handle: user.handle}),
+        message: t('profile.delete.lastMessage'),
+        confirmLabel: t('profile.delete.confirm'),
+        cancelLabel: t('profile.delete.keep'),
+        destructive: true,
+      }));
+    if (confirmed) {
+      deletion.mutate();
+    }
+  };
+
+  return {start, isPending: deletion.isPending};
+}

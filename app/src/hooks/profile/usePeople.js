@@ -1,0 +1,27 @@
+import {keepPreviousData} from '@tanstack/react-query';
+import {usePagedQuery} from '../usePagedQuery';
+import {peopleKeys} from './keys';
+
+/** `list` is 'followers' or 'following'. */
+export const useFollowList = (userId, list) =>
+  usePagedQuery({
+    queryKey: peopleKeys.list(userId, list),
+    path: `/users/${userId}/${list}`,
+    // It is opened from a count, and must agree with it.
+    staleTime: 0,
+  });
+
+export const useBlockedPeople = () =>
+  usePagedQuery({
+    queryKey: peopleKeys.list('me', 'blocks'),
+    path: '/users/me/blocks',
+  });
+
+/** With nothing typed, the newest accounts. */
+export const usePeopleSearch = q =>
+  usePagedQuery({
+    queryKey: peopleKeys.search(q),
+    path: '/users',
+    params: {q},
+    placeholderData: keepPreviousData,
+  });

@@ -1,0 +1,46 @@
+import {profileChangesSchema} from '@equestrian/rules';
+import {useQueryClient} from '@tanstack/react-query';
+import {useRef} from 'react';
+import {z} from 'zod';
+import {api, uploadImage} from '../../api';
+import {useSession} from '../../contexts/SessionContext';
+import {useApiForm} from '../useApiForm';
+import {userKeys} from './keys';
+
+// `avatarFile` is a picture chosen on the phone, which is uploaded on saving.
+const schema = profileChangesSchema.extend({avatarFile: z.any()});
+
+export function useProfileForm(user, onSaved) {
+  const queryClient = useQueryClient();
+  const {updateUser} = useSession();
+  const {displayName, handle, bio, type, avatarUrl} = user;
+  const saved = useRef({displayName, handle, bio, type, avatarUrl}).current;
+  // A save refused for its handle need not upload the picture again.
+  const uploads = useRef(new Map()).current;
+
+  async function send({avatarFile, ...fields}) {
+    if (avatarFile) {
+      if (!uploads.has(avatarFile.uri)) {
+        uploads.set(avatarFile.uri, await uploadImage(avatarFile));
+      }
+      fields.avatarUrl = uploads.get(avatarFile.uri).url;
+    }
+    const changes = Object.entries(fields).filter(
+      ([name, value]) => value !== saved[name],
+    );
+    return api.patch('/users/me', Object.fromEntries(changes));
+  }
+
+  return useApiForm({
+    schema,
+    defaultValues: {...saved, avatarFile: null},
+    send,
+    onSuccess: async changed => {
+      queryClient.setQueryData(userKeys.one(changed.id), changed);
+      await updateUser(changed);
+      // Posts, comments, horses and lists each hold a copy of the name and avatar.
+      queryClient.invalidateQueries();
+      onSaved();
+    },
+  });
+}

@@ -1,0 +1,41 @@
+import {isPastHorse} from '@equestrian/rules';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {QueryState, Screen, ScreenHeader} from '../../components';
+import {HorseFinder} from '../../components/profile/HorseFinder';
+import {useUserHorses} from '../../hooks/horses/useHorses';
+import {useOpenHorse} from '../../hooks/profile/useOpenHorse';
+import {useUser} from '../../hooks/profile/useUser';
+import {spacing} from '../../theme';
+
+/** All of an account's horses, or with `past` only the sold and deceased. */
+export const ProfileHorsesScreen = ({route}) => {
+  const {t} = useTranslation();
+  const {userId, past} = route.params;
+  const {data: owner} = useUser(userId);
+  const query = useUserHorses(userId);
+  const openHorse = useOpenHorse();
+  const horses = useMemo(
+    () => (past ? query.data?.filter(isPastHorse) : query.data),
+    [past, query.data],
+  );
+
+  return (
+    <Screen surface="white">
+      <ScreenHeader
+        back
+        title={t(past ? 'profile.horses.past' : 'profile.horses.all')}
+        count={horses?.length}
+        subtitle={owner?.displayName}
+      />
+      <QueryState query={query} style={styles.state}>
+        <HorseFinder horses={horses} onChoose={openHorse} />
+      </QueryState>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  state: {paddingHorizontal: spacing.gutter},
+});

@@ -1,0 +1,67 @@
+import {TEXT_LIMITS} from '@equestrian/rules';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {HorseIcon} from '../../assets/icons';
+import {
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  Segments,
+} from '../../components';
+import {
+  HorseResults,
+  PeopleResults,
+} from '../../components/profile/SearchResults';
+import {useDebounced} from '../../hooks/useDebounced';
+import {spacing} from '../../theme';
+
+const KINDS = ['people', 'horses'];
+
+export const SearchScreen = () => {
+  const {t} = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [kind, setKind] = useState('people');
+  const query = useDebounced(typed.trim());
+
+  return (
+    <Screen surface="white">
+      <ScreenHeader back>
+        <SearchField
+          autoFocus
+          label={t('profile.search.label')}
+          placeholder={t(`profile.search.placeholder.${kind}`)}
+          maxLength={TEXT_LIMITS.name}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      </ScreenHeader>
+      <Segments
+        label={t('profile.search.kind')}
+        options={KINDS.map(value => ({
+          value,
+          label: t(`profile.search.${value}`),
+        }))}
+        value={kind}
+        onChange={setKind}
+        style={styles.kinds}
+      />
+      {kind === 'people' && <PeopleResults query={query} />}
+      {kind === 'horses' &&
+        (query ? (
+          <HorseResults query={query} />
+        ) : (
+          <EmptyState
+            icon={HorseIcon}
+            title={t('profile.search.horsesTitle')}
+            message={t('profile.search.horsesMessage')}
+          />
+        ))}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  kinds: {marginBottom: spacing.sm, marginHorizontal: spacing.gutter},
+});

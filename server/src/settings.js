@@ -88,6 +88,13 @@ const schemaFor = mode =>
       AI_MODEL: z.string(),
       AI_API_KEY: z.string(),
       AI_VISION: z.stringbool({error: 'must be true or false'}),
+      AI_TIMEOUT_SECONDS: z
+        .string()
+        .refine(
+          value => value > 0 && value <= 55,
+          'must be a number of seconds up to 55',
+        )
+        .transform(Number),
       HYPERSWITCH_URL: webAddress,
       HYPERSWITCH_API_KEY: z.string(),
       LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent'], {
@@ -132,6 +139,7 @@ export function readSettings(mode, env = process.env) {
     HOST: mode === 'serve' ? '0.0.0.0' : '127.0.0.1',
     LOG_LEVEL: 'info',
     S3_REGION: 'us-east-1',
+    AI_TIMEOUT_SECONDS: 55,
     ...data,
     DATA_DIR: resolve(data.DATA_DIR ?? defaultDataDir()),
   };

@@ -23,7 +23,7 @@ create table ai_messages (
   image_key uuid references media,
   time_zone text,
   status text check (status in ('pending', 'answered', 'failed')),
-  asked_at timestamptz(3),
+  asked_at timestamptz(3) not null default now(),
 
   -- Of a reply. `advice` holds its plan, stallions or findings as they were given.
   question_id bigint unique references ai_messages on delete cascade,

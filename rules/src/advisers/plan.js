@@ -1,0 +1,138 @@
+export const MAX_PLAN_SESSIONS = 14;
+
+/** Day 1 is tomorrow, so the last session is under four weeks away. */
+export const LAST_PLAN_DAY = 27;
+
+export const INTENSITIES = ['light', 'moderate', 'hard'];
+
+export const MIN_SESSION_MINUTES = 10;
+
+export const MAX_SESSION_MINUTES = {light: 30, moderate: 60, hard: 90};
+
+// A coach chooses among these, so it can never call a gallop light work.
+export const ACTIVITIES = {
+  walk: {
+    intensity: 'light',
+    title: 'Walk in hand',
+    notes: 'Level ground and an easy pace. Stop at any sign of tiredness.',
+  },
+  groundwork: {
+    intensity: 'light',
+    title: 'Groundwork',
+    notes: 'Halts, turns and backing up at a walk, with breaks.',
+  },
+  hack: {
+    intensity: 'moderate',
+    title: 'Steady hack',
+    notes: 'Mostly walk, with short trots where the going is good.',
+  },
+  flatwork: {
+    intensity: 'moderate',
+    title: 'Flatwork',
+    notes: 'Ten minutes of walk first, then transitions on both reins.',
+  },
+  poles: {
+    intensity: 'moderate',
+    title: 'Pole work',
+    notes: 'Walk and trot poles, for rhythm and straightness.',
+  },
+  hills: {
+    intensity: 'hard',
+    title: 'Hill work',
+    notes: 'Trot up and walk down. Let the breathing settle between climbs.',
+  },
+  jumping: {
+    intensity: 'hard',
+    title: 'Jumping',
+    notes: 'Warm up fully, keep the fences small and finish on a good one.',
+  },
+  intervals: {
+    intensity: 'hard',
+    title: 'Canter intervals',
+    notes: 'Short canters with walk between them, then a long cool-down.',
+  },
+};
+
+const ageWithin = (age, from, to) => age !== null && age >= from && age <= to;
+
+// The first that applies. Scores are on the Henneke scale, 1 to 9.
+const WORK_LIMITS = [
+  ['light', 'unscored', ({conditionScore}) => !conditionScore],
+  ['light', 'thin', ({conditionScore}) => conditionScore <= 3],
+  ['light', 'retired', ({status}) => status !== 'active'],
+  ['light', 'young', ({age}) => ageWithin(age, -Infinity, 2)],
+  ['moderate', 'lean', ({conditionScore}) => conditionScore === 4],
+  ['moderate', 'heavy', ({conditionScore}) => conditionScore >= 8],
+  ['moderate', 'growing', ({age}) => ageWithin(age, 3, 4)],
+  ['moderate', 'veteran', ({age}) => ageWithin(age, 20, Infinity)],
+];
+
+/** The hardest work that a horse may be given, and why. `age` may be null. */
+export function workLimit(horse) {
+  const [intensity = 'hard', reason = null] =
+    WORK_LIMITS.find(([, , applies]) => applies(horse)) ?? [];
+  return {intensity, reason};
+}
+
+export const isWithin = (intensity, limit) =>
+  INTENSITIES.indexOf(intensity) <= INTENSITIES.indexOf(limit);
+
+export const activitiesWithin = limit =>
+  Object.keys(ACTIVITIES).filter(name =>
+    isWithin(ACTIVITIES[name].intensity, limit),
+  );
+
+const PLAN_DAYS = Array.from({length: LAST_PLAN_DAY}, (_, index) => index + 1);
+const FEWEST_OPEN_DAYS = 6;
+
+/**
+ * The days on which a plan may put work, given the calendar's `{day, kind}`s.
+ * When too few are free the plan is `crowded`: it then ignores the training
+ * already booked, and is meant to take its place.
+ */
+export function openDays(calendar, limit) {
+  const restDays = limit === 'light' ? 1 : 0;
+  const clearOf = entries =>
+    PLAN_DAYS.filter(day =>
+      entries.every(
+        entry =>
+          Math.abs(entry.day - day) >
+          (entry.kind === 'training' ? restDays : 0),
+      ),
+    );
+  const free = clearOf(calendar);
+  if (free.length >= FEWEST_OPEN_DAYS) {
+    return {days: free, crowded: false};
+  }
+  const withoutVisits = clearOf(
+    calendar.filter(entry => entry.kind !== 'training'),
+  );
+  return {
+    days: withoutVisits.length > 0 ? withoutVisits : PLAN_DAYS,
+    crowded: true,
+  };
+}
+
+/**
+ * What is left of `{day, activity, durationMin}`s once the rules are applied:
+ * open days only, one session a day, and a day's rest after hard work or, for a
+ * horse in light work, after any.
+ */
+export function fitPlan(sessions, limit, days) {
+  const allowed = activitiesWithin(limit);
+  const plan = [];
+  let nextDay = 1;
+  for (const session of [...sessions].sort((a, b) => a.day - b.day)) {
+    const {day, activity, durationMin} = session;
+    if (day >= nextDay && days.includes(day) && allowed.includes(activity)) {
+      const work = ACTIVITIES[activity];
+      plan.push({
+        ...work,
+        day,
+        durationMin: Math.min(durationMin, MAX_SESSION_MINUTES[work.intensity]),
+      });
+      nextDay = day + (limit === 'light' || work.intensity === 'hard' ? 2 : 1);
+    }
+  }
+  return plan.slice(0, MAX_PLAN_SESSIONS);
+}

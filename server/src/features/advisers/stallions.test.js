@@ -1,0 +1,118 @@
+import assert from 'node:assert/strict';
+import {after, before, beforeEach, test} from 'node:test';
+import {addToBase, ask, startChat} from '../../../testing/advisers.js';
+import {startTestServer} from '../../../testing/server.js';
+import {sql} from '../../db/sql.js';
+
+let server;
+before(async () => (server = await startTestServer()));
+after(() => server.stop());
+
+// Every ranking reads the whole base.
+beforeEach(() => server.db.run(sql`truncate pedigree_entries cascade`));
+
+const add = (name, fields) => addToBase(server.db, name, fields);
+const addMare = (name, fields) => add(name, {sex: 'mare', ...fields});
+const names = entries => entries.map(({name}) => name);
+
+async function replyFor(fields) {
+  const owner = await server.signUp();
+  const mare = await owner.post('/horses', {
+    name: 'Maple',
+    sex: 'mare',
+    ...fields,
+  });
+  return (
+    await ask(
+      owner,
+      await startChat(owner, 'breeding', mare),
+      'Which stallion?',
+    )
+  ).reply;
+}
+
+/** The descendant of `ancestor`, this many generations down his male line. */
+async function descendant(ancestor, generations, name, fields) {
+  const sire =
+    generations > 1
+      ? await descendant(ancestor, generations - 1, `Sire of ${name}`)
+      : ancestor;
+  return add(name, {sire, ...fields});
+}
+
+test('close kin are left out, and other sharers flagged by name', async () => {
+  const tooFar = await add('Four back');
+  const great = await add('Great-grandsire', {sire: tooFar});
+  const grand = await add('Grandsire', {sire: great});
+  const sire = await add('Sire', {sire: grand, age: 22});
+  const mare = await addMare('Maple', {sire, age: 15});
+  const son = await add('Son', {dam: mare, age: 10});
+  await add('Grandson', {sire: son, age: 4});
+  await add('Brother', {sire, age: 8});
+  await add('Uncle', {sire: grand, age: 8});
+  await descendant(grand, 2, 'Cousin', {age: 8});
+  await descendant(great, 3, 'Second cousin', {age: 8});
+  await descendant(great, 4, 'Distant', {age: 8});
+
+  const {stallions} = await replyFor({pedigreeId: mare.id});
+  assert.deepEqual(
+    stallions.map(each => [
+      each.name,
+      each.flagged,
+      names(each.sharedAncestors),
+      each.foalInbreeding,
+    ]),
+    [
+      ['Distant', false, [], 1 / 2 ** 8],
+      ['Second cousin', true, ['Great-grandsire'], 1 / 2 ** 7],
+      ['Cousin', true, ['Grandsire', 'Great-grandsire'], 1 / 2 ** 5],
+    ],
+  );
+});
+
+test('the order is breed, then no flag, then completeness, then inbreeding', async () => {
+  const breed = 'Connemara';
+  const root = await add('Root');
+  const sire = await descendant(root, 2, 'Sire');
+  const stranger = await add('Stranger');
+  await descendant(stranger, 3, 'Other breed', {age: 8, breed: 'Shire'});
+  await descendant(root, 3, 'Flagged', {age: 8, breed});
+  await add('Gaps', {age: 8, breed});
+  await descendant(root, 4, 'Slightly inbred', {age: 8, breed});
+  await descendant(stranger, 3, 'Outcross', {age: 8, breed: 'connemara'});
+  await add('Sixth', {age: 8});
+
+  const {stallions, text} = await replyFor({breed, sireId: sire.id});
+  assert.deepEqual(names(stallions), [
+    'Outcross',
+    'Slightly inbred',
+    'Gaps',
+    'Flagged',
+    'Other breed',
+  ]);
+  assert.ok(stallions[0].reasons.includes('3 of 14 ancestors known'));
+  assert.match(stallions[0].reasons.at(-1), /Your mare has 3 of 14/);
+  assert.match(text, /does not say whether a stallion is alive/);
+});
+
+test('candidates are base stallions of 3 to 25, never generated beside imported', async () => {
+  await add('Colt', {age: 2});
+  await add('Old', {age: 26});
+  await add('Ageless', {birthYear: null});
+  await add('Gelding', {age: 8, sex: 'gelding'});
+  await add('Typed', {age: 8, source: 'user'});
+  const empty = await replyFor();
+  assert.deepEqual(empty.stallions, []);
+  assert.match(empty.text, /holds no stallion/);
+
+  await add('Made up', {age: 8, generated: true});
+  assert.ok((await replyFor()).stallions[0].generated);
+
+  await add('Youngest', {age: 3});
+  await add('Oldest', {age: 25});
+  assert.deepEqual(names((await replyFor()).stallions).sort(), [
+    'Oldest',
+    'Youngest',
+  ]);
+  assert.equal((await replyFor({sex: 'gelding'})).stallions, undefined);
+});

@@ -1,4 +1,4 @@
-import {formatHeight, horseAge, sexTerm} from '@equestrian/rules';
+import {formatHeight, horseAge, relationTerm, sexTerm} from '@equestrian/rules';
 import {i18n} from '../../i18n';
 
 export const joinFacts = facts => facts.filter(Boolean).join(' · ');
@@ -27,3 +27,16 @@ export const horseFacts = (horse, {breed = true, height = false} = {}) =>
 /** "Retired", "Sold" or "Deceased"; null for a horse in work. */
 export const statusWord = ({status}) =>
   status === 'active' ? null : i18n.t(`horses.status.${status}`);
+
+/** "Dun Connemara cross mare" */
+export function horseDescription(horse) {
+  const term = sexTerm(horse);
+  const kind = [horse.colour, horse.breed].filter(Boolean).join(' ');
+  return kind
+    ? i18n.t(`horses.described.${term}`, {kind})
+    : i18n.t(`horses.sex.${term}`);
+}
+
+/** "Half-brother", "By the same sire". */
+export const relationWord = relative =>
+  i18n.t(`horses.family.terms.${relationTerm(relative)}`);

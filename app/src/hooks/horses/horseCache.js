@@ -6,9 +6,11 @@ export const horseKeys = {
 };
 
 const itemsOf = data =>
-  Array.isArray(data) ? data : data?.pages?.flatMap(page => page.items) ?? [];
+  Array.isArray(data)
+    ? data
+    : (data?.pages ?? [data]).flatMap(page => page?.items ?? page);
 
-/** Whatever any loaded list holds, the most recently loaded first. */
+/** Whatever any query holds, the most recently loaded first. */
 const listedItems = queryClient =>
   queryClient
     .getQueryCache()
@@ -25,3 +27,17 @@ export const taggedHorse = (queryClient, horseId) =>
   listedItems(queryClient)
     .flatMap(item => item?.horses ?? [])
     .find(tag => tag.id === horseId);
+
+/** Rewrites an owner's list, and drops any read that began before the change. */
+export function changeHorsesOf(queryClient, ownerId, change) {
+  const queryKey = horseKeys.ofUser(ownerId);
+  queryClient.cancelQueries({queryKey});
+  queryClient.setQueryData(queryKey, horses => horses && change(horses));
+}
+
+/** The horses in the order of `ids`; any left out follow the rest, as on the server. */
+export function inOrder(horses, ids) {
+  const places = new Map(ids.map((id, place) => [id, place]));
+  const placeOf = ({id}) => places.get(id) ?? ids.length;
+  return [...horses].sort((a, b) => placeOf(a) - placeOf(b));
+}

@@ -1,7 +1,9 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useMemo} from 'react';
 import {api} from '../../api';
 import {useSession} from '../../contexts/SessionContext';
-import {horseKeys, listedHorse} from './horseCache';
+import {usePagedQuery} from '../usePagedQuery';
+import {horseKeys, listedHorse, taggedHorse} from './horseCache';
 
 /** `data` is all of an account's horses, past ones too, in its owner's order. */
 export function useUserHorses(userId) {
@@ -24,7 +26,26 @@ export function useHorse(horseId) {
     queryKey: horseKeys.one(horseId),
     queryFn: ({signal}) => api.get(`/horses/${horseId}`, {signal}),
     enabled: Boolean(horseId),
-    initialData: () => listedHorse(queryClient, horseId),
+    initialData: () =>
+      horseId ? listedHorse(queryClient, horseId) : undefined,
     initialDataUpdatedAt: 0,
   });
+}
+
+/** The name and photo that a post's tag gave, to show while the horse loads. */
+export function useHorseTag(horseId) {
+  const queryClient = useQueryClient();
+  return useMemo(
+    () => taggedHorse(queryClient, horseId),
+    [queryClient, horseId],
+  );
+}
+
+/** Relatives that have a page, closest first, and their `total`. */
+export function useFamily(horseId) {
+  const query = usePagedQuery({
+    queryKey: horseKeys.family(horseId),
+    path: `/horses/${horseId}/relatives`,
+  });
+  return {...query, total: query.data?.pages[0].total};
 }

@@ -1,11 +1,141 @@
+import {useQueryClient} from '@tanstack/react-query';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Plus from 'lucide-react-native/icons/plus';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen, ScreenHeader} from '../../components';
+import {StyleSheet, View} from 'react-native';
+import {HorseIcon} from '../../assets/icons';
+import {
+  EmptyState,
+  IconButton,
+  OfflineBanner,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SectionTitle,
+  Skeleton,
+} from '../../components';
+import {CardRow} from '../../components/horses/CardRow';
+import {HorseCard} from '../../components/horses/HorseCard';
+import {HorseFilters} from '../../components/horses/HorseFilters';
+import {HorseRow} from '../../components/horses/HorseRow';
+import {calendarKeys} from '../../hooks/calendar/keys';
+import {useHorseList} from '../../hooks/horses/useHorseList';
+import {useOwnHorses} from '../../hooks/horses/useHorses';
+import {radii, spacing} from '../../theme';
 
-export const HorsesScreen = () => {
+const typeOf = row => row.type;
+
+const SKELETON = [1, 2, 3].map(key => (
+  <Skeleton key={key} height={116} radius={radii.card} />
+));
+
+export const HorsesScreen = ({navigation}) => {
   const {t} = useTranslation();
+  const queryClient = useQueryClient();
+  const query = useOwnHorses();
+  const list = useHorseList(query.data);
+
+  const add = () => navigation.push('HorseEditor', {});
+  const refresh = () =>
+    Promise.all([
+      query.refetch(),
+      queryClient.invalidateQueries({queryKey: calendarKeys.care}),
+    ]);
+  const showAll = () => {
+    list.setTyped('');
+    list.setFilter('all');
+  };
+
+  const renderRow = useCallback(
+    ({item: {type, id, horse, due, count, first, last}}) => {
+      const open = () => navigation.push('HorseDetail', {horseId: id});
+      if (type === 'heading') {
+        return <SectionTitle title={t('horses.list.past')} count={count} />;
+      }
+      return type === 'card' ? (
+        <View style={styles.spaced}>
+          <HorseCard horse={horse} due={due} onPress={open} />
+        </View>
+      ) : (
+        <CardRow first={first} last={last}>
+          <HorseRow horse={horse} onPress={open} />
+        </CardRow>
+      );
+    },
+    [navigation, t],
+  );
+
   return (
     <Screen>
-      <ScreenHeader title={t('common.tabs.Horses')} />
+      <ScreenHeader
+        title={t('horses.list.title')}
+        count={list.count}
+        actions={
+          <>
+            {list.count > 1 && (
+              <IconButton
+                icon={ArrowUpDown}
+                label={t('horses.list.reorder')}
+                onPress={() => navigation.push('ReorderHorses')}
+              />
+            )}
+            <IconButton
+              variant="blue"
+              icon={Plus}
+              label={t('horses.list.add')}
+              onPress={add}
+            />
+          </>
+        }
+      />
+      <PagedList
+        query={query}
+        data={list.rows}
+        renderItem={renderRow}
+        getItemType={typeOf}
+        gap={0}
+        onRefresh={refresh}
+        keyboardDismissMode="on-drag"
+        header={
+          <>
+            {query.data && (
+              <OfflineBanner
+                message={t('horses.list.offline')}
+                style={styles.banner}
+              />
+            )}
+            {list.canSearch && <HorseFilters list={list} />}
+          </>
+        }
+        skeleton={SKELETON}
+        empty={
+          query.data?.length ? (
+            <EmptyState
+              compact
+              title={t('horses.list.noMatch')}
+              message={t('horses.list.noMatchHint')}
+              action={{
+                variant: 'white',
+                title: t('horses.list.showAll'),
+                onPress: showAll,
+              }}
+            />
+          ) : (
+            <EmptyState
+              icon={HorseIcon}
+              title={t('horses.list.empty')}
+              message={t('horses.list.emptyHint')}
+              action={{title: t('horses.list.addFirst'), onPress: add}}
+            />
+          )
+        }
+      />
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  banner: {marginBottom: spacing.sm},
+  spaced: {paddingBottom: spacing.sm},
+});

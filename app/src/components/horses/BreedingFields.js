@@ -1,0 +1,72 @@
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {FormField} from '../FormField';
+import {ParentFields} from '../pedigree/AncestorSheet';
+import {BaseEntrySheet} from '../pedigree/BaseEntrySheet';
+import {EntryField} from '../pedigree/EntryField';
+
+/** What the entry can tell the form, into the fields that are still empty. */
+function fillFrom(entry, form) {
+  const facts = {
+    name: entry.name,
+    registeredName: form.getValues('name') && entry.name,
+    sex: entry.sex,
+    breed: entry.breed,
+    birthYear: String(entry.birthYear ?? ''),
+  };
+  Object.entries(facts)
+    .filter(([name, value]) => value && !form.getValues(name))
+    .forEach(([name, value]) =>
+      form.setValue(name, value, {shouldDirty: true, shouldValidate: true}),
+    );
+}
+
+/** The registered name, then either a sire and a dam or a link to a base entry. */
+export const BreedingFields = ({form, horse, scrollRef}) => {
+  const {t} = useTranslation();
+  const {control} = form;
+  const isLinked = Boolean(useWatch({control, name: 'pedigreeId'}));
+
+  const renderSheet = ({onChoose, onClosed}) => (
+    <BaseEntrySheet
+      name={form.getValues('registeredName') || form.getValues('name')}
+      sex={form.getValues('sex')}
+      onChoose={entry => {
+        fillFrom(entry, form);
+        onChoose(entry);
+      }}
+      onClosed={onClosed}
+    />
+  );
+
+  return (
+    <>
+      <FormField
+        control={control}
+        name="registeredName"
+        label={t('horses.editor.registeredName')}
+        hint={t('horses.editor.registeredNameHint')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {!isLinked && (
+        <ParentFields
+          form={form}
+          entryId={horse?.pedigreeId}
+          known={horse}
+          scrollRef={scrollRef}
+        />
+      )}
+      <EntryField
+        control={control}
+        name="pedigreeId"
+        label={t('pedigree.link.label')}
+        placeholder={t('pedigree.link.placeholder')}
+        hint={t(isLinked ? 'pedigree.link.linkedHint' : 'pedigree.link.hint')}
+        known={horse?.baseEntry}
+        scrollRef={scrollRef}
+        renderSheet={renderSheet}
+      />
+    </>
+  );
+};

@@ -1,0 +1,58 @@
+import {formatHeight} from '@equestrian/rules';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Card, Icon, Text} from '..';
+import {spacing} from '../../theme';
+import {CareRow} from '../calendar/CareRow';
+import {horseBreeding} from '../pedigree/wording';
+import {horseFacts, joinFacts, statusWord} from './horseFacts';
+import {HorsePhoto} from './HorsePhoto';
+
+// In points at the normal font size: below this the care row takes the card's width.
+const NARROWEST_SCREEN = 344;
+
+/** One of your horses, with the care that is `due` next. */
+export const HorseCard = ({horse, due, onPress}) => {
+  const {width, fontScale} = useWindowDimensions();
+  const isTight = width / fontScale < NARROWEST_SCREEN;
+  const more = joinFacts([
+    horse.colour,
+    horse.heightCm && formatHeight(horse.heightCm),
+  ]);
+  const extraLines = due || isTight ? [] : [more, horseBreeding(horse)];
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <View style={styles.row}>
+        <HorsePhoto horse={horse} size={isTight ? 72 : 96} />
+        <View style={styles.texts}>
+          <View style={styles.heading}>
+            <Text variant="section" numberOfLines={2} style={styles.name}>
+              {horse.name}
+            </Text>
+            <Icon icon={ChevronRight} size={18} tone="muted" />
+          </View>
+          <Text variant="small" tone="muted" numberOfLines={3}>
+            {joinFacts([horseFacts(horse), statusWord(horse)])}
+          </Text>
+          {extraLines.filter(Boolean).map(line => (
+            <Text key={line} variant="small" tone="muted" numberOfLines={1}>
+              {line}
+            </Text>
+          ))}
+          {!isTight && <CareRow item={due} style={styles.care} />}
+        </View>
+      </View>
+      {isTight && <CareRow item={due} style={styles.care} />}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {padding: 9},
+  row: {flexDirection: 'row', gap: spacing.md},
+  texts: {flex: 1, justifyContent: 'center'},
+  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  name: {flex: 1},
+  care: {marginTop: 6},
+});

@@ -1,0 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSession} from '../../contexts/SessionContext';
+import {spacing} from '../../theme';
+import {Banner} from '../Banner';
+import {FollowButton} from '../profile/FollowButton';
+import {PersonRow} from '../profile/PersonRow';
+
+/** Whose horse it is, with Follow; or for the owner, the way to their own view of it. */
+export const HorseOwner = ({horse: {id, owner, status}}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isOwn = useSession().user.id === owner.id;
+
+  return (
+    <>
+      {isOwn && (
+        <Banner
+          tone="brand"
+          icon={Eye}
+          message={t('horses.page.asVisitor')}
+          action={{
+            title: t('horses.page.manage'),
+            onPress: () =>
+              navigation.navigate('HorseDetail', {horseId: id}, {pop: true}),
+          }}
+          style={styles.notice}
+        />
+      )}
+      <PersonRow
+        person={owner}
+        subtitle={t(
+          status === 'sold' ? 'horses.page.formerOwner' : 'horses.page.owner',
+          {handle: owner.handle},
+        )}
+        action={<FollowButton userId={owner.id} variant="white" />}
+        style={styles.owner}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {marginTop: spacing.md},
+  owner: {marginTop: spacing.xs},
+});

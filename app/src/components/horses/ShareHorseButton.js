@@ -1,0 +1,35 @@
+import ShareIcon from 'lucide-react-native/icons/share';
+import {useTranslation} from 'react-i18next';
+import Share from 'react-native-share';
+import {IconButton, useToast} from '..';
+import {absoluteUrl} from '../../api';
+import {horseBreeding} from '../pedigree/wording';
+import {horseFacts} from './horseFacts';
+
+/** A horse has no page on the web, so its public facts and photo are what travel. */
+export const ShareHorseButton = ({horse}) => {
+  const {t} = useTranslation();
+  const toast = useToast();
+
+  const share = () =>
+    Share.open({
+      message: [
+        horse.name,
+        horseFacts(horse, {height: true}),
+        horseBreeding(horse),
+        horse.photo && absoluteUrl(horse.photo.url),
+        t('horses.page.shareFooter', {handle: horse.owner.handle}),
+      ]
+        .filter(Boolean)
+        .join('\n'),
+      failOnCancel: false,
+    }).catch(() => toast.error(t('horses.page.shareFailed')));
+
+  return (
+    <IconButton
+      icon={ShareIcon}
+      label={t('horses.page.share', {name: horse.name})}
+      onPress={share}
+    />
+  );
+};

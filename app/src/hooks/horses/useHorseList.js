@@ -1,0 +1,57 @@
+import {isPastHorse, SEXES} from '@equestrian/rules';
+import {useMemo, useState} from 'react';
+import {useNextCare} from '../calendar/useNextCare';
+import {useToday} from '../calendar/useToday';
+import {useHorseSearch} from './useHorseSearch';
+
+const NO_HORSES = [];
+// Fewer than this are quicker to scroll than to search.
+const SEARCH_FROM = 7;
+
+function toRows(horses, care) {
+  const past = horses.filter(isPastHorse);
+  return [
+    ...horses
+      .filter(horse => !isPastHorse(horse))
+      .map(horse => ({type: 'card', id: horse.id, horse, due: care[horse.id]})),
+    ...(past.length ? [{type: 'heading', id: 'past', count: past.length}] : []),
+    ...past.map((horse, index) => ({
+      type: 'past',
+      id: horse.id,
+      horse,
+      first: index === 0,
+      last: index === past.length - 1,
+    })),
+  ];
+}
+
+/** The rows of the Horses tab, and the search and filters that narrow them. */
+export function useHorseList(horses = NO_HORSES) {
+  const care = useNextCare();
+  const today = useToday();
+  const [typed, setTyped] = useState('');
+  const [chosenFilter, setFilter] = useState('all');
+  const canSearch = horses.length >= SEARCH_FROM;
+  const matches = useHorseSearch(horses, canSearch ? typed : '');
+
+  const list = useMemo(() => {
+    const current = horses.filter(horse => !isPastHorse(horse));
+    const filters = [
+      {name: 'all', test: () => true},
+      {name: 'overdue', test: ({id}) => Date.parse(care[id]?.startAt) < today},
+      ...SEXES.map(name => ({name, test: ({sex}) => sex === name})),
+    ]
+      .map(filter => ({...filter, count: current.filter(filter.test).length}))
+      .filter(({name, count}) => name === 'all' || (canSearch && count > 0));
+    const filter =
+      filters.find(({name}) => name === chosenFilter) ?? filters[0];
+    return {
+      count: current.length,
+      filters,
+      filter: filter.name,
+      rows: toRows(matches.filter(filter.test), care),
+    };
+  }, [horses, matches, care, today, chosenFilter, canSearch]);
+
+  return {...list, canSearch, typed, setTyped, setFilter};
+}

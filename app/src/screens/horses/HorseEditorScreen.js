@@ -1,0 +1,106 @@
+import {useNavigation} from '@react-navigation/native';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Banner,
+  Button,
+  FormScreen,
+  haptics,
+  ModalHeader,
+  QueryState,
+  Screen,
+  ScrollArea,
+  useLeaveGuard,
+  useToast,
+} from '../../components';
+import {DeleteHorseButton} from '../../components/horses/DeleteHorseButton';
+import {HorseFields} from '../../components/horses/HorseFields';
+import {useHorseForm} from '../../hooks/horses/useHorseForm';
+import {useHorse} from '../../hooks/horses/useHorses';
+import {errorMessage} from '../../i18n';
+
+export const HorseEditorScreen = ({route}) => {
+  const {t} = useTranslation();
+  const horseId = route.params?.horseId;
+  const query = useHorse(horseId);
+
+  return !horseId || query.data ? (
+    <Editor horse={query.data} />
+  ) : (
+    <Screen surface="white">
+      <ModalHeader title={t('horses.editor.editTitle')} />
+      <ScrollArea>
+        <QueryState query={query} />
+      </ScrollArea>
+    </Screen>
+  );
+};
+
+const Editor = ({horse}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const scrollRef = useRef(null);
+
+  const form = useHorseForm(horse, ({id, name}) => {
+    release();
+    navigation.goBack();
+    haptics.success();
+    if (!horse) {
+      toast.show(t('horses.editor.added', {name}), {
+        title: t('horses.editor.open'),
+        onPress: () => navigation.push('HorseDetail', {horseId: id}),
+      });
+    }
+  });
+  const release = useLeaveGuard(form.formState.isDirty);
+
+  const markAs = status => {
+    form.setValue('status', status, {shouldDirty: true});
+    form.submit();
+  };
+
+  // The screens beneath are about the horse that has gone.
+  const leaveDeleted = () => {
+    release();
+    navigation.popToTop();
+  };
+
+  return (
+    <FormScreen
+      scrollRef={scrollRef}
+      header={
+        <ModalHeader
+          title={t(
+            horse ? 'horses.editor.editTitle' : 'horses.editor.newTitle',
+          )}
+          action={
+            <Button
+              small
+              title={t('common.save')}
+              loading={form.isSubmitting}
+              onPress={form.submit}
+            />
+          }
+        />
+      }
+      footer={
+        form.formError && (
+          <Banner
+            tone="danger"
+            message={errorMessage(form.formError)}
+            action={{title: t('common.retry'), onPress: form.submit}}
+          />
+        )
+      }>
+      <HorseFields form={form} horse={horse} scrollRef={scrollRef} />
+      {horse && (
+        <DeleteHorseButton
+          horse={horse}
+          onMarkAs={markAs}
+          onDeleted={leaveDeleted}
+        />
+      )}
+    </FormScreen>
+  );
+};

@@ -1,4 +1,4 @@
-import {isOlder, newEntrySchema, parentProblem} from '@equestrian/rules';
+import {isBornBefore, newEntrySchema, parentProblem} from '@equestrian/rules';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
 import {horseKeys} from '../horses/horseCache';
@@ -18,7 +18,7 @@ function useRefreshAncestry() {
 // Checked before the entry is made, so that a slip in the year leaves none behind.
 const parentSchema = (role, foal) =>
   newEntrySchema.superRefine((parent, context) => {
-    if (!isOlder(parent, foal)) {
+    if (!isBornBefore(parent, foal)) {
       const {message} = parentProblem(role, parent, foal);
       context.addIssue({code: 'custom', path: ['birthYear'], message});
     }

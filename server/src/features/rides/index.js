@@ -9,17 +9,17 @@ import {
   digestPoints,
   getRide,
   listRides,
-  pointsOf,
+  routeOf,
 } from './rides.js';
 import {ridePageSchema, rideQuery, rideSchema} from './schemas.js';
 
-// The points join the answer here, so the Idempotency-Key keeps no copy of them.
+// The route joins the answer here, so the Idempotency-Key keeps no copy that
+// would outlive the ride.
 const sendRide = async (response, ride, {db, query}) =>
-  response.json(
-    query.points === 'all'
-      ? {...ride, points: await pointsOf(db, ride.id)}
-      : ride,
-  );
+  response.json({
+    ...ride,
+    ...(await routeOf(db, ride.id, {withPoints: query.points === 'all'})),
+  });
 
 const routes = [
   {

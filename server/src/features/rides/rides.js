@@ -18,9 +18,9 @@ import {canSeeHorse} from '../visibility/policy.js';
 const gzip = promisify(zlib.gzip);
 const gunzip = promisify(zlib.gunzip);
 
-const SUMMARY = sql`
+const FIGURES = sql`
   id, user_id, horse_id, (select name from horses where id = horse_id) as horse_name,
-  started_at, ended_at, duration_sec, moving_sec, distance_m, outline`;
+  started_at, ended_at, duration_sec, moving_sec, distance_m`;
 
 /** The columns that follow from a ride's points, and their size as JSON. */
 export async function digestPoints(sentPoints) {
@@ -60,21 +60,29 @@ export async function createRide(db, userId, ride, {bytes, ...measured}) {
       userId,
       horseId,
     })}
-    returning ${SUMMARY}, trace`);
+    returning ${FIGURES}`);
 }
 
 export const getRide = async (db, userId, rideId) =>
   found(
     await db.one(
-      sql`select ${SUMMARY}, trace from rides where id = ${rideId} and user_id = ${userId}`,
+      sql`select ${FIGURES} from rides where id = ${rideId} and user_id = ${userId}`,
     ),
     'ride',
   );
 
-/** Empty once the ride is deleted, which a repeated POST can find. */
-export async function pointsOf(db, rideId) {
-  const ride = await db.one(sql`select points from rides where id = ${rideId}`);
-  return ride ? JSON.parse(await gunzip(ride.points)) : [];
+/** Where a ride went. Empty once it is deleted, which a repeated POST can find. */
+export async function routeOf(db, rideId, {withPoints}) {
+  const {
+    outline = [],
+    trace = [],
+    points,
+  } = (await db.one(sql`
+      select outline, trace ${withPoints ? sql`, points` : empty}
+      from rides where id = ${rideId}`)) ?? {};
+  return withPoints
+    ? {outline, trace, points: points ? JSON.parse(await gunzip(points)) : []}
+    : {outline, trace};
 }
 
 /** Newest first, with the totals of the whole list. */
@@ -85,7 +93,7 @@ export async function listRides(db, {userId, horseId, cursor}) {
     ? sql`and (started_at, id) < (${cursor[0]}, ${cursor[1]})`
     : empty;
   const rows = await db.all(sql`
-    select ${SUMMARY} from rides where ${own} ${older}
+    select ${FIGURES}, outline from rides where ${own} ${older}
     order by started_at desc, id desc limit ${PAGE_SIZE + 1}`);
   const totals = await db.one(sql`
     select count(*)::int as count, coalesce(sum(distance_m), 0) as distance_m,

@@ -107,8 +107,11 @@ export function requireColumns(headings, where) {
   const columns = findColumns(headings);
   const missing = missingColumns(columns);
   if (missing.length > 0) {
+    const given = headings.join(', ').slice(0, 200);
     throw refusal(
-      `XX ${where}: ${headings.join(', ').slice(0, 200)}.\n` +
+      `Missing columns: ${missing.join(
+        ', ',
+      )}. In ${where} there are: ${given}.\n` +
         'Name the columns with --columns, such as --columns name,sire,dam,year,sex, and add --skip-header if the file has a header.',
     );
   }

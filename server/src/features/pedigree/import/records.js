@@ -112,6 +112,10 @@ export async function readRecords(
     }
     const problem = rowProblem(each.cells, width);
     const record = problem ? {} : readRecord(each, fields, problems);
+    // Some studbooks give "unknown" a row of its own.
+    if (!problem && fields.every(([field]) => record[field] === null)) {
+      continue;
+    }
     if (!record[keyField]) {
       const cell = each.cells[columns[keyField]];
       problems.add(

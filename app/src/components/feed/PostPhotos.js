@@ -8,18 +8,25 @@ import {photoLabel} from './photoLabel';
 
 const TALLEST = 4 / 5;
 const WIDEST = 16 / 9;
+const WIDEST_IN_STRIP = 4 / 3;
 // The share of the strip that one photo takes, so that the next peeks in.
 const SLIDE_SHARE = 0.83;
 
-const shapeOf = ({width, height}) =>
-  Math.min(WIDEST, Math.max(TALLEST, width / height));
+function shapeOf(photos) {
+  const widest = photos.length === 1 ? WIDEST : WIDEST_IN_STRIP;
+  const sum = photos.reduce(
+    (total, {width, height}) =>
+      total + Math.min(widest, Math.max(TALLEST, width / height)),
+    0,
+  );
+  return sum / photos.length;
+}
 
 /** The photos' own shapes give the height, so nothing moves as they load. */
 export const PostPhotos = ({post}) => {
   const [stripWidth, setStripWidth] = useState(0);
   const {photos} = post;
-  const shape =
-    photos.reduce((sum, photo) => sum + shapeOf(photo), 0) / photos.length;
+  const shape = shapeOf(photos);
 
   if (photos.length === 1) {
     return (

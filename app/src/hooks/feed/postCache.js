@@ -109,6 +109,7 @@ export function postRemoved(queryClient, postId) {
   const authorId = findPost(queryClient, postId)?.authorId;
   changePost(queryClient, postId, () => null);
   queryClient.removeQueries({queryKey: postKeys.one(postId), type: 'inactive'});
+  queryClient.invalidateQueries({queryKey: postKeys.one(postId)});
   if (authorId) {
     queryClient.invalidateQueries({queryKey: userKeys.one(authorId)});
   }
@@ -128,8 +129,9 @@ export function authorUnfollowed(queryClient, userId) {
 
 export function authorBlocked(queryClient, userId) {
   changePosts(queryClient, post => (post.authorId === userId ? null : post));
-  queryClient.resetQueries({
+  queryClient.removeQueries({
     queryKey: postKeys.all,
+    type: 'inactive',
     predicate: ({state}) => state.data?.authorId === userId,
   });
   queryClient.resetQueries({queryKey: commentKeys.all});

@@ -2,7 +2,7 @@ import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
 import {usePagedQuery} from '../usePagedQuery';
 import {postKeys} from './keys';
-import {changePost, findPost, postRemoved, readPosts} from './postCache';
+import {changePost, findPost, readPosts} from './postCache';
 
 const usePostList = options =>
   usePagedQuery({
@@ -47,7 +47,7 @@ export function usePost(postId, options) {
         return post;
       } catch (error) {
         if (error.status === 404) {
-          postRemoved(queryClient, postId);
+          changePost(queryClient, postId, () => null);
         }
         throw error;
       }

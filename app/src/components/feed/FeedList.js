@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {EmptyState} from '..';
+import {RiderIcon} from '../../assets/icons';
+import {CAUGHT_UP} from '../../hooks/feed/timeline';
+import {useReadingPosition} from '../../hooks/feed/useReadingPosition';
+import {spacing} from '../../theme';
+import {QueuedPosts} from '../compose/QueuedPosts';
+import {CaughtUpLine} from './CaughtUpLine';
+import {PostCard} from './PostCard';
+import {PostList} from './PostList';
+
+// Rows that come or go above the reader move nothing, except at the very top,
+// where a queued post must come into view.
+const HOLD_PLACE = {autoscrollToTopThreshold: spacing.sm};
+
+const renderRow = ({item}) =>
+  item === CAUGHT_UP ? <CaughtUpLine /> : <PostCard post={item} />;
+
+/** With `resume`, it opens where the reader last was. */
+export const FeedList = ({query, resume}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const position = useReadingPosition(query.items, {resume});
+  const search = {icon: Search, onPress: () => navigation.push('Search')};
+
+  return (
+    <PostList
+      floatingButton
+      query={query}
+      renderItem={renderRow}
+      maintainVisibleContentPosition={HOLD_PLACE}
+      header={<QueuedPosts />}
+      empty={
+        <EmptyState
+          icon={RiderIcon}
+          title={t('feed.empty.title')}
+          message={t('feed.empty.message')}
+          action={{...search, title: t('feed.empty.action')}}
+        />
+      }
+      endMarker={
+        <EmptyState
+          compact
+          title={t('feed.end.title')}
+          message={t('feed.end.message')}
+          action={{...search, title: t('feed.end.action'), variant: 'white'}}
+          style={styles.end}
+        />
+      }
+      {...position}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  end: {paddingTop: spacing.xxxl, paddingBottom: spacing.sm},
+});

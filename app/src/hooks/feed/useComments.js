@@ -1,0 +1,72 @@
+import {newCommentSchema} from '@equestrian/rules';
+import {useQueryClient} from '@tanstack/react-query';
+import {useMemo, useState} from 'react';
+import {api} from '../../api';
+import {useApiForm} from '../useApiForm';
+import {usePagedQuery} from '../usePagedQuery';
+import {deleteRecord} from './deleteRecord';
+import {commentKeys, postKeys} from './keys';
+import {changePost, findPost} from './postCache';
+
+function countComment(queryClient, postId, step) {
+  const before = findPost(queryClient, postId)?.commentCount;
+  changePost(queryClient, postId, post => ({
+    ...post,
+    commentCount: Math.max(0, before + step),
+  }));
+  queryClient.invalidateQueries({queryKey: postKeys.one(postId)});
+}
+
+/**
+ * A post's comments as `items`, with a `form` to add one and `remove(id)`.
+ * `onAdded(isLast)` follows a new comment: in a thread with pages still unread
+ * it stands first, until paging reaches its real place.
+ */
+export function useComments(postId, {onAdded}) {
+  const queryClient = useQueryClient();
+  const queryKey = commentKeys.post(postId);
+  const path = `/posts/${postId}/comments`;
+  const query = usePagedQuery({queryKey, path, staleTime: 0});
+  const [added, setAdded] = useState([]);
+  const [removedIds, setRemovedIds] = useState([]);
+
+  const {items: loaded, hasNextPage} = query;
+  const unread = added.filter(({id}) => !loaded.some(other => other.id === id));
+  if (unread.length < added.length) {
+    setAdded(unread);
+  }
+  const items = useMemo(
+    () =>
+      [
+        ...added.filter(comment => !comment.isLast),
+        ...loaded,
+        ...added.filter(comment => comment.isLast),
+      ].filter(({id}) => !removedIds.includes(id)),
+    [loaded, added, removedIds],
+  );
+
+  const form = useApiForm({
+    schema: newCommentSchema,
+    defaultValues: {text: ''},
+    send: (body, options) => api.post(path, body, options),
+    onSuccess: (comment, sent) => {
+      // Whatever was typed while it was being sent is the start of the next.
+      if (form.getValues('text').trim() === sent.text) {
+        form.reset();
+      }
+      setAdded(comments => [...comments, {...comment, isLast: !hasNextPage}]);
+      countComment(queryClient, postId, 1);
+      queryClient.invalidateQueries({queryKey});
+      onAdded(!hasNextPage);
+    },
+  });
+
+  const remove = async id => {
+    await deleteRecord(`/comments/${id}`);
+    setRemovedIds(ids => [...ids, id]);
+    countComment(queryClient, postId, -1);
+    queryClient.invalidateQueries({queryKey});
+  };
+
+  return {query, items, form, remove};
+}

@@ -1,0 +1,28 @@
+import {useEffect} from 'react';
+import {Screen} from '../../components';
+import {PhotoViewer} from '../../components/feed/PhotoViewer';
+import {usePost} from '../../hooks/feed/usePosts';
+
+export const PhotoViewerScreen = ({navigation, route: {params}}) => {
+  // It opens from a card, whose copy of the post is all that it needs.
+  const {data: post} = usePost(params.postId, {enabled: false});
+  const hasPhotos = post?.photos.length > 0;
+
+  useEffect(() => {
+    if (!hasPhotos) {
+      navigation.goBack();
+    }
+  }, [hasPhotos, navigation]);
+
+  return (
+    <Screen fullBleed surface="dark">
+      {hasPhotos && (
+        <PhotoViewer
+          post={post}
+          firstIndex={params.index}
+          onClose={() => navigation.goBack()}
+        />
+      )}
+    </Screen>
+  );
+};

@@ -1,5 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 
+jest.mock('@d11/react-native-fast-image', () => {
+  const actual = jest.requireActual('@d11/react-native-fast-image');
+  (actual.default ?? actual).preload = jest.fn();
+  return actual;
+});
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('./mocks/asyncStorage'),
 );

@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Chip, Photo} from '..';
-import {HorseIcon} from '../../assets/icons';
-import {radii, spacing} from '../../theme';
+import {spacing} from '../../theme';
+import {HorseChip} from '../horses/HorseChip';
 
 export const HorseTags = ({horses}) => {
   const {t} = useTranslation();
@@ -11,16 +10,14 @@ export const HorseTags = ({horses}) => {
 
   return (
     <View style={styles.tags}>
-      {horses.map(({id, name, photo}, index) => (
-        <Chip
+      {horses.map((horse, index) => (
+        <HorseChip
           key={index}
           tinted
           role="link"
-          title={name}
-          label={t('feed.post.horse', {name})}
-          icon={photo ? undefined : HorseIcon}
-          leading={photo && <Photo photo={photo} style={styles.photo} />}
-          onPress={() => navigation.push('Horse', {horseId: id})}
+          horse={horse}
+          label={t('feed.post.horse', {name: horse.name})}
+          onPress={() => navigation.push('Horse', {horseId: horse.id})}
         />
       ))}
     </View>
@@ -29,5 +26,4 @@ export const HorseTags = ({horses}) => {
 
 const styles = StyleSheet.create({
   tags: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
-  photo: {width: 24, height: 24, borderRadius: radii.pill},
 });

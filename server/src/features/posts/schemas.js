@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {personSchema} from '../accounts/schemas.js';
+import {horsePhotoSchema} from '../horses/schemas.js';
 import {photoSchema} from '../media/photos.js';
 
 export const likeSchema = z.object({liked: z.boolean(), likeCount: z.int()});
@@ -16,9 +17,7 @@ export const postSchema = z
       z.object({
         id: z.string(),
         name: z.string(),
-        photo: photoSchema
-          .extend({focusX: z.number(), focusY: z.number()})
-          .nullable(),
+        photo: horsePhotoSchema.nullable(),
       }),
     ),
     horseIds: z.array(z.string()),

@@ -1,11 +1,40 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen, ScreenHeader} from '../../components';
+import {EmptyState, PagedList, Screen} from '../../components';
+import {AdviserWelcome} from '../../components/advisers/AdviserWelcome';
+import {ThreadRow} from '../../components/advisers/ThreadRow';
+import {useThreads} from '../../hooks/advisers/useThreads';
 
-export const AdvisersScreen = () => {
+const renderThread = ({item}) => <ThreadRow thread={item} />;
+const hasMessages = thread => thread.title !== null;
+
+export const AdvisersScreen = ({navigation}) => {
   const {t} = useTranslation();
+  const [adviser, setAdviser] = useState('coach');
+  const threads = useThreads(adviser);
+
   return (
-    <Screen>
-      <ScreenHeader title={t('common.tabs.Advisers')} />
+    <Screen surface="white">
+      <PagedList
+        query={threads}
+        data={threads.items.filter(hasMessages)}
+        renderItem={renderThread}
+        gap={0}
+        header={
+          <AdviserWelcome
+            adviser={adviser}
+            onChoose={setAdviser}
+            onAsk={draft => navigation.push('Chat', {adviser, draft})}
+          />
+        }
+        empty={
+          <EmptyState
+            compact
+            title={t('advisers.threads.empty')}
+            message={t('advisers.threads.emptyHint')}
+          />
+        }
+      />
     </Screen>
   );
 };

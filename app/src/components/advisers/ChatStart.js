@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {Chip, ChipRow, FieldFrame, QueryState, ScrollArea, Text} from '..';
+import {HorseChip} from '../horses/HorseChip';
+import {IdeaChips} from './IdeaChips';
+
+/** A chat before its first question. `horse` is what `useChatHorse` gives. */
+export const ChatStart = ({adviser, horse, onIdea}) => {
+  const {t} = useTranslation();
+  return (
+    <ScrollArea>
+      <Text tone="muted">{t(`advisers.${adviser}.intro`)}</Text>
+      {horse.query && (
+        <QueryState compact query={horse.query}>
+          {() => <HorseChoice adviser={adviser} horse={horse} />}
+        </QueryState>
+      )}
+      <FieldFrame label={t('advisers.chat.ideas')}>
+        <IdeaChips wrap adviser={adviser} onPress={onIdea} />
+      </FieldFrame>
+    </ScrollArea>
+  );
+};
+
+const HorseChoice = ({adviser, horse: {id, choices, choose}}) => {
+  const {t} = useTranslation();
+  const label = t(`advisers.${adviser}.pick`);
+
+  if (choices.length === 0) {
+    return <Text tone="long">{t(`advisers.${adviser}.noHorse`)}</Text>;
+  }
+  return (
+    <FieldFrame label={label}>
+      <ChipRow role="radiogroup" aria-label={label}>
+        {choices.map(horse => (
+          <HorseChip
+            key={horse.id}
+            horse={horse}
+            selected={horse.id === id}
+            onPress={() => choose(horse.id)}
+          />
+        ))}
+        {adviser !== 'coach' && (
+          <Chip
+            title={t('advisers.chat.general')}
+            selected={id === null}
+            onPress={() => choose(null)}
+          />
+        )}
+      </ChipRow>
+    </FieldFrame>
+  );
+};

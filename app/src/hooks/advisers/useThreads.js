@@ -1,0 +1,22 @@
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {api} from '../../api';
+import {usePagedQuery} from '../usePagedQuery';
+
+export const THREAD_LISTS = ['advisers', 'threads'];
+
+/** An adviser's chats, latest first. Pedigree chats are listed under Breeding. */
+export const useThreads = adviser =>
+  usePagedQuery({
+    queryKey: [...THREAD_LISTS, adviser],
+    path: '/ai/threads',
+    params: {adviser: adviser === 'breeding' ? 'breeding,pedigree' : adviser},
+    staleTime: 0,
+  });
+
+export function useDeleteThread() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: id => api.delete(`/ai/threads/${id}`),
+    onSuccess: () => queryClient.invalidateQueries({queryKey: THREAD_LISTS}),
+  });
+}

@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {QueryState, Screen, ScreenHeader} from '../../components';
+import {ChatComposer} from '../../components/advisers/ChatComposer';
+import {ChatStart} from '../../components/advisers/ChatStart';
+import {Conversation} from '../../components/advisers/Conversation';
+import {useChatHorse} from '../../hooks/advisers/useChatHorse';
+import {useQuestion} from '../../hooks/advisers/useQuestion';
+import {useThread} from '../../hooks/advisers/useThread';
+
+/** A chat gets its thread with its first question, so it opens without a signal. */
+export const ChatScreen = ({navigation, route}) => {
+  const {t} = useTranslation();
+  const {threadId, adviser, pedigreeId, draft} = route.params;
+  const thread = useThread(threadId);
+  const horse = useChatHorse(adviser, route.params.horseId);
+  const question = useQuestion({
+    threadId,
+    subject: {adviser, horseId: horse.id, pedigreeId},
+    draft,
+    onThread: id => navigation.setParams({threadId: id}),
+  });
+
+  return (
+    <Screen
+      surface="white"
+      footer={
+        <ChatComposer
+          adviser={adviser}
+          question={question}
+          messages={thread.data?.messages}
+          ready={Boolean(threadId) || !horse.loading}
+        />
+      }>
+      <ScreenHeader
+        back
+        title={t(`advisers.${adviser}.name`)}
+        subtitle={thread.data?.subject}
+      />
+      {threadId ? (
+        <QueryState query={thread}>
+          {data => <Conversation thread={data} />}
+        </QueryState>
+      ) : (
+        <ChatStart adviser={adviser} horse={horse} onIdea={question.setText} />
+      )}
+    </Screen>
+  );
+};

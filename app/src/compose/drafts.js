@@ -1,3 +1,6 @@
+import {hasContent} from '@equestrian/rules';
+import {v4 as uuid} from 'uuid';
+
 /**
  * A draft is `{id, text, photos, horseIds, externalLink, groupId}`. A photo has
  * `alt`, and a `file` on the phone, a `url` on the server, or both.
@@ -6,6 +9,53 @@
  * outbox and its idempotency key.
  */
 const PREFIX = 'draft:';
+
+export const blankDraft = groupId => ({
+  id: uuid(),
+  text: '',
+  photos: [],
+  horseIds: [],
+  externalLink: '',
+  groupId,
+});
+
+export const draftOfPost = post => ({
+  ...blankDraft(),
+  text: post.text ?? '',
+  photos: post.photos.map(({url, alt}) => ({
+    url,
+    alt: alt ?? '',
+    membersOnly: Boolean(post.groupId),
+  })),
+  horseIds: post.horseIds,
+  externalLink: post.externalLink ?? '',
+});
+
+export const photoKey = photo => photo.file ?? photo.url;
+
+export const isBlank = ({text, photos, externalLink}) =>
+  !hasContent({
+    text: text.trim(),
+    mediaUrls: photos,
+    externalLink: externalLink.trim(),
+  });
+
+const writtenPart = ({text, photos, horseIds, externalLink}) =>
+  JSON.stringify([
+    text,
+    photos.map(photo => [photoKey(photo), photo.alt]),
+    horseIds,
+    externalLink,
+  ]);
+
+/** Whether leaving would lose anything. Tags alone do not make a draft. */
+export const isWorthKeeping = (draft, original) =>
+  !isBlank(draft) && writtenPart(draft) !== writtenPart(original);
+
+export function moved(list, from, to) {
+  const others = list.filter((_, index) => index !== from);
+  return [...others.slice(0, to), list[from], ...others.slice(to)];
+}
 
 /** There is one draft for the feed, each group, and each post being edited. */
 export function draftName({postId, queuedId, groupId}) {

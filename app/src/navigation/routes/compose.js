@@ -1,1 +1,10 @@
-export const composeRoutes = [];
+import {MODAL} from '../options';
+
+export const composeRoutes = [
+  {
+    name: 'Compose',
+    getComponent: () =>
+      require('../../screens/compose/ComposeScreen').ComposeScreen,
+    options: MODAL,
+  },
+];

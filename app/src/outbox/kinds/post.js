@@ -1,5 +1,6 @@
 import {removeDraft} from '../../compose/drafts';
 import {sendPost} from '../../compose/sendPost';
+import {postPublished} from '../../hooks/feed/postCache';
 
 export const postKind = {
   send: (draft, context) =>
@@ -8,5 +9,6 @@ export const postKind = {
       body => context.api.post('/posts', body, {idempotencyKey: context.id}),
       context,
     ),
+  onSent: (post, {queryClient}) => postPublished(queryClient, post),
   cleanUp: (_draft, {id, storage}) => removeDraft(storage, id),
 };

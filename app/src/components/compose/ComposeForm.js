@@ -1,0 +1,106 @@
+import {TEXT_LIMITS, readLink} from '@equestrian/rules';
+import Link from 'lucide-react-native/icons/link';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Banner, Button, FormField, FormScreen, ModalHeader} from '..';
+import {isBlank} from '../../compose/drafts';
+import {useAddPhotos} from '../../hooks/compose/useAddPhotos';
+import {useComposer} from '../../hooks/compose/useComposer';
+import {errorMessage} from '../../i18n';
+import {spacing} from '../../theme';
+import {ComposeNotices} from './ComposeNotices';
+import {HorseTagsField} from './HorseTagsField';
+import {PhotosField} from './PhotosField';
+import {ProgressBar} from './ProgressBar';
+
+export const ComposeForm = ({title, slot, params}) => {
+  const {t} = useTranslation();
+  const composer = useComposer(slot, params);
+  const {form} = composer;
+  const picker = useAddPhotos(form);
+  const draft = form.watch();
+  const {domain} = readLink(draft.externalLink.trim());
+  const editing = Boolean(params.postId);
+
+  return (
+    <FormScreen
+      header={
+        <>
+          <ModalHeader
+            title={title}
+            action={
+              <Button
+                small
+                title={t(editing ? 'common.save' : 'compose.publish')}
+                loading={form.isSubmitting}
+                disabled={isBlank(draft) || picker.adding}
+                onPress={form.submit}
+              />
+            }
+          />
+          {editing && form.isSubmitting && (
+            <ProgressBar
+              label={t('compose.saving')}
+              progress={composer.progress}
+              style={styles.pinned}
+            />
+          )}
+          {form.formError && (
+            <Banner
+              tone="danger"
+              message={errorMessage(form.formError)}
+              style={styles.pinned}
+            />
+          )}
+        </>
+      }>
+      <View style={[styles.fields, form.isSubmitting && styles.locked]}>
+        <ComposeNotices
+          editing={editing}
+          refusal={slot.refusal}
+          composer={composer}
+        />
+        <FormField
+          multiline
+          hideLabel
+          control={form.control}
+          name="text"
+          label={t('compose.text')}
+          placeholder={t(
+            draft.groupId
+              ? 'compose.newsPlaceholder'
+              : 'compose.textPlaceholder',
+          )}
+          limit={TEXT_LIMITS.post}
+          autoFocus={isBlank(draft)}
+        />
+        <PhotosField
+          photos={draft.photos}
+          adding={picker.adding}
+          error={picker.error}
+          onAdd={picker.add}
+          onChange={photos => form.setValue('photos', photos)}
+        />
+        <HorseTagsField control={form.control} />
+        <FormField
+          control={form.control}
+          name="externalLink"
+          label={t('compose.link')}
+          aside={t('common.optional')}
+          placeholder={t('compose.linkPlaceholder')}
+          hint={domain && t('compose.linkHint', {domain})}
+          icon={Link}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </View>
+    </FormScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  pinned: {marginHorizontal: spacing.formGutter, marginBottom: spacing.sm},
+  fields: {gap: spacing.lg},
+  locked: {pointerEvents: 'none'},
+});

@@ -1,0 +1,34 @@
+import {sql} from '../src/db/sql.js';
+
+export const idsOf = records => records.map(record => record.id);
+
+/**
+ * Inserts posts "Post 1" to "Post `count`" in one statement, `step` apart and
+ * ending at `at`: quicker than the route, which also cannot choose their time.
+ */
+export const insertPosts = (
+  db,
+  authorId,
+  count,
+  {at = new Date().toISOString(), step = '1 hour', label = 'Post'} = {},
+) =>
+  db.all(sql`
+    insert into posts (author_id, text, created_at)
+    select ${authorId}, ${label} || ' ' || n, ${at}::timestamptz - (${count} - n) * ${step}::text::interval
+    from generate_series(1, ${count}::int) n
+    returning id, text`);
+
+export async function signUpModerator(server) {
+  const moderator = await server.signUp();
+  await server.db.run(
+    sql`update users set moderator = true where id = ${moderator.id}`,
+  );
+  return moderator;
+}
+
+/** Reports and hides a `{postId}` or `{commentId}`; resolves to a function that restores it. */
+export async function hide(moderator, target) {
+  const {id} = await moderator.post('/reports', {...target, reason: 'spam'});
+  await moderator.post(`/reports/${id}/resolve`, {hide: true});
+  return () => moderator.post(`/reports/${id}/resolve`, {hide: false});
+}

@@ -1,7 +1,7 @@
 import {formatHeight} from '@equestrian/rules';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Card, Icon, Text} from '..';
+import {Badge, Card, Icon, Text} from '..';
 import {spacing} from '../../theme';
 import {CareRow} from '../calendar/CareRow';
 import {horseBreeding} from '../pedigree/wording';
@@ -20,6 +20,7 @@ export const HorseCard = ({horse, due, onPress}) => {
     horse.heightCm && formatHeight(horse.heightCm),
   ]);
   const extraLines = due || isTight ? [] : [more, horseBreeding(horse)];
+  const status = statusWord(horse);
 
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -30,10 +31,11 @@ export const HorseCard = ({horse, due, onPress}) => {
             <Text variant="section" numberOfLines={2} style={styles.name}>
               {horse.name}
             </Text>
+            {status && !isTight && <Badge title={status} />}
             <Icon icon={ChevronRight} size={18} tone="muted" />
           </View>
-          <Text variant="small" tone="muted" numberOfLines={3}>
-            {joinFacts([horseFacts(horse), statusWord(horse)])}
+          <Text variant="small" tone="muted" numberOfLines={2}>
+            {joinFacts([horseFacts(horse), isTight && status])}
           </Text>
           {extraLines.filter(Boolean).map(line => (
             <Text key={line} variant="small" tone="muted" numberOfLines={1}>

@@ -1,51 +1,48 @@
 import {formatHeight} from '@equestrian/rules';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Badge, Card, Icon, Text} from '..';
 import {spacing} from '../../theme';
 import {CareRow} from '../calendar/CareRow';
 import {horseBreeding} from '../pedigree/wording';
 import {horseFacts, joinFacts, statusWord} from './horseFacts';
 import {HorsePhoto} from './HorsePhoto';
-
-// In points at the normal font size: below this the care row takes the card's width.
-const NARROWEST_SCREEN = 344;
+import {useIsCramped} from './useIsCramped';
 
 /** One of your horses, with the care that is `due` next. */
 export const HorseCard = ({horse, due, onPress}) => {
-  const {width, fontScale} = useWindowDimensions();
-  const isTight = width / fontScale < NARROWEST_SCREEN;
+  const cramped = useIsCramped();
   const more = joinFacts([
     horse.colour,
     horse.heightCm && formatHeight(horse.heightCm),
   ]);
-  const extraLines = due || isTight ? [] : [more, horseBreeding(horse)];
+  const extraLines = due || cramped ? [] : [more, horseBreeding(horse)];
   const status = statusWord(horse);
 
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.row}>
-        <HorsePhoto horse={horse} size={isTight ? 72 : 96} />
+        <HorsePhoto horse={horse} size={cramped ? 72 : 96} />
         <View style={styles.texts}>
           <View style={styles.heading}>
             <Text variant="section" numberOfLines={2} style={styles.name}>
               {horse.name}
             </Text>
-            {status && !isTight && <Badge title={status} />}
+            {status && !cramped && <Badge title={status} />}
             <Icon icon={ChevronRight} size={18} tone="muted" />
           </View>
           <Text variant="small" tone="muted" numberOfLines={2}>
-            {joinFacts([horseFacts(horse), isTight && status])}
+            {joinFacts([horseFacts(horse), cramped && status])}
           </Text>
           {extraLines.filter(Boolean).map(line => (
             <Text key={line} variant="small" tone="muted" numberOfLines={1}>
               {line}
             </Text>
           ))}
-          {!isTight && <CareRow item={due} style={styles.care} />}
+          {!cramped && <CareRow item={due} style={styles.care} />}
         </View>
       </View>
-      {isTight && <CareRow item={due} style={styles.care} />}
+      {cramped && <CareRow item={due} style={styles.care} />}
     </Card>
   );
 };

@@ -7,11 +7,14 @@ import {spacing} from '../../theme';
 import {Banner} from '../Banner';
 import {FollowButton} from '../profile/FollowButton';
 import {PersonRow} from '../profile/PersonRow';
+import {useIsCramped} from './useIsCramped';
 
 /** Whose horse it is, with Follow; or for the owner, the way to their own view of it. */
 export const HorseOwner = ({horse: {id, owner, status}}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const cramped = useIsCramped();
+  const follow = <FollowButton userId={owner.id} variant="white" />;
   const isOwn = useSession().user.id === owner.id;
 
   return (
@@ -35,9 +38,10 @@ export const HorseOwner = ({horse: {id, owner, status}}) => {
           status === 'sold' ? 'horses.page.formerOwner' : 'horses.page.owner',
           {handle: owner.handle},
         )}
-        action={<FollowButton userId={owner.id} variant="white" />}
+        action={!cramped && follow}
         style={styles.owner}
       />
+      {cramped && follow}
     </>
   );
 };

@@ -1,12 +1,10 @@
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {radii, spacing} from '../../theme';
 import {Badge} from '../Badge';
 import {ListRow} from '../ListRow';
 import {horseFacts, joinFacts, statusWord} from './horseFacts';
 import {HorsePhoto} from './HorsePhoto';
-
-// Above this, a badge would leave the name too little room.
-const BADGE_UP_TO_FONT_SCALE = 1.2;
+import {useIsCramped} from './useIsCramped';
 
 /** A ListRow for a horse. `subtitle` replaces its facts. */
 export const HorseRow = ({
@@ -15,7 +13,7 @@ export const HorseRow = ({
   style,
   ...props
 }) => {
-  const hasRoom = useWindowDimensions().fontScale <= BADGE_UP_TO_FONT_SCALE;
+  const hasRoom = !useIsCramped();
   const status = statusWord(horse);
 
   return (

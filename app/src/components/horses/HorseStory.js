@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Text, Touchable} from '..';
 
 /** A long story is shortened like a post, so that the family stays in sight. */
-export const HorseStory = ({story}) => {
+export const HorseStory = ({story, style}) => {
   const {t} = useTranslation();
   const [expanded, setExpanded] = useState(false);
   const excerpt = expanded ? null : excerptOf(story);
@@ -12,7 +12,8 @@ export const HorseStory = ({story}) => {
   return excerpt ? (
     <Touchable
       accessibilityHint={t('horses.page.wholeStory')}
-      onPress={() => setExpanded(true)}>
+      onPress={() => setExpanded(true)}
+      style={style}>
       <Text tone="long">
         {t('horses.page.excerpt', {excerpt})}
         <Text variant="bodyStrong" tone="brand">
@@ -21,7 +22,7 @@ export const HorseStory = ({story}) => {
       </Text>
     </Touchable>
   ) : (
-    <Text selectable tone="long">
+    <Text selectable tone="long" style={style}>
       {story}
     </Text>
   );

@@ -38,7 +38,7 @@ export const ReorderList = ({horses, onMove}) => {
   const rowHeight = Math.round(
     ROW_PADDING + TEXT_HEIGHT * Math.min(2, Math.max(1, fontScale)),
   );
-  const {heldId, top, gesture, listProps, onLayout} = useRowDrag({
+  const {heldId, top, gesture, onScroll, onLayout} = useRowDrag({
     ids: horses.map(idOf),
     rowHeight,
     listRef,
@@ -77,7 +77,7 @@ export const ReorderList = ({horses, onMove}) => {
         keyExtractor={idOf}
         renderItem={renderRow}
         maintainVisibleContentPosition={NO_ANCHORING}
-        {...listProps}
+        onScroll={onScroll}
       />
       {held && (
         <Animated.View

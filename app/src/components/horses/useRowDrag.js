@@ -17,7 +17,7 @@ const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 export function useRowDrag({ids, rowHeight, listRef, onMove}) {
   const [heldId, setHeldId] = useState(null);
   const [top] = useState(() => new Animated.Value(0));
-  const drag = useRef({offset: 0, height: 0, end: 0, grip: 0, y: 0}).current;
+  const drag = useRef({offset: 0, height: 0, grip: 0, y: 0}).current;
 
   const follow = y => {
     drag.y = y - drag.grip;
@@ -33,7 +33,7 @@ export function useRowDrag({ids, rowHeight, listRef, onMove}) {
       drag.offset = clamp(
         drag.offset + step,
         0,
-        Math.max(0, drag.end - drag.height),
+        Math.max(0, ids.length * rowHeight - drag.height),
       );
       listRef.current.scrollToOffset({offset: drag.offset, animated: false});
     }
@@ -84,20 +84,15 @@ export function useRowDrag({ids, rowHeight, listRef, onMove}) {
     },
   });
 
-  const listProps = {
-    onScroll({nativeEvent}) {
-      // While a row is held the offset is ours, and events report it late.
-      if (!drag.id) {
-        drag.offset = nativeEvent.contentOffset.y;
-      }
-    },
-    onContentSizeChange(_width, height) {
-      drag.end = height;
-    },
+  const onScroll = ({nativeEvent}) => {
+    // While a row is held the offset is ours, and events report it late.
+    if (!drag.id) {
+      drag.offset = nativeEvent.contentOffset.y;
+    }
   };
   const onLayout = ({nativeEvent}) => {
     drag.height = nativeEvent.layout.height;
   };
 
-  return {heldId, top, gesture, listProps, onLayout};
+  return {heldId, top, gesture, onScroll, onLayout};
 }

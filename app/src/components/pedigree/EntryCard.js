@@ -27,13 +27,17 @@ export const EntryCard = ({entry}) => {
             entryFacts(entry),
           ])}
         </Text>
-        <Badge
-          tone={entry.generated ? 'warning' : 'muted'}
-          title={
-            entry.generated ? t('pedigree.generated.entry') : sourceName(entry)
-          }
-          style={styles.source}
-        />
+        {(entry.source === 'base' || !entry.horseId) && (
+          <Badge
+            tone={entry.generated ? 'warning' : 'muted'}
+            title={
+              entry.generated
+                ? t('pedigree.generated.entry')
+                : sourceName(entry)
+            }
+            style={styles.source}
+          />
+        )}
       </View>
       {horse && (
         <HorseRow

@@ -1,4 +1,5 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -33,6 +34,19 @@ export const EntrySearch = ({
   const {t} = useTranslation();
   const query = useEntrySearch(text, sex);
   const name = text.trim();
+  const matches = query.items.filter(accepts);
+
+  // An empty list never reaches its end, which is what asks for the next page.
+  const needsMore =
+    matches.length === 0 &&
+    query.hasNextPage &&
+    query.isSuccess &&
+    query.fetchStatus === 'idle';
+  useEffect(() => {
+    if (needsMore) {
+      query.fetchNextPage();
+    }
+  }, [needsMore, query]);
 
   const renderEntry = ({item}) => (
     <Touchable
@@ -70,7 +84,7 @@ export const EntrySearch = ({
       {name ? (
         <PagedList
           query={query}
-          data={query.items.filter(accepts)}
+          data={matches}
           renderItem={renderEntry}
           extraData={disabled}
           ItemSeparatorComponent={Divider}

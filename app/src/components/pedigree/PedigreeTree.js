@@ -1,5 +1,6 @@
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../../theme';
+import {useIsCramped} from '../horses/useIsCramped';
 import {Connector} from './Connector';
 import {
   GrandparentCell,
@@ -8,9 +9,8 @@ import {
   ParentBar,
 } from './TreeCells';
 
-// Points at the normal font size. Any narrower, and ordinary names break mid-word.
-const NARROWEST_SCREEN = 344;
-const SCROLLING_WIDTH = 380;
+// The columns' width on a roomy phone; any less, and ordinary names break mid-word.
+const SCROLLING_WIDTH = 358;
 const ROW_HEIGHT = 50;
 
 /**
@@ -18,9 +18,9 @@ const ROW_HEIGHT = 50;
  * which scroll sideways when the text is too large for the screen.
  */
 export const PedigreeTree = ({slots, onPress}) => {
-  const {width, fontScale} = useWindowDimensions();
+  const {fontScale} = useWindowDimensions();
   const scale = Math.min(2, Math.max(1, fontScale));
-  const scrolls = width / scale < NARROWEST_SCREEN;
+  const scrolls = useIsCramped();
   const isBlank = slots.every(({entry}) => !entry);
 
   return slots.map(slot => {

@@ -9,6 +9,9 @@ import {Touchable} from '../Touchable';
 import {RepeatCount} from './RepeatCount';
 import {placeName, slotLabel} from './wording';
 
+// A longer name takes the room of the breed beside it.
+const LONG_NAME = 20;
+
 function fillOf({entry, crossing, count}) {
   if (crossing) {
     return styles.crossing;
@@ -21,7 +24,11 @@ const quietTone = ({crossing, count}) =>
 
 /** The sire or the dam, across the whole tree. `stacked` gives each part a line. */
 export const ParentBar = ({slot, stacked, onPress}) => {
-  const facts = joinFacts([slot.entry?.breed, slot.entry?.birthYear]);
+  const {name = '', breed, birthYear} = slot.entry ?? {};
+  const facts = joinFacts([
+    (stacked || name.length <= LONG_NAME) && breed,
+    birthYear,
+  ]);
   return (
     <Cell
       slots={[slot]}

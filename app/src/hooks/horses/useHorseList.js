@@ -2,7 +2,7 @@ import {isPastHorse, SEXES} from '@equestrian/rules';
 import {useMemo, useState} from 'react';
 import {useNextCare} from '../calendar/useNextCare';
 import {useToday} from '../calendar/useToday';
-import {useHorseSearch} from './useHorseSearch';
+import {useMatchingHorses} from './useMatchingHorses';
 
 const NO_HORSES = [];
 // Fewer than this are quicker to scroll than to search.
@@ -32,7 +32,7 @@ export function useHorseList(horses = NO_HORSES) {
   const [typed, setTyped] = useState('');
   const [chosenFilter, setFilter] = useState('all');
   const canSearch = horses.length >= SEARCH_FROM;
-  const matches = useHorseSearch(horses, canSearch ? typed : '');
+  const matches = useMatchingHorses(horses, canSearch ? typed : '');
 
   const list = useMemo(() => {
     const current = horses.filter(horse => !isPastHorse(horse));

@@ -66,7 +66,7 @@ export const HorseScreen = ({navigation, route}) => {
     <>
       <OfflineBanner style={styles.section} />
       <HorseOwner horse={horse} />
-      {horse.story && <HorseStory story={horse.story} />}
+      {horse.story && <HorseStory story={horse.story} style={styles.story} />}
       <FamilyStrip horseId={horseId} family={family} style={styles.section} />
       <SectionTitle title={t('pedigree.title')} style={styles.section} />
       <PedigreePanel readOnly pedigreeId={horse.pedigreeId} horseId={horseId} />
@@ -113,5 +113,6 @@ export const HorseScreen = ({navigation, route}) => {
 
 const styles = StyleSheet.create({
   section: {marginTop: spacing.md},
+  story: {marginTop: spacing.xs},
   posts: {marginTop: spacing.xl},
 });

@@ -51,7 +51,11 @@ export const PedigreeScreen = ({navigation, route}) => {
     <Screen>
       <ScreenHeader
         back
-        title={t('pedigree.title')}
+        title={
+          entry
+            ? t('pedigree.titleOf', {name: entry.name})
+            : t('pedigree.title')
+        }
         subtitle={Boolean(entry?.sireId ?? entry?.damId) && t('pedigree.walk')}
         actions={
           entry?.editable && (

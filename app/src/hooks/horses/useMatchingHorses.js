@@ -17,7 +17,7 @@ const searchTextOf = horse =>
   );
 
 /** Those of `horses` that have every typed word in their names, facts or parents. */
-export function useHorseSearch(horses, typed) {
+export function useMatchingHorses(horses, typed) {
   const isSearching = typed !== '';
   const texts = useMemo(
     () => isSearching && horses.map(searchTextOf),

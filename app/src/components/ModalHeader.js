@@ -5,14 +5,15 @@ import {spacing} from '../theme';
 import {Button} from './Button';
 import {Text} from './Text';
 
-// Large text leaves the title no room between the buttons.
-const STACK_ABOVE_FONT_SCALE = 1.2;
+// In points at the normal font size: any less leaves the title no room between the buttons.
+const STACK_BELOW_WIDTH = 325;
 
 /** Cancel, a centred title and the screen's one `action`. */
 export const ModalHeader = ({title, action, onCancel}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const stacked = useWindowDimensions().fontScale > STACK_ABOVE_FONT_SCALE;
+  const {width, fontScale} = useWindowDimensions();
+  const stacked = width / fontScale < STACK_BELOW_WIDTH;
   const side = [styles.side, !stacked && styles.equalSide];
   const heading = (
     <Text

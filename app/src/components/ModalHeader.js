@@ -28,7 +28,7 @@ export const ModalHeader = ({title, action, onCancel}) => {
 
   return (
     <View style={[styles.header, stacked && styles.stacked]}>
-      <View style={side}>
+      <View style={[side, styles.start]}>
         <Button
           variant="plain"
           tone="muted"
@@ -54,6 +54,8 @@ const styles = StyleSheet.create({
   },
   side: {flexGrow: 1, alignItems: 'flex-start'},
   equalSide: {flexBasis: 96},
+  // On a narrow phone Cancel gives up its spare room before the title wraps.
+  start: {flexShrink: 1000, minWidth: 56},
   end: {alignItems: 'flex-end'},
   title: {flexShrink: 1},
   stacked: {flexWrap: 'wrap'},

@@ -1,5 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {EmptyState} from '..';
@@ -25,6 +26,14 @@ export const FeedList = ({query, resume}) => {
   const navigation = useNavigation();
   const position = useReadingPosition(query.items, {resume});
   const search = {icon: Search, onPress: () => navigation.push('Search')};
+
+  // Compose names the post that it has queued, whose card is at the top.
+  const queuedId = useRoute().params?.queuedId;
+  useEffect(() => {
+    if (queuedId) {
+      position.ref.current?.scrollToOffset({offset: 0, animated: false});
+    }
+  }, [queuedId, position.ref]);
 
   return (
     <PostList

@@ -47,7 +47,11 @@ export function useComposer(slot, {postId, queuedId, horseId}) {
       haptics.success();
       navigation.goBack();
       if (!postId && !draft.groupId) {
-        navigation.navigate('FeedTab', {screen: 'Feed', pop: true});
+        navigation.navigate('FeedTab', {
+          screen: 'Feed',
+          params: {queuedId: draft.id},
+          pop: true,
+        });
       }
     },
   });

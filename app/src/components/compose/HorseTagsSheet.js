@@ -87,11 +87,13 @@ const HorseSearch = ({horses, taggedIds, error, onToggle}) => {
         }
         maintainVisibleContentPosition={{disabled: true}}
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.rows}
       />
     </>
   );
 };
 
 const styles = StyleSheet.create({
+  rows: {paddingHorizontal: spacing.sm},
   search: {marginHorizontal: spacing.formGutter, marginBottom: spacing.sm},
 });

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button, Card, Icon, Text} from '..';
 import {useOnline} from '../../hooks/useOnline';
 import {errorMessage} from '../../i18n';
@@ -10,6 +10,7 @@ import {radii, spacing} from '../../theme';
 import {DraftPhoto} from './DraftPhoto';
 import {ProgressBar} from './ProgressBar';
 
+const OUTLOOK_WIDTH = 88;
 const ICONS = {waiting: Clock, sending: CloudUpload, refused: CircleAlert};
 
 export const QueuedPostCard = ({item, onRetry, onEdit, onDiscard}) => {
@@ -33,7 +34,7 @@ export const QueuedPostCard = ({item, onRetry, onEdit, onDiscard}) => {
               strokeWidth={2.5}
               tone={tone}
             />
-            <Text variant="row" tone={tone} style={styles.texts}>
+            <Text variant="row" tone={tone} style={styles.status}>
               {t(`compose.queued.${status}`)}
             </Text>
             {draft.photos.length > 0 && (
@@ -82,18 +83,21 @@ export const QueuedPostCard = ({item, onRetry, onEdit, onDiscard}) => {
 const Outlook = ({item}) => {
   const {t} = useTranslation();
   const online = useOnline();
+  const {fontScale} = useWindowDimensions();
+  // With large text it takes a line of its own, above the buttons.
+  const style = [styles.outlook, {flexBasis: OUTLOOK_WIDTH * fontScale}];
   if (item.status === 'sending') {
     return (
       <ProgressBar
         label={t('compose.queued.sending')}
         progress={item.progress}
-        style={styles.outlook}
+        style={style}
       />
     );
   }
   const onlineOutlook = item.delay ? 'willRetry' : 'soon';
   return (
-    <Text variant="caption" tone="muted" style={styles.outlook}>
+    <Text variant="caption" tone="muted" style={style}>
       {t(`compose.queued.${online ? onlineOutlook : 'whenOnline'}`)}
     </Text>
   );
@@ -104,7 +108,13 @@ const styles = StyleSheet.create({
   summary: {flexDirection: 'row', gap: spacing.md},
   photo: {width: 56, height: 56, borderRadius: radii.photo},
   texts: {flex: 1, gap: 2},
-  heading: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  status: {flexGrow: 1, maxWidth: '85%'},
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -112,6 +122,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.sm,
   },
-  outlook: {flexGrow: 1, flexBasis: 88},
+  outlook: {flexGrow: 1},
   discard: {paddingHorizontal: spacing.sm},
 });

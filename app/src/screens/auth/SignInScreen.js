@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.brand,
     ...shadows.glow,
   },
-  name: {fontWeight: '900', textTransform: 'uppercase'},
+  name: {fontWeight: '900', letterSpacing: 1, textTransform: 'uppercase'},
   actions: {gap: spacing.md, paddingBottom: spacing.lg},
 });

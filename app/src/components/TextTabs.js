@@ -3,6 +3,9 @@ import {colors, spacing} from '../theme';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
+// Capitals start large, and three tabs should stay in sight.
+const MAX_SCALE = 1.25;
+
 /** Capital tabs, each `{value, label}`, reaching past the parent's padding (`bleed`). */
 export const TextTabs = ({
   options,
@@ -29,6 +32,7 @@ export const TextTabs = ({
           style={[styles.tab, selected && styles.selected]}>
           <Text
             variant="section"
+            maxFontSizeMultiplier={MAX_SCALE}
             tone={selected ? 'main' : 'muted'}
             style={styles.label}>
             {option.label}

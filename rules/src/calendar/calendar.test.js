@@ -249,7 +249,13 @@ test('a shift counts a full interval from the late day, at the usual time', () =
     change(series(), at, {done: true, startAt: iso(startAt)});
   assert.deepEqual(shiftAfter(doneOn('2027-03-09T16:30Z'), at, offsetAt), {
     from: iso('2027-04-13T08:00Z'),
+    insteadOf: iso('2027-04-13T08:00Z'),
     startAt: iso('2027-04-20T08:00Z'),
+  });
+  assert.deepEqual(shiftAfter(doneOn('2027-04-20T16:30Z'), at, offsetAt), {
+    from: iso('2027-04-13T08:00Z'),
+    insteadOf: iso('2027-05-25T08:00Z'),
+    startAt: iso('2027-06-01T08:00Z'),
   });
   assert.equal(
     shiftAfter(doneOn('2027-03-02T17:00Z'), at, offsetAt),

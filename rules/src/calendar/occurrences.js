@@ -114,6 +114,7 @@ export function eventSpan({startAt, repeatWeeks, repeatUntil, exceptions}) {
 /**
  * For the latest visit of a series, when it took place on another day than
  * planned: the change that restores a full interval, as `{from, startAt}`.
+ * Without it, the next visit would be at `insteadOf`.
  */
 export function shiftAfter(event, scheduledAt, offsetAt) {
   const {repeatWeeks, timeZone, stoppedAt} = event;
@@ -123,7 +124,8 @@ export function shiftAfter(event, scheduledAt, offsetAt) {
   }
   const from = scheduledAfter(event, scheduledAt, offsetAt);
   const late = daysApartInZone(scheduledAt, doneAt, timeZone, offsetAt);
-  return from && late !== 0
-    ? {from, startAt: addDaysInZone(from, late, timeZone, offsetAt)}
+  const insteadOf = late > 0 ? scheduledAfter(event, doneAt, offsetAt) : from;
+  return insteadOf && late % (repeatWeeks * 7) !== 0
+    ? {from, insteadOf, startAt: addDaysInZone(from, late, timeZone, offsetAt)}
     : undefined;
 }

@@ -53,16 +53,16 @@ export function useOccurrenceActions({
         )
       : undefined;
 
-  const wantsShift = ({from, startAt}) =>
+  const wantsShift = ({insteadOf, startAt}) =>
     confirm({
       title: t('calendar.shift.title'),
       message: t('calendar.shift.message', {
         count: repeatWeeks,
-        planned: formatDay(from),
+        planned: formatDay(insteadOf),
         shifted: formatDay(startAt),
       }),
       confirmLabel: t('calendar.shift.accept', {day: formatDay(startAt)}),
-      cancelLabel: t('calendar.shift.decline', {day: formatDay(from)}),
+      cancelLabel: t('calendar.shift.decline', {day: formatDay(insteadOf)}),
     });
 
   const shift = async () => {

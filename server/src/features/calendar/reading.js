@@ -37,7 +37,10 @@ export async function loadCalendars(db, ownerId, horseIds) {
     from calendars c join horses h on h.id = c.horse_id
     where h.owner_id = ${ownerId} and c.horse_id = any(${horseIds}::bigint[])
     order by c.horse_id`);
-  return calendars.map(each => ({...each, zones: zonesOf(each.events)}));
+  for (const calendar of calendars) {
+    calendar.zones = await zonesOf(calendar.events);
+  }
+  return calendars;
 }
 
 /** For each of the owner's horses, its calendar's revision and the care it needs first. */

@@ -1,5 +1,6 @@
 // Asking `Intl` for an offset takes microseconds, and a calendar asks thousands
 // of times. So each zone's year is scanned once for its clock changes.
+import {setImmediate} from 'node:timers/promises';
 import {tzOffset} from '@date-fns/tz';
 import {invalid} from '../../errors.js';
 import {UNKNOWN_TIME_ZONE, offsetFrom} from '../../rules.js';
@@ -62,13 +63,17 @@ function clockChanges(timeZone, firstYear) {
 }
 
 /** By zone, the clock changes that a phone needs to work out these events' repeats. */
-export function zonesOf(events) {
+export async function zonesOf(events) {
   const firstYears = new Map();
   for (const {timeZone, startAt} of events.filter(each => each.repeatWeeks)) {
     const known = firstYears.get(timeZone) ?? Infinity;
     firstYears.set(timeZone, Math.min(known, yearOf(startAt)));
   }
-  return Object.fromEntries(
-    [...firstYears].map(([zone, year]) => [zone, clockChanges(zone, year)]),
-  );
+  const zones = {};
+  for (const [zone, year] of firstYears) {
+    zones[zone] = clockChanges(zone, year);
+    // A first scan of many zones must not hold up other requests.
+    await setImmediate();
+  }
+  return zones;
 }

@@ -82,7 +82,7 @@ export const Agenda = ({horse, query, agenda, header, onAdd, onOpen}) => {
 const styles = StyleSheet.create({
   header: {gap: spacing.xs, paddingBottom: spacing.sm},
   empty: {paddingTop: spacing.sm, paddingBottom: 0, paddingHorizontal: 0},
-  presets: {justifyContent: 'center'},
+  presets: {justifyContent: 'center', maxWidth: 260},
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -20,7 +20,7 @@ import {NumberChoice} from './NumberChoice';
 import {PresetChips} from './PresetChips';
 import {durationText, kindName} from './wording';
 
-const USUAL_MINUTES = [15, 30, 45, 60];
+const USUAL_MINUTES = [15, 30, 45, 60, 90, 120];
 const USUAL_WEEKS = [null, 1, 6, 8, 12, 52];
 
 export const EventFields = ({form: {control, setValue}, horseId, isNew}) => {
@@ -60,6 +60,7 @@ export const EventFields = ({form: {control, setValue}, horseId, isNew}) => {
         control={control}
         name="title"
         label={t('calendar.editor.title')}
+        aside={horse && t('calendar.editor.forHorse', {name: horse.name})}
         placeholder={t(`calendar.editor.example.${kind.value}`)}
         enterKeyHint="done"
       />

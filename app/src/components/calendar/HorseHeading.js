@@ -6,13 +6,16 @@ import Lock from 'lucide-react-native/icons/lock';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button, IconButton, Text, useActionMenu} from '..';
-import {spacing} from '../../theme';
+import {maxFontScale, spacing, textStyles} from '../../theme';
 import {horseFacts, joinFacts, statusWord} from '../horses/horseFacts';
 import {PrivateDetailsSheet} from './PrivateDetailsSheet';
 
-const LONG_NAME = 14;
+// In points at the usual font size: the buttons with the gutters, and a letter of the name.
+const BUTTONS_WIDTH = 150;
+const LETTER_WIDTH = 17;
+const MAX_NAME_SCALE = maxFontScale(textStyles.title);
 
 /** The owner's view of a horse's name and facts, with Edit and the rest in a menu. */
 export const HorseHeading = ({horse}) => {
@@ -20,6 +23,12 @@ export const HorseHeading = ({horse}) => {
   const navigation = useNavigation();
   const showMenu = useActionMenu();
   const [showsDetails, setShowsDetails] = useState(false);
+  const {width, fontScale} = useWindowDimensions();
+  // A long name takes the whole line, and the buttons go beside the facts.
+  const isLong =
+    (horse.name.length * LETTER_WIDTH + BUTTONS_WIDTH) *
+      Math.min(fontScale, MAX_NAME_SCALE) >
+    width;
   const open = screen => () => navigation.push(screen, {horseId: horse.id});
 
   const showMore = () =>
@@ -52,33 +61,36 @@ export const HorseHeading = ({horse}) => {
       ],
     });
 
+  const name = (
+    <Text role="heading" variant={isLong ? 'heading' : 'title'}>
+      {horse.name}
+    </Text>
+  );
+  const facts = (
+    <Text variant="small" tone="muted">
+      {joinFacts([statusWord(horse), horseFacts(horse, {height: true})])}
+    </Text>
+  );
+
   return (
     <View>
+      {isLong && name}
       <View style={styles.line}>
-        <Text
-          role="heading"
-          variant={horse.name.length > LONG_NAME ? 'section' : 'title'}
-          style={styles.name}>
-          {horse.name}
-        </Text>
-        <View style={styles.actions}>
-          <Button
-            small
-            variant="quiet"
-            title={t('common.edit')}
-            onPress={open('HorseEditor')}
-            style={styles.edit}
-          />
-          <IconButton
-            icon={Ellipsis}
-            label={t('common.more')}
-            onPress={showMore}
-          />
-        </View>
+        <View style={styles.fill}>{isLong ? facts : name}</View>
+        <Button
+          small
+          variant="quiet"
+          title={t('common.edit')}
+          onPress={open('HorseEditor')}
+          style={styles.edit}
+        />
+        <IconButton
+          icon={Ellipsis}
+          label={t('common.more')}
+          onPress={showMore}
+        />
       </View>
-      <Text variant="small" tone="muted">
-        {joinFacts([statusWord(horse), horseFacts(horse, {height: true})])}
-      </Text>
+      {!isLong && facts}
       <PrivateDetailsSheet
         horse={horse}
         visible={showsDetails}
@@ -91,7 +103,6 @@ export const HorseHeading = ({horse}) => {
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  name: {flex: 1},
-  actions: {flexDirection: 'row', alignSelf: 'flex-start', gap: spacing.sm},
+  fill: {flex: 1},
   edit: {paddingHorizontal: spacing.lg},
 });

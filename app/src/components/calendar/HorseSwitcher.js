@@ -2,7 +2,7 @@ import {isPastHorse} from '@equestrian/rules';
 import Search from 'lucide-react-native/icons/search';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {ChipRow, IconButton} from '..';
 import {useOwnHorses} from '../../hooks/horses/useHorses';
 import {spacing} from '../../theme';
@@ -13,12 +13,15 @@ const SEARCH_ABOVE = 8;
 // Nobody swipes further than this, and the search reaches the rest.
 const NEIGHBOURS = 12;
 // Shows the end of the chip before, so it is clear that there is one.
-const PEEK = 32;
+const PEEK = 24;
+// Of the screen's width: beside a long name, the next chip must still show.
+const CHIP_SHARE = 0.47;
 
 /** Chips for your horses, opening on the current one. */
 export const HorseSwitcher = ({horseId, onChange}) => {
   const {t} = useTranslation();
   const all = useOwnHorses().data ?? [];
+  const {width} = useWindowDimensions();
   const scroller = useRef(null);
   const [centreId, setCentreId] = useState(horseId);
   const [isFinding, setIsFinding] = useState(false);
@@ -42,7 +45,7 @@ export const HorseSwitcher = ({horseId, onChange}) => {
   };
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !hasSearch && styles.toEdge]}>
       <ChipRow
         key={centreId}
         ref={scroller}
@@ -50,7 +53,7 @@ export const HorseSwitcher = ({horseId, onChange}) => {
         aria-label={t('calendar.detail.switch')}
         bleed={0}
         contentContainerStyle={styles.chips}
-        style={[styles.scroller, !hasSearch && styles.toEdge]}>
+        style={styles.scroller}>
         {horses.slice(first, first + 2 * NEIGHBOURS + 1).map(horse => (
           <HorseChip
             key={horse.id}
@@ -58,6 +61,7 @@ export const HorseSwitcher = ({horseId, onChange}) => {
             selected={horse.id === horseId}
             onLayout={horse.id === centreId ? reveal : undefined}
             onPress={() => onChange(horse.id)}
+            style={{maxWidth: width * CHIP_SHARE}}
           />
         ))}
       </ChipRow>
@@ -81,7 +85,7 @@ export const HorseSwitcher = ({horseId, onChange}) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  scroller: {flexGrow: 1, flexShrink: 1, marginLeft: -spacing.xs},
+  scroller: {flexGrow: 1, flexShrink: 1},
   toEdge: {marginRight: -spacing.gutter},
   chips: {gap: spacing.sm, paddingRight: spacing.gutter},
 });

@@ -1,11 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {DarkPanel, Figure, Text} from '..';
 import {useToday} from '../../hooks/calendar/useToday';
 import {formatDayAndTime, formatNumber} from '../../i18n';
 import {spacing} from '../../theme';
 import {joinFacts} from '../horses/horseFacts';
 import {countdown, dueWhen, kindName} from './wording';
+
+// With less room than this, the countdown goes beneath.
+const MIN_TEXT_WIDTH = 150;
 
 /** The overdue or next event. Without one, an invitation to plan something. */
 export const NextEventBanner = ({occurrence, onOpen, onAdd}) => {
@@ -57,19 +60,22 @@ export const NextEventBanner = ({occurrence, onOpen, onAdd}) => {
   );
 };
 
-const Texts = ({overline, tone = 'muted', title, detail}) => (
-  <View style={styles.texts}>
-    <Text variant="overline" tone={tone}>
-      {overline}
-    </Text>
-    <Text variant="cardTitle" numberOfLines={2}>
-      {title}
-    </Text>
-    <Text variant="small" tone="muted">
-      {detail}
-    </Text>
-  </View>
-);
+const Texts = ({overline, tone = 'muted', title, detail}) => {
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <View style={[styles.texts, {flexBasis}]}>
+      <Text variant="overline" tone={tone}>
+        {overline}
+      </Text>
+      <Text variant="cardTitle" numberOfLines={2}>
+        {title}
+      </Text>
+      <Text variant="small" tone="muted">
+        {detail}
+      </Text>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   panel: {
@@ -79,5 +85,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingVertical: spacing.md,
   },
-  texts: {flexGrow: 1, flexBasis: 150, gap: 1},
+  texts: {flexGrow: 1, flexShrink: 1, gap: 1},
 });

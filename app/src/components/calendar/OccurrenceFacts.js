@@ -1,3 +1,4 @@
+import {offsetFrom} from '@equestrian/rules';
 import {addMinutes} from 'date-fns/addMinutes';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -10,7 +11,6 @@ import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text} from '..';
-import {offsetsOf} from '../../hooks/calendar/agenda';
 import {formatDay, formatDayAndTime, formatTime} from '../../i18n';
 import {colors, radii, spacing} from '../../theme';
 import {joinFacts} from '../horses/horseFacts';
@@ -19,8 +19,10 @@ import {namesText, repeatText} from './wording';
 /** The time on the clocks of the series' own zone, when the phone's differ. */
 function timeAtHome(calendar, {startAt, timeZone, repeatWeeks}) {
   const ms = Date.parse(startAt);
+  // A deleted series takes its zone along before the sheet has gone.
+  const clockChanges = repeatWeeks && calendar.zones[timeZone];
   const time =
-    repeatWeeks && formatTime(ms + offsetsOf(calendar)(timeZone, ms), 'UTC');
+    clockChanges && formatTime(ms + offsetFrom(clockChanges, ms), 'UTC');
   return time !== formatTime(ms) && time;
 }
 

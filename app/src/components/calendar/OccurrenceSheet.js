@@ -187,7 +187,7 @@ export const OccurrenceSheet = ({calendar, opened, onClosed}) => {
 };
 
 const styles = StyleSheet.create({
-  rows: {marginHorizontal: -spacing.lg},
+  rows: {marginLeft: -spacing.lg},
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -25,8 +25,7 @@ export const DoneStep = ({occurrence, actions, onBack}) => {
   const [when, setWhen] = useState(occurrence.done ? planned : todayAtTime);
   const shortcuts = [
     [t('calendar.strip.today'), todayAtTime],
-    !occurrence.done &&
-      planned < today && [t('calendar.sheet.asPlanned'), planned],
+    [t('calendar.sheet.asPlanned'), planned],
   ];
 
   return (
@@ -37,16 +36,18 @@ export const DoneStep = ({occurrence, actions, onBack}) => {
         maximumDate={endOfDay(today)}
         onChange={setWhen}
       />
-      <ChipRow wrap>
-        {shortcuts.filter(Boolean).map(([title, date]) => (
-          <Chip
-            key={title}
-            title={title}
-            selected={isSameDay(date, when)}
-            onPress={() => setWhen(date)}
-          />
-        ))}
-      </ChipRow>
+      {!occurrence.done && planned < today && (
+        <ChipRow wrap>
+          {shortcuts.map(([title, date]) => (
+            <Chip
+              key={title}
+              title={title}
+              selected={isSameDay(date, when)}
+              onPress={() => setWhen(date)}
+            />
+          ))}
+        </ChipRow>
+      )}
       <StepButtons
         title={t(occurrence.done ? 'common.save' : 'calendar.actions.done')}
         loading={actions.isPending}

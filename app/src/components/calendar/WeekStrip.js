@@ -10,7 +10,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button, Icon, IconButton, Text, Touchable} from '..';
 import {occurrencesIn} from '../../hooks/calendar/agenda';
 import {weekOf} from '../../hooks/calendar/useAgenda';
@@ -21,6 +21,8 @@ import {KIND_COLORS} from './kinds';
 
 // Seven columns leave no room for more.
 const MAX_SCALE = 1.3;
+// Below this, a long month would push the arrows onto a line of their own.
+const FULL_MONTH_WIDTH = 370;
 
 function byDay(occurrences) {
   const days = {};
@@ -36,6 +38,8 @@ function byDay(occurrences) {
 export const WeekStrip = ({calendar, day, onShowWeek, onShowDay}) => {
   const {t} = useTranslation();
   const [isMonth, setIsMonth] = useState(false);
+  const {width, fontScale} = useWindowDimensions();
+  const month = width / fontScale < FULL_MONTH_WIDTH ? 'short' : 'long';
   const first = +weekOf(isMonth ? startOfMonth(day) : day);
   const weekCount = isMonth ? getWeeksInMonth(day, {weekStartsOn: 1}) : 1;
   const weeks = Array.from({length: weekCount}, (_, week) =>
@@ -62,7 +66,7 @@ export const WeekStrip = ({calendar, day, onShowWeek, onShowDay}) => {
           onPress={() => setIsMonth(!isMonth)}
           style={styles.month}>
           <Text variant="heading" style={styles.monthName}>
-            {formatMonth(day)}
+            {formatDateWith(day, {month, year: 'numeric'})}
           </Text>
           <Icon
             icon={isMonth ? ChevronUp : ChevronDown}
@@ -173,6 +177,7 @@ const styles = StyleSheet.create({
   },
   monthName: {flexShrink: 1},
   controls: {
+    alignItems: 'center',
     flexDirection: 'row',
     marginLeft: 'auto',
     marginRight: -spacing.md,

@@ -6,6 +6,7 @@ import {startOfHour} from 'date-fns/startOfHour';
 import {getTimeZone} from 'react-native-localize';
 import {i18n} from '../../i18n';
 import {useApiForm} from '../useApiForm';
+import {findEvent, findOccurrence} from './agenda';
 import {useEventWrites} from './useEventWrites';
 
 const USUAL_HOUR = 9;
@@ -37,10 +38,22 @@ const newValues = ({day, preset}) => ({
   ...(preset && presetValues(preset)),
 });
 
+/** An occurrence as the editor starts from it: in a series, without its own move or note. */
+export function findEditable(calendar, name) {
+  const occurrence = findOccurrence(calendar, name);
+  return occurrence?.repeatWeeks
+    ? {
+        ...occurrence,
+        startAt: name.scheduledAt,
+        notes: findEvent(calendar, name.id).notes,
+      }
+    : occurrence;
+}
+
 const savedValues = occurrence => ({
   kind: occurrence.kind,
   title: occurrence.title,
-  startAt: occurrence.repeatWeeks ? occurrence.scheduledAt : occurrence.startAt,
+  startAt: occurrence.startAt,
   durationMin: occurrence.durationMin,
   repeatWeeks: occurrence.repeatWeeks,
   notes: occurrence.notes,

@@ -10,10 +10,9 @@ import {
 } from '../../components';
 import {AllHorsesChoice} from '../../components/calendar/AllHorsesChoice';
 import {EventFields} from '../../components/calendar/EventFields';
-import {findOccurrence} from '../../hooks/calendar/agenda';
 import {useCalendar} from '../../hooks/calendar/useCalendar';
 import {useCompanions} from '../../hooks/calendar/useCompanions';
-import {useEventForm} from '../../hooks/calendar/useEventForm';
+import {findEditable, useEventForm} from '../../hooks/calendar/useEventForm';
 import {errorMessage, formatDay} from '../../i18n';
 
 /** Params: `horseId`, then `id` and `scheduledAt` to edit, or a `day` or `preset` to start from. */
@@ -23,7 +22,7 @@ export const EventEditorScreen = ({navigation, route: {params}}) => {
   const calendar = useCalendar(params.horseId).data;
   // As it was on opening: saving may split the series or move this date away.
   const [occurrence] = useState(
-    () => params.id && findOccurrence(calendar, params),
+    () => params.id && findEditable(calendar, params),
   );
   const [allHorses, setAllHorses] = useState(params.allHorses);
   const companions = useCompanions(occurrence);

@@ -17,8 +17,9 @@ import {CareRow} from '../../components/calendar/CareRow';
 const noonIn = days =>
   new Date(addDays(startOfDay(Date.now()), days).setHours(12)).toISOString();
 
-const press = async (name, role = 'button') =>
+const press = async (name, role = 'button') => {
   fireEvent.press((await screen.findAllByRole(role, {name}))[0]);
+};
 const type = (label, text) =>
   fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
 
@@ -126,6 +127,21 @@ test('editing a series from the sheet keeps the visit that was done', async () =
   await screen.findByRole('button', {name: /^Front shoes.*Done$/});
   const titles = (await horse.list()).map(({title}) => title);
   expect(titles.slice(0, 2)).toEqual(['Front shoes', 'Full set']);
+});
+
+test('a whole series is deleted only after a confirmation', async () => {
+  const {horse, open} = await yard('Sterling');
+  await horse.add({repeatWeeks: 6, timeZone: 'Pacific/Chatham'});
+  await open();
+  await press(/^Next event/);
+  await screen.findByText(/in Chatham$/);
+  await press('Delete event');
+  await press(/^Delete the whole series/);
+  await screen.findByText('Delete “Front shoes”?');
+  expect(await horse.list()).not.toEqual([]);
+  await press('Delete');
+  await screen.findByText('Start with routine care');
+  expect(await horse.list()).toEqual([]);
 });
 
 test('calendars never opened can be read offline, and only changed ones are fetched again', async () => {

@@ -7,7 +7,7 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import FastForward from 'lucide-react-native/icons/fast-forward';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';

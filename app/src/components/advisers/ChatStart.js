@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Chip, ChipRow, FieldFrame, QueryState, ScrollArea, Text} from '..';
+import {spacing} from '../../theme';
 import {HorseChip} from '../horses/HorseChip';
 import {IdeaChips} from './IdeaChips';
 
@@ -7,7 +9,7 @@ import {IdeaChips} from './IdeaChips';
 export const ChatStart = ({adviser, horse, onIdea}) => {
   const {t} = useTranslation();
   return (
-    <ScrollArea>
+    <ScrollArea contentContainerStyle={styles.content}>
       <Text tone="muted">{t(`advisers.${adviser}.intro`)}</Text>
       {horse.query && (
         <QueryState compact query={horse.query}>
@@ -50,3 +52,7 @@ const HorseChoice = ({adviser, horse: {id, choices, choose}}) => {
     </FieldFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.xxl, paddingTop: spacing.sm},
+});

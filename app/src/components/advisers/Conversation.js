@@ -15,7 +15,8 @@ export const Conversation = ({thread: {messages, horseId}}) => {
 
   // Once for each new question or reply, and not when a saved plan changes size.
   const showLatest = ({nativeEvent: {layout}}) => {
-    const {id} = messages.at(-1);
+    const asked = questions.at(-1);
+    const {id} = replies.get(asked.id) ?? asked;
     if (shownId.current !== id) {
       const animated = shownId.current !== null;
       shownId.current = id;
@@ -45,5 +46,5 @@ export const Conversation = ({thread: {messages, horseId}}) => {
 };
 
 const styles = StyleSheet.create({
-  exchange: {gap: spacing.md},
+  exchange: {gap: spacing.md, paddingTop: spacing.xs},
 });

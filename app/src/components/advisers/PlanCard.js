@@ -16,6 +16,8 @@ export const PlanCard = ({reply, horseId}) => {
   const navigation = useNavigation();
   const save = useSavePlan(reply);
   const {proposedEvents, workLimit, saved} = reply;
+  const isFirstOfItsKind = event =>
+    event === proposedEvents.find(({notes}) => notes === event.notes);
 
   return (
     <ChatCard
@@ -31,7 +33,11 @@ export const PlanCard = ({reply, horseId}) => {
       )}
       <View role="list">
         {proposedEvents.map(event => (
-          <Session key={event.startAt} event={event} />
+          <Session
+            key={event.startAt}
+            event={event}
+            withNotes={isFirstOfItsKind(event)}
+          />
         ))}
       </View>
       {saved ? (
@@ -58,8 +64,9 @@ export const PlanCard = ({reply, horseId}) => {
   );
 };
 
-const Session = ({event: {title, startAt, durationMin, intensity, notes}}) => {
+const Session = ({event, withNotes}) => {
   const {t} = useTranslation();
+  const {title, startAt, durationMin, intensity, notes} = event;
   return (
     <View role="listitem">
       <Divider />
@@ -79,9 +86,11 @@ const Session = ({event: {title, startAt, durationMin, intensity, notes}}) => {
             minutes: durationMin,
           })}
         </Text>
-        <Text variant="small" tone="muted">
-          {notes}
-        </Text>
+        {withNotes && (
+          <Text variant="small" tone="muted">
+            {notes}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -12,7 +12,7 @@ export const ChatScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const {threadId, adviser, pedigreeId, draft} = route.params;
   const thread = useThread(threadId);
-  const horse = useChatHorse(adviser, route.params.horseId);
+  const horse = useChatHorse(route.params);
   const question = useQuestion({
     threadId,
     subject: {adviser, horseId: horse.id, pedigreeId},
@@ -34,7 +34,7 @@ export const ChatScreen = ({navigation, route}) => {
       <ScreenHeader
         back
         title={t(`advisers.${adviser}.name`)}
-        subtitle={thread.data?.subject}
+        subtitle={thread.data?.subject ?? horse.name}
       />
       {threadId ? (
         <QueryState query={thread}>

@@ -1,7 +1,7 @@
 import {sql} from '../../db/sql.js';
 import {ancestorSlots, completeness, foalInbreedingWith} from '../../rules.js';
-import {loadAncestry} from '../pedigree/ancestry.js';
 import {loadEntries} from '../pedigree/pedigrees.js';
+import {loadWideAncestry} from './wideAncestry.js';
 
 const SHOWN = 5;
 const YOUNGEST = 3;
@@ -12,8 +12,8 @@ const GENERATIONS = 3;
 // a brother, 3 for an uncle, and 4 for a first cousin, who is only flagged.
 const CLOSE_KIN_STEPS = 3;
 
-// Bounds the ancestors loaded when a great many stallions tie until inbreeding.
-const MAX_COMPARED = 1000;
+// Bounds the work when still more stallions tie until inbreeding.
+const MAX_COMPARED = 10_000;
 
 const countParents = entry =>
   sql`num_nonnulls(${entry}.sire_id, ${entry}.dam_id)`;
@@ -95,8 +95,13 @@ export async function rankStallions(db, mare, tree) {
   const candidates = leaders.filter(
     ({generated}) => generated === leaders[0].generated,
   );
+  // No base horse descends from a user's, so without parents she has no kin there.
+  const mayHaveKin = tree.source === 'base' || line.length > 1;
   const inbreedingWith = foalInbreedingWith(
-    await loadAncestry(db, [tree.id, ...candidates.map(({id}) => id)]),
+    await loadWideAncestry(db, [
+      tree.id,
+      ...(mayHaveKin ? candidates.map(({id}) => id) : []),
+    ]),
     tree.id,
   );
   const best = candidates

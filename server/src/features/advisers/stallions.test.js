@@ -93,6 +93,15 @@ test('the order is breed, then no flag, then completeness, then inbreeding', asy
   assert.ok(stallions[0].reasons.includes('3 of 14 ancestors known'));
   assert.match(stallions[0].reasons.at(-1), /Your mare has 3 of 14/);
   assert.match(text, /does not say whether a stallion is alive/);
+
+  // In a base that looks large, ancestors are walked rather than scanned.
+  await server.db.run(
+    sql`alter table pedigree_entries alter id restart with 100000`,
+  );
+  assert.deepEqual(
+    (await replyFor({breed, sireId: sire.id})).stallions,
+    stallions,
+  );
 });
 
 test('candidates are base stallions of 3 to 25, never generated beside imported', async () => {

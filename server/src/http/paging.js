@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {raw, sql} from '../db/sql.js';
 import {idSchema, instantSchema} from '../rules.js';
 
 export const PAGE_SIZE = 20;
@@ -37,6 +38,15 @@ export function cursorOf(...schemas) {
 export const timePageQuery = z.object({
   cursor: cursorOf(instantSchema, idSchema),
 });
+
+/** The query of a list ordered by id alone. */
+export const idPageQuery = z.object({cursor: cursorOf(idSchema)});
+
+const LARGEST_ID = '9223372036854775807';
+
+/** SQL: the rows past an id cursor, in a list that runs newest first. */
+export const idBelow = ([id] = [LARGEST_ID], column) =>
+  sql`${raw(column)} < ${id}`;
 
 export const encodeCursor = values =>
   Buffer.from(JSON.stringify(values)).toString('base64url');

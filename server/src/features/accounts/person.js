@@ -1,5 +1,6 @@
-import {raw} from '../../db/sql.js';
+import {raw, sql} from '../../db/sql.js';
 import {mediaUrlOf} from '../media/photos.js';
+import {canSeeUser} from '../visibility/policy.js';
 
 const personFields = user => ({
   id: `${user}.id::text`,
@@ -23,3 +24,8 @@ export const personJson = user =>
   raw(
     `(select to_json(person) from (select ${personColumns(user).text}) person)`,
   );
+
+/** The Person whose id is in `column`, or null when the viewer cannot see that account. */
+export const visiblePersonJson = (viewerId, column) => sql`
+  (select ${personJson('seen')} from users seen
+    where seen.id = ${raw(column)} and ${canSeeUser(viewerId, 'seen')})`;

@@ -67,7 +67,12 @@ const routes = [
     method: 'PUT',
     path: '/users/:id/block',
     summary: 'Block an account, which ends follows both ways',
-    handle: ({db, viewer, params}) => block(db, viewer.id, params.id),
+    async handle({db, services, viewer, params}) {
+      await block(db, viewer.id, params.id);
+      for (const feature of services.features) {
+        await feature.onBlocked?.(db, viewer.id, params.id);
+      }
+    },
   },
   {
     method: 'DELETE',

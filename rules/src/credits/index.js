@@ -1,1 +1,2 @@
-export {};
+export * from './money.js';
+export * from './schemas.js';

@@ -1,1 +1,25 @@
-export const openPayments = () => null;
+import {openHyperswitch} from './hyperswitch.js';
+
+const approveAtOnce = async ({priceMinor, currency}) => ({
+  outcome: 'paid',
+  priceMinor,
+  currency,
+  checkoutUrl: null,
+});
+
+const standIn = {isStandIn: true, start: approveAtOnce};
+
+/**
+ * The card processor, or null when packs are sold in person only.
+ *
+ * `start({paymentId, priceMinor, currency, description, returnUrl})` and
+ * `check(paymentId)` give `{outcome, priceMinor, currency, checkoutUrl}`. The
+ * outcome is `unpaid`, `processing`, `paid` or `failed`. The stand-in leaves
+ * nothing open, so it has no `check`.
+ */
+export function openPayments(settings) {
+  if (settings.HYPERSWITCH_URL) {
+    return openHyperswitch(settings);
+  }
+  return settings.mode === 'local' ? standIn : null;
+}

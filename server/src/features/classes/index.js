@@ -1,1 +1,100 @@
-export const classes = {routes: []};
+import {idPageQuery, pageOf, timePageQuery} from '../../http/paging.js';
+import {attendanceSchema, newClassSchema, oneOf} from '../../rules.js';
+import {cancelClass, createClass, removeClassesOf} from './classes.js';
+import {listClasses, listTrainerClasses, loadClass} from './read.js';
+import {
+  cancelRegistration,
+  cancelRegistrationsOf,
+  listRegistrations,
+  markAttendance,
+  register,
+  separateRiderAndTrainer,
+} from './registrations.js';
+import {classSchema, registrationSchema} from './schemas.js';
+
+const routes = [
+  {
+    method: 'POST',
+    path: '/classes',
+    summary: 'Announce a class; for trainers and centres',
+    creates: true,
+    body: newClassSchema,
+    response: classSchema,
+    handle: ({db, viewer, body}) => createClass(db, viewer, body),
+  },
+  {
+    method: 'GET',
+    path: '/classes',
+    summary:
+      'Upcoming classes that you teach, hold a seat in, or whose trainer you follow; or your past ones',
+    query: timePageQuery.extend({when: oneOf(['upcoming', 'past']).optional()}),
+    response: pageOf(classSchema),
+    handle: ({db, viewer, query}) => listClasses(db, viewer.id, query),
+  },
+  {
+    method: 'GET',
+    path: '/users/:id/classes',
+    summary: 'A trainer’s upcoming classes, soonest first',
+    query: timePageQuery,
+    response: pageOf(classSchema),
+    handle: ({db, viewer, params, query}) =>
+      listTrainerClasses(db, viewer.id, params.id, query.cursor),
+  },
+  {
+    method: 'GET',
+    path: '/classes/:id',
+    summary: 'A class',
+    response: classSchema,
+    handle: ({db, viewer, params}) => loadClass(db, viewer.id, params.id),
+  },
+  {
+    method: 'POST',
+    path: '/classes/:id/register',
+    summary: 'Take a seat and pay its credits; for the trainer’s followers',
+    creates: true,
+    response: registrationSchema,
+    handle: ({db, viewer, params}) => register(db, viewer.id, params.id),
+  },
+  {
+    method: 'DELETE',
+    path: '/classes/:id/register',
+    summary: 'Give up your seat, with a refund until 24 hours before the start',
+    response: registrationSchema,
+    handle: ({db, viewer, params}) =>
+      cancelRegistration(db, viewer.id, params.id),
+  },
+  {
+    method: 'POST',
+    path: '/classes/:id/cancel',
+    summary: 'Cancel your class and refund everyone',
+    response: classSchema,
+    handle: ({db, viewer, params}) => cancelClass(db, viewer.id, params.id),
+  },
+  {
+    method: 'GET',
+    path: '/classes/:id/registrations',
+    summary: 'Who holds a seat in your class, in order of registering',
+    query: idPageQuery,
+    response: pageOf(registrationSchema),
+    handle: ({db, viewer, params, query}) =>
+      listRegistrations(db, viewer.id, params.id, query.cursor),
+  },
+  {
+    method: 'PATCH',
+    path: '/classes/:id/registrations/:registrationId',
+    summary: 'Mark attendance in your class',
+    body: attendanceSchema,
+    response: registrationSchema,
+    handle: ({db, viewer, params, body}) =>
+      markAttendance(db, viewer.id, params, body.attended),
+  },
+];
+
+export const classes = {
+  routes,
+  async onAccountDeleted(db, userId) {
+    await cancelRegistrationsOf(db, userId);
+    await removeClassesOf(db, userId);
+  },
+  onBlocked: separateRiderAndTrainer,
+};

@@ -1,1 +1,127 @@
-export const credits = {routes: []};
+import {idPageQuery, pageOf} from '../../http/paging.js';
+import {
+  newPurchaseSchema,
+  newSaleSchema,
+  packPricesSchema,
+} from '../../rules.js';
+import {
+  listSales,
+  loadPacks,
+  pricePacks,
+  recordSale,
+  removePacks,
+} from './packs.js';
+import {
+  RETURN_PATH,
+  checkOpenPurchases,
+  checkPurchase,
+  recordPurchase,
+  startPayment,
+} from './purchases.js';
+import {
+  listedWalletSchema,
+  packsSchema,
+  purchaseSchema,
+  saleSchema,
+  unspentSchema,
+  walletSchema,
+} from './schemas.js';
+import {countUnspent, listWallets, loadWallet} from './wallets.js';
+
+const RETURN_PAGE = `<!doctype html><html lang="en"><meta name="viewport" content="width=device-width">
+<title>Back to the app</title><h1>You can go back to the app</h1>
+<p>Your credits appear in your wallet once the payment is confirmed.</p></html>`;
+
+const routes = [
+  {
+    method: 'GET',
+    path: '/credit-packs',
+    summary: 'The prices of your packs',
+    response: packsSchema,
+    handle: ({db, viewer}) => loadPacks(db, viewer),
+  },
+  {
+    method: 'PUT',
+    path: '/credit-packs',
+    summary: 'Price your packs; for trainers and centres',
+    body: packPricesSchema,
+    response: packsSchema,
+    handle: ({db, viewer, body}) => pricePacks(db, viewer, body),
+  },
+  {
+    method: 'POST',
+    path: '/credit-sales',
+    summary: 'Record a pack sold in person; for trainers and centres',
+    creates: true,
+    body: newSaleSchema,
+    response: saleSchema,
+    handle: ({db, viewer, body}) => recordSale(db, viewer, body),
+  },
+  {
+    method: 'GET',
+    path: '/credit-sales',
+    summary: 'The packs that you have sold, by card or in person, latest first',
+    query: idPageQuery,
+    response: pageOf(saleSchema),
+    handle: ({db, viewer, query}) => listSales(db, viewer, query.cursor),
+  },
+  {
+    method: 'GET',
+    path: '/wallets',
+    summary: 'Your wallets, one for each trainer',
+    query: idPageQuery,
+    response: pageOf(listedWalletSchema),
+    handle: ({db, viewer, query}) => listWallets(db, viewer.id, query.cursor),
+  },
+  {
+    method: 'GET',
+    path: '/wallets/:trainerId',
+    summary: 'Your balance and history with a trainer, and the packs on sale',
+    query: idPageQuery,
+    response: walletSchema,
+    handle: ({services, viewer, params, query}) =>
+      loadWallet(services, viewer.id, params.trainerId, query.cursor),
+  },
+  {
+    method: 'POST',
+    path: '/wallets/:trainerId/purchases',
+    summary: 'Buy a pack by card',
+    creates: true,
+    body: newPurchaseSchema,
+    response: purchaseSchema,
+    prepare: ({services, viewer, params, body}) =>
+      startPayment(services, viewer.id, params.trainerId, body.credits),
+    handle: ({db, services, prepared}) =>
+      recordPurchase(db, services.log, prepared),
+  },
+  {
+    method: 'GET',
+    path: '/purchases/:id',
+    summary: 'Your purchase, after asking the processor for its outcome',
+    response: purchaseSchema,
+    handle: ({services, viewer, params}) =>
+      checkPurchase(services, viewer.id, params.id),
+  },
+  {
+    method: 'GET',
+    path: RETURN_PATH,
+    summary: 'The page that a browser returns to after checkout',
+    access: 'anyone',
+    status: 200,
+    handle: () => RETURN_PAGE,
+    send: (response, page) => response.type('html').send(page),
+  },
+  {
+    method: 'GET',
+    path: '/users/me/unspent-credits',
+    summary: 'The credits that deleting your account would leave unusable',
+    response: unspentSchema,
+    handle: ({db, viewer}) => countUnspent(db, viewer.id),
+  },
+];
+
+export const credits = {
+  routes,
+  onAccountDeleted: removePacks,
+  chores: [{name: 'open purchases', everySeconds: 10, run: checkOpenPurchases}],
+};

@@ -1,0 +1,75 @@
+// Seats change only under the lock of their class's row, taken before any wallet's.
+import {columnsAndValues, sql} from '../../db/sql.js';
+import {conflict, forbidden} from '../../errors.js';
+import {canTeach} from '../../rules.js';
+import {refundRegistrations} from '../credits/ledger.js';
+import {loadClass} from './read.js';
+
+/** The class as it is once every earlier change to it has committed. */
+export async function holdClass(db, viewerId, id) {
+  await db.run(sql`select from classes where id = ${id} for no key update`);
+  return loadClass(db, viewerId, id);
+}
+
+export function requireTrainer(lesson, viewerId) {
+  if (lesson.trainerId !== viewerId) {
+    throw forbidden('Only the class’s trainer can do this.');
+  }
+}
+
+const REFUSALS = {
+  full: 'This class is full.',
+  cancelled: 'This class has been cancelled.',
+  past: 'This class has already started.',
+};
+
+export function refuseWhen({status}, statuses) {
+  if (statuses.includes(status)) {
+    throw conflict(REFUSALS[status], {code: `class_${status}`});
+  }
+}
+
+export async function createClass(db, viewer, fields) {
+  if (!canTeach(viewer)) {
+    throw forbidden('Only trainers and centres can announce a class.');
+  }
+  const {id} = await db.one(
+    sql`insert into classes ${columnsAndValues({
+      trainerId: viewer.id,
+      ...fields,
+    })} returning id`,
+  );
+  return loadClass(db, viewer.id, id);
+}
+
+/** Refunds every payment not yet refunded, those of late cancellations too. */
+async function callOff(db, which) {
+  const lessons = await db.all(
+    sql`update classes set cancelled = true, seats_taken = 0 where ${which} returning id`,
+  );
+  const registrations = await db.all(sql`
+    update registrations set status = 'cancelled'
+    where class_id = any (${lessons.map(
+      ({id}) => id,
+    )}::bigint[]) returning id`);
+  await refundRegistrations(
+    db,
+    registrations.map(({id}) => id),
+  );
+}
+
+export async function cancelClass(db, viewerId, id) {
+  const lesson = await holdClass(db, viewerId, id);
+  requireTrainer(lesson, viewerId);
+  refuseWhen(lesson, ['past']);
+  await callOff(db, sql`id = ${id}`);
+  return loadClass(db, viewerId, id);
+}
+
+/** The rows stay for the ledger's sake, without the trainer's words. */
+export async function removeClassesOf(db, trainerId) {
+  await callOff(db, sql`trainer_id = ${trainerId} and start_at > now()`);
+  await db.run(
+    sql`update classes set title = '', location = '' where trainer_id = ${trainerId}`,
+  );
+}

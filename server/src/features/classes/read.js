@@ -1,0 +1,106 @@
+import {raw, sql} from '../../db/sql.js';
+import {found} from '../../errors.js';
+import {toPage} from '../../http/paging.js';
+import {classStatus} from '../../rules.js';
+import {personJson} from '../accounts/person.js';
+import {isFollowing} from '../people/relations.js';
+import {PAGE_ROWS} from '../posts/read.js';
+import {
+  canSeeUser,
+  notBlocked,
+  requireVisibleUser,
+} from '../visibility/policy.js';
+
+/** SQL: the registration `r` has had its credits back. */
+export const IS_REFUNDED = sql`
+  exists (select from credit_txns where registration_id = r.id and reason = 'refund')`;
+
+const selectClasses = viewerId => sql`
+  select c.id, c.trainer_id, c.title, c.start_at, c.duration_min, c.location, c.capacity,
+    c.price_credits, c.cancelled, c.capacity - c.seats_taken as seats_left,
+    ${personJson('u')} as trainer,
+    ${isFollowing(viewerId, 'c.trainer_id')} as following,
+    coalesce((select balance from wallets
+      where user_id = ${viewerId} and trainer_id = c.trainer_id), 0) as balance,
+    (select json_build_object('status', r.status, 'creditsPaid', r.credits_paid, 'refunded', ${IS_REFUNDED})
+      from registrations r where r.user_id = ${viewerId} and r.class_id = c.id
+      order by r.id desc limit 1) as registration
+  from classes c join users u on u.id = c.trainer_id`;
+
+function withStatus(row) {
+  const {cancelled: _, ...lesson} = row;
+  return {...lesson, status: classStatus(row)};
+}
+
+export const loadClass = async (db, viewerId, id) =>
+  withStatus(
+    found(
+      await db.one(
+        sql`${selectClasses(viewerId)} where c.id = ${id} and ${canSeeUser(
+          viewerId,
+          'u',
+        )}`,
+      ),
+      'class',
+    ),
+  );
+
+/**
+ * One page in time order, of the classes of some trainers and those that the
+ * viewer holds a seat in. Each trainer gives at most a page, so that the cost
+ * does not grow with the timetable.
+ */
+async function pageOfClasses(
+  db,
+  viewerId,
+  {trainers, withOwnSeats, isPast, cursor},
+) {
+  const [startAt, id] = cursor ?? [isPast ? 'infinity' : '-infinity', '0'];
+  const [beyond, direction] = isPast ? ['<', 'desc'] : ['>', 'asc'];
+  const isInRange = sql`
+    c.start_at ${raw(isPast ? '<=' : '>')} now()
+    and (c.start_at, c.id) ${raw(
+      beyond,
+    )} (${startAt}::text::timestamptz, ${id}::bigint)`;
+  const order = raw(`order by start_at ${direction}, id ${direction}`);
+  const rows = await db.all(sql`
+    ${selectClasses(viewerId)}
+    where c.id = any (array(
+      select id from (
+        select taught.* from (${trainers}) trainers (trainer_id), lateral (
+          select c.id, c.start_at from classes c
+          where c.trainer_id = trainers.trainer_id and ${isInRange}
+          ${order} limit ${PAGE_ROWS}) taught
+        where ${notBlocked(viewerId, 'trainers.trainer_id')}
+        union
+        select c.id, c.start_at from registrations r
+        join classes c on c.id = r.class_id join users u on u.id = c.trainer_id
+        where ${withOwnSeats} and r.user_id = ${viewerId} and ${isInRange}
+          and (r.status <> 'cancelled' or c.cancelled) and ${canSeeUser(
+            viewerId,
+            'u',
+          )}
+      ) candidates ${order} limit ${PAGE_ROWS}))
+    ${order}`);
+  return toPage(rows.map(withStatus), row => [row.startAt, row.id]);
+}
+
+export function listClasses(db, viewerId, {when, cursor}) {
+  const isPast = when === 'past';
+  const self = sql`select ${viewerId}::bigint`;
+  const trainers = isPast
+    ? self
+    : sql`${self} union all select followee_id from follows where follower_id = ${viewerId}`;
+  return pageOfClasses(db, viewerId, {
+    trainers,
+    withOwnSeats: true,
+    isPast,
+    cursor,
+  });
+}
+
+export async function listTrainerClasses(db, viewerId, trainerId, cursor) {
+  await requireVisibleUser(db, viewerId, trainerId);
+  const trainers = sql`select ${trainerId}::bigint`;
+  return pageOfClasses(db, viewerId, {trainers, withOwnSeats: false, cursor});
+}

@@ -1,0 +1,66 @@
+import {sql} from '../../db/sql.js';
+import {conflict, forbidden, found} from '../../errors.js';
+import {toPage} from '../../http/paging.js';
+import {holdPersonByHandle} from '../accounts/byHandle.js';
+import {personColumns} from '../accounts/person.js';
+import {PAGE_ROWS} from '../posts/read.js';
+import {notBlocked} from '../visibility/policy.js';
+import {requireRole} from './groups.js';
+
+const START = ['-infinity', '0'];
+
+export async function listMembers(db, viewerId, groupId, cursor = START) {
+  await requireRole(db, viewerId, groupId);
+  const [joinedAt, userId] = cursor;
+  const rows = await db.all(sql`
+    select ${personColumns('u')}, page.*
+    from (
+      select group_id, user_id, role, joined_at from group_members
+      where group_id = ${groupId} and ${notBlocked(viewerId, 'user_id')}
+        and (joined_at, user_id) > (${joinedAt}::text::timestamptz, ${userId}::bigint)
+      order by joined_at, user_id limit ${PAGE_ROWS}) page
+    join users u on u.id = page.user_id
+    order by page.joined_at, page.user_id`);
+  return toPage(rows, row => [row.joinedAt, row.userId]);
+}
+
+export async function addMember(db, viewerId, groupId, handle) {
+  if ((await requireRole(db, viewerId, groupId)) !== 'admin') {
+    throw forbidden('Only the group’s admin can invite members.');
+  }
+  const person = await holdPersonByHandle(db, viewerId, handle);
+  const membership = await db.one(sql`
+    insert into group_members (group_id, user_id, role) values (${groupId}, ${person.id}, 'member')
+    on conflict do nothing returning group_id, user_id, role, joined_at`);
+  if (!membership) {
+    throw conflict(`@${handle} is already a member.`, {
+      code: 'already_member',
+      field: 'handle',
+    });
+  }
+  return {...person, ...membership};
+}
+
+export async function removeMember(db, viewerId, groupId, userId) {
+  const isAdmin = (await requireRole(db, viewerId, groupId)) === 'admin';
+  const isLeaving = userId === viewerId;
+  if (isAdmin && isLeaving) {
+    throw conflict('A group’s admin cannot leave it.');
+  }
+  if (!isAdmin && !isLeaving) {
+    throw forbidden('Only the group’s admin can remove members.');
+  }
+  found(
+    await db.run(
+      sql`delete from group_members where group_id = ${groupId} and user_id = ${userId}`,
+    ),
+    'member',
+  );
+}
+
+/** A block takes each of the two out of the other's groups. */
+export const separateMembers = (db, oneId, otherId) =>
+  db.run(sql`
+    delete from group_members m using groups g
+    where g.id = m.group_id
+      and (g.centre_id, m.user_id) in ((${oneId}, ${otherId}), (${otherId}, ${oneId}))`);

@@ -12,8 +12,9 @@ const GENERATIONS = 3;
 // a brother, 3 for an uncle, and 4 for a first cousin, who is only flagged.
 const CLOSE_KIN_STEPS = 3;
 
-// Bounds the work when still more stallions tie until inbreeding.
+// Bounds the work when a great many stallions tie until inbreeding.
 const MAX_COMPARED = 10_000;
+const FIRST_COMPARED = 40;
 
 const countParents = entry =>
   sql`num_nonnulls(${entry}.sire_id, ${entry}.dam_id)`;
@@ -71,6 +72,20 @@ const byRank = (a, b) =>
   b.known - a.known ||
   a.foalInbreeding - b.foalInbreeding;
 
+async function bestOf(db, mareEntry, candidates) {
+  const inbreedingWith = foalInbreedingWith(
+    await loadWideAncestry(
+      db,
+      [mareEntry, ...candidates].map(({id}) => id),
+    ),
+    mareEntry.id,
+  );
+  return candidates
+    .map(each => ({...each, foalInbreeding: inbreedingWith(each.id)}))
+    .sort(byRank)
+    .slice(0, SHOWN);
+}
+
 function reasonsFor({sameBreed, flagged, known}, mareLine) {
   const {possible} = mareLine;
   return [
@@ -95,19 +110,11 @@ export async function rankStallions(db, mare, tree) {
   const candidates = leaders.filter(
     ({generated}) => generated === leaders[0].generated,
   );
-  // No base horse descends from a user's, so without parents she has no kin there.
-  const mayHaveKin = tree.source === 'base' || line.length > 1;
-  const inbreedingWith = foalInbreedingWith(
-    await loadWideAncestry(db, [
-      tree.id,
-      ...(mayHaveKin ? candidates.map(({id}) => id) : []),
-    ]),
-    tree.id,
-  );
-  const best = candidates
-    .map(each => ({...each, foalInbreeding: inbreedingWith(each.id)}))
-    .sort(byRank)
-    .slice(0, SHOWN);
+  // Nothing beats no inbreeding, so the first few often settle it.
+  let best = await bestOf(db, tree, candidates.slice(0, FIRST_COMPARED));
+  if (candidates.length > FIRST_COMPARED && best.at(-1).foalInbreeding > 0) {
+    best = await bestOf(db, tree, candidates);
+  }
   const entries = await loadEntries(
     db,
     mare.ownerId,

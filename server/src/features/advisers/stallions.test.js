@@ -125,3 +125,22 @@ test('candidates are base stallions of 3 to 25, never generated beside imported'
   ]);
   assert.equal((await replyFor({sex: 'gelding'})).stallions, undefined);
 });
+
+test('among many that tie, the few outcrosses are found', async () => {
+  const root = await add('Root');
+  const [related, outside] = [
+    await descendant(root, 3, 'Related'),
+    await descendant(await add('Other root'), 3, 'Outside'),
+  ];
+  await Promise.all(
+    Array.from({length: 120}, (_, index) =>
+      index < 5
+        ? add('Outcross', {age: 8, sire: outside})
+        : add('Linebred', {age: 8, sire: related}),
+    ),
+  );
+  const {stallions} = await replyFor({
+    sireId: (await descendant(root, 3, 'Sire')).id,
+  });
+  assert.deepEqual(names(stallions), Array(5).fill('Outcross'));
+});

@@ -102,6 +102,18 @@ describe('sign-in', () => {
     });
   });
 
+  test('a local server’s demo account is one tap away', async () => {
+    const {credential, handle, displayName} = await createAccount();
+    const demoAccounts = [{credential, handle, displayName, type: 'rider'}];
+    network.answerWith('GET /auth/options', {local: {demoAccounts}});
+    await renderApp();
+
+    await press('Try a demo account');
+    await press(new RegExp(handle));
+
+    await expectScreen('Feed');
+  });
+
   test('with a provider passes it our nonce, and our server its ID token', async () => {
     const oidc = {issuer: 'https://id.example', clientId: 'app'};
     await renderApp();

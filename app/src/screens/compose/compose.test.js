@@ -287,3 +287,34 @@ describe('a queued post', () => {
     expect(network.requests(/^POST/)).toEqual([]);
   });
 });
+
+describe('group news', () => {
+  test('has a draft of its own, and goes to the group only', async () => {
+    const centre = await createAccount({type: 'centre'});
+    const group = await centre.post('/groups', {name: 'Liveries'});
+    await write(centre, 'The arena is closed', {groupId: group.id});
+    await restartApp();
+    await navigate('Compose');
+    expect(await screen.findByLabelText('Post text')).toHaveDisplayValue('');
+    await press('Cancel');
+
+    await navigate('Compose', {groupId: group.id});
+    await press('Publish');
+
+    await waitFor(async () =>
+      expect(await centre.all(`/groups/${group.id}/posts`)).toMatchObject([
+        {text: 'The arena is closed'},
+      ]),
+    );
+    expect(await postsOf(centre)).toEqual([]);
+  });
+
+  test('for a group that is out of reach shows in the feed, refused', async () => {
+    await write(rider, 'The arena is closed', {groupId: '999999'});
+
+    await press('Publish');
+
+    await screen.findByText('Not posted');
+    expect(screen.getByText('The arena is closed')).toBeOnTheScreen();
+  });
+});

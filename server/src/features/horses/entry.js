@@ -4,7 +4,7 @@ import {raw, sql} from '../../db/sql.js';
 import {invalid} from '../../errors.js';
 import {PARENT_ROLES, suitsRole} from '../../rules.js';
 import {findEntry, insertEntry, updateEntry} from '../pedigree/entries.js';
-import {checkDepth, settleOffspring} from '../pedigree/links.js';
+import {checkLineThrough, settleOffspring} from '../pedigree/links.js';
 
 const entryFields = ({
   name,
@@ -23,25 +23,29 @@ const entryFields = ({
   damId,
 });
 
-async function requireFittingBaseEntry(db, horse, changes, field) {
+/** A linked horse keeps its entry's sex and parents. `before` is the horse until now. */
+async function requireFittingBaseEntry(db, horse, before) {
   const entry = await findEntry(db, horse.pedigreeId);
   if (entry?.source !== 'base') {
     throw invalid('pedigreeId', 'Choose an entry of the pedigree base.');
   }
-  if (!suitsRole(entry.sex, horse.sex === 'mare' ? 'dam' : 'sire')) {
+  const isNewLink = entry.id !== before.pedigreeId;
+  const fitsSex = suitsRole(entry.sex, horse.sex === 'mare' ? 'dam' : 'sire');
+  if (!fitsSex && (isNewLink || horse.sex !== before.sex)) {
     throw invalid(
-      field,
+      isNewLink ? 'pedigreeId' : 'sex',
       `In the pedigree base, ${entry.name} is a ${entry.sex}. Change the sex or the link.`,
     );
   }
   for (const role of PARENT_ROLES) {
-    const parentId = changes[`${role}Id`];
-    // A form sends its empty fields along with a new link.
-    const isLeftOut =
-      parentId === undefined || (!parentId && field === 'pedigreeId');
-    if (!isLeftOut && parentId !== entry[`${role}Id`]) {
+    const field = `${role}Id`;
+    // Along with a new link, a form sends the parents that it had, or none.
+    const allowed = isNewLink
+      ? [entry[field], before[field], null]
+      : [entry[field]];
+    if (!allowed.includes(horse[field] ?? null)) {
       throw invalid(
-        `${role}Id`,
+        field,
         `The ${role} comes from the pedigree base. Unlink the horse to choose another.`,
       );
     }
@@ -50,9 +54,9 @@ async function requireFittingBaseEntry(db, horse, changes, field) {
 }
 
 /** The id of the entry for a horse that has none yet, or is leaving the one it had. */
-export const chooseEntry = async (db, ownerId, horse, changes = horse) =>
+export const chooseEntry = async (db, ownerId, horse, before = {}) =>
   horse.pedigreeId
-    ? (await requireFittingBaseEntry(db, horse, changes, 'pedigreeId')).id
+    ? (await requireFittingBaseEntry(db, horse, before)).id
     : insertEntry(db, ownerId, entryFields(horse));
 
 // Offspring follow the horse to its new entry. Those of a base entry were
@@ -66,7 +70,7 @@ async function moveOffspring(db, {ownerId, pedigreeId, baseEntry}, entryId) {
   }
   const entry = await findEntry(db, entryId);
   await settleOffspring(db, ownerId, entry, 'pedigreeId');
-  await checkDepth(db, 'pedigreeId', entry);
+  await checkLineThrough(db, 'pedigreeId', entry);
 }
 
 /** Applies a horse's `changes` to the pedigrees, and gives the id of its entry. */
@@ -76,12 +80,12 @@ export async function applyToEntry(db, before, changes) {
     horse.pedigreeId === before.pedigreeId ||
     (!horse.pedigreeId && !before.baseEntry);
   if (!keepsEntry) {
-    const entryId = await chooseEntry(db, before.ownerId, horse, changes);
+    const entryId = await chooseEntry(db, before.ownerId, horse, before);
     await moveOffspring(db, before, entryId);
     return entryId;
   }
   if (before.baseEntry) {
-    await requireFittingBaseEntry(db, horse, changes, 'sex');
+    await requireFittingBaseEntry(db, horse, before);
   } else {
     await updateEntry(
       db,

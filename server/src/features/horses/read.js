@@ -29,8 +29,8 @@ function toHorse(row, owner, viewerId) {
       width: row.width,
       height: row.height,
       colour: row.photoColour,
-      focusX: row.photoFocusX,
-      focusY: row.photoFocusY,
+      focusX: row.focusX,
+      focusY: row.focusY,
     },
     pedigreeId: row.pedigreeId,
     baseEntry:
@@ -51,20 +51,24 @@ function toHorse(row, owner, viewerId) {
 
 /** The Horses `h` that meet `condition` and that the viewer may see. */
 async function selectHorses(db, viewerId, condition, order) {
-  const rows = await db.all(sql`
-    select h.id, h.owner_id, h.name, h.registered_name, h.breed, h.sex, h.birth_year, h.colour,
-      h.height_cm, h.story, h.status, h.condition_score, h.passport_number, h.microchip_number,
-      h.photo_key, h.photo_focus_x, h.photo_focus_y, m.width, m.height, m.colour as photo_colour,
-      h.pedigree_id, e.name as entry_name, e.source, e.generated,
-      e.sire_id, sire.name as sire_name, sire.generated as sire_generated,
-      e.dam_id, dam.name as dam_name, dam.generated as dam_generated
-    from horses h
-    join pedigree_entries e on e.id = h.pedigree_id
-    left join pedigree_entries sire on sire.id = e.sire_id
-    left join pedigree_entries dam on dam.id = e.dam_id
-    left join media m on m.key = h.photo_key
-    where ${condition} and ${canSeeHorse(viewerId, 'h')}
-    order by ${order}`);
+  // As one JSON value, which the embedded database hands over far faster than 500 wide rows.
+  const {rows} = await db.one(sql`
+    select coalesce(json_agg(horse), '[]') as rows from (
+      select h.id::text, h.owner_id::text as "ownerId", h.name, h.registered_name as "registeredName",
+        h.breed, h.sex, h.birth_year as "birthYear", h.colour, h.height_cm as "heightCm", h.story, h.status,
+        h.condition_score as "conditionScore", h.passport_number as "passportNumber",
+        h.microchip_number as "microchipNumber", h.photo_key as "photoKey", h.photo_focus_x as "focusX",
+        h.photo_focus_y as "focusY", m.width, m.height, m.colour as "photoColour",
+        e.id::text as "pedigreeId", e.name as "entryName", e.source, e.generated,
+        sire.id::text as "sireId", sire.name as "sireName", sire.generated as "sireGenerated",
+        dam.id::text as "damId", dam.name as "damName", dam.generated as "damGenerated"
+      from horses h
+      join pedigree_entries e on e.id = h.pedigree_id
+      left join pedigree_entries sire on sire.id = e.sire_id
+      left join pedigree_entries dam on dam.id = e.dam_id
+      left join media m on m.key = h.photo_key
+      where ${condition} and ${canSeeHorse(viewerId, 'h')}
+      order by ${order}) horse`);
   const owners = await db.all(sql`
     select ${personColumns('u')} from users u
     where u.id = any(${[...new Set(rows.map(row => row.ownerId))]}::bigint[])`);

@@ -58,9 +58,13 @@ async function checkLineage(db, field, parent, foal) {
   }
 }
 
-/** Refuses an entry whose ancestors and descendants together are too many generations. */
-export async function checkDepth(db, field, {id, name}) {
-  const above = generationCounter(await loadAncestry(db, [id]))(id);
+/** For an entry that has just been given offspring: refuses a cycle, or too many generations. */
+export async function checkLineThrough(db, field, {id, name}) {
+  const ancestry = await loadAncestry(db, [id]);
+  if (ancestry.some(({sireId, damId}) => sireId === id || damId === id)) {
+    throw invalid(field, `${name} would be its own ancestor.`);
+  }
+  const above = generationCounter(ancestry)(id);
   if (above + (await countGenerationsBelow(db, id)) > MAX_GENERATIONS) {
     throw invalid(field, tooManyGenerations(name));
   }

@@ -102,6 +102,7 @@ const matchesWithTypo = (typed, isWanted) => sql`
       sql`spelling`,
     )} and ${isWanted} order by ${NAME} limit 50) e`;
 
+// For a typo in a later word. Longer text shares trigrams with too many names.
 const matchesAlike = (typed, isWanted) => sql`
   select id, 6 - word_similarity(${typed}, ${NAME}) as closeness
   from (select * from pedigree_entries e where ${typed} <% ${NAME} offset 0) e
@@ -148,7 +149,7 @@ export async function searchEntries(
   if (ids.size <= end && allowsTypos) {
     await add(matchesWithTypo(typed, isWanted));
   }
-  if (ids.size === 0 && allowsTypos) {
+  if (ids.size === 0 && allowsTypos && typed.split(' ').length <= 2) {
     await add(matchesAlike(typed, isWanted));
   }
 

@@ -62,8 +62,7 @@ export async function loadStudbook(db, studbook) {
   return entries;
 }
 
-/** Adds horses to the base, and gives each its `id`. Parents come before their foals. */
-export async function insertBaseEntries(
+async function insertInBatches(
   db,
   horses,
   {studbook = null, generated = false, onProgress},
@@ -83,6 +82,34 @@ export async function insertBaseEntries(
       batch,
     )}`);
     onProgress?.('Horses added', done);
+  }
+}
+
+/** Drops the table's foreign keys and other indexes, and gives the statements that restore them. */
+async function dropIndexes(db) {
+  const parts = await db.all(sql`
+    select format('drop index %s', indexrelid::regclass) as drop, pg_get_indexdef(indexrelid) as restore
+    from pg_index where indrelid = 'pedigree_entries'::regclass and not indisprimary
+    union all
+    select format('alter table pedigree_entries drop constraint %I', conname),
+      format('alter table pedigree_entries add constraint %I %s', conname, pg_get_constraintdef(oid))
+    from pg_constraint where conrelid = 'pedigree_entries'::regclass and contype = 'f'`);
+  for (const {drop} of parts) {
+    await db.run(raw(drop));
+  }
+  return parts.map(({restore}) => raw(restore));
+}
+
+/** Adds horses, parents before their foals, and gives each its `id`. Call it in a transaction. */
+export async function insertBaseEntries(db, horses, options) {
+  // Indexing afterwards is twice as fast but locks the table, which only an empty one can afford.
+  const isFirstLoad =
+    horses.length > BATCH_SIZE &&
+    !(await db.one(sql`select from pedigree_entries limit 1`));
+  const restores = isFirstLoad ? await dropIndexes(db) : [];
+  await insertInBatches(db, horses, options);
+  for (const restore of restores) {
+    await db.run(restore);
   }
 }
 

@@ -20,6 +20,9 @@ const FEWEST_COLUMNS = 3;
 
 const COMMENT = /^(#|\/\/|```)/;
 
+// The parser keeps the quotes of a cell that has a stray space after them.
+const QUOTED_THEN_SPACE = /^"(.*)"\s+$/;
+
 const FILE_ERRORS = {
   ENOENT: 'does not exist',
   EISDIR: 'is a folder',
@@ -44,7 +47,9 @@ async function* readRows(file, delimiter, options) {
   try {
     for await (const record of parser) {
       row += 1;
-      const cells = record.map(tidy);
+      const cells = record.map(cell =>
+        tidy(cell.replace(QUOTED_THEN_SPACE, '$1')),
+      );
       if (cells.some(Boolean)) {
         yield {row, cells};
       }

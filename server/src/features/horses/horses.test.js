@@ -1,0 +1,349 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {assertRefused} from '../../../testing/expect.js';
+import {jpeg} from '../../../testing/pictures.js';
+import {startTestServer} from '../../../testing/server.js';
+import {importText} from '../../../testing/studbook.js';
+import {sql} from '../../db/sql.js';
+
+const server = await startTestServer();
+after(server.stop);
+
+const addHorse = (owner, name, fields) =>
+  owner.post('/horses', {name, sex: 'mare', ...fields});
+const namesAt = async (viewer, path) =>
+  (await viewer.all(path)).map(({name}) => name);
+
+const PRIVATE = {
+  conditionScore: 3,
+  passportNumber: '372414001234567',
+  microchipNumber: '985141000123456',
+};
+
+test('a horse needs only a name and sex, and an edit changes only what it names', async () => {
+  const owner = await server.signUp();
+  const horse = await addHorse(owner, ' Juniper ');
+  assert.deepEqual(
+    [horse.name, horse.status, horse.owner.handle, horse.sire],
+    ['Juniper', 'active', owner.handle, null],
+  );
+
+  const path = `/horses/${horse.id}`;
+  await owner.patch(path, {
+    registeredName: 'Fernhollow Juniper',
+    breed: 'Connemara',
+    heightCm: '15.2',
+    status: 'retired',
+    ...PRIVATE,
+  });
+  await owner.patch(path, {breed: '', birthYear: 2017});
+  assert.deepEqual(await owner.get(path), {
+    ...horse,
+    ...PRIVATE,
+    registeredName: 'Fernhollow Juniper',
+    heightCm: 157,
+    status: 'retired',
+    birthYear: 2017,
+  });
+  const entry = await owner.get(`/pedigree/${horse.pedigreeId}`);
+  assert.deepEqual(
+    [entry.name, entry.birthYear, entry.horseId],
+    ['Fernhollow Juniper', 2017, horse.id],
+  );
+});
+
+test('a bad field is named, and nothing is saved', async () => {
+  const owner = await server.signUp();
+  for (const [field, value] of [
+    ['name', '  '],
+    ['name', 'x'.repeat(61)],
+    ['sex', 'pony'],
+    ['birthYear', 15],
+    ['birthYear', 2999],
+    ['heightCm', '15.4'],
+    ['heightCm', 15.2],
+    ['conditionScore', 10],
+    ['status', 'lost'],
+    ['passportNumber', '1234'],
+    ['microchipNumber', 'none'],
+    ['focusX', 2],
+    ['photoUrl', '/elsewhere.jpg'],
+    ['sireId', '999999999'],
+    ['damId', 7],
+    ['pedigreeId', '999999999'],
+  ]) {
+    await assertRefused(
+      owner.request('POST', '/horses', {
+        name: 'Pip',
+        sex: 'mare',
+        [field]: value,
+      }),
+      400,
+      {field},
+    );
+  }
+  assert.deepEqual(await namesAt(owner, `/users/${owner.id}/horses`), []);
+  assert.deepEqual(await namesAt(owner, '/pedigree?q=pip'), []);
+});
+
+test('a photo keeps its focus until another replaces it', async () => {
+  const owner = await server.signUp();
+  const [first, second] = [
+    await owner.upload(await jpeg()),
+    await owner.upload(await jpeg()),
+  ];
+  const {id} = await addHorse(owner, 'Sóley', {
+    photoUrl: first.url,
+    focusX: 0.2,
+    focusY: 0.85,
+  });
+  const photoAfter = async changes =>
+    (await owner.patch(`/horses/${id}`, changes)).photo;
+
+  const kept = await photoAfter({photoUrl: first.url});
+  assert.deepEqual(
+    [kept.url, kept.width, kept.focusX, kept.focusY],
+    [first.url, 800, 0.2, 0.85],
+  );
+  assert.equal((await photoAfter({photoUrl: second.url})).focusX, 0.5);
+  await assertRefused(owner.request('GET', first.url), 404);
+  assert.equal(await photoAfter({photoUrl: null}), null);
+});
+
+test('private fields reach only the owner, who alone may edit', async () => {
+  const [owner, follower, stranger] = await Promise.all(
+    [1, 2, 3].map(() => server.signUp()),
+  );
+  await follower.put(`/users/${owner.id}/follow`);
+  const dam = await addHorse(owner, 'Privet', PRIVATE);
+  const foal = await addHorse(owner, 'Privet Foal', {
+    ...PRIVATE,
+    damId: dam.pedigreeId,
+  });
+  const post = await owner.post('/posts', {
+    horseIds: [dam.id],
+    text: 'Out at last',
+  });
+  const isPrivate = /conditionScore|passport|microchip|372414|985141/;
+
+  assert.match(
+    JSON.stringify(await owner.get(`/users/${owner.id}/horses`)),
+    isPrivate,
+  );
+  for (const viewer of [follower, stranger]) {
+    for (const path of [
+      `/horses/${dam.id}`,
+      `/users/${owner.id}/horses`,
+      `/horses/${foal.id}/relatives`,
+      '/horses?q=privet',
+      '/pedigree?q=privet',
+      `/pedigree/${foal.pedigreeId}`,
+      `/posts/${post.id}`,
+    ]) {
+      const answer = JSON.stringify(await viewer.get(path));
+      assert.match(answer, /Privet/, path);
+      assert.doesNotMatch(answer, isPrivate, path);
+    }
+    await assertRefused(
+      viewer.request('PATCH', `/horses/${dam.id}`, {name: 'Mine'}),
+      403,
+    );
+    await assertRefused(
+      viewer.request('PATCH', `/pedigree/${dam.pedigreeId}`, {name: 'Mine'}),
+      403,
+    );
+    await assertRefused(viewer.request('DELETE', `/horses/${dam.id}`), 403);
+  }
+});
+
+test('a block hides horses both ways, but leaves a pedigree whole', async () => {
+  const [breeder, buyer] = [await server.signUp(), await server.signUp()];
+  const dam = await addHorse(breeder, 'Blocked Dam');
+  const foal = await addHorse(buyer, 'Blocked Foal', {damId: dam.pedigreeId});
+  await breeder.put(`/users/${buyer.id}/block`);
+
+  for (const [viewer, own, other] of [
+    [breeder, dam, foal],
+    [buyer, foal, dam],
+  ]) {
+    for (const path of [
+      `/horses/${other.id}`,
+      `/horses/${other.id}/relatives`,
+      `/users/${other.ownerId}/horses`,
+      `/pedigree/${other.pedigreeId}`,
+    ]) {
+      await assertRefused(viewer.request('GET', path), 404);
+    }
+    await assertRefused(
+      viewer.request('PATCH', `/horses/${other.id}`, {}),
+      404,
+    );
+    assert.deepEqual(await namesAt(viewer, `/horses/${own.id}/relatives`), []);
+    assert.deepEqual(await namesAt(viewer, '/horses?q=blocked'), [own.name]);
+    assert.deepEqual(await namesAt(viewer, '/pedigree?q=blocked'), [own.name]);
+  }
+  await buyer.patch(`/horses/${foal.id}`, {
+    birthYear: 2020,
+    damId: dam.pedigreeId,
+  });
+  const tree = await buyer.get(`/pedigree/${foal.pedigreeId}`);
+  assert.deepEqual([tree.dam.name, tree.dam.horseId], ['Blocked Dam', null]);
+  await assertRefused(
+    buyer.request('POST', '/horses', {
+      name: 'Next',
+      sex: 'mare',
+      damId: dam.pedigreeId,
+    }),
+    400,
+    {field: 'damId'},
+  );
+});
+
+test('horses keep their owner’s order', async () => {
+  const [owner, other] = [await server.signUp(), await server.signUp()];
+  const [a, , c] = [
+    await addHorse(owner, 'A'),
+    await addHorse(owner, 'B'),
+    await addHorse(owner, 'C'),
+  ];
+  await owner.put('/horses/order', {horseIds: [c.id, a.id]});
+  await addHorse(owner, 'D');
+  await assertRefused(
+    other.request('PUT', '/horses/order', {horseIds: [a.id]}),
+    400,
+    {field: 'horseIds'},
+  );
+  assert.deepEqual(await namesAt(other, `/users/${owner.id}/horses`), [
+    'C',
+    'A',
+    'B',
+    'D',
+  ]);
+});
+
+test('a profile holds 500 horses, however requests race', async () => {
+  const owner = await server.signUp();
+  const {ids} = await importText(server, 'name,sire,dam\nFiller,,');
+  await server.db.run(sql`
+    insert into horses (owner_id, pedigree_id, name, search_name, sex)
+    select ${owner.id}, ${ids.Filler}, 'Filler', 'filler', 'mare' from generate_series(1, 498)`);
+  const answers = await Promise.all(
+    Array.from({length: 6}, () =>
+      owner.request('POST', '/horses', {name: 'Last', sex: 'mare'}),
+    ),
+  );
+  assert.deepEqual(
+    answers.map(({status}) => status).sort(),
+    [201, 201, 429, 429, 429, 429],
+  );
+  const {items, nextCursor} = await owner.get(`/users/${owner.id}/horses`);
+  assert.deepEqual([items.length, nextCursor], [500, null]);
+});
+
+test('family is named as breeders name it, closest first', async () => {
+  const [breeder, rider] = [await server.signUp(), await server.signUp()];
+  const sireId = (await addHorse(breeder, 'Sire', {sex: 'gelding'})).pedigreeId;
+  const damId = (await addHorse(breeder, 'Dam')).pedigreeId;
+  for (let number = 0; number < 20; number += 1) {
+    await addHorse(breeder, 'Same sire', {sireId});
+  }
+  await addHorse(breeder, 'Half', {damId});
+  await addHorse(breeder, 'Full', {sireId, damId});
+  const loner = await addHorse(breeder, 'Unrelated');
+  const horse = await addHorse(rider, 'Juniper', {sireId, damId});
+  await addHorse(rider, 'Foal', {damId: horse.pedigreeId});
+
+  const path = `/horses/${horse.id}/relatives`;
+  assert.equal((await rider.get(path)).total, 25);
+  assert.deepEqual(
+    (await rider.all(path)).map(({name, relation}) => `${name}: ${relation}`),
+    [
+      'Sire: sire',
+      'Dam: dam',
+      'Foal: offspring',
+      'Full: fullSibling',
+      'Half: halfSibling',
+      ...Array(20).fill('Same sire: sameSire'),
+    ],
+  );
+  assert.deepEqual(await namesAt(rider, `/horses/${loner.id}/relatives`), []);
+});
+
+test('search finds either name, whatever the case or accents', async () => {
+  const owner = await server.signUp();
+  await addHorse(owner, 'Bob', {registeredName: 'Glen Þórunn'});
+  await addHorse(owner, 'Þórunnar');
+  await addHorse(owner, 'Þórunn');
+  assert.deepEqual(await namesAt(owner, '/horses?q=THORUNN'), [
+    'Þórunn',
+    'Þórunnar',
+    'Bob',
+  ]);
+  assert.deepEqual(await namesAt(owner, '/horses?q=%25'), []);
+});
+
+const STUDBOOK = 'name,sire,dam,sex,year\nClover,Rebel,Sorrel,f,2007';
+
+test('linking to the base brings its parents, and the horse’s foals follow', async () => {
+  const [owner, buyer] = [await server.signUp(), await server.signUp()];
+  const {ids} = await importText(server, STUDBOOK);
+  const mare = await addHorse(owner, 'Clo');
+  const ownFoal = await addHorse(owner, 'Kept', {damId: mare.pedigreeId});
+  const soldFoal = await addHorse(buyer, 'Sold', {damId: mare.pedigreeId});
+  const damIds = () =>
+    Promise.all(
+      [ownFoal, soldFoal].map(
+        async ({id}) => (await owner.get(`/horses/${id}`)).damId,
+      ),
+    );
+  const path = `/horses/${mare.id}`;
+
+  const linked = await owner.patch(path, {
+    pedigreeId: ids.Clover,
+    sireId: null,
+  });
+  assert.deepEqual(
+    [linked.baseEntry.name, linked.sire.name, linked.dam.name],
+    ['Clover', 'Rebel', 'Sorrel'],
+  );
+  assert.deepEqual(await damIds(), [ids.Clover, ids.Clover]);
+  await assertRefused(
+    owner.request('GET', `/pedigree/${mare.pedigreeId}`),
+    404,
+  );
+
+  await owner.patch(path, {...linked, name: 'Clovie'});
+  assert.equal((await owner.get(`/pedigree/${ids.Clover}`)).name, 'Clover');
+  await assertRefused(owner.request('PATCH', path, {sireId: null}), 400, {
+    field: 'sireId',
+  });
+  await assertRefused(owner.request('PATCH', path, {sex: 'gelding'}), 400, {
+    field: 'sex',
+  });
+  await assertRefused(
+    owner.request('PATCH', path, {pedigreeId: null, damId: ownFoal.pedigreeId}),
+    400,
+    {message: /own ancestor/},
+  );
+
+  const unlinked = await owner.patch(path, {pedigreeId: null});
+  assert.deepEqual([unlinked.baseEntry, unlinked.sireId], [null, ids.Rebel]);
+  assert.deepEqual(await damIds(), [unlinked.pedigreeId, ids.Clover]);
+});
+
+test('a horse links only to a base entry of its sex, which outlives it', async () => {
+  const owner = await server.signUp();
+  const {ids} = await importText(server, STUDBOOK);
+  const typed = await owner.post('/pedigree', {name: 'Typed', sex: 'mare'});
+  for (const pedigreeId of [ids.Rebel, typed.id]) {
+    await assertRefused(
+      owner.request('POST', '/horses', {name: 'Clo', sex: 'mare', pedigreeId}),
+      400,
+      {field: 'pedigreeId'},
+    );
+  }
+  const {id} = await addHorse(owner, 'Clo', {pedigreeId: ids.Clover});
+  await owner.delete(`/horses/${id}`);
+  await assertRefused(owner.request('GET', `/horses/${id}`), 404);
+  assert.equal((await owner.get(`/pedigree/${ids.Clover}`)).horseId, null);
+});

@@ -16,6 +16,10 @@ create table posts (
 );
 create index posts_by_author on posts (author_id, created_at desc, id desc)
   where not hidden and group_id is null;
+-- Only the feed's bounded scan says `id > 0`. That keeps the planner from
+-- walking this whole index in search of one quiet author's posts.
+create index posts_by_time on posts (created_at desc, id desc) include (author_id)
+  where not hidden and group_id is null and id > 0;
 create index posts_by_group on posts (group_id, created_at desc, id desc)
   where group_id is not null;
 -- The posts that `posts_by_author` leaves out, for deleting an account.

@@ -1,4 +1,5 @@
 import {SignJWT, jwtVerify} from 'jose';
+import {LRUCache} from 'lru-cache';
 
 const ACCESS_LIFETIME = '15m';
 const alg = 'HS256';
@@ -25,6 +26,14 @@ export async function createTokens(secret) {
       () => undefined,
     );
 
+  // Checking a signature costs a sixth of a feed request, and its result never changes.
+  const verified = new LRUCache({max: 10_000});
+  async function readAccess(token) {
+    const claims = verified.get(token) ?? (await read('access', token));
+    verified.set(token, claims);
+    return claims?.exp * 1000 > Date.now() ? claims : undefined;
+  }
+
   return {
     issue: async ({id: sessionId, generation}) => ({
       accessToken: await start('access', {sessionId, generation})
@@ -32,7 +41,7 @@ export async function createTokens(secret) {
         .sign(key),
       refreshToken: await start('refresh', {sessionId, generation}).sign(key),
     }),
-    readAccess: token => read('access', token),
+    readAccess,
     readRefresh: token => read('refresh', token),
   };
 }

@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {startTestServer} from '../../testing/server.js';
+import {fillEmptyDatabase} from './index.js';
+
+const fill = services => fillEmptyDatabase(services, () => {});
+const server = await startTestServer({beforeListening: fill});
+after(server.stop);
+
+const demoAccounts = async () =>
+  (await server.anonymous.get('/auth/options')).local.demoAccounts;
+
+test('the demo has a dozen marked accounts of every type, and is made once', async () => {
+  await fill(server.services);
+  const accounts = await demoAccounts();
+  assert.equal(accounts.length, 12);
+  assert.ok(accounts.every(({handle}) => handle.startsWith('demo_')));
+  assert.equal(new Set(accounts.map(({type}) => type)).size, 3);
+  assert.equal(accounts.filter(({moderator}) => moderator).length, 1);
+});
+
+test('its first account has something on every screen', async () => {
+  const [{credential}] = await demoAccounts();
+  const {accessToken, user} = await server.anonymous.post('/auth/session', {
+    provider: 'local',
+    credential,
+  });
+  const rider = server.clientFor(accessToken);
+  const feed = await rider.all('/feed');
+  assert.ok(feed.length > 20 && feed.every(({author}) => author.demo));
+  assert.ok((await rider.get(feed[0].mediaUrls[0])).length > 0);
+  for (const list of [
+    `/users/${user.id}/horses`,
+    '/calendars/care',
+    '/rides',
+    '/classes',
+    '/wallets',
+    '/groups',
+  ]) {
+    assert.ok((await rider.get(list)).items.length > 0, list);
+  }
+  assert.ok(
+    (await rider.get('/pedigree?q=star')).items.some(
+      ({generated}) => generated,
+    ),
+  );
+});

@@ -11,14 +11,16 @@ const patterns = routes.map(route => [
   route,
 ]);
 
+/** The declaration of the route that answers a request. */
+export const routeFor = (method, path) =>
+  patterns.find(
+    ([pattern, route]) => route.method === method && pattern.test(path),
+  )?.[1];
+
 /** Every answer in every test is held to the schema that the OpenAPI file publishes. */
 function onResponse(method, path, {status, body}) {
   assert.notEqual(status, 500, `${method} ${path} answered 500`);
-  const [, route] =
-    patterns.find(
-      ([pattern, candidate]) =>
-        candidate.method === method && pattern.test(path),
-    ) ?? [];
+  const route = routeFor(method, path);
   const error = status < 300 && route?.response?.safeParse(body).error;
   assert.ok(
     !error,

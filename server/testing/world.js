@@ -1,0 +1,159 @@
+import {sql} from '../src/db/sql.js';
+import {ask} from './advisers.js';
+import {jpeg} from './pictures.js';
+import {rideOf, trotNorth} from './rides.js';
+
+/** Text that marks who may read what holds it. */
+export const MARKS = {
+  public: 'Publicmark',
+  members: 'Membermark',
+  owner: 'Ownermark',
+  passport: '372414009876543',
+};
+
+export const inDays = days =>
+  new Date(Date.now() + days * 86_400_000).toISOString();
+
+/**
+ * A centre and everyone who can stand in some relation to it. The follower is
+ * also in its group; the removed member was, and does not follow it.
+ */
+export async function createCast(server, displayName = MARKS.public) {
+  const owner = await server.signUp({type: 'centre', displayName});
+  const cast = {owner, nobody: server.anonymous};
+  for (const role of [
+    'follower',
+    'stranger',
+    'blocked',
+    'removed',
+    'deleted',
+    'moderator',
+  ]) {
+    cast[role] = await server.signUp();
+  }
+  const group = await owner.post('/groups', {
+    name: MARKS.members,
+    description: '',
+  });
+  for (const role of ['follower', 'blocked', 'removed', 'deleted']) {
+    await owner.post(`/groups/${group.id}/members`, {
+      handle: cast[role].handle,
+    });
+  }
+  for (const role of ['follower', 'blocked', 'deleted']) {
+    await cast[role].put(`/users/${owner.id}/follow`);
+  }
+  await owner.delete(`/groups/${group.id}/members/${cast.removed.id}`);
+  await owner.put(`/users/${cast.blocked.id}/block`);
+  await cast.deleted.delete('/users/me');
+  await server.db.run(
+    sql`update users set moderator = true where id = ${cast.moderator.id}`,
+  );
+  return {...cast, group};
+}
+
+const picture = await jpeg({width: 64, height: 48});
+
+/** How to make one of each kind of record that belongs to the cast's owner. */
+const RECORDS = {
+  photo: ({owner}) => owner.upload(picture),
+  xray: ({owner}) => owner.upload(picture, 'xray'),
+  horse: async ({owner}, the) =>
+    owner.post('/horses', {
+      name: MARKS.public,
+      sex: 'mare',
+      conditionScore: 5,
+      passportNumber: MARKS.passport,
+      photoUrl: (await the.photo()).url,
+    }),
+  entry: ({owner}) =>
+    owner.post('/pedigree', {name: 'Old Sire', sex: 'stallion'}),
+  event: async ({owner}, the) =>
+    owner.post(`/horses/${(await the.horse()).id}/events`, {
+      kind: 'farrier',
+      title: MARKS.owner,
+      startAt: inDays(2),
+      durationMin: 60,
+      repeatWeeks: 6,
+    }),
+  async lateVisit({owner}, the) {
+    const {id, scheduledAt} = await the.event();
+    return owner.patch(`/events/${id}/occurrences/${scheduledAt}`, {
+      startAt: inDays(9),
+      done: true,
+    });
+  },
+  post: async ({owner}, the) =>
+    owner.post('/posts', {
+      text: MARKS.public,
+      mediaUrls: [(await the.photo()).url],
+      horseIds: [(await the.horse()).id],
+    }),
+  news: async ({owner, group}, the) =>
+    owner.post('/posts', {
+      text: MARKS.members,
+      groupId: group.id,
+      mediaUrls: [(await owner.upload(picture)).url],
+      horseIds: [(await the.horse()).id],
+    }),
+  comment: async ({owner}, the) =>
+    owner.post(`/posts/${(await the.post()).id}/comments`, {
+      text: MARKS.public,
+    }),
+  report: async ({follower}, the) =>
+    follower.post('/reports', {reason: 'spam', postId: (await the.post()).id}),
+  ride: async ({owner}, the) =>
+    owner.post(
+      '/rides',
+      rideOf(trotNorth(5), {horseId: (await the.horse()).id}),
+    ),
+  thread: async ({owner}, the) =>
+    owner.post('/ai/threads', {
+      adviser: 'coach',
+      horseId: (await the.horse()).id,
+    }),
+  question: async ({owner}, the) => ask(owner, await the.thread(), MARKS.owner),
+  plan: async (_cast, the) => (await the.question()).reply,
+  lesson: ({owner}) =>
+    owner.post('/classes', {
+      title: MARKS.public,
+      startAt: inDays(3),
+      durationMin: 60,
+      location: 'Arena',
+      capacity: 9,
+      priceCredits: 0,
+    }),
+  seat: async ({follower}, the) =>
+    follower.post(`/classes/${(await the.lesson()).id}/register`),
+  async seller({owner}) {
+    await owner.put('/credit-packs', {
+      currency: 'EUR',
+      packs: [{credits: 5, priceMinor: 10_000}],
+    });
+    return owner;
+  },
+  purchase: async ({follower}, the) =>
+    follower.post(`/wallets/${(await the.seller()).id}/purchases`, {
+      credits: 5,
+    }),
+  async member({owner, group}, the) {
+    const newcomer = await the.newcomer();
+    await owner.post(`/groups/${group.id}/members`, {handle: newcomer.handle});
+    return newcomer;
+  },
+  owner: ({owner}) => owner,
+  group: ({group}) => group,
+  newcomer: (_cast, _the, server) => server.signUp(),
+};
+
+/** `the.horse()` and so on: each record is made when first asked for, then remembered. */
+export function recordsOf(cast, server) {
+  const made = {};
+  const the = Object.fromEntries(
+    Object.entries(RECORDS).map(([kind, make]) => [
+      kind,
+      () => (made[kind] ??= make(cast, the, server)),
+    ]),
+  );
+  return the;
+}

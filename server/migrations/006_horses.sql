@@ -23,7 +23,8 @@ create table horses (
   microchip_number text,
   created_at timestamptz(3) not null default now()
 );
-create index on horses (owner_id, position, id);
+-- Without `position`, so that reordering need not rewrite every index.
+create index on horses (owner_id);
 create index on horses (pedigree_id);
 create index on horses (search_name, id);
 create index on horses using gin (search_name gin_trgm_ops);

@@ -42,6 +42,7 @@ export {Text} from './Text';
 export {TextTabs} from './TextTabs';
 export {Touchable} from './Touchable';
 export {haptics} from './haptics';
+export {useLargeText} from './useLargeText';
 export {useLeaveGuard} from './useLeaveGuard';
 export {usePullToRefresh} from './usePullToRefresh';
 export {useBottomClearance, useBottomInset} from './clearance';

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card, Icon, Text} from '..';
+import {Card, Icon, Text, useLargeText} from '..';
 import {colors, radii, spacing} from '../../theme';
 import {HorsePhoto} from '../horses/HorsePhoto';
 
@@ -9,6 +9,7 @@ const FACES = 3;
 
 export const PastHorsesRow = ({horses, onPress}) => {
   const {t} = useTranslation();
+  const faces = horses.slice(0, useLargeText() ? 1 : FACES);
   return (
     <Card
       label={t('profile.horses.pastLabel', {count: horses.length})}
@@ -19,7 +20,7 @@ export const PastHorsesRow = ({horses, onPress}) => {
         <Text tone="muted"> {horses.length}</Text>
       </Text>
       <View style={styles.faces}>
-        {horses.slice(0, FACES).map(horse => (
+        {faces.map(horse => (
           <View key={horse.id} style={styles.face}>
             <HorsePhoto horse={horse} size={28} radius={radii.pill} />
           </View>

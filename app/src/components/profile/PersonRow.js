@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {Avatar, Divider, Text, Touchable} from '..';
+import {Avatar, Divider, Text, Touchable, useLargeText} from '..';
 import {useSession} from '../../contexts/SessionContext';
 import {spacing} from '../../theme';
 import {FollowToggle} from './FollowToggle';
@@ -21,6 +21,7 @@ export const PersonRow = ({
 }) => {
   const navigation = useNavigation();
   const isOwn = useSession().user.id === person.id;
+  const stacked = useLargeText();
   const canFollow = !isOwn && person.following !== undefined;
   const Box = onPress === null ? View : Touchable;
   const target = onPress !== null && {
@@ -31,10 +32,10 @@ export const PersonRow = ({
   return (
     <View>
       {divided && <Divider />}
-      <View style={[styles.row, style]}>
-        <Box style={styles.person} {...target}>
+      <View style={[stacked ? styles.stack : styles.row, style]}>
+        <Box style={[styles.person, !stacked && styles.fill]} {...target}>
           <Avatar person={person} size={44} />
-          <View style={styles.texts}>
+          <View style={styles.fill}>
             <Text variant="bodyStrong" numberOfLines={2}>
               {person.displayName}
             </Text>
@@ -52,14 +53,14 @@ export const PersonRow = ({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  stack: {paddingBottom: spacing.md},
   person: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
-  texts: {flex: 1},
+  fill: {flex: 1},
   // As wide for Follow as for Following, so that a tap moves nothing.
   follow: {minWidth: 100, paddingHorizontal: spacing.md},
 });

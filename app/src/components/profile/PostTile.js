@@ -24,15 +24,17 @@ function useTileSize() {
   );
 }
 
-const excerptOf = ({text}) =>
+const openingOf = ({text}) =>
   [...text.replace(/\s+/g, ' ')].slice(0, EXCERPT_LENGTH).join('');
+
+const breakingAtDots = domain => domain.replaceAll('.', '.\u200B');
 
 /** A square of a profile's grid: the post's first photo, or else the start of its text. */
 export const PostTile = memo(({post}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {photos, linkDomain} = post;
-  const excerpt = excerptOf(post);
+  const excerpt = openingOf(post);
   const summary = [
     photos.length > 0 && t('profile.posts.photos', {count: photos.length}),
     excerpt || photos[0]?.alt || linkDomain,
@@ -79,7 +81,7 @@ const Excerpt = ({text, linkDomain}) => {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         numberOfLines={Math.max(1, linkDomain ? lines - 1 : lines)}
         style={styles.text}>
-        {text || linkDomain}
+        {text || breakingAtDots(linkDomain)}
       </Text>
       {Boolean(linkDomain) && <Icon icon={Link} size={16} tone="brand" />}
     </>

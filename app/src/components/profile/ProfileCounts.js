@@ -6,6 +6,9 @@ import {formatCount} from '../../i18n';
 import {radii, sizes, spacing} from '../../theme';
 import {FollowToggle} from './FollowToggle';
 
+// The three then still share a line on the narrowest phone.
+const MAX_LABEL_SCALE = 1.6;
+
 /** Posts, followers and following, beside the profile's one main action. */
 export const ProfileCounts = ({userId, user, isOwn}) => {
   const {t} = useTranslation();
@@ -64,7 +67,10 @@ const Count = ({name, count, onPress}) => {
       <Text variant="section" tone={count === undefined ? 'muted' : 'main'}>
         {value}
       </Text>
-      <Text variant="caption" tone="muted">
+      <Text
+        variant="caption"
+        tone="muted"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {label}
       </Text>
     </Box>

@@ -22,7 +22,7 @@ export const ProfileHeader = ({userId, isOwn, profile, onFilter}) => {
   return (
     <View style={styles.header}>
       <View style={styles.person}>
-        {profile.posts.data && <OfflineBanner />}
+        {profile.horses.data && <OfflineBanner />}
         {profile.partlyFailed && (
           <Banner
             title={t('profile.partlyFailed')}

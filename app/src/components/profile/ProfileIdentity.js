@@ -1,7 +1,8 @@
 import {countCharacters} from '@equestrian/rules';
 import {StyleSheet, View} from 'react-native';
-import {Avatar, Skeleton, Text} from '..';
+import {Avatar, Skeleton, Text, useLargeText} from '..';
 import {radii, spacing} from '../../theme';
+import {Bio} from './Bio';
 import {personLine} from './personLine';
 
 const AVATAR_SIZE = 72;
@@ -15,20 +16,29 @@ function nameVariant(name) {
   return length <= 32 ? 'heading' : 'section';
 }
 
-export const ProfileIdentity = ({user}) => (
-  <View style={styles.identity}>
-    <View style={styles.row}>
-      {user ? (
-        <Avatar person={user} size={AVATAR_SIZE} />
-      ) : (
+export const ProfileIdentity = ({user}) => {
+  const stacked = useLargeText();
+
+  if (!user) {
+    return (
+      <View style={styles.row}>
         <Skeleton
           width={AVATAR_SIZE}
           height={AVATAR_SIZE}
           radius={radii.pill}
         />
-      )}
-      {user ? (
-        <View style={styles.names}>
+        <View style={[styles.names, styles.waiting]}>
+          <Skeleton width="70%" height={24} />
+          <Skeleton width="45%" />
+        </View>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.stack}>
+      <View style={stacked ? styles.stack : styles.row}>
+        <Avatar person={user} size={AVATAR_SIZE} />
+        <View style={!stacked && styles.names}>
           <Text role="heading" variant={nameVariant(user.displayName)}>
             {user.displayName}
           </Text>
@@ -36,23 +46,14 @@ export const ProfileIdentity = ({user}) => (
             {personLine(user)}
           </Text>
         </View>
-      ) : (
-        <View style={[styles.names, styles.waiting]}>
-          <Skeleton width="70%" height={24} />
-          <Skeleton width="45%" />
-        </View>
-      )}
+      </View>
+      {Boolean(user.bio) && <Bio text={user.bio} />}
     </View>
-    {Boolean(user?.bio) && (
-      <Text selectable tone="long">
-        {user.bio}
-      </Text>
-    )}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
-  identity: {gap: spacing.md},
+  stack: {gap: spacing.md},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
   names: {flex: 1},
   waiting: {gap: spacing.sm},

@@ -13,9 +13,14 @@ const ICONS = {Classes: CalendarDays, Wallets: Wallet, Groups: Users};
 export const ProfileShortcuts = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {routeNames} = navigation.getState();
+  const shortcuts = Object.entries(ICONS).filter(([screen]) =>
+    routeNames.includes(screen),
+  );
+
   return (
     <View style={styles.row}>
-      {Object.entries(ICONS).map(([screen, icon]) => (
+      {shortcuts.map(([screen, icon]) => (
         <Button
           key={screen}
           small

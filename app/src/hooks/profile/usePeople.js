@@ -1,4 +1,3 @@
-import {keepPreviousData} from '@tanstack/react-query';
 import {usePagedQuery} from '../usePagedQuery';
 import {peopleKeys} from './keys';
 
@@ -15,13 +14,4 @@ export const useBlockedPeople = () =>
   usePagedQuery({
     queryKey: peopleKeys.list('me', 'blocks'),
     path: '/users/me/blocks',
-  });
-
-/** With nothing typed, the newest accounts. */
-export const usePeopleSearch = q =>
-  usePagedQuery({
-    queryKey: peopleKeys.search(q),
-    path: '/users',
-    params: {q},
-    placeholderData: keepPreviousData,
   });

@@ -36,9 +36,8 @@ export const SettingsScreen = ({navigation}) => {
         <Card flush>
           <ListRow
             leading={<Avatar person={user} size={52} />}
-            title={user.displayName}
+            title={t('profile.edit.title')}
             subtitle={personLine(user)}
-            label={t('profile.edit.title')}
             onPress={() => navigation.push('EditProfile')}
             style={styles.identity}
           />

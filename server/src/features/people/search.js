@@ -16,13 +16,16 @@ function matching(typed) {
   if (!name) {
     return {where: sql`handle = ${handle}`, rank: sql`0`};
   }
-  const patterns = name
+  const [longest, ...others] = name
     .split(' ')
     .map(patternFor)
     .sort((a, b) => b.length - a.length);
+  // The index takes one pattern, and the longest finds the fewest rows. Two
+  // letters of another script give it no trigram, and a plain scan is faster.
+  const hasTrigram = /^% |[^%]{3}/.test(longest);
+  const column = hasTrigram ? sql`search_words` : sql`search_words || ''`;
   return {
-    // The index takes one pattern, and the longest finds the fewest rows.
-    where: sql`search_words like ${patterns[0]} and search_words like all(${patterns}::text[])`,
+    where: sql`${column} like ${longest} and search_words like all(${others}::text[])`,
     rank: sql`case
       when handle = ${handle} then 4
       when search_name = ${name} then 3

@@ -326,7 +326,8 @@ test('an edit shows at once on the post and in the profile behind it', async ({
   await button(page, /Frist outing/).click();
   await button(page, /’s post$/).click();
   await button(page, 'Edit post').click();
-  await page.getByRole('textbox').first().fill('First outing');
+  await page.getByRole('textbox', {name: 'Post text'}).fill('First outing');
+  // From here on no read is answered, so only the cache can show the edit.
   await page.route(/\/posts(\/\d+|\?.*)?$/, route =>
     route.request().method() === 'GET' ? undefined : route.continue(),
   );

@@ -102,11 +102,19 @@ describe('the feed', () => {
   });
 
   test.each([
-    ['an unfollow', ['Following Fern']],
-    ['a block', ['More about Fern', /^Block/, 'Block']],
+    ['an unfollow', () => press('Following Fern')],
+    [
+      'a block',
+      async () => {
+        await press('More about Fern');
+        await press('Block');
+        await screen.findByText('Block Fern?');
+        await press('Block');
+      },
+    ],
   ])(
     'loses an author after %s, also from the saved copy',
-    async (_name, taps) => {
+    async (_name, part) => {
       const [reader, author] = await readerAndAuthor();
       const other = await createAccount();
       await reader.put(`/users/${other.id}/follow`);
@@ -121,9 +129,7 @@ describe('the feed', () => {
       network.delayAnswer('GET /feed');
 
       await navigate('Profile', {userId: author.id});
-      for (const name of taps) {
-        await press(name);
-      }
+      await part();
       await waitFor(() => expect(isStored('Soon gone')).toBe(false));
       stale.release();
       await network.setOnline(false);

@@ -3,7 +3,7 @@ import {found} from '../../errors.js';
 import {PAGE_SIZE, toPage} from '../../http/paging.js';
 import {personJson} from '../accounts/person.js';
 import {photoJson} from '../media/photos.js';
-import {blockedAccounts, canSeePost} from '../visibility/policy.js';
+import {blockedAccounts, canSeePost, notBlocked} from '../visibility/policy.js';
 
 /** A page and one row more. A literal, so that a prepared plan knows how few rows it needs. */
 export const PAGE_ROWS = raw(String(PAGE_SIZE + 1));
@@ -34,11 +34,14 @@ const horses = sql`
 
 // The stored count, less the comments that a block keeps from this viewer.
 const commentCount = viewerId => sql`
-  p.comment_count - case when p.comment_count = 0 then 0 else (
+  p.comment_count - case when p.comment_count > 0 and exists (${blockedAccounts(
+    viewerId,
+  )}) then (
     select count(*)::int from comments c
-    where c.author_id = any (array(${blockedAccounts(
+    where c.post_id = p.id and not c.hidden and not (${notBlocked(
       viewerId,
-    )})) and c.post_id = p.id and not c.hidden) end`;
+      'c.author_id',
+    )})) else 0 end`;
 
 const selectPosts = viewerId => sql`
   select p.id, p.author_id, p.text, p.external_link, p.link_domain, p.group_id,

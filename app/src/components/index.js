@@ -36,6 +36,7 @@ export {SearchField} from './SearchField';
 export {SectionTitle} from './SectionTitle';
 export {Segments} from './Segments';
 export {Sheet} from './Sheet';
+export {ShortenedText} from './ShortenedText';
 export {Skeleton} from './Skeleton';
 export {Spinner} from './Spinner';
 export {Text} from './Text';

@@ -1,8 +1,7 @@
 import {countCharacters} from '@equestrian/rules';
 import {StyleSheet, View} from 'react-native';
-import {Avatar, Skeleton, Text, useLargeText} from '..';
+import {Avatar, ShortenedText, Skeleton, Text, useLargeText} from '..';
 import {radii, spacing} from '../../theme';
-import {Bio} from './Bio';
 import {personLine} from './personLine';
 
 const AVATAR_SIZE = 72;
@@ -47,7 +46,7 @@ export const ProfileIdentity = ({user}) => {
           </Text>
         </View>
       </View>
-      {Boolean(user.bio) && <Bio text={user.bio} />}
+      {Boolean(user.bio) && <ShortenedText text={user.bio} />}
     </View>
   );
 };

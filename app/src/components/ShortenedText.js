@@ -1,10 +1,11 @@
 import {excerptOf} from '@equestrian/rules';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Text, Touchable} from '..';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
 
-/** A long one starts shortened, so that it cannot push the horses off the screen. */
-export const Bio = ({text}) => {
+/** Someone's own words. A long text ends in "More", which shows the rest in place. */
+export const ShortenedText = ({text}) => {
   const {t} = useTranslation();
   const [expanded, setExpanded] = useState(false);
   const excerpt = !expanded && excerptOf(text);

@@ -134,5 +134,6 @@ const breeds = createVocabulary(`
 /** The best few breeds for what has been typed so far. */
 export const suggestBreeds = breeds.suggest;
 
-/** "TB" is "Thoroughbred"; a breed that is not listed is returned as it is. */
-export const canonicalBreed = breeds.canonical;
+/** Every way in which a record may name this breed: "TB" is also "Thoroughbred". */
+export const breedSpellings = breed =>
+  breed ? [breed, ...breeds.synonyms(breed)] : [];

@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import {
   HEIGHT_RANGE_CM,
-  canonicalBreed,
+  breedSpellings,
   formatHands,
   formatHeight,
   horseAge,
@@ -118,11 +118,9 @@ test('breeds and colours are suggested by name or alias', () => {
   }
   assert.equal(suggestColours('gray')[0], 'Grey');
   assert.deepEqual(suggestBreeds('Connemara cross'), []);
-  assert.deepEqual(['ish', 'Connemara cross', null].map(canonicalBreed), [
-    'Irish Sport Horse',
-    'Connemara cross',
-    null,
-  ]);
+  assert.ok(breedSpellings('ish').includes('Irish Sport Horse'));
+  assert.deepEqual(breedSpellings('Connemara cross'), ['Connemara cross']);
+  assert.deepEqual(breedSpellings(null), []);
 });
 
 test('the schema takes a form’s text, and its own output', () => {

@@ -10,6 +10,7 @@ export function createVocabulary(lines) {
     .map(line => line.split('|').map(spelling => spelling.trim()))
     .map(spellings => ({
       name: spellings[0],
+      written: spellings,
       spellings: spellings.map(foldForSearch),
     }));
 
@@ -17,9 +18,10 @@ export function createVocabulary(lines) {
     terms.filter(({spellings}) => spellings.some(test)).map(({name}) => name);
 
   return {
-    canonical(typed) {
-      const folded = foldForSearch(typed ?? '');
-      return matching(spelling => spelling === folded)[0] ?? typed;
+    synonyms(typed) {
+      const folded = foldForSearch(typed);
+      const term = terms.find(({spellings}) => spellings.includes(folded));
+      return term ? [...term.written, ...term.spellings] : [];
     },
     suggest(typed) {
       const folded = foldForSearch(typed ?? '');

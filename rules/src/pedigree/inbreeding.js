@@ -5,9 +5,8 @@ import {generationCounter} from './ancestry.js';
 
 const UNKNOWN = 0;
 
-/** Numbers the horses from 1, parents before foals, starting with `id` and its ancestors. */
-function numberHorses(ancestry, id) {
-  const byId = new Map(ancestry.map(entry => [entry.id, entry]));
+/** Numbers `id` and its ancestors from 1, parents before foals. */
+function numberLine(byId, id) {
   const line = new Set([byId.get(id)]);
   for (const entry of line) {
     if (entry) {
@@ -16,17 +15,12 @@ function numberHorses(ancestry, id) {
   }
   line.delete(undefined);
 
-  const generations = generationCounter(ancestry);
-  const oldestFirst = entries =>
-    entries
-      .map(entry => [generations(entry.id), entry])
-      .sort(([a], [b]) => a - b)
-      .map(([, entry]) => entry);
-  const horses = [
-    {},
-    ...oldestFirst([...line]),
-    ...oldestFirst(ancestry.filter(entry => !line.has(entry))),
-  ];
+  const generations = generationCounter([...line]);
+  const oldestFirst = [...line]
+    .map(entry => [generations(entry.id), entry])
+    .sort(([a], [b]) => a - b)
+    .map(([, entry]) => entry);
+  const horses = [{}, ...oldestFirst];
   const numbers = new Map(horses.map((entry, number) => [entry.id, number]));
   const numberOf = horseId => numbers.get(horseId) ?? UNKNOWN;
   return {
@@ -60,7 +54,9 @@ function relate({sires, dams, variances, column}, subject, last) {
  * and all their ancestors. Each further mate costs next to nothing.
  */
 export function foalInbreedingWith(ancestry, parentId) {
-  const {numberOf, sires, dams} = numberHorses(ancestry, parentId);
+  const byId = new Map();
+  ancestry.forEach(entry => byId.set(entry.id, entry));
+  const {numberOf, sires, dams} = numberLine(byId, parentId);
   const parent = numberOf(parentId);
   const variances = new Float64Array(sires.length);
   const column = new Float64Array(sires.length);
@@ -90,8 +86,24 @@ export function foalInbreedingWith(ancestry, parentId) {
     }
   }
 
-  relate(herd, parent, sires.length - 1);
-  return mateId => column[numberOf(mateId)] / 2;
+  relate(herd, parent, parent);
+
+  // A horse outside the parent's line is related to it by its own parents' mean.
+  const outside = new Map();
+  function relationshipOf(id) {
+    const number = numberOf(id);
+    const entry = number === UNKNOWN && byId.get(id);
+    if (!entry) {
+      return column[number];
+    }
+    let share = outside.get(id);
+    if (share === undefined) {
+      share = (relationshipOf(entry.sireId) + relationshipOf(entry.damId)) / 2;
+      outside.set(id, share);
+    }
+    return share;
+  }
+  return mateId => relationshipOf(mateId) / 2;
 }
 
 /** The inbreeding of a foal, born or planned, over every generation in `ancestry`. */

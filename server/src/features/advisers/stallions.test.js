@@ -104,6 +104,16 @@ test('the order is breed, then no flag, then completeness, then inbreeding', asy
   );
 });
 
+test('a breed is the same under any of its names', async () => {
+  const sire = await add('Sire');
+  await add('Shire', {age: 8, sire, breed: 'Shire'});
+  await add('In full', {age: 8, breed: 'THOROUGHBRED'});
+  await add('Abbreviated', {age: 8, breed: 'xx'});
+  const {stallions} = await replyFor({breed: 'TB'});
+  assert.equal(stallions.at(-1).name, 'Shire');
+  assert.equal(stallions[1].reasons[0], 'The same breed as your mare');
+});
+
 test('candidates are base stallions of 3 to 25, never generated beside imported', async () => {
   await add('Colt', {age: 2});
   await add('Old', {age: 26});

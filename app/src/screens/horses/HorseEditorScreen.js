@@ -16,8 +16,11 @@ import {
 import {DeleteHorseButton} from '../../components/horses/DeleteHorseButton';
 import {HorseFields} from '../../components/horses/HorseFields';
 import {useHorseForm} from '../../hooks/horses/useHorseForm';
-import {useHorse} from '../../hooks/horses/useHorses';
+import {useHorse, useOwnHorses} from '../../hooks/horses/useHorses';
 import {errorMessage} from '../../i18n';
+
+// A horse added after this many lies out of sight in the list, so a toast offers it.
+const HORSES_IN_SIGHT = 3;
 
 export const HorseEditorScreen = ({route}) => {
   const {t} = useTranslation();
@@ -41,12 +44,13 @@ const Editor = ({horse}) => {
   const navigation = useNavigation();
   const toast = useToast();
   const scrollRef = useRef(null);
+  const listIsLong = useOwnHorses().data?.length >= HORSES_IN_SIGHT;
 
   const form = useHorseForm(horse, ({id, name}) => {
     release();
     navigation.goBack();
     haptics.success();
-    if (!horse) {
+    if (!horse && listIsLong) {
       toast.show(t('horses.editor.added', {name}), {
         title: t('horses.editor.open'),
         onPress: () => navigation.push('HorseDetail', {horseId: id}),

@@ -19,6 +19,7 @@ import {CardRow} from '../../components/horses/CardRow';
 import {HorseCard} from '../../components/horses/HorseCard';
 import {HorseFilters} from '../../components/horses/HorseFilters';
 import {HorseRow} from '../../components/horses/HorseRow';
+import {NextSteps} from '../../components/horses/NextSteps';
 import {calendarKeys} from '../../hooks/calendar/keys';
 import {useHorseList} from '../../hooks/horses/useHorseList';
 import {useOwnHorses} from '../../hooks/horses/useHorses';
@@ -35,6 +36,7 @@ export const HorsesScreen = ({navigation}) => {
   const queryClient = useQueryClient();
   const query = useOwnHorses();
   const list = useHorseList(query.data);
+  const onlyRow = query.data?.length === 1 && list.count === 1 && list.rows[0];
 
   const add = () => navigation.push('HorseEditor', {});
   const refresh = () =>
@@ -107,6 +109,9 @@ export const HorsesScreen = ({navigation}) => {
             )}
             {list.canSearch && <HorseFilters list={list} />}
           </>
+        }
+        footer={
+          onlyRow && <NextSteps horse={onlyRow.horse} due={onlyRow.due} />
         }
         skeleton={SKELETON}
         empty={

@@ -3,6 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {Button, useConfirm, useToast} from '..';
 import {useDeleteHorse} from '../../hooks/horses/useHorseChanges';
 
+// In large text, a longer name in the title would leave the message no room.
+const LONG_NAME = 20;
+
 /** Says what goes and what stays, and offers `onMarkAs('sold' or 'deceased')` instead. */
 export const DeleteHorseButton = ({horse, onMarkAs, onDeleted}) => {
   const {t} = useTranslation();
@@ -20,7 +23,12 @@ export const DeleteHorseButton = ({horse, onMarkAs, onDeleted}) => {
   const ask = async () => {
     const statuses = isPastHorse(horse) ? [] : PAST_STATUSES;
     const answer = await confirm({
-      title: t('horses.delete.title', {name}),
+      title: t(
+        name.length > LONG_NAME
+          ? 'horses.delete.shortTitle'
+          : 'horses.delete.title',
+        {name},
+      ),
       message:
         t('horses.delete.message') +
         (statuses.length > 0 ? t('horses.delete.orPast') : ''),

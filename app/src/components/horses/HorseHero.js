@@ -13,13 +13,13 @@ import {ShareHorseButton} from './ShareHorseButton';
 const LONG_NAME = 22;
 
 /** The photo over the dark panel. Until `horse` loads, it shows what a post's `tag` knew. */
-export const HorseHero = ({horse, tag}) => {
+export const HorseHero = ({horse, tag, style}) => {
   const {t} = useTranslation();
   const {name, photo, registeredName} = horse ?? tag ?? {};
   const status = horse && statusWord(horse);
 
   return (
-    <DarkPanel style={styles.hero}>
+    <DarkPanel style={[styles.hero, style]}>
       {photo ? (
         <View style={styles.frame}>
           {/* The list's small copy is already on the phone, and shows first. */}

@@ -4,7 +4,7 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Grip from 'lucide-react-native/icons/grip-horizontal';
-import {useRef} from 'react';
+import {memo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
@@ -97,7 +97,8 @@ export const ReorderList = ({horses, onMove}) => {
   );
 };
 
-const Row = ({horse, style}) => (
+// Every step of a drag renders the list again.
+const Row = memo(({horse, style}) => (
   <View style={[styles.row, style]}>
     <HorsePhoto horse={horse} size={44} radius={radii.row} />
     <View style={styles.fill}>
@@ -110,7 +111,7 @@ const Row = ({horse, style}) => (
     </View>
     <Icon icon={Grip} size={22} tone="muted" />
   </View>
-);
+));
 
 const styles = StyleSheet.create({
   fill: {flex: 1},

@@ -4,7 +4,7 @@ import {usePanGesture} from 'react-native-gesture-handler';
 import {haptics} from '../haptics';
 
 // Points a second: the list scrolls faster the further a row is pushed into its edge.
-const SCROLL_SPEED = 1800;
+const SCROLL_SPEED = 900;
 const LONGEST_FRAME_MS = 100;
 
 const clamp = (value, min, max) => Math.min(max, Math.max(min, value));

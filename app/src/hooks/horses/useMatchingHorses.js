@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import {i18n} from '../../i18n';
 
 const searchTextOf = horse =>
+  ' ' +
   foldForSearch(
     [
       horse.name,
@@ -16,7 +17,7 @@ const searchTextOf = horse =>
     ].join(' '),
   );
 
-/** Those of `horses` that have every typed word in their names, facts or parents. */
+/** Those of `horses` in whose names, facts or parents every typed word begins a word. */
 export function useMatchingHorses(horses, typed) {
   const isSearching = typed !== '';
   const texts = useMemo(
@@ -27,7 +28,7 @@ export function useMatchingHorses(horses, typed) {
     const words = foldForSearch(typed).split(' ');
     return texts
       ? horses.filter((_, index) =>
-          words.every(word => texts[index].includes(word)),
+          words.every(word => texts[index].includes(` ${word}`)),
         )
       : horses;
   }, [horses, texts, typed]);

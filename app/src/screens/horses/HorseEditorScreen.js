@@ -1,5 +1,6 @@
+import {MAX_HORSES} from '@equestrian/rules';
 import {useNavigation} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Banner,
@@ -44,13 +45,13 @@ const Editor = ({horse}) => {
   const navigation = useNavigation();
   const toast = useToast();
   const scrollRef = useRef(null);
-  const listIsLong = useOwnHorses().data?.length >= HORSES_IN_SIGHT;
+  const [countOnOpening] = useState(useOwnHorses().data?.length);
 
   const form = useHorseForm(horse, ({id, name}) => {
     release();
     navigation.goBack();
     haptics.success();
-    if (!horse && listIsLong) {
+    if (!horse && countOnOpening >= HORSES_IN_SIGHT) {
       toast.show(t('horses.editor.added', {name}), {
         title: t('horses.editor.open'),
         onPress: () => navigation.push('HorseDetail', {horseId: id}),
@@ -97,6 +98,9 @@ const Editor = ({horse}) => {
           />
         )
       }>
+      {!horse && countOnOpening >= MAX_HORSES && (
+        <Banner message={t('horses.editor.full', {limit: MAX_HORSES})} />
+      )}
       <HorseFields form={form} horse={horse} scrollRef={scrollRef} />
       {horse && (
         <DeleteHorseButton

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   EmptyState,
-  LoadingState,
   OfflineBanner,
   QueryState,
   Screen,
@@ -86,8 +85,12 @@ export const HorseScreen = ({navigation, route}) => {
         }
         header={
           <>
-            <HorseHero horse={horse} tag={tag} />
-            {details ?? <LoadingState style={styles.section} />}
+            <HorseHero
+              horse={horse}
+              tag={tag}
+              style={!horse && styles.waiting}
+            />
+            {details}
           </>
         }
         empty={
@@ -114,5 +117,6 @@ export const HorseScreen = ({navigation, route}) => {
 const styles = StyleSheet.create({
   section: {marginTop: spacing.md},
   story: {marginTop: spacing.xs},
+  waiting: {marginBottom: spacing.md},
   posts: {marginTop: spacing.xl},
 });

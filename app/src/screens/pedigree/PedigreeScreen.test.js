@@ -43,7 +43,7 @@ test('marks a repeat, gives the coefficient, and walks on from the fourth genera
 
   await press(/^Damsire’s sire’s sire: Harrier/);
   await screen.findByText('Parents of Pride');
-  await press('Harrier');
+  fireEvent.press(screen.getAllByRole('button', {name: 'Harrier'}).at(-1));
   await waitFor(() =>
     expect(currentRoute().params).toEqual({pedigreeId: harrier}),
   );

@@ -285,6 +285,21 @@ test('photos open full screen, to swipe, zoom and drag away', async ({
   await expect.poll(frame).toEqual([0, 975]);
 
   await button(page, 'Zoom out').click();
+  await expect.poll(frame).toEqual([0, 390]);
+  const touch = await page.context().newCDPSession(page);
+  const fingers = (type, ...xs) =>
+    touch.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: xs.map((x, id) => ({id, x, y: 420})),
+    });
+  await fingers('touchStart', 165, 225);
+  for (let spread = 40; spread <= 160; spread += 20) {
+    await fingers('touchMove', 195 - spread, 195 + spread);
+  }
+  await fingers('touchEnd');
+  expect((await frame())[1]).toBeGreaterThan(780);
+
+  await button(page, 'Zoom out').click();
   await drag([195, 300], [195, 650]);
   await expect(foal).toBeHidden();
   await expect(button(page, 'New post')).toBeVisible();

@@ -1,11 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Avatar, IconButton, Text, Touchable} from '..';
 import {useMinute} from '../../hooks/feed/useMinute';
 import {formatAgo} from '../../i18n';
 import {spacing} from '../../theme';
+
+// Above this, the handle and the time each need a line.
+const LARGE_TEXT = 1.3;
 
 /** Who wrote a post or a comment, and when, with its menu. */
 export const Byline = ({record, isComment, onMenu}) => {
@@ -14,9 +17,9 @@ export const Byline = ({record, isComment, onMenu}) => {
   const {author, createdAt, editedAt} = record;
   const {displayName: name, handle} = author;
   useMinute();
-  const when = t(editedAt ? 'feed.byline.edited' : 'feed.byline.when', {
-    time: formatAgo(createdAt),
-  });
+  const isStacked = useWindowDimensions().fontScale > LARGE_TEXT;
+  const time = formatAgo(createdAt);
+  const when = editedAt ? t('feed.byline.edited', {time}) : time;
 
   return (
     <View style={styles.row}>
@@ -30,7 +33,7 @@ export const Byline = ({record, isComment, onMenu}) => {
           <Text variant="row" numberOfLines={1}>
             {name}
           </Text>
-          <View style={styles.details}>
+          <View style={!isStacked && styles.details}>
             <Text
               variant="caption"
               tone="muted"
@@ -38,8 +41,8 @@ export const Byline = ({record, isComment, onMenu}) => {
               style={styles.handle}>
               {t('feed.byline.handle', {handle})}
             </Text>
-            <Text variant="caption" tone="muted">
-              {when}
+            <Text variant="caption" tone="muted" style={styles.when}>
+              {isStacked ? when : t('feed.byline.afterHandle', {when})}
             </Text>
           </View>
         </View>
@@ -60,7 +63,8 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
   author: {flex: 1, gap: 10},
   names: {flex: 1},
-  details: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 3},
+  details: {flexDirection: 'row', columnGap: 3},
   handle: {flexShrink: 1},
+  when: {flexShrink: 0},
   menu: {marginRight: -spacing.md},
 });

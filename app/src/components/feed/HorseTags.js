@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {HorseIcon} from '../../assets/icons';
 import {spacing} from '../../theme';
 import {HorseChip} from '../horses/HorseChip';
 
@@ -16,6 +17,7 @@ export const HorseTags = ({horses}) => {
           tinted
           role="link"
           horse={horse}
+          {...(!horse.photo && {leading: null, icon: HorseIcon})}
           label={t('feed.post.horse', {name: horse.name})}
           onPress={() => navigation.push('Horse', {horseId: horse.id})}
         />

@@ -19,6 +19,7 @@ export const NewPostsPill = ({count, orMore, onPress}) => {
               variant="row"
               tone="inverse"
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={1.2}
               style={styles.title}>
               {title}

@@ -1,8 +1,9 @@
 import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ShareIcon from 'lucide-react-native/icons/share';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Animated, StyleSheet, View} from 'react-native';
 import Share from 'react-native-share';
 import {Icon, IconButton, Text, Touchable, useToast} from '..';
 import {absoluteUrl} from '../../api';
@@ -60,11 +61,28 @@ export const PostActions = ({post, onComment}) => {
   );
 };
 
-const CountButton = ({icon, count, active, ...props}) => {
+const CountButton = ({icon, count, active, label, onPress}) => {
+  const [scale] = useState(() => new Animated.Value(1));
   const tone = active ? 'brand' : 'main';
+
+  // On the tap, not on `active`, which also changes when a row is recycled.
+  const press = () => {
+    if (active === false) {
+      scale.setValue(0.6);
+      Animated.spring(scale, {
+        toValue: 1,
+        bounciness: 16,
+        useNativeDriver: true,
+      }).start();
+    }
+    onPress();
+  };
+
   return (
-    <Touchable style={styles.button} {...props}>
-      <Icon icon={icon} size={22} tone={tone} filled={active} />
+    <Touchable label={label} onPress={press} style={styles.button}>
+      <Animated.View style={{transform: [{scale}]}}>
+        <Icon icon={icon} size={22} tone={tone} filled={active} />
+      </Animated.View>
       {count > 0 && (
         <Text variant="label" tone={tone}>
           {formatCount(count)}

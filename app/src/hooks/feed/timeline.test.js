@@ -56,6 +56,7 @@ function createWorld() {
 
   return Object.assign(world, {
     feed,
+    invalidate,
     rows: () => toView(feed()).rows,
     shown: () => world.rows().filter(row => row !== CAUGHT_UP),
     newCount: () => toView(feed()).newCount,
@@ -126,6 +127,23 @@ test('a post that commits a moment late is counted, and stands above the line', 
       .slice(0, 4)
       .map(row => row.id),
   ).toEqual(['30', '31', CAUGHT_UP.id, '29']);
+});
+
+test('a follow brings older posts to their places, however far the reader has come', async () => {
+  const world = await worldWith(200);
+  const everything = world.posts;
+  world.posts = everything.filter(post => post.id % 3 !== 0);
+  await world.pull();
+  await world.scrollToEnd();
+  expect(world.shown()).toEqual(world.posts);
+
+  world.posts = everything;
+  await world.invalidate();
+  world.answersLeft = 2;
+  await world.poll();
+  world.answersLeft = Infinity;
+  await world.poll();
+  expect(world.shown()).toEqual(everything);
 });
 
 test('after a long absence, counting stops at 100 and nothing is skipped', async () => {

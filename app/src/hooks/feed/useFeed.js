@@ -82,7 +82,10 @@ export function useFeed() {
   useEffect(forgetFailure, [forgetFailure, online, feed.revision]);
 
   const pull = () => {
-    nextIsPull.current = online;
+    if (!online) {
+      return undefined;
+    }
+    nextIsPull.current = true;
     // The reader is at the top, so what lies far below need not be checked.
     rewrite(queryClient, queryKey, keepNewest);
     return queryClient.invalidateQueries({queryKey});

@@ -1,5 +1,7 @@
 import FastImage from '@d11/react-native-fast-image';
+import {focusManager} from '@tanstack/react-query';
 import {
+  act,
   fireEvent,
   screen,
   waitFor,
@@ -99,6 +101,13 @@ describe('the feed', () => {
         .getAllByText(/Fresh|caught up|Read before/)
         .map(text => text.props.children),
     ).toEqual(['Fresh', 'You’re caught up', 'Read before']);
+
+    // Coming back after an hour is a new visit, in which nothing is unread yet.
+    const now = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - 3_600_000);
+    focusManager.setFocused(false);
+    now.mockRestore();
+    act(() => focusManager.setFocused(true));
+    await expectGone('You’re caught up');
   });
 
   test.each([

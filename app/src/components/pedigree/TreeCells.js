@@ -9,7 +9,7 @@ import {Touchable} from '../Touchable';
 import {RepeatCount} from './RepeatCount';
 import {placeName, slotLabel} from './wording';
 
-// A longer name takes the room of the breed beside it.
+// A longer name, or a repeat's count, takes the room of the breed beside it.
 const LONG_NAME = 20;
 
 function fillOf({entry, crossing, count}) {
@@ -26,7 +26,7 @@ const quietTone = ({crossing, count}) =>
 export const ParentBar = ({slot, stacked, onPress}) => {
   const {name = '', breed, birthYear} = slot.entry ?? {};
   const facts = joinFacts([
-    (stacked || name.length <= LONG_NAME) && breed,
+    (stacked || (name.length <= LONG_NAME && !slot.count)) && breed,
     birthYear,
   ]);
   return (
@@ -64,12 +64,12 @@ export const GrandparentCell = ({slot, onPress}) => (
     <Text variant="caption" tone={quietTone(slot)} numberOfLines={1}>
       {placeName(slot.path)}
     </Text>
-    <Name slot={slot} variant="chip" lines={2} hideCount />
+    <Name slot={slot} variant="chip" lines={2} hideMark />
     <View style={styles.line}>
       <Text variant="caption" tone={quietTone(slot)} style={styles.grow}>
         {slot.entry?.birthYear}
       </Text>
-      <RepeatCount count={slot.count} />
+      <Mark slot={slot} />
     </View>
   </Cell>
 );
@@ -117,23 +117,29 @@ const Cell = ({slots, onPress, style, children}) => {
   );
 };
 
-const Name = ({slot, variant, lines, hideCount, style}) => {
+const Name = ({slot, variant, lines, hideMark, style}) => {
   const {t} = useTranslation();
-  const {entry, crossing, count, marked, fillable} = slot;
+  const {entry, crossing, marked} = slot;
   return (
     <View style={[styles.line, style]}>
       <Text
         variant={variant}
         tone={crossing ? 'inverse' : entry ? 'main' : 'muted'}
-        numberOfLines={lines}
+        numberOfLines={entry ? lines : 1}
         style={[styles.name, marked && styles.marked, !entry && styles.light]}>
         {entry?.name ?? t('pedigree.unknown')}
       </Text>
-      {!hideCount && <RepeatCount count={count} />}
-      {fillable && <Icon icon={Plus} size={14} strokeWidth={3} tone="brand" />}
+      {!hideMark && <Mark slot={slot} />}
     </View>
   );
 };
+
+const Mark = ({slot: {count, fillable}}) =>
+  fillable ? (
+    <Icon icon={Plus} size={14} strokeWidth={3} tone="brand" />
+  ) : (
+    <RepeatCount count={count} />
+  );
 
 const styles = StyleSheet.create({
   cell: {

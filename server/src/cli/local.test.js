@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {readdirSync} from 'node:fs';
+import {mkdtempSync, readdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {test} from 'node:test';
 import {createClient, signUp} from '../../testing/client.js';
@@ -91,15 +91,17 @@ test('a second process is refused; the first logs no token and stops cleanly', a
 
 test('--memory leaves nothing behind', async t => {
   const {env, start} = await embeddedInstallation(t);
+  const scratch = mkdtempSync(join(env.DATA_DIR, 'scratch-'));
   const server = await start([...BARE, '--memory'], {
-    DATA_DIR: join(env.DATA_DIR, 'unused'),
+    DATA_DIR: join(scratch, 'data'),
+    TMPDIR: scratch,
   });
   const rider = await signUp(server.url);
   assert.ok(
     (await rider.get((await rider.upload(await jpeg())).url)).length > 0,
   );
   await server.stop();
-  assert.equal(readdirSync(env.DATA_DIR).includes('unused'), false);
+  assert.deepEqual(readdirSync(scratch), []);
 });
 
 test('serve without its settings exits, naming each', async () => {

@@ -1,9 +1,12 @@
 import {fileURLToPath} from 'node:url';
-import {runner} from 'node-pg-migrate';
+
+// The migrator's loader would leave a cache folder behind, even under `--memory`.
+process.env.JITI_FS_CACHE = 'false';
+const {runner} = await import('node-pg-migrate');
 
 /** Applies what is new. Servers that start together take turns on a lock. */
 export const migrate = (engine, log) =>
-  engine.withClient(dbClient =>
+  engine.withMigrationClient(dbClient =>
     runner({
       dbClient,
       dir: fileURLToPath(new URL('../../migrations', import.meta.url)),

@@ -1,11 +1,12 @@
 import pg from 'pg';
 import {unavailable} from '../errors.js';
+import {startListener} from './postgresListener.js';
 
 const MAX_PREPARED_STATEMENTS = 1000;
-const RELISTEN_MS = 1000;
 
-// SQLSTATE classes: connection lost, out of resources, shutting down or starting.
-const OUTAGE = /^(08|53|57P)/;
+// SQLSTATE: connection lost, a read-only standby, out of resources, a lock that
+// stayed taken, shutting down or starting.
+const OUTAGE = /^(08|25006|53|55P03|57)/;
 
 const isOutage = error =>
   !(error instanceof pg.DatabaseError) || OUTAGE.test(error.code);
@@ -21,11 +22,18 @@ export function openPostgres(connectionString, log) {
     keepAlive: true,
     // Compiling a plan takes longer than any of our queries takes to run.
     options: '-c jit=off',
+    // Writes stuck behind an import would otherwise take the whole pool.
+    lock_timeout: 10_000,
   };
   const pool = new pg.Pool({...options, idleTimeoutMillis: 300_000});
   const noteLostConnection = error =>
     log.warn({err: error}, 'database connection lost');
-  pool.on('connect', client => client.on('error', noteLostConnection));
+  const connections = new Set();
+  pool.on('connect', client => {
+    connections.add(client);
+    client.on('error', noteLostConnection);
+    client.once('end', () => connections.delete(client));
+  });
   // The client's own listener, above, has already logged it.
   pool.on('error', () => {});
 
@@ -45,66 +53,54 @@ export function openPostgres(connectionString, log) {
       .query({name: nameFor(text), text, values, rowMode: 'array'})
       .catch(rethrow);
 
-  async function withClient(work) {
+  async function transaction(work) {
     const client = await pool.connect().catch(rethrow);
     try {
-      return await work(client);
+      await client.query('begin').catch(rethrow);
+      const result = await work(queryOn(client));
+      await client.query('commit').catch(rethrow);
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch(noteLostConnection);
+      throw error;
     } finally {
       client.release();
     }
   }
 
-  const transaction = work =>
-    withClient(async client => {
-      try {
-        await client.query('begin').catch(rethrow);
-        const result = await work(queryOn(client));
-        await client.query('commit').catch(rethrow);
-        return result;
-      } catch (error) {
-        await client.query('rollback').catch(noteLostConnection);
-        throw error;
-      }
-    });
+  // Waiting queries then fail, and later ones start on new connections.
+  const dropConnections = () =>
+    connections.forEach(({connection}) =>
+      connection.stream.destroy(new Error('The database stopped answering')),
+    );
 
   const stopListening = [];
   async function listen(channels, onGap) {
-    let client;
-    let timer;
-    let stopped = false;
-    async function connect() {
-      client = new pg.Client(options);
-      client.on('error', noteLostConnection);
-      client.on('notification', ({channel, payload}) =>
-        channels[channel](payload),
-      );
-      client.on('end', () => {
-        if (!stopped) {
-          timer = setTimeout(
-            () => connect().then(onGap, noteLostConnection),
-            RELISTEN_MS,
-          );
-        }
-      });
-      await client.connect();
-      await client.query(
-        Object.keys(channels)
-          .map(channel => `listen ${channel};`)
-          .join(''),
-      );
+    stopListening.push(
+      await startListener(options, {
+        channels,
+        onGap,
+        onSilence: dropConnections,
+        onError: noteLostConnection,
+      }),
+    );
+  }
+
+  // Migrations wait for one another for as long as it takes.
+  async function withMigrationClient(work) {
+    const client = await pool.connect();
+    try {
+      await client.query('set lock_timeout = 0');
+      return await work(client);
+    } finally {
+      client.release(true);
     }
-    stopListening.push(() => {
-      stopped = true;
-      clearTimeout(timer);
-      return client.end();
-    });
-    await connect();
   }
 
   return {
     query: queryOn(pool),
     transaction,
-    withClient,
+    withMigrationClient,
     listen,
     close: () =>
       Promise.all([pool.end(), ...stopListening.map(stop => stop())]),

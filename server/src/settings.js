@@ -1,4 +1,4 @@
-import {existsSync} from 'node:fs';
+import {existsSync, statSync} from 'node:fs';
 import {homedir} from 'node:os';
 import {join, resolve} from 'node:path';
 import {fileURLToPath} from 'node:url';
@@ -77,7 +77,10 @@ const schemaFor = mode =>
       OIDC_CLIENT_ID: z.string(),
       TERMS_FILE: z
         .string()
-        .refine(existsSync, 'names a file that does not exist'),
+        .refine(
+          path => existsSync(path) && statSync(path).isFile(),
+          'names a file that does not exist',
+        ),
       CONTACT: z.string(),
       S3_ENDPOINT: webAddress,
       S3_REGION: z.string(),

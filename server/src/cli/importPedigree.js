@@ -59,8 +59,9 @@ export async function importPedigree(file, options) {
   const table = await openTable(file, options);
   printSummary(
     studbook,
-    await withDatabase(db =>
-      importStudbook(db, table, {studbook, breed, onProgress}),
+    await withDatabase(
+      db => importStudbook(db, table, {studbook, breed, onProgress}),
+      {mayCreate: true},
     ),
   );
 }

@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import {existsSync} from 'node:fs';
+import {join} from 'node:path';
 import {test} from 'node:test';
 import {runCommand} from '../../testing/command.js';
 import {createInstallation} from '../../testing/database.js';
@@ -41,4 +43,9 @@ test('`equestrian moderator` grants the role and takes it away', async context =
   const unknown = await runCommand(['moderator', 'add', 'nobody_here'], env);
   assert.notEqual(unknown.code, 0);
   assert.match(unknown.stderr, /no account has the handle @nobody_here/);
+
+  const DATA_DIR = join(env.DATA_DIR, 'elsewhere');
+  const astray = await runCommand(['moderator', 'add', 'steward'], {DATA_DIR});
+  assert.deepEqual([astray.code, existsSync(DATA_DIR)], [1, false]);
+  assert.match(astray.stderr, /DATABASE_URL is not set/);
 });

@@ -1,15 +1,37 @@
 import {readSettings} from '../settings.js';
 import {startServer} from '../startServer.js';
 
+// One Ctrl-C can arrive twice: from the terminal, and passed on by npm.
+const ECHO_MS = 1000;
+
 function stopOnSignal({stop, services}) {
-  const onSignal = async signal => {
-    // A second signal ends the process at once.
-    process.off('SIGINT', onSignal).off('SIGTERM', onSignal);
-    services.log.info({signal}, 'stopping');
-    await stop();
-    process.exit(0);
+  let stopping;
+  const onSignal = signal => {
+    // After that, another signal ends the process at once.
+    setTimeout(
+      () => process.off('SIGINT', onSignal).off('SIGTERM', onSignal),
+      ECHO_MS,
+    );
+    if (!stopping) {
+      services.log.info({signal}, 'stopping');
+      stopping = stop().then(() => process.exit(0));
+    }
   };
   process.on('SIGINT', onSignal).on('SIGTERM', onSignal);
+}
+
+// npm signals only its shell, and Debian's then dies without passing that on,
+// which would leave this process holding the port and the database.
+function stopWithNpm() {
+  if (process.env.npm_lifecycle_script?.includes('equestrian')) {
+    const shell = process.ppid;
+    const timer = setInterval(() => {
+      if (process.ppid !== shell) {
+        clearInterval(timer);
+        process.kill(process.pid, 'SIGTERM');
+      }
+    }, 200).unref();
+  }
 }
 
 async function fillWithDemo(services) {
@@ -19,6 +41,7 @@ async function fillWithDemo(services) {
 
 export async function local({bare, demo, memory}) {
   const settings = {...readSettings('local'), inMemory: memory};
+  stopWithNpm();
   console.error('Opening the database…');
   const server = await startServer(settings, {
     preview: !bare,

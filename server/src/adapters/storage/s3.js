@@ -9,6 +9,8 @@ import {
 const TIMEOUT_MS = 15_000;
 
 export function s3Storage(settings) {
+  // The SDK's version is pinned, and its notice about later ones would break the JSON log.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   const client = new S3Client({
     endpoint: settings.S3_ENDPOINT,
     region: settings.S3_REGION,

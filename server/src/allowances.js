@@ -23,6 +23,18 @@ export const signInAllowance = step => ({
   message: 'Too many sign-ins from this address. Wait a minute and try again.',
 });
 
+const RETRY_AFTER = sql`ceil(extract(epoch from resets_at - now()))::int as retry_after`;
+
+/** Throws the 429 that `spend` would, counting nothing: for before slow work that may fail. */
+export async function requireRoom(db, {name, limit, message}, holder, amount) {
+  const full = await db.one(sql`
+    select ${RETRY_AFTER} from allowances
+    where name = ${name} and holder = ${holder} and resets_at > now() and used + ${amount} > ${limit}`);
+  if (full) {
+    throw overLimit(message, full);
+  }
+}
+
 /** Counts use in the database, so a limit holds across servers. Throws 429 past it. */
 export async function spend(
   db,
@@ -36,8 +48,7 @@ export async function spend(
     on conflict (name, holder) do update set
       used = excluded.used + case when a.resets_at > now() then a.used else 0 end,
       resets_at = case when a.resets_at > now() then a.resets_at else excluded.resets_at end
-    returning used > ${limit} as exceeded,
-      ceil(extract(epoch from resets_at - now()))::int as retry_after`);
+    returning used > ${limit} as exceeded, ${RETRY_AFTER}`);
   if (exceeded) {
     throw overLimit(message, {retryAfter});
   }

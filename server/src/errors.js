@@ -1,16 +1,20 @@
 /** A refusal whose message is fit to show. `http/sendError.js` gives each kind its status. */
 export class AppError extends Error {
-  constructor(kind, message, {code = kind, field, retryAfter, cause} = {}) {
+  constructor(
+    kind,
+    message,
+    {code = kind, field, path, retryAfter, cause} = {},
+  ) {
     super(message, {cause});
-    Object.assign(this, {kind, code, field, retryAfter});
+    Object.assign(this, {kind, code, field, path, retryAfter});
   }
 }
 
 /** Something that the operator must put right before a command can run. */
 export class SetupError extends Error {}
 
-export const invalid = (field, message) =>
-  new AppError('invalid', message, {field});
+export const invalid = (field, message, details) =>
+  new AppError('invalid', message, {field, ...details});
 
 export const unauthenticated = (message = 'Sign in to continue.') =>
   new AppError('unauthenticated', message);

@@ -1,53 +1,93 @@
+import {randomUUID} from 'node:crypto';
+import {readFile, rm, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import {promisify} from 'node:util';
 import express from 'express';
-import {AppError, invalid, tooLarge} from '../errors.js';
+import {AppError, invalid, tooLarge, unavailable} from '../errors.js';
+import {takeHeavyTurn} from './heavyTurn.js';
+
+const STANDARD_BYTES = 256 * 1024;
+
+const largerThan = limitName => `This request is larger than ${limitName}.`;
+
+const notJson = () => invalid(undefined, 'The request body is not valid JSON.');
+
+const declaredBytes = request => Number(request.headers['content-length']);
 
 /** Refuses on the declared length, before any of the body is read. */
 export function refuseDeclaredOver(request, maxBytes, message) {
-  if (Number(request.headers['content-length']) > maxBytes) {
+  if (declaredBytes(request) > maxBytes) {
     throw tooLarge(message);
   }
 }
 
+function refuseOtherTypes(request) {
+  // `is` gives null when there is no body.
+  if (request.is('json') === false && declaredBytes(request) !== 0) {
+    throw invalid(
+      undefined,
+      'Send the body as JSON, with Content-Type: application/json.',
+    );
+  }
+}
+
+const parseStandard = promisify(
+  express.json({limit: STANDARD_BYTES, inflate: false}),
+);
+
+/** The `readBody` of a route that names no other. */
+export async function standardJsonBody(request, response) {
+  const message = largerThan('256 KB');
+  refuseDeclaredOver(request, STANDARD_BYTES, message);
+  await parseStandard(request, response).catch(error => {
+    throw error.status === 413 ? tooLarge(message) : notJson();
+  });
+  refuseOtherTypes(request);
+  return request.body ?? {};
+}
+
+async function* chunksUpTo(request, maxBytes, message) {
+  let received = 0;
+  // The connection must outlive a refusal, to carry it.
+  for await (const chunk of request.iterator({destroyOnReturn: false})) {
+    received += chunk.length;
+    if (received > maxBytes) {
+      throw tooLarge(message);
+    }
+    yield chunk;
+  }
+}
+
 /**
- * A route's `readBody` for JSON. `inspect` sees the bytes before they are
- * parsed, and may throw an AppError.
+ * A route's `readBody` for megabytes of JSON. The body waits on disk for its
+ * turn, so neither many callers nor slow ones fill memory. `inspect` sees the
+ * bytes before they are parsed, and may throw an AppError.
  */
-export function jsonBody({maxBytes, limitName, inspect}) {
-  const message = `This request is larger than ${limitName}.`;
-  const parse = promisify(
-    express.json({
-      limit: maxBytes,
-      inflate: false,
-      verify: inspect && ((_request, _response, bytes) => inspect(bytes)),
-    }),
-  );
-  return async (request, response) => {
+export const largeJsonBody =
+  ({maxBytes, limitName, inspect}) =>
+  async (request, response) => {
+    if (declaredBytes(request) <= STANDARD_BYTES) {
+      return standardJsonBody(request, response);
+    }
+    const message = largerThan(limitName);
     refuseDeclaredOver(request, maxBytes, message);
+    refuseOtherTypes(request);
+    const path = join(tmpdir(), `equestrian-${randomUUID()}`);
     try {
-      await parse(request, response);
+      await writeFile(path, chunksUpTo(request, maxBytes, message), {
+        mode: 0o600,
+      });
+      await takeHeavyTurn(response);
+      const bytes = await readFile(path);
+      inspect(bytes);
+      return JSON.parse(bytes);
     } catch (error) {
       if (error instanceof AppError) {
         throw error;
       }
-      throw error.status === 413
-        ? tooLarge(message)
-        : invalid(undefined, 'The request body is not valid JSON.');
+      throw error.syscall ? unavailable('Storage', error) : notJson();
+    } finally {
+      await rm(path, {force: true});
     }
-    if (
-      request.body === undefined &&
-      Number(request.headers['content-length']) > 0
-    ) {
-      throw invalid(
-        undefined,
-        'Send the body as JSON, with Content-Type: application/json.',
-      );
-    }
-    return request.body ?? {};
   };
-}
-
-export const standardJsonBody = jsonBody({
-  maxBytes: 256 * 1024,
-  limitName: '256 KB',
-});

@@ -3,40 +3,44 @@ import {conflict, invalid} from '../errors.js';
 
 const MAX_KEY_LENGTH = 200;
 
+const rowOf = ({identityId, key}) =>
+  sql`identity_id = ${identityId} and key = ${key}`;
+
+/** The `{response}` that this key has already had, if any. */
+export async function findFirstResult(db, attempt) {
+  const first = await db.one(
+    sql`select path, response from idempotency_keys where ${rowOf(attempt)}`,
+  );
+  if (first && first.path !== attempt.path) {
+    throw conflict('This Idempotency-Key was already used on another route.');
+  }
+  return first;
+}
+
 /**
  * Runs `create` once for a key. The key commits with the write, so a repeat
  * that arrives meanwhile waits on its row and then gets the first result.
  */
-export async function createOnce(
-  db,
-  {identityId, key, path, keyLastsWith = null},
-  create,
-) {
+export async function createOnce(db, attempt, create) {
+  const {identityId, key, path, keyLastsWith = null} = attempt;
   if (key.length > MAX_KEY_LENGTH) {
     throw invalid(
       'Idempotency-Key',
       `Use a key of at most ${MAX_KEY_LENGTH} characters.`,
     );
   }
-  const thisKey = sql`identity_id = ${identityId} and key = ${key}`;
   const isFirst = await db.run(sql`
     insert into idempotency_keys (identity_id, key, path) values (${identityId}, ${key}, ${path})
     on conflict do nothing`);
   if (!isFirst) {
-    const first = await db.one(
-      sql`select path, response from idempotency_keys where ${thisKey}`,
-    );
-    if (first.path !== path) {
-      throw conflict('This Idempotency-Key was already used on another route.');
-    }
-    return first.response;
+    return (await findFirstResult(db, attempt)).response;
   }
   const response = await create();
   await db.run(sql`
     update idempotency_keys
     set response = ${JSON.stringify(response)}::text::json,
       record_table = ${keyLastsWith}, record_id = ${keyLastsWith && response.id}
-    where ${thisKey}`);
+    where ${rowOf(attempt)}`);
   return response;
 }
 

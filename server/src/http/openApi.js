@@ -8,6 +8,12 @@ const errorSchema = z
       code: z.string(),
       message: z.string(),
       field: z.string().optional(),
+      path: z
+        .string()
+        .optional()
+        .describe(
+          'Where in `field`, when it is a list or an object: points.41.lat',
+        ),
     }),
   })
   .meta({id: 'Error'});

@@ -35,14 +35,16 @@ function toAppError(error) {
 
 /** The one place where errors become HTTP. */
 export const sendError = log => (thrown, request, response, _next) => {
-  const {kind, code, message, field, retryAfter} = toAppError(thrown);
+  const {kind, code, message, field, path, retryAfter} = toAppError(thrown);
   if (STATUS[kind] >= 500) {
     log.error(
       {err: thrown.cause ?? thrown, route: request.route?.path},
       message,
     );
   }
-  const body = Buffer.from(JSON.stringify({error: {code, message, field}}));
+  const body = Buffer.from(
+    JSON.stringify({error: {code, message, field, path}}),
+  );
   response.status(STATUS[kind]).type('json').set('Content-Length', body.length);
   if (retryAfter) {
     response.set('Retry-After', retryAfter);

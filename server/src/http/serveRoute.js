@@ -3,13 +3,21 @@ import {invalid, notFound} from '../errors.js';
 import {OPEN_ACCESS, authorise, holdAccount} from '../features/auth/access.js';
 import {idSchema} from '../rules.js';
 import {standardJsonBody} from './body.js';
-import {createOnce} from './idempotency.js';
+import {createOnce, findFirstResult} from './idempotency.js';
+
+// For a problem that its schema has no words for: zod's own are for programmers.
+const plainMessage = ({path}) =>
+  path?.length
+    ? 'This value is missing or not valid.'
+    : 'Send the body as a JSON object.';
 
 function parse(schema, input) {
-  const {data, error} = schema.safeParse(input);
+  const {data, error} = schema.safeParse(input, {error: plainMessage});
   if (error) {
     const [{path, message}] = error.issues;
-    throw invalid(path[0], message);
+    throw invalid(path[0], message, {
+      path: path.length > 1 ? path.join('.') : undefined,
+    });
   }
   return data;
 }
@@ -30,22 +38,23 @@ export const successStatus = ({status, creates, response}) =>
 async function write(route, context, request) {
   const {viewer, services} = context;
   const key = route.creates && request.headers['idempotency-key'];
+  const attempt = key && {
+    identityId: viewer.identityId,
+    key,
+    path: request.path,
+    keyLastsWith: route.keyLastsWith,
+  };
+  // A repeat skips the slow work, and whatever might now refuse it.
+  const first =
+    attempt && route.prepare && (await findFirstResult(services.db, attempt));
+  if (first) {
+    return first.response;
+  }
   const prepared = await route.prepare?.(context);
   return services.db.transaction(async db => {
     const handle = () => route.handle({...context, db, prepared});
-    await holdAccount(db, viewer);
-    return key
-      ? createOnce(
-          db,
-          {
-            identityId: viewer.identityId,
-            key,
-            path: request.path,
-            keyLastsWith: route.keyLastsWith,
-          },
-          handle,
-        )
-      : handle();
+    await holdAccount(db, viewer, {alone: route.runsAlone});
+    return attempt ? createOnce(db, attempt, handle) : handle();
   });
 }
 

@@ -32,6 +32,7 @@ const routes = [
     method: 'DELETE',
     path: '/users/me',
     summary: 'Delete your account and all that it holds',
+    runsAlone: true,
     handle: ({db, services, viewer}) =>
       deleteUser(db, services.features, viewer.id),
   },

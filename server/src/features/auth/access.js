@@ -49,13 +49,16 @@ export async function authorise(
   return viewer;
 }
 
-/** Makes the account's deletion wait for this transaction, so nothing is written after it. */
-export async function holdAccount(db, viewer) {
-  if (
-    !(await db.run(
-      sql`select from identities where id = ${viewer.identityId} for key share`,
-    ))
-  ) {
+/**
+ * Makes the account's deletion wait for this transaction, so nothing is written
+ * after it. The deletion itself holds it `alone`, or two at once would deadlock.
+ */
+export async function holdAccount(db, viewer, {alone}) {
+  const strength = alone ? sql`update` : sql`key share`;
+  const isThere = await db.run(
+    sql`select from identities where id = ${viewer.identityId} for ${strength}`,
+  );
+  if (!isThere) {
     throw unauthenticated();
   }
 }

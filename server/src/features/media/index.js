@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {STORED_BYTES, spend} from '../../allowances.js';
+import {STORED_BYTES, requireRoom, spend} from '../../allowances.js';
 import {sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 import {oneOf} from '../../rules.js';
@@ -34,10 +34,13 @@ const routes = [
     body: z.object({file: binary}),
     response: photoSchema,
     async prepare({services, viewer, query, body: {file}}) {
-      await spend(services.db, STORED_BYTES, viewer.id, file.size);
+      await requireRoom(services.db, STORED_BYTES, viewer.id, file.size);
       return storePicture(services, file.path, query.purpose);
     },
-    handle: ({db, viewer, prepared}) => recordPicture(db, viewer.id, prepared),
+    async handle({db, viewer, body: {file}, prepared}) {
+      await spend(db, STORED_BYTES, viewer.id, file.size);
+      return recordPicture(db, viewer.id, prepared);
+    },
   },
   {
     method: 'GET',

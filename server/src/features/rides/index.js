@@ -1,4 +1,5 @@
 import {sql} from '../../db/sql.js';
+import {takeHeavyTurn} from '../../http/heavyTurn.js';
 import {timePageQuery} from '../../http/paging.js';
 import {newRideSchema} from '../../rules.js';
 import {requireOwnHorse} from '../horses/index.js';
@@ -15,11 +16,13 @@ import {ridePageSchema, rideQuery, rideSchema} from './schemas.js';
 
 // The route joins the answer here, so the Idempotency-Key keeps no copy that
 // would outlive the ride.
-const sendRide = async (response, ride, {db, query}) =>
-  response.json({
-    ...ride,
-    ...(await routeOf(db, ride.id, {withPoints: query.points === 'all'})),
-  });
+async function sendRide(response, ride, {db, query}) {
+  const withPoints = query.points === 'all';
+  if (withPoints) {
+    await takeHeavyTurn(response);
+  }
+  response.json({...ride, ...(await routeOf(db, ride.id, {withPoints}))});
+}
 
 const routes = [
   {

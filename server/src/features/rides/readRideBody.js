@@ -1,5 +1,5 @@
 import {invalid} from '../../errors.js';
-import {jsonBody} from '../../http/body.js';
+import {largeJsonBody} from '../../http/body.js';
 import {MAX_RIDE_BYTES, MAX_RIDE_POINTS, TOO_MANY_POINTS} from '../../rules.js';
 
 // Parsing 16 MB of `{},` would take seconds and hundreds of megabytes. These
@@ -22,7 +22,7 @@ function occursMoreThan(bytes, character, limit) {
   return true;
 }
 
-export const readRideBody = jsonBody({
+export const readRideBody = largeJsonBody({
   maxBytes: MAX_RIDE_BYTES,
   limitName: '16 MB',
   inspect(bytes) {

@@ -6,7 +6,8 @@ export const Touchable = ({label, disabled, style, ...props}) => (
   <Pressable
     role="button"
     aria-label={label}
-    disabled={disabled}
+    // Android leaves a view disabled until it is told `false`.
+    disabled={Boolean(disabled)}
     style={({pressed}) => [
       styles.target,
       disabled && styles.disabled,

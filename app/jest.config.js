@@ -14,7 +14,11 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/testing'],
   globalSetup: '<rootDir>/testing/globalSetup.js',
   globalTeardown: '<rootDir>/testing/globalTeardown.js',
-  setupFiles: ['<rootDir>/testing/mockNativeModules.js'],
+  setupFiles: [
+    // `closeApp` looks at the screen first, and then cleans up.
+    '@testing-library/react-native/dont-cleanup-after-each',
+    '<rootDir>/testing/mockNativeModules.js',
+  ],
   setupFilesAfterEnv: ['<rootDir>/testing/eachTest.js'],
   // The rules lie outside this folder, where Babel would not find its settings.
   transform: {

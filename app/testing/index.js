@@ -8,6 +8,7 @@ export {photoOnPhone, willPick} from './photos';
 export {
   currentRoute,
   navigate,
+  recreateScreens,
   renderApp,
   renderHookSignedIn,
   renderScreen,

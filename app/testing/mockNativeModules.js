@@ -2,7 +2,11 @@ import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('@d11/react-native-fast-image', () => {
   const actual = jest.requireActual('@d11/react-native-fast-image');
-  (actual.default ?? actual).preload = jest.fn();
+  Object.assign(actual.default ?? actual, {
+    preload: jest.fn(),
+    clearMemoryCache: jest.fn(),
+    clearDiskCache: jest.fn(),
+  });
   return actual;
 });
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -1,6 +1,12 @@
 import {NavigationContainer, navigationRef} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {act, cleanup, render, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {writeSignIn} from '../src/api/keychain';
@@ -86,11 +92,22 @@ export async function renderHookSignedIn(account, useHook) {
   return result;
 }
 
+/** Strings outside a Text, which a browser draws and a phone refuses. */
+const looseText = (nodes, parent) =>
+  [nodes ?? []].flat().flatMap(node => {
+    if (typeof node !== 'string') {
+      return looseText(node.children, node.type);
+    }
+    return parent === 'Text' ? [] : [`"${node}" in ${parent}`];
+  });
+
 export async function closeApp() {
+  const loose = running ? looseText(screen.toJSON()) : [];
   await act(async () => cleanup());
   running = null;
   sessionStore.setState(sessionStore.getInitialState());
   useOverlays.setState(useOverlays.getInitialState());
+  expect(loose).toEqual([]);
 }
 
 /** Closes the app and opens it again, with only what the phone has stored. */
@@ -99,6 +116,12 @@ export async function restartApp() {
   await act(() => new Promise(done => setTimeout(done, LAST_WRITES_MS)));
   await closeApp();
   await launch(element);
+}
+
+/** As when Android destroys the activity, and keeps the process for the next. */
+export async function recreateScreens() {
+  await act(async () => cleanup());
+  await launch(running);
 }
 
 /** Signs out, and in as `account`, while the app stays open. */

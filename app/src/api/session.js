@@ -28,6 +28,10 @@ function begin({accessToken, refreshToken, user}) {
 
 /** Reads the keychain only, so the app opens signed in without a network. */
 export async function restoreSession() {
+  // Android can destroy the screens and start them again in the same process.
+  if (sessionStore.getState().restored) {
+    return;
+  }
   const saved = await readSignIn();
   if (saved) {
     begin(saved);

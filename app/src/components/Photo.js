@@ -17,7 +17,7 @@ export function photoSource(photo, size, authorised) {
   const uri = absoluteUrl(
     size === 'full' ? photo.url : `${photo.url}?size=${size}`,
   );
-  // The web cache mode obeys no-store, which keeps private pictures off the disk.
+  // The web cache mode asks the server each time, and Android then stores nothing.
   return authorised
     ? {uri, headers: authHeaders(uri), cache: FastImage.cacheControl.web}
     : {uri};

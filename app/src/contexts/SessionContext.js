@@ -1,3 +1,4 @@
+import FastImage from '@d11/react-native-fast-image';
 import {QueryClientProvider} from '@tanstack/react-query';
 import {createContext, useContext, useEffect, useMemo, useState} from 'react';
 import {useStore} from 'zustand';
@@ -88,6 +89,9 @@ function useOpenAccount(session) {
         opened.close();
         if (signedOut) {
           opened.storage.cache.clear();
+          // On iOS these hold X-rays and group photos too.
+          FastImage.clearMemoryCache();
+          FastImage.clearDiskCache();
         }
       });
     };

@@ -1,3 +1,4 @@
+import FastImage from '@d11/react-native-fast-image';
 import {useQuery} from '@tanstack/react-query';
 import {act, waitFor} from '@testing-library/react-native';
 import {
@@ -6,6 +7,7 @@ import {
   keychainEntries,
   network,
   photoOnPhone,
+  recreateScreens,
   renderHookSignedIn,
   restartApp,
   storedValues,
@@ -47,6 +49,17 @@ test('a cold start with no network opens signed in, on saved data', async () => 
   });
 });
 
+test('screens that Android recreates offline still have the saved data', async () => {
+  const {rider, app} = await openApp();
+  await network.setOnline(false);
+  await restartApp();
+
+  await recreateScreens();
+  await restartApp();
+
+  expect(app.current.me?.id).toBe(rider.id);
+});
+
 test('signing out drops the cache, and keeps unsent work for that account alone', async () => {
   const {rider, app} = await openApp();
   const other = await createAccount();
@@ -59,6 +72,7 @@ test('signing out drops the cache, and keeps unsent work for that account alone'
   expect(app.current.me).toBeUndefined();
   expect(await app.current.storage.kept.get('note')).toBeNull();
   expect([...storedValues.values()].join()).not.toContain(rider.handle);
+  expect(FastImage.clearDiskCache).toHaveBeenCalled();
 
   await switchAccount(rider);
   expect(await app.current.storage.kept.get('note')).toBe('Unsent');

@@ -10,7 +10,7 @@ const renderTabBar = props => <TabBar {...props} />;
 
 export const MainTabs = () => (
   <>
-    <CalendarSync />{' '}
+    <CalendarSync />
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       {TABS.map(({name, root}) => (
         <Tabs.Screen key={name} name={name}>

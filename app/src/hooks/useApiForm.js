@@ -8,12 +8,13 @@ import {v4 as uuid} from 'uuid';
  * `send(values, {idempotencyKey})`. Other options go to `useForm`.
  *
  * Adds `submit`, `isSubmitting` and `formError`: the message of a failure that
- * belongs to no field. The key lasts until the server has said yes, so
- * trying again after a lost answer creates nothing twice.
+ * belongs to no field. Sending the same values again after a lost answer
+ * uses the same key, and creates nothing twice. Changed values get a new one,
+ * since the old key would answer with the first try's record.
  */
 export function useApiForm({schema, send, onSuccess, ...options}) {
   const form = useForm({resolver: zodResolver(schema), ...options});
-  const attempt = useRef({key: null, running: false}).current;
+  const attempt = useRef({key: null, sent: null, running: false}).current;
   const {errors, isSubmitting} = form.formState;
 
   const showError = ({field, message}) => {
@@ -26,7 +27,10 @@ export function useApiForm({schema, send, onSuccess, ...options}) {
   };
 
   const sendValues = async values => {
-    attempt.key ??= uuid();
+    const sent = JSON.stringify(values);
+    if (!attempt.key || sent !== attempt.sent) {
+      Object.assign(attempt, {key: uuid(), sent});
+    }
     let result;
     try {
       result = await send(values, {idempotencyKey: attempt.key});

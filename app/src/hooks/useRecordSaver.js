@@ -3,19 +3,19 @@ import {api} from '../api';
 
 /**
  * `save(values, {idempotencyKey})` for a form: it edits the record `id` under
- * `path`, or without an `id` creates one.
+ * `path`, or without an `id` creates one, however often it is called.
  */
 export function useRecordSaver(path, id) {
-  const posted = useRef(false);
+  const firstOptions = useRef(null);
   const update = (recordId, values) => api.patch(`${path}/${recordId}`, values);
 
   return async (values, options) => {
     if (id) {
       return update(id, values);
     }
-    const isRepeat = posted.current;
-    posted.current = true;
-    const record = await api.post(path, values, options);
+    const isRepeat = firstOptions.current !== null;
+    firstOptions.current ??= options;
+    const record = await api.post(path, values, firstOptions.current);
     // A repeat gets the first result, which lacks whatever was corrected since.
     return isRepeat ? update(record.id, values) : record;
   };

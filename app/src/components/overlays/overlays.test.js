@@ -19,7 +19,11 @@ const Overlays = ({sheet = false}) => {
 };
 
 const press = name => fireEvent.press(screen.getByRole('button', {name}));
-const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
+// A sheet slides away, and its removal then starts a second wait.
+const settle = async () => {
+  await act(() => jest.advanceTimersByTimeAsync(250));
+  await act(() => jest.advanceTimersByTimeAsync(250));
+};
 const modals = () => screen.UNSAFE_queryAllByType(Modal);
 
 function ask() {

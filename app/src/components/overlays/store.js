@@ -1,7 +1,7 @@
 import {create} from 'zustand';
 
 /**
- * `sheets` are the ids of those open, topmost last, and `leaving` holds a timer
+ * `sheets` are the ids of those open, topmost last, and `leaving` has an id
  * for each that is still sliding away.
  */
 export const useOverlays = create(() => ({

@@ -1,26 +1,28 @@
-import {useEffect, useEffectEvent, useLayoutEffect, useState} from 'react';
-import {Animated, Easing} from 'react-native';
+import {
+  useEffect,
+  useEffectEvent,
+  useId,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import {Animated, Easing, Keyboard} from 'react-native';
 import {useOverlays} from './store';
 
 const ENTER_MS = 240;
 const EXIT_MS = 160;
 const NATIVE_DISMISSAL_MS = 60;
 
-function holdOthersBack(onGone) {
-  const timer = setTimeout(() => {
-    useOverlays.setState(({leaving}) => ({
-      leaving: leaving.filter(other => other !== timer),
-    }));
-    onGone();
-  }, EXIT_MS + NATIVE_DISMISSAL_MS);
-  useOverlays.setState(({leaving}) => ({leaving: [...leaving, timer]}));
-}
+const setLeaving = (id, isLeaving) =>
+  useOverlays.setState(({leaving}) => ({
+    leaving: isLeaving ? [...leaving, id] : leaving.filter(one => one !== id),
+  }));
 
 /**
  * Keeps a sheet presented while it slides away, and holds a new one back until
  * then: iOS silently drops a modal presented while another is being dismissed.
  */
 export function usePresence(visible, onClosed) {
+  const id = useId();
   const [presented, setPresented] = useState(false);
   const [progress] = useState(() => new Animated.Value(0));
   const mustWait = useOverlays(({leaving}) => visible && leaving.length > 0);
@@ -29,16 +31,31 @@ export function usePresence(visible, onClosed) {
 
   useLayoutEffect(() => {
     if (open) {
-      return () => holdOthersBack(() => notifyClosed());
+      setLeaving(id, false);
+      return () => setLeaving(id, true);
     }
-  }, [open]);
+  }, [id, open]);
+
+  // Timed from the modal's removal, which a busy phone may get round to late.
+  useLayoutEffect(() => {
+    if (presented) {
+      return () => {
+        setTimeout(() => {
+          setLeaving(id, false);
+          notifyClosed();
+        }, NATIVE_DISMISSAL_MS);
+      };
+    }
+  }, [id, presented]);
 
   useEffect(() => {
     // Read afresh: another sheet may have begun to leave in this same commit.
-    if (visible && useOverlays.getState().leaving.length === 0) {
+    if (visible && !presented && useOverlays.getState().leaving.length === 0) {
+      // A sheet only makes room for a keyboard that comes up after it.
+      Keyboard.dismiss();
       setPresented(true);
     }
-  }, [visible, mustWait]);
+  }, [visible, presented, mustWait]);
 
   useEffect(() => {
     if (!presented) {

@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {formatDay, formatTime} from '../i18n';
@@ -16,6 +16,9 @@ const PARTS = {
   date: {icon: Calendar, format: formatDay, iosDisplay: 'inline'},
   time: {icon: Clock, format: formatTime, iosDisplay: 'spinner'},
 };
+
+// Android's dialog would jump back to `value` each time its form is drawn again.
+const Dialog = memo(DateTimePicker, () => true);
 
 /**
  * `mode` is date, time or datetime; `onChange` gets a Date. Android shows its
@@ -34,6 +37,7 @@ export const DateTimeField = ({
   const {t} = useTranslation();
   const [openPart, setOpenPart] = useState(null);
   const isDialog = Platform.OS === 'android';
+  const Picker = isDialog ? Dialog : DateTimePicker;
 
   const toggle = part => {
     Keyboard.dismiss();
@@ -77,7 +81,7 @@ export const DateTimeField = ({
         })}
       </View>
       {openPart && (
-        <DateTimePicker
+        <Picker
           key={openPart}
           testID={`${openPart}-picker`}
           mode={openPart}

@@ -37,7 +37,7 @@ const IDLE = {
 /**
  * Records one account's ride, and keeps it on the phone as it goes. In `state`,
  * `status` is 'loading', 'idle', 'recording' or 'paused', and `problem` is
- * 'denied', 'foregroundOnly', 'storage' or 'full'.
+ * 'denied', 'switchedOff', 'foregroundOnly', 'storage' or 'full'.
  */
 export function createRecorder({storage, location}) {
   const state = createStore(() => ({...IDLE, status: 'loading'}));
@@ -70,10 +70,13 @@ export function createRecorder({storage, location}) {
       }
     });
 
+  const solve = problem =>
+    getState().problem === problem && setState({problem: null});
+
   // What fails to be stored stays in memory, and goes with the next write.
   const checkpoint = () =>
     store().then(
-      () => getState().problem === 'storage' && setState({problem: null}),
+      () => solve('storage'),
       () => setState({problem: 'storage'}),
     );
 
@@ -113,6 +116,7 @@ export function createRecorder({storage, location}) {
     // A watch may open with the last known position, from before a pause.
     const isLeftOver = run.isNew && fix.t < run.startedAt - FIX_LIFE_MS;
     run.isNew = false;
+    solve('switchedOff');
     if (isLeftOver || !isAccurate(fix) || fix.t < points.at(-1)?.t) {
       return;
     }
@@ -154,6 +158,7 @@ export function createRecorder({storage, location}) {
     run.unwatch = location.watchLocation({
       onFix,
       onDenied,
+      onSwitchedOff: () => setState({problem: 'switchedOff'}),
       onForegroundOnly: () => setState({problem: 'foregroundOnly'}),
     });
   }

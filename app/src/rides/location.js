@@ -55,7 +55,12 @@ const fixFrom = ({coords, timestamp}) => ({
 });
 
 /** Delivers fixes, also with the phone locked, until the result is called. */
-export function watchLocation({onFix, onDenied, onForegroundOnly}) {
+export function watchLocation({
+  onFix,
+  onDenied,
+  onSwitchedOff,
+  onForegroundOnly,
+}) {
   let watchId;
   let rewatchTimer;
 
@@ -71,6 +76,7 @@ export function watchLocation({onFix, onDenied, onForegroundOnly}) {
       unwatch();
       watchId = undefined;
       rewatchTimer = setTimeout(watch, REWATCH_MS);
+      onSwitchedOff();
     }
   };
   function watch() {

@@ -212,6 +212,17 @@ describe('on Android', () => {
     expect(BackgroundService.start).not.toHaveBeenCalled();
   });
 
+  test('location that is switched off is named until a fix arrives', async () => {
+    await startAnswering({[FINE]: 'granted'});
+    const [, fail] = Geolocation.watchPosition.mock.lastCall;
+
+    act(() => fail({code: 2}));
+    expect(ride()).toMatchObject({status: 'recording', problem: 'switchedOff'});
+
+    await receive(trot(1));
+    expect(ride().problem).toBeNull();
+  });
+
   test('a location service runs for as long as the recording', async () => {
     await startAnswering({[FINE]: 'granted'});
     expect(BackgroundService.start).toHaveBeenCalledWith(

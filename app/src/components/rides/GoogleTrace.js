@@ -24,8 +24,8 @@ const DARK_MAP = [
   {elementType: 'labels.icon', stylers: [{visibility: 'off'}]},
 ];
 
-/** A route on Google's map, kept in view. Only an `interactive` one can be moved. */
-export const GoogleTrace = ({lines, interactive = false}) => {
+/** A route on Google's map, kept in view. */
+export const GoogleTrace = ({lines}) => {
   const map = useRef(null);
   const [ready, setReady] = useState(false);
   const paths = useMemo(
@@ -56,7 +56,6 @@ export const GoogleTrace = ({lines, interactive = false}) => {
       pitchEnabled={false}
       rotateEnabled={false}
       toolbarEnabled={false}
-      pointerEvents={interactive ? 'auto' : 'none'}
       onMapReady={() => setReady(true)}
       style={StyleSheet.absoluteFill}>
       {paths.map((path, index) => (

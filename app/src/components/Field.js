@@ -47,6 +47,8 @@ export const Field = ({
             <Input
               label={label}
               aria-invalid={Boolean(error)}
+              // It grows with its text. iOS lifts it above the keyboard only if it cannot scroll.
+              scrollEnabled={false}
               value={text}
               onFocus={event => {
                 setFocused(true);

@@ -11,8 +11,8 @@ const OUTAGE = /^(08|25006|53|55P03|57)/;
 const isOutage = error =>
   !(error instanceof pg.DatabaseError) || OUTAGE.test(error.code);
 
-function rethrow(error) {
-  throw isOutage(error) ? unavailable('The database', error) : error;
+function reportOutage(error) {
+  throw unavailable('The database', error);
 }
 
 export function openPostgres(connectionString, log) {
@@ -48,25 +48,41 @@ export function openPostgres(connectionString, log) {
     return statementNames.get(text);
   }
 
+  // Never reused: after a failover, one may lead to what is now a standby.
+  const hasFailed = new WeakSet();
   const queryOn = client => (text, values) =>
     client
       .query({name: nameFor(text), text, values, rowMode: 'array'})
-      .catch(rethrow);
+      .catch(error => {
+        if (isOutage(error)) {
+          hasFailed.add(client);
+          reportOutage(error);
+        }
+        throw error;
+      });
 
-  async function transaction(work) {
-    const client = await pool.connect().catch(rethrow);
+  async function withClient(work) {
+    const client = await pool.connect().catch(reportOutage);
     try {
-      await client.query('begin').catch(rethrow);
-      const result = await work(queryOn(client));
-      await client.query('commit').catch(rethrow);
-      return result;
-    } catch (error) {
-      await client.query('rollback').catch(noteLostConnection);
-      throw error;
+      return await work(client);
     } finally {
-      client.release();
+      client.release(hasFailed.has(client));
     }
   }
+
+  const transaction = work =>
+    withClient(async client => {
+      const query = queryOn(client);
+      try {
+        await query('begin');
+        const result = await work(query);
+        await query('commit');
+        return result;
+      } catch (error) {
+        await client.query('rollback').catch(noteLostConnection);
+        throw error;
+      }
+    });
 
   // Waiting queries then fail, and later ones start on new connections.
   const dropConnections = () =>
@@ -98,7 +114,8 @@ export function openPostgres(connectionString, log) {
   }
 
   return {
-    query: queryOn(pool),
+    query: (text, values) =>
+      withClient(client => queryOn(client)(text, values)),
     transaction,
     withMigrationClient,
     listen,

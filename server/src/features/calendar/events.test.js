@@ -1,9 +1,15 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {horseWithCalendar, occurrencePath} from '../../../testing/calendar.js';
+import {
+  FARRIER,
+  horseWithCalendar,
+  occurrencePath,
+} from '../../../testing/calendar.js';
 import {assertRefused} from '../../../testing/expect.js';
 import {startTestServer} from '../../../testing/server.js';
+import {CALENDAR_LIMITS} from '../../rules.js';
 import {addCoachEvents} from './events.js';
+import {loadEventsById, saveEvents} from './store.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -192,4 +198,60 @@ test('the Coach’s plan becomes training events', async () => {
   );
   const [{kind, createdBy}] = await horse.list();
   assert.deepEqual([kind, createdBy], ['training', 'coachAi']);
+});
+
+test('a full calendar refuses one more event, for every horse of the visit', async () => {
+  const {owner, horses} = await yard('Bracken');
+  const [full, other] = horses;
+  const past = {
+    title: 'Hack',
+    startAt: '2020-05-01T09:00:00.000Z',
+    durationMin: 30,
+  };
+  await server.db.transaction(db =>
+    addCoachEvents(
+      db,
+      owner.id,
+      full.id,
+      Array(CALENDAR_LIMITS.eventsPerHorse - 1).fill(past),
+    ),
+  );
+  const last = await full.add();
+  await assertRefused(
+    owner.request('POST', other.path, {...FARRIER, withHorseIds: [full.id]}),
+    409,
+    {message: /holds 5,000 events/},
+  );
+  assert.deepEqual(await other.agenda(), []);
+
+  await owner.patch(`/events/${last.id}`, {title: 'Trim'});
+  await owner.delete(`/events/${last.id}`);
+  await full.add();
+});
+
+test('a series with 1,000 records takes no more, and can still undo one', async () => {
+  const {owner, horse, mark} = await yard();
+  const {id} = await horse.add({repeatWeeks: 1, timeZone: 'UTC'});
+  const week = number => ({
+    id,
+    scheduledAt: new Date(
+      Date.parse(FARRIER.startAt) + number * 7 * 864e5,
+    ).toISOString(),
+  });
+  const limit = CALENDAR_LIMITS.exceptionsPerEvent;
+  const [event] = await loadEventsById(server.db, [id]);
+  const exceptions = Array.from({length: limit - 1}, (_, number) => ({
+    scheduledAt: week(number).scheduledAt,
+    skipped: true,
+  }));
+  await saveEvents(server.db, [{...event, exceptions}]);
+
+  await mark(week(limit - 1), {skipped: true});
+  await assertRefused(
+    owner.request('PATCH', occurrencePath(week(limit)), {skipped: true}),
+    409,
+    {message: /all the records it can/},
+  );
+  await mark(week(0), {skipped: false});
+  await mark(week(limit), {skipped: true});
 });

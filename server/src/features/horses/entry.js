@@ -4,7 +4,11 @@ import {raw, sql} from '../../db/sql.js';
 import {invalid} from '../../errors.js';
 import {PARENT_ROLES, suitsRole} from '../../rules.js';
 import {findEntry, insertEntry, updateEntry} from '../pedigree/entries.js';
-import {checkLineThrough, settleOffspring} from '../pedigree/links.js';
+import {
+  checkLineThrough,
+  lockParentage,
+  settleOffspring,
+} from '../pedigree/links.js';
 
 const entryFields = ({
   name,
@@ -80,6 +84,7 @@ export async function applyToEntry(db, before, changes) {
     horse.pedigreeId === before.pedigreeId ||
     (!horse.pedigreeId && !before.baseEntry);
   if (!keepsEntry) {
+    await lockParentage(db);
     const entryId = await chooseEntry(db, before.ownerId, horse, before);
     await moveOffspring(db, before, entryId);
     return entryId;
@@ -90,7 +95,8 @@ export async function applyToEntry(db, before, changes) {
     await updateEntry(
       db,
       await findEntry(db, before.pedigreeId),
-      entryFields(horse),
+      // Only the parents that were sent: another account may just have ended a link.
+      {...entryFields(horse), sireId: changes.sireId, damId: changes.damId},
     );
   }
   return before.pedigreeId;

@@ -1,15 +1,13 @@
-import {columnsAndValues, lock, sql, updateRow} from '../../db/sql.js';
+import {columnsAndValues, sql, updateRow} from '../../db/sql.js';
 import {invalid, overLimit} from '../../errors.js';
 import {MAX_HORSES, foldForSearch} from '../../rules.js';
 import {attachPicture, mediaUrl} from '../media/photos.js';
-import {releaseEntry} from '../pedigree/entries.js';
+import {lockRecordsOf, releaseEntry} from '../pedigree/entries.js';
 import {lockParentage} from '../pedigree/links.js';
 import {applyToEntry, chooseEntry} from './entry.js';
 import {requireOwnHorse} from './read.js';
 
 const CENTRE = 0.5;
-
-const lockHorsesOf = (db, ownerId) => lock(db, `horses of ${ownerId}`);
 
 const searchNameOf = ({name, registeredName}) =>
   foldForSearch(`${name} ${registeredName ?? ''}`);
@@ -32,7 +30,7 @@ async function columnsFor(db, ownerId, fields, before = {}) {
 }
 
 export async function createHorse(db, ownerId, fields) {
-  await lockHorsesOf(db, ownerId);
+  await lockRecordsOf(db, ownerId);
   const {count, position} = await db.one(sql`
     select count(*)::int, coalesce(max(position), 0) + 1 as position
     from horses where owner_id = ${ownerId}`);
@@ -55,7 +53,7 @@ export async function createHorse(db, ownerId, fields) {
 }
 
 export async function updateHorse(db, ownerId, id, changes) {
-  await lockParentage(db);
+  await lockRecordsOf(db, ownerId);
   const before = await requireOwnHorse(db, ownerId, id);
   const pedigreeId = await applyToEntry(db, before, changes);
   await updateRow(db, 'horses', id, {
@@ -89,15 +87,16 @@ export async function followEntry(db, entryId, {name, sex, breed, birthYear}) {
 
 /** Its events, tags and threads go by their own foreign keys. */
 export async function deleteHorse(db, ownerId, id) {
-  await lockParentage(db);
+  await lockRecordsOf(db, ownerId);
   const {pedigreeId} = await requireOwnHorse(db, ownerId, id);
+  await lockParentage(db);
   await db.run(sql`delete from horses where id = ${id}`);
   await releaseEntry(db, pedigreeId);
 }
 
 /** Horses that are left out, such as one just added on another phone, follow the rest. */
 export async function reorderHorses(db, ownerId, horseIds) {
-  await lockHorsesOf(db, ownerId);
+  await lockRecordsOf(db, ownerId);
   const horses = await db.all(
     sql`select id from horses where owner_id = ${ownerId} order by position, id`,
   );

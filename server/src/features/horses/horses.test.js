@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
+import {onPostgres} from '../../../testing/database.js';
 import {assertRefused} from '../../../testing/expect.js';
 import {jpeg} from '../../../testing/pictures.js';
 import {startTestServer} from '../../../testing/server.js';
 import {importText} from '../../../testing/studbook.js';
 import {sql} from '../../db/sql.js';
+import {lockParentage} from '../pedigree/links.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -109,6 +111,25 @@ test('a photo keeps its focus until another replaces it', async () => {
   await assertRefused(owner.request('GET', first.url), 404);
   assert.equal(await photoAfter({photoUrl: null}), null);
 });
+
+test(
+  'an ordinary edit does not wait for changes to parentage',
+  {skip: !onPostgres && 'the embedded database has one connection'},
+  async () => {
+    const owner = await server.signUp();
+    const dam = await addHorse(owner, 'Clover');
+    const facts = {sex: 'mare', birthYear: 2017, damId: dam.pedigreeId};
+    const horse = await addHorse(owner, 'Juniper', facts);
+    await server.db.transaction(async db => {
+      await lockParentage(db);
+      // The editor sends every field, changed or not.
+      await owner.patch(`/horses/${horse.id}`, {...facts, name: 'June'});
+      await owner.patch(`/pedigree/${dam.pedigreeId}`, {breed: 'Fell'});
+    });
+    const tree = await owner.get(`/pedigree/${horse.pedigreeId}`);
+    assert.deepEqual([tree.name, tree.dam.breed], ['June', 'Fell']);
+  },
+);
 
 test('private fields reach only the owner, who alone may edit', async () => {
   const [owner, follower, stranger] = await Promise.all(

@@ -1,10 +1,13 @@
 // Writing users' entries: those they type, and those that mirror their horses.
 import {columnsAndValues, lock, sql, updateRow} from '../../db/sql.js';
-import {overLimit} from '../../errors.js';
+import {found, overLimit} from '../../errors.js';
 import {MAX_TYPED_ENTRIES, foldForSearch} from '../../rules.js';
 import {checkParents, lockParentage, settleOffspring} from './links.js';
 
 const LINK_FACTS = ['sex', 'birthYear', 'sireId', 'damId'];
+
+/** One account's writes to its horses and entries take turns. Take it before `lockParentage`. */
+export const lockRecordsOf = (db, userId) => lock(db, `records of ${userId}`);
 
 export const findEntry = (db, id) =>
   db.one(sql`
@@ -29,7 +32,7 @@ export async function insertEntry(db, creatorId, fields) {
 }
 
 export async function typeEntry(db, creatorId, fields) {
-  await lock(db, `typed entries of ${creatorId}`);
+  await lockRecordsOf(db, creatorId);
   const {typed} = await db.one(sql`
     select (select count(*)::int from pedigree_entries where creator_id = ${creatorId})
       - (select count(*)::int from horses h join pedigree_entries e on e.id = h.pedigree_id
@@ -45,28 +48,38 @@ export async function typeEntry(db, creatorId, fields) {
   return insertEntry(db, creatorId, fields);
 }
 
-/** `before` is the entry as read under `lockParentage`. */
-export async function updateEntry(db, before, changes) {
-  const changed = LINK_FACTS.filter(
-    fact => changes[fact] !== undefined && changes[fact] !== before[fact],
+const changedLinkFacts = (entry, changes) =>
+  LINK_FACTS.filter(
+    fact => changes[fact] !== undefined && changes[fact] !== entry[fact],
   );
-  const entry = {
-    ...before,
-    ...Object.fromEntries(changed.map(fact => [fact, changes[fact]])),
-  };
-  if (changed.length > 0) {
-    await checkParents(db, before.creatorId, entry, before);
-  }
-  if (changed.includes('sex') || changed.includes('birthYear')) {
+
+async function updateLinkFacts(db, id, changes) {
+  await lockParentage(db);
+  const before = found(await findEntry(db, id), 'pedigree');
+  const changed = Object.fromEntries(
+    changedLinkFacts(before, changes).map(fact => [fact, changes[fact]]),
+  );
+  const entry = {...before, ...changed};
+  await checkParents(db, before.creatorId, entry, before);
+  if ('sex' in changed || 'birthYear' in changed) {
     await settleOffspring(db, before.creatorId, entry);
   }
-  await updateRow(db, 'pedigree_entries', before.id, {
-    ...changes,
-    searchName: changes.name && foldForSearch(changes.name),
-  });
-  if (changed.length > 0) {
-    await sweep(db, [before.sireId, before.damId]);
+  await updateRow(db, 'pedigree_entries', id, changed);
+  await sweep(db, [before.sireId, before.damId]);
+}
+
+/** Only a new sex, year or parent waits for other accounts. The caller holds `lockRecordsOf`. */
+export async function updateEntry(db, entry, changes) {
+  if (changedLinkFacts(entry, changes).length > 0) {
+    await updateLinkFacts(db, entry.id, changes);
   }
+  const {name, breed, country} = changes;
+  await updateRow(db, 'pedigree_entries', entry.id, {
+    name,
+    breed,
+    country,
+    searchName: name && foldForSearch(name),
+  });
 }
 
 /** Deletes those of these released entries that have no offspring, and so on upwards. */

@@ -1,15 +1,15 @@
-import {conflict, forbidden} from '../../errors.js';
+import {conflict, forbidden, found} from '../../errors.js';
 import {pageOf} from '../../http/paging.js';
 import {entryChangesSchema, newEntrySchema} from '../../rules.js';
 import {followEntry} from '../horses/horses.js';
 import {
   findEntry,
+  lockRecordsOf,
   releaseEntriesOf,
   releaseEntry,
   typeEntry,
   updateEntry,
 } from './entries.js';
-import {lockParentage} from './links.js';
 import {loadEntries, loadPedigree, requireVisibleEntry} from './pedigrees.js';
 import {entrySchema, pedigreeSchema} from './schemas.js';
 import {entrySearchQuery, searchEntries} from './search.js';
@@ -18,9 +18,9 @@ const loadEntry = async (db, viewerId, id) =>
   (await loadEntries(db, viewerId, [id]))[0];
 
 async function requireOwnEntry(db, viewerId, id) {
-  await lockParentage(db);
+  await lockRecordsOf(db, viewerId);
   await requireVisibleEntry(db, viewerId, id);
-  const entry = await findEntry(db, id);
+  const entry = found(await findEntry(db, id), 'pedigree');
   if (entry.creatorId !== viewerId) {
     throw forbidden(
       entry.source === 'base'

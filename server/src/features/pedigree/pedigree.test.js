@@ -255,9 +255,12 @@ test('search forgives case, accents, apostrophes and one typo', async () => {
       'sadler wells',
       'xadlers w',
       'saddlers',
+      'wlels',
+      'bells',
     ],
     'Sóley frá Vík': ['soley fra', 'vik', 'sloey'],
-    'Northern Dancer': ['dancr'],
+    'Northern Dancer': ['dancr', 'dnacer', 'damcer'],
+    'Northern Dancers Girl': ['dnacers girl', 'dancres girl', 'dancersgirl'],
     Nea: ['nea'],
   })) {
     for (const spelling of spellings) {

@@ -7,6 +7,7 @@ import {loadEntries} from './pedigrees.js';
 
 const MAX_MATCHES = 200;
 const MIN_LENGTH_FOR_TYPOS = 4;
+const MIN_LENGTH_FOR_THIRDS = 8;
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz ';
 
 export const searchTextSchema = text(100, 'Type part of a name.').default('');
@@ -30,10 +31,12 @@ export const startsWith = (column, prefix) =>
 export const hasLaterWord = (column, prefix) =>
   sql`${column} like '% ' || ${prefix} || '%'`;
 
-/** Every spelling that one dropped, added, wrong or swapped letter turns into `typed`. */
-function corrections(typed) {
+/**
+ * Every spelling that one dropped, added, wrong or swapped letter turns into
+ * `typed`, where the right letter is one of `alphabet`.
+ */
+function corrections(typed, alphabet) {
   const letters = [...typed];
-  const alphabet = [...new Set(LETTERS + typed)];
   const spellings = letters.flatMap((letter, place) => {
     const head = letters.slice(0, place).join('');
     const [next = '', ...rest] = letters.slice(place + 1);
@@ -95,18 +98,46 @@ const matchesInLaterWord = (typed, isWanted) => sql`
 // Trigrams miss a typo in a short name; trying each correction in the index misses none.
 const matchesWithTypo = (typed, isWanted) => sql`
   select id, case when ${NAME} = spelling then 3 else 4 end as closeness
-  from unnest(${corrections(typed)}::text[]) spelling, lateral (
+  from unnest(${corrections(typed, [
+    ...new Set(LETTERS + typed),
+  ])}::text[]) spelling, lateral (
     select id, search_name from pedigree_entries e
     where ${startsWith(
       NAME,
       sql`spelling`,
     )} and ${isWanted} order by ${NAME} limit 50) e`;
 
-// For a typo in a later word. Longer text shares trigrams with too many names.
-const matchesAlike = (typed, isWanted) => sql`
-  select id, 6 - word_similarity(${typed}, ${NAME}) as closeness
-  from (select * from pedigree_entries e where ${typed} <% ${NAME} offset 0) e
-  where ${isWanted} limit ${MAX_MATCHES}`;
+/** Patterns of which a name with one typo fits at least one: the typo lies in the gap. */
+function withAThirdLeftOut(typed) {
+  const letters = [...typed];
+  const third = Math.ceil(letters.length / 3);
+  // The gaps overlap by a letter, for a swap.
+  return [0, third, 2 * third].map(start =>
+    [...letters.slice(0, start), '%', ...letters.slice(start + third + 1)].join(
+      '',
+    ),
+  );
+}
+
+// `_` is any letter. Long text has too many corrections to look each one up.
+function matchesWithLaterTypo(typed, isWanted) {
+  const spellings = corrections(typed, ['_']);
+  const probes =
+    typed.length < MIN_LENGTH_FOR_THIRDS ? spellings : withAThirdLeftOut(typed);
+  const fitsAny = ending =>
+    sql`${NAME} || ' ' like any(${spellings.map(
+      each => `% ${each}${ending}`,
+    )}::text[])`;
+  return sql`
+    select id, case when ${fitsAny(' %')} then 5 else 6 end as closeness
+    from unnest(${probes}::text[]) probe, lateral (
+      select id, search_name
+      from (select * from pedigree_entries e where ${hasLaterWord(
+        NAME,
+        sql`probe`,
+      )} offset 0) e
+      where ${fitsAny('%')} and ${isWanted} limit 50) e`;
+}
 
 async function rank(db, viewerId, matches) {
   const rows = await db.all(sql`
@@ -149,8 +180,8 @@ export async function searchEntries(
   if (ids.size <= end && allowsTypos) {
     await add(matchesWithTypo(typed, isWanted));
   }
-  if (ids.size === 0 && allowsTypos && typed.split(' ').length <= 2) {
-    await add(matchesAlike(typed, isWanted));
+  if (ids.size <= end && allowsTypos) {
+    await add(matchesWithLaterTypo(typed, isWanted));
   }
 
   const best = [...ids].slice(0, MAX_MATCHES);

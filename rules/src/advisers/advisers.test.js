@@ -95,6 +95,12 @@ test('signs of an emergency are caught as owners write them', () => {
     'He ate some yew',
     'The foal isn’t nursing',
     'He hasn’t passed any droppings',
+    'Emergency! Help',
+    'he is bleeding profusely',
+    'She refuses to get up',
+    'I think he fractured his pastern',
+    'Her temperature is 40.5°C',
+    'He’s cast in his stable',
   ]) {
     assert.ok(soundsUrgent(message), message);
   }
@@ -106,6 +112,7 @@ test('signs of an emergency are caught as owners write them', () => {
     'A bucolic hack',
     'She was broken in at four',
     'When is the tetanus booster due?',
+    'Her temperature is 37.8',
   ]) {
     assert.ok(!soundsUrgent(message), message);
   }
@@ -114,7 +121,7 @@ test('signs of an emergency are caught as owners write them', () => {
 test('prose loses advice to work fast, and keeps warnings against it', () => {
   assert.equal(
     withoutFastWork(
-      'Walk daily. Gallop on Sundays, but not far. Don’t canter yet.',
+      'Walk daily. Gallop on Sundays, but not far. Don’t canter yet. Don’t worry, jump her.',
     ),
     'Walk daily. Don’t canter yet.',
   );
@@ -122,11 +129,17 @@ test('prose loses advice to work fast, and keeps warnings against it', () => {
 
 test('prose loses a recommended name that the records lack', () => {
   const kept =
-    'I suggest Bold Harrier for Maple. A Welsh Cob stallion adds bone.\nAsk about Equine Viral Arteritis.';
+    'I suggest Bold Harrier for Maple. A Welsh Cob stallion adds bone.\nIt is the best match. Cover her in April. Ask about Equine Viral Arteritis.';
   for (const invented of [
     'Try **Pegasus** too.',
     'Phantom King is the best match.',
     'Consider "Bold Pretender".',
+    'Pegasus is the best stallion for her.',
+    'Pegasus would suit her well.',
+    '\n1. Pegasus - a good match.',
+    'You should breed to PEGASUS.',
+    'I recommend the Pegasus stallion.',
+    'Also look at Frankel.',
   ]) {
     assert.equal(
       withoutUnknownStallions(

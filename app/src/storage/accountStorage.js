@@ -10,7 +10,18 @@ const PART_LENGTH = 250000;
 const PART_MARK = '\u001f';
 const SPLIT_VALUE = /^parts:(\d+)$/;
 
+// Before Android 12, a call that names over 999 keys fails.
+const KEYS_A_CALL = 500;
+
 const inTurn = createTurns();
+
+const inBatches = (keys, call) =>
+  Promise.all(
+    Array.from({length: Math.ceil(keys.length / KEYS_A_CALL)}, (_, index) =>
+      call(keys.slice(index * KEYS_A_CALL, (index + 1) * KEYS_A_CALL)),
+    ),
+  );
+
 const partKey = (key, index) => `${key}${PART_MARK}${index}`;
 
 function split(text) {
@@ -82,7 +93,10 @@ const createArea = area => ({
       const keys = (await keysUnder(area + prefix)).filter(
         key => !key.includes(PART_MARK),
       );
-      const stored = await AsyncStorage.getMany(keys);
+      const stored = Object.assign(
+        {},
+        ...(await inBatches(keys, some => AsyncStorage.getMany(some))),
+      );
       const entries = await Promise.all(
         keys.map(async key => [
           key.slice(area.length),
@@ -93,7 +107,11 @@ const createArea = area => ({
     }),
   /** Removes each name that starts with `prefix`. */
   clear: (prefix = '') =>
-    inTurn(async () => AsyncStorage.removeMany(await keysUnder(area + prefix))),
+    inTurn(async () =>
+      inBatches(await keysUnder(area + prefix), some =>
+        AsyncStorage.removeMany(some),
+      ),
+    ),
 });
 
 /**

@@ -34,6 +34,18 @@ describe('account storage', () => {
     expect(storedValues.size).toBe(0);
   });
 
+  test('lists and clears more values than Android takes in one call', async () => {
+    await Promise.all(
+      Array.from({length: 1001}, (_, index) =>
+        cache.set(`horse:${index}`, index),
+      ),
+    );
+    expect(await cache.entries()).toHaveLength(1001);
+
+    await cache.clear();
+    expect(storedValues.size).toBe(0);
+  });
+
   test('finds a kept file by name after the app’s folder has moved', async () => {
     const name = await accountStorage(user).files.keep(
       await photoOnPhone(),

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {handleSchema} from '../accounts/index.js';
+import {parsePrice, priceToDecimal} from './money.js';
 
 export const PACK_SIZES = [5, 10, 20];
 
@@ -9,13 +10,13 @@ const packSize = z.literal(PACK_SIZES, {
   error: 'A pack holds 5, 10 or 20 credits.',
 });
 
-export const currencySchema = z
+const currencySchema = z
   .string({error: UNKNOWN_CURRENCY})
   .trim()
   .toUpperCase()
   .regex(/^[A-Z]{3}$/, UNKNOWN_CURRENCY);
 
-export const priceMinorSchema = z
+const priceMinorSchema = z
   .int({error: 'Give a price in whole minor units, such as 4550 for 45.50.'})
   .min(1, 'A price must be more than zero.')
   .max(2_000_000_000, 'This price is too high.');
@@ -36,6 +37,26 @@ export const packPricesSchema = z.object({
     )
     .describe('A pack that is left out is not on sale'),
 });
+
+/** From prices as typed, one for each of PACK_SIZES, to `packPricesSchema`. A blank is not on sale. */
+export const typedPricesSchema = z
+  .object({currency: currencySchema, prices: z.array(z.string().trim())})
+  .transform(({currency, prices}, context) => ({
+    currency,
+    packs: PACK_SIZES.flatMap((credits, index) => {
+      if (!prices[index]) {
+        return [];
+      }
+      const priceMinor = parsePrice(prices[index], currency);
+      const message = Number.isNaN(priceMinor)
+        ? `Enter a price such as ${priceToDecimal(4500, currency)}.`
+        : priceMinorSchema.safeParse(priceMinor).error?.issues[0].message;
+      if (message) {
+        context.addIssue({code: 'custom', path: ['prices', index], message});
+      }
+      return {credits, priceMinor};
+    }),
+  }));
 
 export const newPurchaseSchema = z.object({credits: packSize});
 

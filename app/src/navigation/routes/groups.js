@@ -1,1 +1,19 @@
-export const groupsRoutes = [];
+import {MODAL} from '../options';
+
+export const groupsRoutes = [
+  {
+    name: 'Groups',
+    getComponent: () =>
+      require('../../screens/groups/GroupsScreen').GroupsScreen,
+  },
+  {
+    name: 'Group',
+    getComponent: () => require('../../screens/groups/GroupScreen').GroupScreen,
+  },
+  {
+    name: 'GroupEditor',
+    getComponent: () =>
+      require('../../screens/groups/GroupEditorScreen').GroupEditorScreen,
+    options: MODAL,
+  },
+];

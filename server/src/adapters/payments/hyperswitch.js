@@ -33,7 +33,8 @@ const linkedPaymentSchema = paymentSchema.extend({
 function toPayment(payment) {
   return {
     outcome: OUTCOMES[payment.status] ?? 'processing',
-    priceMinor: payment.amount_received ?? payment.amount,
+    // A surcharge can make what was received more than the amount.
+    priceMinor: Math.min(payment.amount, payment.amount_received ?? Infinity),
     currency: payment.currency,
     checkoutUrl: payment.payment_link?.link ?? null,
   };

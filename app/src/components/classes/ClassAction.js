@@ -1,0 +1,87 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '..';
+import {
+  useCancelClass,
+  useCancelRegistration,
+  useRegister,
+} from '../../hooks/classes/useClassActions';
+import {spacing} from '../../theme';
+import {standingOf} from './standing';
+
+/** The one thing that the viewer can do about a class that lies ahead. */
+export const ClassAction = ({lesson, isOwn}) => {
+  const Action = isOwn ? CancelClass : RIDER_ACTIONS[standingOf(lesson).state];
+  return (
+    <View style={styles.dock}>
+      <Action lesson={lesson} />
+    </View>
+  );
+};
+
+const Register = ({lesson}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const register = useRegister(lesson);
+  const {trainerId, priceCredits: needed} = lesson;
+
+  return lesson.balance < needed ? (
+    <Button
+      title={t('classes.register.buy')}
+      onPress={() => navigation.push('Wallet', {trainerId, needed})}
+    />
+  ) : (
+    <Button
+      title={t(
+        lesson.following
+          ? 'classes.register.action'
+          : 'classes.register.follow',
+      )}
+      loading={register.isPending}
+      onPress={() => register.mutate()}
+    />
+  );
+};
+
+const Full = () => {
+  const {t} = useTranslation();
+  return <Button disabled variant="black" title={t('classes.states.full')} />;
+};
+
+const CancelRegistration = ({lesson}) => {
+  const {t} = useTranslation();
+  const {start, isPending} = useCancelRegistration(lesson);
+  return (
+    <Button
+      variant="danger"
+      title={t('classes.cancel.action')}
+      loading={isPending}
+      onPress={start}
+    />
+  );
+};
+
+const CancelClass = ({lesson}) => {
+  const {t} = useTranslation();
+  const {start, isPending} = useCancelClass(lesson);
+  return (
+    <Button
+      variant="danger"
+      title={t('classes.callOff.action')}
+      loading={isPending}
+      onPress={start}
+    />
+  );
+};
+
+const RIDER_ACTIONS = {
+  open: Register,
+  full: Full,
+  registered: CancelRegistration,
+  attended: CancelRegistration,
+};
+
+const styles = StyleSheet.create({
+  dock: {paddingHorizontal: spacing.gutter},
+});

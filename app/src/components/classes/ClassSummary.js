@@ -1,0 +1,147 @@
+import {isRefundable, refundDeadline} from '@equestrian/rules';
+import {useNavigation} from '@react-navigation/native';
+import {addMinutes} from 'date-fns/addMinutes';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Wallet from 'lucide-react-native/icons/wallet';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  Avatar,
+  Badge,
+  Banner,
+  Card,
+  DarkPanel,
+  Figure,
+  ListRow,
+  OfflineBanner,
+  Text,
+} from '..';
+import {
+  formatDay,
+  formatDayAndTime,
+  formatNumber,
+  formatTime,
+} from '../../i18n';
+import {spacing} from '../../theme';
+import {creditsText, creditsUnit} from '../credits/wording';
+import {personLine} from '../profile/personLine';
+import {isAhead, standingOf} from './standing';
+
+export const ClassSummary = ({lesson, isOwn}) => {
+  const {t} = useTranslation();
+  const {state, tone} = standingOf(lesson);
+  const {priceCredits} = lesson;
+
+  return (
+    <View style={styles.summary}>
+      <OfflineBanner />
+      <DarkPanel style={styles.panel}>
+        {state !== 'open' && (
+          <Badge
+            title={t(`classes.states.${state}`)}
+            tone={tone}
+            style={styles.badge}
+          />
+        )}
+        <Text role="heading" variant="name">
+          {lesson.title}
+        </Text>
+        <View style={styles.figures}>
+          <Figure
+            label={t('classes.detail.seatsLeft')}
+            value={formatNumber(lesson.seatsLeft)}
+            unit={t('classes.detail.ofCapacity', {
+              capacity: formatNumber(lesson.capacity),
+            })}
+            style={styles.figure}
+          />
+          <Figure
+            label={t('classes.detail.price')}
+            value={
+              priceCredits > 0 ? formatNumber(priceCredits) : t('classes.free')
+            }
+            unit={priceCredits > 0 && creditsUnit(priceCredits)}
+            style={styles.figure}
+          />
+        </View>
+      </DarkPanel>
+      <Ending lesson={lesson} isOwn={isOwn} />
+      <Facts lesson={lesson} isOwn={isOwn} />
+    </View>
+  );
+};
+
+const Ending = ({lesson: {status, registration}, isOwn}) => {
+  const {t} = useTranslation();
+  if (status === 'past') {
+    return <Banner tone="muted" message={t('classes.detail.past')} />;
+  }
+  return (
+    status === 'cancelled' && (
+      <Banner
+        tone="danger"
+        title={t(
+          isOwn ? 'classes.detail.cancelledOwn' : 'classes.detail.cancelled',
+        )}
+        message={
+          registration?.refunded &&
+          t('classes.detail.refunded', {count: registration.creditsPaid})
+        }
+      />
+    )
+  );
+};
+
+const Facts = ({lesson, isOwn}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {startAt, trainer, trainerId} = lesson;
+  const refundRule = isRefundable(lesson)
+    ? t('classes.detail.refundRule', {
+        deadline: formatDayAndTime(refundDeadline(lesson)),
+      })
+    : t('classes.detail.noRefund');
+
+  return (
+    <Card flush>
+      <ListRow
+        icon={Clock}
+        title={formatDay(startAt)}
+        subtitle={t('calendar.sheet.hours', {
+          start: formatTime(startAt),
+          end: formatTime(addMinutes(startAt, lesson.durationMin)),
+        })}
+      />
+      <ListRow divided icon={MapPin} title={lesson.location} />
+      {!isOwn && (
+        <ListRow
+          divided
+          leading={<Avatar person={trainer} size={20} />}
+          title={trainer.displayName}
+          subtitle={personLine(trainer)}
+          onPress={() => navigation.push('Profile', {userId: trainerId})}
+        />
+      )}
+      {!isOwn && lesson.priceCredits > 0 && (
+        <ListRow
+          divided
+          icon={Wallet}
+          title={t('classes.detail.balance', {
+            credits: creditsText(lesson.balance),
+          })}
+          subtitle={isAhead(lesson) && refundRule}
+          onPress={() => navigation.push('Wallet', {trainerId})}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: {gap: spacing.md},
+  panel: {gap: spacing.md},
+  badge: {alignSelf: 'flex-start'},
+  figures: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
+  figure: {flexGrow: 1},
+});

@@ -1,0 +1,17 @@
+const TONES = {
+  registered: 'success',
+  attended: 'success',
+  cancelled: 'danger',
+  full: 'warning',
+};
+
+/** The one word for a class, for this viewer: their own seat, or else its status. */
+export function standingOf({registration, status}) {
+  const state =
+    registration && registration.status !== 'cancelled'
+      ? registration.status
+      : status;
+  return {state, tone: TONES[state] ?? 'muted'};
+}
+
+export const isAhead = ({status}) => status === 'open' || status === 'full';

@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {DarkPanel, Figure, Text} from '..';
+import {formatNumber} from '../../i18n';
+import {spacing} from '../../theme';
+import {creditsText, creditsUnit, nameOf} from './wording';
+
+// With less room than this, the balance goes beneath.
+const MIN_NAME_WIDTH = 130;
+
+export const BalanceBanner = ({wallet: {trainer, balance}, onPress}) => {
+  const {t} = useTranslation();
+  const flexBasis = MIN_NAME_WIDTH * useWindowDimensions().fontScale;
+  const target = onPress && {
+    onPress,
+    label: `${nameOf(trainer)}, ${creditsText(balance)}`,
+  };
+  return (
+    <DarkPanel style={styles.panel} {...target}>
+      <View style={[styles.name, {flexBasis}]}>
+        <Text variant="overline" tone="muted">
+          {t('credits.wallets.creditsWith')}
+        </Text>
+        <Text variant="cardTitle" numberOfLines={2}>
+          {nameOf(trainer)}
+        </Text>
+      </View>
+      <Figure value={formatNumber(balance)} unit={creditsUnit(balance)} />
+    </DarkPanel>
+  );
+};
+
+const styles = StyleSheet.create({
+  panel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  name: {flexGrow: 1, flexShrink: 1, gap: 2},
+});

@@ -1,0 +1,64 @@
+import {PACK_SIZES} from '@equestrian/rules';
+import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  Banner,
+  Button,
+  FieldFrame,
+  HandleField,
+  Segments,
+  Text,
+  useToast,
+} from '..';
+import {useSaleForm} from '../../hooks/credits/useSelling';
+import {errorMessage} from '../../i18n';
+import {SheetFrame} from '../overlays/SheetFrame';
+import {creditsText} from './wording';
+
+const SIZES = PACK_SIZES.map(value => ({value, label: String(value)}));
+
+export const SaleSheet = ({answer, sheet}) => {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const {control, submit, isSubmitting, formError} = useSaleForm(sale => {
+    answer(sale);
+    toast.show(
+      t('credits.sales.done', {
+        credits: creditsText(sale.delta),
+        name: sale.buyer.displayName,
+      }),
+    );
+  });
+  const {field: size} = useController({control, name: 'credits'});
+
+  return (
+    <SheetFrame
+      {...sheet}
+      title={t('credits.sales.record')}
+      footer={
+        <>
+          {formError && (
+            <Banner tone="danger" message={errorMessage(formError)} />
+          )}
+          <Button
+            title={t('credits.sales.confirm', {
+              credits: creditsText(size.value),
+            })}
+            loading={isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }>
+      <Text tone="muted">{t('credits.sales.note')}</Text>
+      <HandleField control={control} label={t('credits.sales.handle')} />
+      <FieldFrame label={t('credits.sales.pack')}>
+        <Segments
+          label={t('credits.sales.pack')}
+          options={SIZES}
+          value={size.value}
+          onChange={size.onChange}
+        />
+      </FieldFrame>
+    </SheetFrame>
+  );
+};

@@ -1,0 +1,62 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import {useTranslation} from 'react-i18next';
+import {Badge, Button, FloatingButton} from '..';
+import {useMembers, useRemoveMember} from '../../hooks/groups/useGroups';
+import {showDialog} from '../overlays/store';
+import {PeopleList} from '../profile/PeopleList';
+import {PersonRow} from '../profile/PersonRow';
+import {InviteSheet} from './InviteSheet';
+
+export const GroupMembers = ({group, header, onRefresh}) => {
+  const {t} = useTranslation();
+  const members = useMembers(group.id);
+  const isAdmin = group.role === 'admin';
+
+  const renderMember = ({item}) => (
+    <PersonRow
+      person={item}
+      action={
+        item.role === 'admin' ? (
+          <Badge tone="brand" title={t('groups.admin')} />
+        ) : (
+          isAdmin && <RemoveButton key={item.id} member={item} />
+        )
+      }
+    />
+  );
+
+  return (
+    <>
+      <PeopleList
+        query={members}
+        renderItem={renderMember}
+        header={header}
+        floatingButton={isAdmin}
+        onRefresh={() => Promise.all([onRefresh(), members.refetch()])}
+      />
+      {isAdmin && (
+        <FloatingButton
+          icon={UserPlus}
+          title={t('groups.invite.title')}
+          onPress={() => showDialog(InviteSheet, {groupId: group.id})}
+        />
+      )}
+    </>
+  );
+};
+
+const RemoveButton = ({member}) => {
+  const {t} = useTranslation();
+  const {start, isPending} = useRemoveMember(member);
+  return (
+    <Button
+      small
+      variant="plain"
+      tone="danger"
+      title={t('common.remove')}
+      label={t('groups.remove.label', {name: member.displayName})}
+      loading={isPending}
+      onPress={start}
+    />
+  );
+};

@@ -1,0 +1,7 @@
+export const classKeys = {
+  all: ['classes'],
+  list: when => ['classes', 'list', when],
+  byTrainer: trainerId => ['classes', 'trainer', trainerId],
+  one: classId => ['classes', 'one', classId],
+  registrations: classId => ['classes', 'registrations', classId],
+};

@@ -1,0 +1,108 @@
+import {isRefundable} from '@equestrian/rules';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import {api} from '../../api';
+import {useConfirm, useToast} from '../../components';
+import {refreshClassesAndCredits} from '../credits/keys';
+import {authorFollowed} from '../feed/postCache';
+import {userKeys} from '../profile/keys';
+
+/** Never optimistic: it is pending until the screen shows what the server holds. */
+function useClassWrite(options) {
+  const queryClient = useQueryClient();
+  const toast = useToast();
+  return useMutation({
+    onError: error => toast.error(error),
+    // A refusal means that the class has changed, and a lost answer that it may have.
+    onSettled: (_result, error) => {
+      const refreshed = refreshClassesAndCredits(queryClient);
+      return error ? undefined : refreshed;
+    },
+    ...options,
+  });
+}
+
+export function useRegister({id, trainerId, following}) {
+  const {t} = useTranslation();
+  const queryClient = useQueryClient();
+  const toast = useToast();
+  return useClassWrite({
+    mutationFn: async () => {
+      if (!following) {
+        await api.put(`/users/${trainerId}/follow`);
+        authorFollowed(queryClient);
+        queryClient.invalidateQueries({queryKey: userKeys.all});
+      }
+      return api.post(`/classes/${id}/register`);
+    },
+    onSuccess: () => toast.show(t('classes.register.done')),
+  });
+}
+
+/** `start` says whether the credits will come back, asks, then cancels. */
+export function useCancelRegistration(lesson) {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const count = lesson.registration.creditsPaid;
+  const {mutate, isPending} = useClassWrite({
+    mutationFn: () => api.delete(`/classes/${lesson.id}/register`),
+    onSuccess: ({refunded}) => {
+      const paidOutcome = refunded ? 'doneRefund' : 'doneLate';
+      toast.show(
+        t(`classes.cancel.${count > 0 ? paidOutcome : 'done'}`, {
+          credits: t('credits.count', {count}),
+        }),
+      );
+    },
+  });
+
+  const start = async () => {
+    const paidOutcome = isRefundable(lesson) ? 'refund' : 'late';
+    const outcome = count > 0 ? paidOutcome : 'free';
+    const confirmed = await confirm({
+      title: t('classes.cancel.question'),
+      message: t(`classes.cancel.${outcome}`, {count}),
+      confirmLabel: t(
+        outcome === 'late'
+          ? 'classes.cancel.confirmLate'
+          : 'classes.cancel.confirm',
+      ),
+      cancelLabel: t('classes.cancel.keep'),
+      destructive: true,
+    });
+    if (confirmed) {
+      mutate();
+    }
+  };
+  return {start, isPending};
+}
+
+/** `start` asks, then cancels the trainer's own class. */
+export function useCancelClass({id}) {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const {mutate, isPending} = useClassWrite({
+    mutationFn: () => api.post(`/classes/${id}/cancel`),
+  });
+
+  const start = async () => {
+    const confirmed = await confirm({
+      title: t('classes.callOff.question'),
+      message: t('classes.callOff.message'),
+      confirmLabel: t('classes.callOff.confirm'),
+      cancelLabel: t('classes.callOff.keep'),
+      destructive: true,
+    });
+    if (confirmed) {
+      mutate();
+    }
+  };
+  return {start, isPending};
+}
+
+export const useMarkAttendance = ({id, classId}) =>
+  useClassWrite({
+    mutationFn: attended =>
+      api.patch(`/classes/${classId}/registrations/${id}`, {attended}),
+  });

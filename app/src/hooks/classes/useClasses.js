@@ -1,0 +1,31 @@
+// Other people take seats, so nothing here counts as fresh.
+import {useQuery} from '@tanstack/react-query';
+import {api} from '../../api';
+import {usePagedQuery} from '../usePagedQuery';
+import {classKeys} from './keys';
+
+/** Your own list, `upcoming` or `past`; or with `trainerId`, that trainer's upcoming classes. */
+export const useClasses = ({when, trainerId}) =>
+  usePagedQuery({
+    ...(trainerId
+      ? {
+          queryKey: classKeys.byTrainer(trainerId),
+          path: `/users/${trainerId}/classes`,
+        }
+      : {queryKey: classKeys.list(when), path: '/classes', params: {when}}),
+    staleTime: 0,
+  });
+
+export const useClass = classId =>
+  useQuery({
+    queryKey: classKeys.one(classId),
+    queryFn: ({signal}) => api.get(`/classes/${classId}`, {signal}),
+    staleTime: 0,
+  });
+
+export const useRegistrations = classId =>
+  usePagedQuery({
+    queryKey: classKeys.registrations(classId),
+    path: `/classes/${classId}/registrations`,
+    staleTime: 0,
+  });

@@ -1,0 +1,18 @@
+import {classKeys} from '../classes/keys';
+
+export const creditKeys = {
+  all: ['credits'],
+  wallets: ['credits', 'wallets'],
+  wallet: trainerId => ['credits', 'wallet', trainerId],
+  packs: ['credits', 'packs'],
+  sales: ['credits', 'sales'],
+  purchase: purchaseId => ['purchases', purchaseId],
+};
+
+/** Classes show a balance and wallets show classes, so they change together. */
+export const refreshClassesAndCredits = queryClient =>
+  Promise.all(
+    [classKeys.all, creditKeys.all].map(queryKey =>
+      queryClient.invalidateQueries({queryKey}),
+    ),
+  );

@@ -1,0 +1,58 @@
+import {
+  PACK_SIZES,
+  newSaleSchema,
+  priceToDecimal,
+  typedPricesSchema,
+} from '@equestrian/rules';
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {getCurrencies} from 'react-native-localize';
+import {api} from '../../api';
+import {useApiForm} from '../useApiForm';
+import {usePagedQuery} from '../usePagedQuery';
+import {creditKeys} from './keys';
+
+export const useOwnPacks = () =>
+  useQuery({
+    queryKey: creditKeys.packs,
+    queryFn: ({signal}) => api.get('/credit-packs', {signal}),
+  });
+
+export const useSales = () =>
+  usePagedQuery({
+    queryKey: creditKeys.sales,
+    path: '/credit-sales',
+    staleTime: 0,
+  });
+
+export function usePricesForm({currency, packs}, onSaved) {
+  const queryClient = useQueryClient();
+  const typed = size => {
+    const pack = packs.find(({credits}) => credits === size);
+    return pack ? priceToDecimal(pack.priceMinor, currency) : '';
+  };
+  return useApiForm({
+    schema: typedPricesSchema,
+    defaultValues: {
+      currency: currency ?? getCurrencies()[0] ?? '',
+      prices: PACK_SIZES.map(typed),
+    },
+    send: values => api.put('/credit-packs', values),
+    onSuccess: saved => {
+      queryClient.setQueryData(creditKeys.packs, saved);
+      onSaved();
+    },
+  });
+}
+
+export function useSaleForm(onRecorded) {
+  const queryClient = useQueryClient();
+  return useApiForm({
+    schema: newSaleSchema,
+    defaultValues: {handle: '', credits: PACK_SIZES[0]},
+    send: (values, options) => api.post('/credit-sales', values, options),
+    onSuccess: sale => {
+      queryClient.invalidateQueries({queryKey: creditKeys.sales});
+      onRecorded(sale);
+    },
+  });
+}

@@ -1,0 +1,45 @@
+import {useTranslation} from 'react-i18next';
+import {
+  QueryState,
+  Screen,
+  ScreenHeader,
+  ScrollArea,
+  usePullToRefresh,
+} from '../../components';
+import {isGone} from '../../components/ErrorState';
+import {ClassAction} from '../../components/classes/ClassAction';
+import {ClassSummary} from '../../components/classes/ClassSummary';
+import {Registrants} from '../../components/classes/Registrants';
+import {isAhead} from '../../components/classes/standing';
+import {useSession} from '../../contexts/SessionContext';
+import {useClass} from '../../hooks/classes/useClasses';
+
+export const ClassScreen = ({route}) => {
+  const {t} = useTranslation();
+  const query = useClass(route.params.classId);
+  const refreshControl = usePullToRefresh(query.refetch);
+  const lesson = isGone(query.error) ? undefined : query.data;
+  const isOwn = useSession().user.id === lesson?.trainerId;
+  const summary = lesson && <ClassSummary lesson={lesson} isOwn={isOwn} />;
+
+  return (
+    <Screen
+      footer={
+        lesson &&
+        isAhead(lesson) && <ClassAction lesson={lesson} isOwn={isOwn} />
+      }>
+      <ScreenHeader back title={t('classes.detail.title')} />
+      {isOwn && lesson.status !== 'cancelled' ? (
+        <Registrants
+          lesson={lesson}
+          header={summary}
+          onRefresh={query.refetch}
+        />
+      ) : (
+        <ScrollArea refreshControl={refreshControl}>
+          <QueryState query={query}>{summary}</QueryState>
+        </ScrollArea>
+      )}
+    </Screen>
+  );
+};

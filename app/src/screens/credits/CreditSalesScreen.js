@@ -1,0 +1,78 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  EmptyState,
+  FloatingButton,
+  PagedList,
+  QueryState,
+  Screen,
+  ScreenHeader,
+  SectionTitle,
+  Text,
+} from '../../components';
+import {LedgerRow} from '../../components/credits/LedgerRow';
+import {PackTiles} from '../../components/credits/PackTiles';
+import {SaleSheet} from '../../components/credits/SaleSheet';
+import {nameOf, paymentText} from '../../components/credits/wording';
+import {showDialog} from '../../components/overlays/store';
+import {useOwnPacks, useSales} from '../../hooks/credits/useSelling';
+import {spacing} from '../../theme';
+
+const renderSale = ({item, index}) => (
+  <LedgerRow
+    entry={item}
+    title={nameOf(item.buyer)}
+    detail={paymentText(item)}
+    divided={index > 0}
+  />
+);
+
+export const CreditSalesScreen = ({navigation}) => {
+  const {t} = useTranslation();
+  const prices = useOwnPacks();
+  const sales = useSales();
+
+  return (
+    <Screen>
+      <ScreenHeader back title={t('credits.sales.title')} />
+      <PagedList
+        floatingButton
+        query={sales}
+        gap={0}
+        renderItem={renderSale}
+        header={
+          <View style={styles.header}>
+            <SectionTitle
+              title={t('credits.sales.prices')}
+              action={
+                prices.data && {
+                  title: t('credits.sales.setPrices'),
+                  onPress: () => navigation.push('PackPrices'),
+                }
+              }
+            />
+            <QueryState compact query={prices}>
+              {({packs, currency}) =>
+                packs.length > 0 ? (
+                  <PackTiles packs={packs} currency={currency} />
+                ) : (
+                  <Text tone="muted">{t('credits.sales.noPrices')}</Text>
+                )
+              }
+            </QueryState>
+            <SectionTitle title={t('credits.sales.sold')} />
+          </View>
+        }
+        empty={<EmptyState compact title={t('credits.sales.none')} />}
+      />
+      <FloatingButton
+        title={t('credits.sales.record')}
+        onPress={() => showDialog(SaleSheet)}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {gap: spacing.sm},
+});

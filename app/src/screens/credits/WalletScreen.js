@@ -1,0 +1,82 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  Banner,
+  EmptyState,
+  OfflineBanner,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SectionTitle,
+} from '../../components';
+import {BalanceBanner} from '../../components/credits/BalanceBanner';
+import {LedgerRow} from '../../components/credits/LedgerRow';
+import {PackShop} from '../../components/credits/PackShop';
+import {creditsText, paymentText} from '../../components/credits/wording';
+import {useWallet} from '../../hooks/credits/useWallets';
+import {spacing} from '../../theme';
+
+/** With `needed`, a class's price, it goes back to that class once the balance covers it. */
+export const WalletScreen = ({navigation, route}) => {
+  const {trainerId, needed} = route.params;
+  const {t} = useTranslation();
+  const {wallet, history} = useWallet(trainerId);
+  const isFocused = useIsFocused();
+  const shortfall = needed - wallet?.balance;
+  const isDone = isFocused && history.isFetchedAfterMount && shortfall <= 0;
+
+  useEffect(() => {
+    if (isDone) {
+      navigation.goBack();
+    }
+  }, [isDone, navigation]);
+
+  const renderEntry = ({item, index}) => (
+    <LedgerRow
+      entry={item}
+      title={t(`credits.wallet.reasons.${item.reason}`)}
+      detail={item.reason === 'purchase' ? paymentText(item) : item.classTitle}
+      divided={index > 0}
+    />
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader back title={t('credits.wallets.title')} />
+      <PagedList
+        query={history}
+        gap={0}
+        renderItem={renderEntry}
+        header={
+          wallet && (
+            <View style={styles.header}>
+              <OfflineBanner />
+              <BalanceBanner wallet={wallet} />
+              {shortfall > 0 && (
+                <Banner
+                  tone="brand"
+                  message={t('credits.wallet.needed', {
+                    credits: creditsText(shortfall),
+                  })}
+                />
+              )}
+              {wallet.trainer ? (
+                <PackShop wallet={wallet} />
+              ) : (
+                <Banner message={t('credits.wallet.unusable')} />
+              )}
+              <SectionTitle title={t('credits.wallet.history')} />
+            </View>
+          )
+        }
+        empty={<EmptyState compact title={t('credits.wallet.noHistory')} />}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {gap: spacing.md},
+});

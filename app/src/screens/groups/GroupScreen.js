@@ -1,0 +1,95 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  Button,
+  OfflineBanner,
+  QueryState,
+  Screen,
+  ScreenHeader,
+  Text,
+  TextTabs,
+} from '../../components';
+import {isGone} from '../../components/ErrorState';
+import {GroupMembers} from '../../components/groups/GroupMembers';
+import {GroupNews} from '../../components/groups/GroupNews';
+import {groupLine} from '../../components/groups/groupLine';
+import {useGroup, useLeaveGroup} from '../../hooks/groups/useGroups';
+import {spacing} from '../../theme';
+
+const TABS = {news: GroupNews, members: GroupMembers};
+
+export const GroupScreen = ({navigation, route}) => {
+  const query = useGroup(route.params.groupId);
+  const [tab, setTab] = useState('news');
+  const Tab = TABS[tab];
+  const canLeave = query.data?.role === 'member' && !isGone(query.error);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        back
+        actions={
+          canLeave && (
+            <LeaveButton group={query.data} onLeft={navigation.goBack} />
+          )
+        }
+      />
+      <QueryState query={query}>
+        {group => (
+          <Tab
+            group={group}
+            header={<Heading group={group} tab={tab} onTab={setTab} />}
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+};
+
+const Heading = ({group, tab, onTab}) => {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.heading}>
+      <OfflineBanner />
+      <View>
+        <Text role="heading" variant="heading">
+          {group.name}
+        </Text>
+        <Text variant="label" tone="muted">
+          {groupLine(group)}
+        </Text>
+      </View>
+      {Boolean(group.description) && (
+        <Text tone="long">{group.description}</Text>
+      )}
+      <TextTabs
+        options={Object.keys(TABS).map(value => ({
+          value,
+          label: t(`groups.tabs.${value}`),
+        }))}
+        value={tab}
+        onChange={onTab}
+      />
+    </View>
+  );
+};
+
+const LeaveButton = ({group, onLeft}) => {
+  const {t} = useTranslation();
+  const {start, isPending} = useLeaveGroup(group, onLeft);
+  return (
+    <Button
+      small
+      variant="white"
+      title={t('groups.leave.action')}
+      loading={isPending}
+      onPress={start}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: {gap: spacing.sm, paddingBottom: spacing.md},
+});

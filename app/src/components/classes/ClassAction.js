@@ -1,23 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {Button} from '..';
 import {
   useCancelClass,
   useCancelRegistration,
   useRegister,
 } from '../../hooks/classes/useClassActions';
-import {spacing} from '../../theme';
 import {standingOf} from './standing';
 
 /** The one thing that the viewer can do about a class that lies ahead. */
 export const ClassAction = ({lesson, isOwn}) => {
   const Action = isOwn ? CancelClass : RIDER_ACTIONS[standingOf(lesson).state];
-  return (
-    <View style={styles.dock}>
-      <Action lesson={lesson} />
-    </View>
-  );
+  return <Action lesson={lesson} />;
 };
 
 const Register = ({lesson}) => {
@@ -81,7 +75,3 @@ const RIDER_ACTIONS = {
   registered: CancelRegistration,
   attended: CancelRegistration,
 };
-
-const styles = StyleSheet.create({
-  dock: {paddingHorizontal: spacing.gutter},
-});

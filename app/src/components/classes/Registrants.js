@@ -14,7 +14,8 @@ import {PersonRow} from '../profile/PersonRow';
 export const Registrants = ({lesson, header, onRefresh}) => {
   const {t} = useTranslation();
   const registrations = useRegistrations(lesson.id);
-  const canMark = takesAttendance(lesson, useMinute());
+  useMinute();
+  const canMark = takesAttendance(lesson);
   const count = lesson.capacity - lesson.seatsLeft;
 
   return (

@@ -44,7 +44,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: '30%',
     alignItems: 'center',
-    gap: 0,
     padding: spacing.md,
   },
   price: {marginTop: spacing.sm},

@@ -1,6 +1,5 @@
-import AtSign from 'lucide-react-native/icons/at-sign';
 import {useTranslation} from 'react-i18next';
-import {FormField} from '..';
+import {FormField, HandleField} from '..';
 
 /** A form's `displayName` and `handle`. */
 export const NameFields = ({control, setFocus}) => {
@@ -16,15 +15,10 @@ export const NameFields = ({control, setFocus}) => {
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('handle')}
       />
-      <FormField
+      <HandleField
         control={control}
-        name="handle"
         label={t('auth.firstLogin.handle')}
         hint={t('auth.firstLogin.handleHint')}
-        icon={AtSign}
-        transform={text => text.toLowerCase()}
-        autoCapitalize="none"
-        autoCorrect={false}
       />
     </>
   );

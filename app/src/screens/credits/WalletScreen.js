@@ -44,7 +44,7 @@ export const WalletScreen = ({navigation, route}) => {
 
   return (
     <Screen>
-      <ScreenHeader back title={t('credits.wallets.title')} />
+      <ScreenHeader back title={t('credits.wallet.title')} />
       <PagedList
         query={history}
         gap={0}

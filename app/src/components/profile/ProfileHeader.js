@@ -1,8 +1,10 @@
+import {canTeach} from '@equestrian/rules';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner, OfflineBanner, SectionTitle} from '..';
 import {spacing} from '../../theme';
+import {TrainerClasses} from '../classes/TrainerClasses';
 import {PostFilter} from './PostFilter';
 import {TILE_MARGIN} from './PostTile';
 import {ProfileCounts} from './ProfileCounts';
@@ -47,6 +49,7 @@ export const ProfileHeader = ({userId, isOwn, profile, onFilter}) => {
         expectedCount={user?.horseCount}
         isOwn={isOwn}
       />
+      {user && canTeach(user) && <TrainerClasses trainerId={userId} />}
       {hasFilter ? (
         <PostFilter
           horses={horses}

@@ -2,6 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
 import {haptics, useToast} from '../../components';
 import {useSession} from '../../contexts/SessionContext';
+import {classKeys} from '../classes/keys';
 import {authorFollowed, authorUnfollowed} from '../feed/postCache';
 import {useOptimisticToggle} from '../useOptimisticToggle';
 import {peopleKeys, userKeys} from './keys';
@@ -52,6 +53,7 @@ export function useFollow({id, following}) {
       (on ? authorFollowed : authorUnfollowed)(queryClient, id);
       queryClient.invalidateQueries({queryKey: userKeys.one(id)});
       queryClient.invalidateQueries({queryKey: userKeys.one(viewerId)});
+      queryClient.invalidateQueries({queryKey: classKeys.all});
       // An open list keeps its rows, so that a slip of the thumb can be undone.
       queryClient.invalidateQueries({
         queryKey: peopleKeys.all,

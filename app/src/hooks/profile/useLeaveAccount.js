@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
 import {useConfirm, useToast} from '../../components';
 import {useSession} from '../../contexts/SessionContext';
+import {useUnspentCredits} from '../credits/useUnspentCredits';
 
 /** Returns the function that asks once, then signs out. */
 export function useSignOut() {
@@ -37,11 +38,12 @@ export function useDeleteAccount() {
     onError: error => toast.error(error),
   });
 
-  const start = async () => {
+  const ask = async creditWarnings => {
     const confirmed =
       (await confirm({
         title: t('profile.delete.question'),
         message: [
+          ...creditWarnings,
           t('profile.delete.message'),
           user.type !== 'rider' && t(`profile.delete.also.${user.type}`),
         ]
@@ -62,5 +64,10 @@ export function useDeleteAccount() {
     }
   };
 
-  return {start, isPending: deletion.isPending};
+  const unspent = useUnspentCredits({onError: error => toast.error(error)});
+
+  return {
+    start: () => unspent.mutate(undefined, {onSuccess: ask}),
+    isPending: unspent.isPending || deletion.isPending,
+  };
 }

@@ -1,6 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import {useCallback, useState} from 'react';
+import {classKeys} from '../classes/keys';
 import {postKeys} from '../feed/keys';
 import {useUserPosts} from '../feed/usePosts';
 import {horseKeys} from '../horses/horseCache';
@@ -34,6 +35,7 @@ function useRefreshOnReturn(userId) {
 
 /** The three queries behind a profile, which start together, and its posts' filter. */
 export function useProfile(userId) {
+  const queryClient = useQueryClient();
   const [chosenId, setChosenId] = useState();
   const user = useUser(userId);
   const horses = useUserHorses(userId);
@@ -43,7 +45,10 @@ export function useProfile(userId) {
   useRefreshOnReturn(userId);
 
   const refresh = () =>
-    Promise.all([user, horses, posts].map(query => query.refetch()));
+    Promise.all([
+      ...[user, horses, posts].map(query => query.refetch()),
+      queryClient.invalidateQueries({queryKey: classKeys.byTrainer(userId)}),
+    ]);
 
   return {
     user,

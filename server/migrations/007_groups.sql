@@ -10,7 +10,7 @@ create table group_members (
   group_id bigint not null references groups on delete cascade,
   user_id bigint not null references users,
   role text not null check (role in ('admin', 'member')),
-  joined_at timestamptz(3) not null default now(),
+  joined_at timestamptz(3) not null default clock_timestamp(),
   primary key (group_id, user_id)
 );
 create index on group_members (user_id, joined_at desc, group_id desc);

@@ -3,11 +3,11 @@ import {useNavigation} from '@react-navigation/native';
 import {addMinutes} from 'date-fns/addMinutes';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  Avatar,
   Badge,
   Banner,
   Card,
@@ -32,6 +32,14 @@ export const ClassSummary = ({lesson, isOwn}) => {
   const {t} = useTranslation();
   const {state, tone} = standingOf(lesson);
   const {priceCredits} = lesson;
+  const capacity = formatNumber(lesson.capacity);
+  const seats = isAhead(lesson)
+    ? {
+        label: t('classes.detail.seatsLeft'),
+        value: formatNumber(lesson.seatsLeft),
+        unit: t('classes.detail.ofCapacity', {capacity}),
+      }
+    : {label: t('classes.editor.seats'), value: capacity};
 
   return (
     <View style={styles.summary}>
@@ -48,14 +56,7 @@ export const ClassSummary = ({lesson, isOwn}) => {
           {lesson.title}
         </Text>
         <View style={styles.figures}>
-          <Figure
-            label={t('classes.detail.seatsLeft')}
-            value={formatNumber(lesson.seatsLeft)}
-            unit={t('classes.detail.ofCapacity', {
-              capacity: formatNumber(lesson.capacity),
-            })}
-            style={styles.figure}
-          />
+          <Figure {...seats} style={styles.figure} />
           <Figure
             label={t('classes.detail.price')}
             value={
@@ -117,7 +118,7 @@ const Facts = ({lesson, isOwn}) => {
       {!isOwn && (
         <ListRow
           divided
-          leading={<Avatar person={trainer} size={20} />}
+          icon={User}
           title={trainer.displayName}
           subtitle={personLine(trainer)}
           onPress={() => navigation.push('Profile', {userId: trainerId})}

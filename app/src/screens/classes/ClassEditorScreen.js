@@ -11,7 +11,7 @@ import {durationText} from '../../components/calendar/wording';
 import {useClassForm} from '../../hooks/classes/useClassForm';
 import {useOwnPacks} from '../../hooks/credits/useSelling';
 
-const USUAL_MINUTES = [30, 45, 60, 90];
+const USUAL_MINUTES = [30, 45, 60];
 const USUAL_SEATS = [1, 2, 4, 6, 8];
 const USUAL_PRICES = [0, 1, 2, 3];
 

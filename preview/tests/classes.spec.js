@@ -1,0 +1,174 @@
+import {
+  announce,
+  balanceOf,
+  signUpPupil,
+  signUpTrainer,
+} from '../../server/testing/classes.js';
+import {
+  expect,
+  expectAccessible,
+  openTab,
+  pullToRefresh,
+  screenshot,
+  test,
+  visibleText,
+} from './harness/index.js';
+
+const button = (page, name) => page.getByRole('button', {name, exact: true});
+const field = (page, name) => page.getByRole('textbox', {name, exact: true});
+const inSheet = (page, name) => button(page.getByRole('dialog').last(), name);
+const shown = (page, text) =>
+  expect(visibleText(page, text).first()).toBeVisible();
+
+async function open(page, shortcut, row) {
+  await openTab(page, 'Profile');
+  await button(page, shortcut).click();
+  if (row) {
+    await button(page, row).click();
+  }
+  return page;
+}
+
+test('Acceptance 8: two credits take the only seat, and a second rider sees Full', async ({
+  server,
+  openApp,
+}) => {
+  const trainer = await signUpTrainer(server);
+  const first = await signUpPupil(server, trainer, {credits: 2});
+  const second = await signUpPupil(server, trainer);
+  await announce(trainer, {capacity: 1, priceCredits: 2});
+
+  const page = await open(await openApp(first), 'Classes', /^Gridwork/);
+  await shown(page, 'You have 2 credits');
+  await expectAccessible(page);
+  await button(page, 'Register').click();
+  await expect(button(page, 'Cancel registration')).toBeVisible();
+  await shown(page, 'You have 0 credits');
+  expect(await balanceOf(first, trainer)).toBe(0);
+
+  const other = await open(
+    await openApp(second),
+    'Classes',
+    /^Gridwork.*Full/s,
+  );
+  await expect(button(other, 'Full')).toBeDisabled();
+  await screenshot(other, 'class-full');
+});
+
+test('Acceptance 9: cancelling 48 hours before refunds, and 2 hours before does not', async ({
+  server,
+  openApp,
+}) => {
+  const trainer = await signUpTrainer(server);
+  const rider = await signUpPupil(server, trainer);
+  for (const fields of [
+    {title: 'Later', inHours: 48},
+    {title: 'Soon', inHours: 2},
+  ]) {
+    await rider.post(
+      `/classes/${(await announce(trainer, fields)).id}/register`,
+    );
+  }
+
+  const page = await open(await openApp(rider), 'Classes', /^Later/);
+  await shown(page, 'You have 1 credit with');
+  await button(page, 'Cancel registration').click();
+  await shown(page, 'Your 2 credits will go back to your wallet.');
+  await inSheet(page, 'Give up seat').click();
+  await shown(page, 'You have 3 credits');
+
+  await button(page, 'Back').click();
+  await button(page, /^Soon/).click();
+  await button(page, 'Cancel registration').click();
+  await shown(page, 'you won’t get your 2 credits back');
+  await screenshot(page, 'class-late-cancel');
+  await inSheet(page, 'Cancel without refund').click();
+  await expect(button(page, 'Register')).toBeVisible();
+  expect(await balanceOf(rider, trainer)).toBe(3);
+});
+
+test('Acceptance 12: a centre creates a group and invites a handle, who sees its news', async ({
+  server,
+  openApp,
+}) => {
+  const centre = await server.signUp({
+    type: 'centre',
+    displayName: 'Otterbeck',
+  });
+  const rider = await server.signUp({displayName: 'Lena Marsh'});
+
+  const page = await open(await openApp(centre), 'Groups', 'New group');
+  await field(page, 'Name').fill('Liveries');
+  await button(page, 'Create').click();
+  await button(page, 'Post news').click();
+  await page.getByRole('textbox').first().fill('The school is shut on Friday.');
+  await button(page, 'Publish').click();
+  await page.getByRole('tab', {name: 'Members'}).click();
+  await button(page, 'Invite a member').click();
+  await field(page, 'Handle').fill('nobody_at_all');
+  await inSheet(page, 'Invite').click();
+  await shown(page, 'Nobody here is called @nobody_at_all.');
+  await screenshot(page, 'group-invite');
+  await field(page, 'Handle').fill(rider.handle);
+  await inSheet(page, 'Invite').click();
+  await shown(page, '2 members');
+
+  const member = await open(await openApp(rider), 'Groups', /^Liveries/);
+  await shown(member, 'The school is shut on Friday.');
+  await expect(button(member, 'Post news')).toBeHidden();
+  await expectAccessible(member);
+
+  await button(page, 'Remove Lena Marsh').click();
+  await inSheet(page, 'Remove').click();
+  await expect(button(page, 'Remove Lena Marsh')).toBeHidden();
+  await shown(page, '1 member');
+  await pullToRefresh(member);
+  await shown(member, 'This group is not available.');
+  await expect(visibleText(member, 'The school is shut')).toBeHidden();
+});
+
+test('a trainer prices packs and announces a class, and a rider buys a pack on the way in', async ({
+  server,
+  openApp,
+}) => {
+  const trainer = await server.signUp({type: 'trainer'});
+  const rider = await signUpPupil(server, trainer, {credits: 0});
+
+  const own = await open(await openApp(trainer), 'Credits', /^Sell credits/);
+  await button(own, 'Set prices').click();
+  await field(own, 'Currency').fill('gbp');
+  await field(own, 'Price of 5 credits').fill('92.505');
+  await button(own, 'Save').click();
+  await shown(own, 'Enter a price such as 45.00.');
+  await screenshot(own, 'pack-prices');
+  await field(own, 'Price of 5 credits').fill('92.50');
+  await button(own, 'Save').click();
+  await shown(own, '£92.50');
+  await open(own, 'Classes', 'New class');
+  await field(own, 'Title').fill('Polework');
+  await field(own, 'Place').fill('Outdoor arena');
+  await own
+    .getByRole('radiogroup', {name: 'Price in credits'})
+    .getByRole('radio', {name: '3'})
+    .click();
+  await expectAccessible(own);
+  await screenshot(own, 'class-editor');
+  await button(own, 'Publish').click();
+  await shown(own, 'Nobody has registered');
+
+  const page = await open(await openApp(rider), 'Classes', /^Polework/);
+  await button(page, 'Buy credits to register').click();
+  await shown(page, 'You need 3 credits more');
+  await expectAccessible(page);
+  await button(page, '5 credits for £92.50').click();
+  await inSheet(page, 'Pay £92.50').click();
+  await button(page, 'Register').click();
+  await shown(page, 'You have 2 credits');
+
+  await button(own, 'Cancel class').click();
+  await inSheet(own, 'Cancel and refund').click();
+  await shown(own, 'You have cancelled this class.');
+  await pullToRefresh(page);
+  await shown(page, 'Your 3 credits are back in your wallet.');
+  await screenshot(page, 'class-cancelled');
+});

@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {balanceOf, signUpTrainer} from '../../../testing/classes.js';
+import {assertRefused} from '../../../testing/expect.js';
+import {startHyperswitch} from '../../../testing/hyperswitch.js';
+import {startTestServer} from '../../../testing/server.js';
+import {openPayments} from '../../adapters/payments/index.js';
+import {sql} from '../../db/sql.js';
+import {checkOpenPurchases, startPayment} from './purchases.js';
+
+const hyperswitch = await startHyperswitch();
+const server = await startTestServer({
+  env: {...hyperswitch.env, LOG_LEVEL: 'silent'},
+});
+after(() => server.stop().finally(hyperswitch.stop));
+
+async function checkout() {
+  const [trainer, rider] = [await signUpTrainer(server), await server.signUp()];
+  const path = `/wallets/${trainer.id}/purchases`;
+  const purchase = await rider.post(path, {credits: 10});
+  return {
+    trainer,
+    rider,
+    path,
+    purchase,
+    status: async () => (await rider.get(`/purchases/${purchase.id}`)).status,
+    balance: () => balanceOf(rider, trainer),
+  };
+}
+
+async function runChore() {
+  await server.db.run(
+    sql`update purchases set check_at = now() - interval '1 second' where check_at is not null`,
+  );
+  await checkOpenPurchases(server.services);
+}
+
+test('a pack is credited only on the processor’s word', async () => {
+  const {trainer, rider, purchase, status, balance} = await checkout();
+  const {
+    amount,
+    currency,
+    return_url: returnUrl,
+  } = hyperswitch.paymentFor(purchase);
+  assert.deepEqual([amount, currency], [17000, 'GBP']);
+  assert.match(
+    String(await server.anonymous.get(new URL(returnUrl).pathname)),
+    /back to the app/,
+  );
+  assert.deepEqual([await status(), await balance()], ['pending', 0]);
+  assert.deepEqual(
+    (await rider.get(`/wallets/${trainer.id}`)).pendingPurchase,
+    purchase,
+  );
+  await assertRefused(trainer.request('GET', `/purchases/${purchase.id}`), 404);
+
+  hyperswitch.settle(purchase);
+  assert.deepEqual([await status(), await balance()], ['paid', 10]);
+});
+
+test('a buyer who never comes back is credited by the chore', async () => {
+  const {purchase, balance} = await checkout();
+  await runChore();
+  assert.equal(await balance(), 0);
+  hyperswitch.settle(purchase);
+  await runChore();
+  assert.equal(await balance(), 10);
+});
+
+test('a payment seen many times at once credits once', async () => {
+  const {purchase, status, balance} = await checkout();
+  hyperswitch.settle(purchase);
+  await Promise.all([
+    runChore(),
+    runChore(),
+    ...Array.from({length: 20}, status),
+  ]);
+  assert.equal(await balance(), 10);
+});
+
+test('a payment of the wrong amount or currency never credits', async () => {
+  for (const wrong of [
+    {amount: 100, amount_received: 100},
+    {amount: 17001, amount_received: 17001},
+    {amount_received: 16999},
+    {currency: 'JPY'},
+  ]) {
+    const {purchase, status, balance} = await checkout();
+    hyperswitch.settle(purchase, wrong);
+    assert.equal(await status(), 'failed');
+    await runChore();
+    assert.equal(await balance(), 0);
+  }
+});
+
+test('a declined card fails the purchase, and a second card can still pay it', async () => {
+  const {purchase, status, balance} = await checkout();
+  hyperswitch.settle(purchase, {status: 'failed', amount_received: null});
+  assert.deepEqual([await status(), await balance()], ['failed', 0]);
+  hyperswitch.settle(purchase);
+  await runChore();
+  assert.equal(await balance(), 10);
+});
+
+test('an abandoned checkout is given up, but not while money may be moving', async () => {
+  const [abandoned, slow] = [await checkout(), await checkout()];
+  hyperswitch.settle(slow.purchase, {status: 'processing'});
+  await server.db.run(sql`
+    update purchases set created_at = now() - interval '3 days'
+    where id in (${abandoned.purchase.id}, ${slow.purchase.id})`);
+  assert.deepEqual(
+    [await abandoned.status(), await slow.status()],
+    ['failed', 'pending'],
+  );
+});
+
+test('a processor that is down answers 503 and loses no payment', async t => {
+  const {rider, path, purchase, balance} = await checkout();
+  hyperswitch.settle(purchase);
+  t.after(() => (hyperswitch.isDown = false));
+  hyperswitch.isDown = true;
+  await assertRefused(rider.request('POST', path, {credits: 5}), 503);
+  await assertRefused(rider.request('GET', `/purchases/${purchase.id}`), 503);
+  await runChore();
+  hyperswitch.isDown = false;
+  await runChore();
+  assert.equal(await balance(), 10);
+});
+
+test('`serve` has no stand-in, so without a processor a card purchase is refused', async () => {
+  const {trainer, rider} = await checkout();
+  const services = {
+    ...server.services,
+    payments: openPayments({mode: 'serve'}),
+  };
+  await assert.rejects(startPayment(services, rider.id, trainer.id, 5), {
+    kind: 'conflict',
+    code: 'no_card_payment',
+  });
+});

@@ -147,8 +147,7 @@ const RECORDS = {
 };
 
 /** `the.horse()` and so on: each record is made when first asked for, then remembered. */
-export function recordsOf(cast, server) {
-  const made = {};
+export function recordsOf(cast, server, made = {}) {
   const the = Object.fromEntries(
     Object.entries(RECORDS).map(([kind, make]) => [
       kind,

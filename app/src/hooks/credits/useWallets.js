@@ -1,5 +1,8 @@
 // A trainer can add or refund credits at any time, so nothing here counts as fresh.
+import {useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
 import {api} from '../../api';
+import {classKeys} from '../classes/keys';
 import {usePagedQuery} from '../usePagedQuery';
 import {creditKeys} from './keys';
 
@@ -19,5 +22,17 @@ export function useWallet(trainerId) {
     },
     staleTime: 0,
   });
-  return {history, wallet: history.data?.pages[0]};
+  const wallet = history.data?.pages[0];
+
+  // The screens behind this one show the balance too, and a sale in person tells them nothing.
+  const queryClient = useQueryClient();
+  const balance = wallet?.balance;
+  useEffect(() => {
+    if (balance !== undefined) {
+      queryClient.invalidateQueries({queryKey: classKeys.all});
+      queryClient.invalidateQueries({queryKey: creditKeys.wallets});
+    }
+  }, [balance, queryClient]);
+
+  return {history, wallet};
 }

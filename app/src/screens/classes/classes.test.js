@@ -1,0 +1,150 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Linking} from 'react-native';
+import {
+  announce,
+  balanceOf,
+  signUpPupil,
+  signUpTrainer,
+} from '../../../../server/testing/classes';
+import {
+  createAccount,
+  currentRoute,
+  network,
+  renderScreen,
+} from '../../../testing';
+import {NetworkError} from '../../api';
+
+const server = {signUp: createAccount};
+
+const press = async (name, role = 'button') => {
+  fireEvent.press((await screen.findAllByRole(role, {name})).at(-1));
+};
+
+async function yard(pupil) {
+  const trainer = await signUpTrainer(server);
+  return {
+    trainer,
+    rider: await signUpPupil(server, trainer, {displayName: 'Lena', ...pupil}),
+  };
+}
+
+test('a class on a trainer’s profile can be followed and joined in one tap', async () => {
+  const [trainer, rider] = [await signUpTrainer(server), await createAccount()];
+  await announce(trainer, {priceCredits: 0});
+  await renderScreen(rider, 'Profile', {userId: trainer.id});
+  await press(/^Gridwork/);
+  await press('Follow and register');
+  await screen.findByRole('button', {name: 'Cancel registration'});
+  expect((await rider.get(`/users/${trainer.id}`)).following).toBe(true);
+});
+
+test('losing the last seat says so, and shows Full', async () => {
+  const {trainer, rider} = await yard();
+  const quicker = await signUpPupil(server, trainer);
+  const {id} = await announce(trainer, {capacity: 1});
+  await renderScreen(rider, 'Class', {classId: id});
+  await screen.findByRole('button', {name: 'Register'});
+  await quicker.post(`/classes/${id}/register`);
+  await press('Register');
+  await screen.findByText('This class is full.');
+  expect(await screen.findByRole('button', {name: 'Full'})).toBeDisabled();
+});
+
+test('buying again after a lost answer buys one pack', async () => {
+  const {trainer, rider} = await yard({credits: 0});
+  await renderScreen(rider, 'Wallet', {trainerId: trainer.id});
+  network.loseAnswer(`POST /wallets/${trainer.id}/purchases`);
+  await press(/^5 credits for/);
+  await press(/^Pay/);
+  await screen.findByText(new NetworkError().message);
+  await press(/^5 credits for/);
+  await press(/^Pay/);
+  await screen.findByText('Pack bought');
+  expect(await balanceOf(rider, trainer)).toBe(5);
+});
+
+test('a card purchase opens the checkout, and waits for the server’s word', async () => {
+  const {trainer, rider} = await yard({credits: 0});
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  const checkoutUrl = 'https://pay.example/link';
+  const pending = {
+    id: '1',
+    credits: 5,
+    priceMinor: 9000,
+    currency: 'GBP',
+    status: 'pending',
+    checkoutUrl,
+  };
+  await renderScreen(rider, 'Wallet', {trainerId: trainer.id});
+  network.answerWith(`POST /wallets/${trainer.id}/purchases`, pending);
+  network.answerWith('GET /purchases/1', {
+    ...pending,
+    status: 'failed',
+    checkoutUrl: null,
+  });
+  await press(/^5 credits for/);
+  await press(/^Pay/);
+  await screen.findByText(/The payment didn’t go through/);
+  expect(openURL).toHaveBeenCalledWith(checkoutUrl);
+});
+
+test('a pack sold in person meanwhile leads back to the class, ready to register', async () => {
+  const {trainer, rider} = await yard({credits: 0});
+  const {id} = await announce(trainer);
+  await renderScreen(rider, 'Class', {classId: id});
+  await screen.findByRole('button', {name: 'Buy credits to register'});
+  await trainer.post('/credit-sales', {handle: rider.handle, credits: 5});
+  await press('Buy credits to register');
+  await screen.findByRole('button', {name: 'Register'});
+  await waitFor(() => expect(currentRoute().name).toBe('Class'));
+});
+
+test('a trainer records a sale in person', async () => {
+  const {trainer, rider} = await yard({credits: 0});
+  await renderScreen(trainer, 'CreditSales');
+  await press('Record a sale');
+  fireEvent.changeText(
+    (await screen.findAllByLabelText('Rider’s handle')).at(-1),
+    rider.handle,
+  );
+  await press('20', 'radio');
+  await press('Add 20 credits');
+  await screen.findByText('+20');
+  expect(await balanceOf(rider, trainer)).toBe(20);
+});
+
+test('a trainer marks attendance', async () => {
+  const {trainer, rider} = await yard();
+  const {id} = await announce(trainer, {inHours: 0.5});
+  await rider.post(`/classes/${id}/register`);
+  await renderScreen(trainer, 'Class', {classId: id});
+  await press('Lena attended', 'checkbox');
+  await screen.findByRole('checkbox', {name: 'Lena attended', checked: true});
+  expect((await rider.get(`/classes/${id}`)).registration.status).toBe(
+    'attended',
+  );
+});
+
+test.each([
+  ['rider', /You have 5 unspent credits/],
+  ['trainer', /Riders hold 5 unspent credits/],
+])('a %s is told of unspent credits before deleting', async (side, warning) => {
+  await renderScreen((await yard())[side], 'Settings');
+  await press(/^Delete account/);
+  expect(await screen.findByText(warning)).toBeOnTheScreen();
+});
+
+test('a member leaves a group', async () => {
+  const [centre, rider] = [
+    await createAccount({type: 'centre'}),
+    await createAccount(),
+  ];
+  const {id} = await centre.post('/groups', {name: 'Liveries'});
+  await centre.post(`/groups/${id}/members`, {handle: rider.handle});
+  await renderScreen(rider, 'Groups');
+  await press(/^Liveries/);
+  await press('Leave');
+  await press('Leave group');
+  await waitFor(() => expect(currentRoute().name).toBe('Groups'));
+  await screen.findByText('No groups yet');
+});

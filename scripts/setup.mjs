@@ -66,6 +66,20 @@ function previewFingerprint() {
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
 
+// For `npm install --global GIT_URL`, npm links its temporary clone in place of
+// the package that it is unpacking, and leaves a broken installation.
+const {env} = process;
+if (
+  env._PACOTE_NO_PREPARE_ &&
+  env.npm_config_global === 'true' &&
+  env.npm_config_install_links !== 'true'
+) {
+  console.error(
+    'To install this globally from git, add --install-links to the command.',
+  );
+  process.exit(1);
+}
+
 if (lacksLockedPackage()) {
   npm('Installing dependencies (about a minute)…', [
     'ci',

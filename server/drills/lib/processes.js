@@ -138,9 +138,11 @@ export async function startObjectStore() {
     client.send(new Command({Bucket: env.S3_BUCKET, ...fields}));
   try {
     await eventually(() => send(CreateBucketCommand));
-    // It makes its first volume some seconds after it starts to answer.
+    // It takes one object at once, then stalls for 15 s while it makes volumes.
     const Body = Buffer.alloc(100_000);
-    await eventually(() => send(PutObjectCommand, {Key: 'ready', Body}));
+    for (let warmUp = 0; warmUp < 3; warmUp += 1) {
+      await eventually(() => send(PutObjectCommand, {Key: 'ready', Body}));
+    }
     await send(DeleteObjectCommand, {Key: 'ready'});
   } catch (error) {
     await stop();

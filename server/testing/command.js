@@ -2,7 +2,9 @@ import {execFile, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {fileURLToPath} from 'node:url';
 
-const BIN = fileURLToPath(new URL('../bin/equestrian.js', import.meta.url));
+export const BIN = fileURLToPath(
+  new URL('../bin/equestrian.js', import.meta.url),
+);
 
 // None of the developer's own settings reach the command.
 const only = env => ({

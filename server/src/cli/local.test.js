@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
 import {mkdtempSync, readdirSync} from 'node:fs';
 import {join} from 'node:path';
+import {text} from 'node:stream/consumers';
 import {test} from 'node:test';
 import {createClient, signUp} from '../../testing/client.js';
-import {runCommand, startCommand} from '../../testing/command.js';
+import {BIN, runCommand, startCommand} from '../../testing/command.js';
 import {createInstallation} from '../../testing/database.js';
 import {jpeg} from '../../testing/pictures.js';
 
@@ -87,6 +90,18 @@ test('a second process is refused; the first logs no token and stops cleanly', a
     server.output(),
     new RegExp(`eyJ|private|${rider.credential}`),
   );
+});
+
+test('it stops when the shell that npm ran it in is ended', async t => {
+  const {env} = await embeddedInstallation(t);
+  // The second command keeps any shell from replacing itself with the server.
+  const script = `"${process.execPath}" "${BIN}" local --bare; exit`;
+  const shell = spawn('/bin/sh', ['-c', script], {
+    env: {...env, PORT: '0', npm_lifecycle_script: script},
+  });
+  await once(shell.stdout, 'readable');
+  shell.kill();
+  assert.match(await text(shell.stdout), /"msg":"stopping"/);
 });
 
 test('--memory leaves nothing behind', async t => {

@@ -22,7 +22,6 @@ export const Field = ({
   onFocus,
   onBlur,
   style,
-  inputStyle,
   ...props
 }) => {
   const [focused, setFocused] = useState(false);
@@ -58,11 +57,7 @@ export const Field = ({
                 setFocused(false);
                 onBlur?.(event);
               }}
-              style={[
-                styles.input,
-                props.multiline && styles.multiline,
-                inputStyle,
-              ]}
+              style={[styles.input, props.multiline && styles.multiline]}
               {...props}
             />
             {trailing}

@@ -5,8 +5,8 @@ import {useOverlays} from './overlays/store';
 
 /**
  * A bottom sheet: `visible`, `onClose`, `title`, `overline` and a pinned
- * `footer`. `tall` with `scroll={false}` holds a list of its own. Open a native
- * picker or share dialog from `onClosed`, which runs once the sheet has gone.
+ * `footer`. `tall` with `scroll={false}` holds a list of its own. `onClosed` runs
+ * once the sheet has gone.
  */
 export const Sheet = props => {
   const id = useId();

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {clearOverlay, useOverlays} from './store';
 import {Toast} from './Toast';
+import {NATIVE_DISMISSAL_MS} from './usePresence';
 
 /**
  * Shows the current dialog and toast. The app has one host and each Sheet
@@ -28,7 +29,8 @@ const Dialog = ({id, Content, props, resolve}) => {
   const finish = () => {
     if (outcome) {
       clearOverlay('dialog', id);
-      resolve(outcome.value);
+      // The answer may open a native picker, which iOS would drop before then.
+      setTimeout(() => resolve(outcome.value), NATIVE_DISMISSAL_MS);
     }
   };
 

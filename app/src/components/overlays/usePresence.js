@@ -10,7 +10,7 @@ import {useOverlays} from './store';
 
 const ENTER_MS = 240;
 const EXIT_MS = 160;
-const NATIVE_DISMISSAL_MS = 60;
+export const NATIVE_DISMISSAL_MS = 60;
 
 const setLeaving = (id, isLeaving) =>
   useOverlays.setState(({leaving}) => ({
@@ -40,10 +40,8 @@ export function usePresence(visible, onClosed) {
   useLayoutEffect(() => {
     if (presented) {
       return () => {
-        setTimeout(() => {
-          setLeaving(id, false);
-          notifyClosed();
-        }, NATIVE_DISMISSAL_MS);
+        setTimeout(() => setLeaving(id, false), NATIVE_DISMISSAL_MS);
+        notifyClosed();
       };
     }
   }, [id, presented]);

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow, FieldFrame} from '..';
 import {useOwnHorses} from '../../hooks/horses/useHorses';
 import {HorseChip} from '../horses/HorseChip';
-import {HorseFinder} from './HorseFinder';
+import {HorseFinderSheet} from '../horses/HorseFinderSheet';
 
 const CHIPS_SHOWN = 12;
 
@@ -23,7 +23,7 @@ export const CompanionsField = ({control, horseId}) => {
     return null;
   }
   const chosen = field.value;
-  const toggle = id =>
+  const toggle = ({id}) =>
     field.onChange(
       chosen.includes(id)
         ? chosen.filter(each => each !== id)
@@ -44,22 +44,22 @@ export const CompanionsField = ({control, horseId}) => {
               multiple
               horse={horse}
               selected={chosen.includes(horse.id)}
-              onPress={() => toggle(horse.id)}
+              onPress={() => toggle(horse)}
             />
           ))}
         {others.length > CHIPS_SHOWN && (
           <Chip
             icon={Search}
-            title={t('calendar.finder.title')}
+            title={t('horses.finder.title')}
             onPress={() => setIsFinding(true)}
           />
         )}
       </ChipRow>
-      <HorseFinder
+      <HorseFinderSheet
         multiple
         visible={isFinding}
         horses={others}
-        chosen={chosen}
+        chosenIds={chosen}
         onChoose={toggle}
         onClose={() => setIsFinding(false)}
       />

@@ -7,7 +7,7 @@ import {ChipRow, IconButton} from '..';
 import {useOwnHorses} from '../../hooks/horses/useHorses';
 import {spacing} from '../../theme';
 import {HorseChip} from '../horses/HorseChip';
-import {HorseFinder} from './HorseFinder';
+import {HorseFinderSheet} from '../horses/HorseFinderSheet';
 
 const SEARCH_ABOVE = 8;
 // Nobody swipes further than this, and the search reaches the rest.
@@ -38,7 +38,7 @@ export const HorseSwitcher = ({horseId, onChange}) => {
       x: Math.max(0, layout.x - PEEK),
       animated: false,
     });
-  const jumpTo = id => {
+  const jumpTo = ({id}) => {
     setIsFinding(false);
     setCentreId(id);
     onChange(id);
@@ -68,14 +68,14 @@ export const HorseSwitcher = ({horseId, onChange}) => {
       {hasSearch && (
         <IconButton
           icon={Search}
-          label={t('calendar.finder.title')}
+          label={t('horses.finder.title')}
           onPress={() => setIsFinding(true)}
         />
       )}
-      <HorseFinder
+      <HorseFinderSheet
         visible={isFinding}
         horses={all}
-        chosen={[horseId]}
+        chosenIds={[horseId]}
         onChoose={jumpTo}
         onClose={() => setIsFinding(false)}
       />

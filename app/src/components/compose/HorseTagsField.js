@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow, FieldFrame, QueryState} from '..';
 import {useOwnHorses} from '../../hooks/horses/useHorses';
 import {HorseChip} from '../horses/HorseChip';
-import {HorseTagsSheet} from './HorseTagsSheet';
+import {HorseFinderSheet} from '../horses/HorseFinderSheet';
 
 const CHIPS_SHOWN = 8;
 
@@ -66,13 +66,15 @@ export const HorseTagsField = ({control}) => {
           )}
         </ChipRow>
       </QueryState>
-      <HorseTagsSheet
+      <HorseFinderSheet
+        multiple
         visible={searching}
+        title={t('compose.horses.label')}
         overline={aside}
         horses={horses}
-        taggedIds={taggedIds}
+        chosenIds={taggedIds}
         error={error}
-        onToggle={toggle}
+        onChoose={toggle}
         onClose={() => setSearching(false)}
       />
     </FieldFrame>

@@ -2,10 +2,9 @@ import {isPastHorse} from '@equestrian/rules';
 import Search from 'lucide-react-native/icons/search';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow, Sheet} from '..';
-import {spacing} from '../../theme';
+import {Chip, ChipRow} from '..';
 import {HorseChip} from '../horses/HorseChip';
-import {HorseFinder} from './HorseFinder';
+import {HorseFinderSheet} from '../horses/HorseFinderSheet';
 import {HORSES_IN_VIEW} from './HorseStrip';
 
 /** Chips that narrow the grid to one horse. Those beyond the first few are found in a sheet. */
@@ -57,18 +56,13 @@ export const PostFilter = ({horses, selected, onSelect}) => {
           />
         ))}
       </ChipRow>
-      <Sheet
-        tall
-        scroll={false}
+      <HorseFinderSheet
         visible={finding}
         title={t('profile.posts.findTitle')}
-        onClose={() => setFinding(false)}>
-        <HorseFinder
-          horses={horses}
-          onChoose={choose}
-          gutter={spacing.formGutter}
-        />
-      </Sheet>
+        horses={horses}
+        onChoose={choose}
+        onClose={() => setFinding(false)}
+      />
     </>
   );
 };

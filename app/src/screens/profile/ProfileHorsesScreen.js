@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {QueryState, Screen, ScreenHeader} from '../../components';
-import {HorseFinder} from '../../components/profile/HorseFinder';
+import {HorseFinder} from '../../components/horses/HorseFinder';
 import {useUserHorses} from '../../hooks/horses/useHorses';
 import {useOpenHorse} from '../../hooks/profile/useOpenHorse';
 import {useUser} from '../../hooks/profile/useUser';

@@ -54,4 +54,5 @@ export {SurfaceContext} from './surface';
 export {OverlayHost} from './overlays/OverlayHost';
 export {useActionMenu} from './overlays/useActionMenu';
 export {useConfirm} from './overlays/useConfirm';
+export {useConfirmLeave} from './overlays/useConfirmLeave';
 export {useToast} from './overlays/useToast';

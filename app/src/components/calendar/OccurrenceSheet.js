@@ -11,7 +11,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, IconButton, ListRow, Sheet, useConfirm} from '..';
+import {Button, IconButton, ListRow, Sheet, useConfirmLeave} from '..';
 import {findOccurrence} from '../../hooks/calendar/agenda';
 import {useCompanions} from '../../hooks/calendar/useCompanions';
 import {useOccurrenceActions} from '../../hooks/calendar/useOccurrenceActions';
@@ -29,7 +29,7 @@ const STEPS = {done: DoneStep, move: MoveStep, notes: NotesStep};
 export const OccurrenceSheet = ({calendar, opened, onClosed}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmLeave = useConfirmLeave();
   const today = useToday();
   const [visible, setVisible] = useState(true);
   const [step, setStep] = useState(null);
@@ -49,14 +49,7 @@ export const OccurrenceSheet = ({calendar, opened, onClosed}) => {
   });
 
   const leaveStep = then => async () => {
-    const mayLeave =
-      !hasTyped ||
-      (await confirm({
-        title: t('common.leave.title'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.leave.stay'),
-        destructive: true,
-      }));
+    const mayLeave = !hasTyped || (await confirmLeave());
     if (mayLeave) {
       setHasTyped(false);
       then();

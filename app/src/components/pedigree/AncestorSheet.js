@@ -11,7 +11,7 @@ import {
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, FormField, Sheet, useConfirm} from '..';
+import {Banner, Button, FormField, Sheet, useConfirmLeave} from '..';
 import {useEntryForm} from '../../hooks/pedigree/useEntryChanges';
 import {errorMessage} from '../../i18n';
 import {
@@ -30,7 +30,7 @@ import {EntrySearch} from './EntrySearch';
  */
 export const AncestorSheet = ({entry, role, foal, onChoose, onClosed}) => {
   const {t} = useTranslation();
-  const confirm = useConfirm();
+  const confirmLeave = useConfirmLeave();
   const [visible, setVisible] = useState(true);
   const [typing, setTyping] = useState(Boolean(entry));
   const [text, setText] = useState('');
@@ -52,15 +52,7 @@ export const AncestorSheet = ({entry, role, foal, onChoose, onClosed}) => {
   });
 
   const close = async () => {
-    const mayClose =
-      !isDirty ||
-      (await confirm({
-        title: t('common.leave.title'),
-        message: t('common.leave.message'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.leave.stay'),
-        destructive: true,
-      }));
+    const mayClose = !isDirty || (await confirmLeave());
     if (mayClose) {
       setVisible(false);
     }

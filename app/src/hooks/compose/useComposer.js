@@ -3,7 +3,7 @@ import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {haptics, useConfirm} from '../../components';
+import {haptics, useConfirm, useConfirmLeave} from '../../components';
 import {isWorthKeeping} from '../../compose/drafts';
 import {postBody} from '../../compose/sendPost';
 import {useApiForm} from '../useApiForm';
@@ -25,6 +25,7 @@ export function useComposer(slot, {postId, queuedId, horseId}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const confirmLeave = useConfirmLeave();
   const outbox = useOutbox('post');
   const edit = useSavePostEdit(postId);
   const finished = useRef(false);
@@ -75,18 +76,13 @@ export function useComposer(slot, {postId, queuedId, horseId}) {
   );
 
   const askBeforeLeaving = () =>
-    confirm({
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.leave.stay'),
-      destructive: true,
-      ...(postId || queuedId
-        ? {title: t('common.leave.title'), message: t('common.leave.message')}
-        : {
-            title: t('compose.draft.leaveTitle'),
-            message: t('compose.draft.leaveMessage'),
-            alternatives: [{label: t('compose.draft.keep'), value: 'keep'}],
-          }),
-    });
+    postId || queuedId
+      ? confirmLeave()
+      : confirmLeave({
+          title: t('compose.draft.leaveTitle'),
+          message: t('compose.draft.leaveMessage'),
+          alternatives: [{label: t('compose.draft.keep'), value: 'keep'}],
+        });
 
   usePreventRemove(true, async ({data}) => {
     if (!finished.current) {

@@ -1,4 +1,4 @@
-import {isPastHorse} from '@equestrian/rules';
+import {CALENDAR_LIMITS, isPastHorse} from '@equestrian/rules';
 import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
@@ -9,6 +9,8 @@ import {HorseChip} from '../horses/HorseChip';
 import {HorseFinderSheet} from '../horses/HorseFinderSheet';
 
 const CHIPS_SHOWN = 12;
+// Fewer than this are as quickly tapped one by one.
+const ALL_FROM = 3;
 
 /** Which other horses a new event is for. */
 export const CompanionsField = ({control, horseId}) => {
@@ -23,6 +25,9 @@ export const CompanionsField = ({control, horseId}) => {
     return null;
   }
   const chosen = field.value;
+  const isAll = others.every(({id}) => chosen.includes(id));
+  const offersAll =
+    others.length >= ALL_FROM && others.length < CALENDAR_LIMITS.horsesPerVisit;
   const toggle = ({id}) =>
     field.onChange(
       chosen.includes(id)
@@ -36,8 +41,21 @@ export const CompanionsField = ({control, horseId}) => {
       aside={t('common.optional')}
       error={fieldState.error}>
       <ChipRow wrap>
+        {offersAll && (
+          <Chip
+            multiple
+            title={t('calendar.editor.allCompanions', {count: others.length})}
+            selected={isAll}
+            onPress={() =>
+              field.onChange(isAll ? [] : others.map(({id}) => id))
+            }
+          />
+        )}
         {others
-          .filter(({id}, index) => index < CHIPS_SHOWN || chosen.includes(id))
+          .filter(
+            ({id}, index) =>
+              index < CHIPS_SHOWN || (!isAll && chosen.includes(id)),
+          )
           .map(horse => (
             <HorseChip
               key={horse.id}

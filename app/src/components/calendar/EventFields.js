@@ -18,7 +18,7 @@ import {spacing} from '../../theme';
 import {CompanionsField} from './CompanionsField';
 import {NumberChoice} from './NumberChoice';
 import {PresetChips} from './PresetChips';
-import {durationText, kindName} from './wording';
+import {durationText, kindName, repeatText} from './wording';
 
 const USUAL_MINUTES = [15, 30, 45, 60, 90, 120];
 const USUAL_WEEKS = [null, 1, 6, 8, 12, 52];
@@ -98,9 +98,7 @@ export const EventFields = ({form: {control, setValue}, horseId, isNew}) => {
           otherLabel={t('calendar.editor.weeks')}
           values={USUAL_WEEKS}
           titleOf={count =>
-            t(count ? 'calendar.repeat.choice' : 'calendar.repeat.never', {
-              count,
-            })
+            count ? repeatText(count, 'choice') : t('calendar.repeat.never')
           }
           hint={
             weeks >= 1 &&

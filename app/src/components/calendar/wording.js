@@ -28,8 +28,14 @@ export const durationText = minutes =>
     ? i18n.t('common.time.minutes', {count: minutes})
     : i18n.t('common.time.hours', {count: minutes / 60});
 
-export const repeatText = weeks =>
-  i18n.t('calendar.repeat.every', {count: weeks});
+const WEEKS_IN_YEAR = 52;
+
+/** "Every 6 weeks"; or as a `choice` among chips, "6 weeks". */
+export const repeatText = (weeks, style = 'every') =>
+  i18n.t(`calendar.repeat.${style}`, {
+    count: weeks,
+    context: weeks === WEEKS_IN_YEAR ? 'year' : undefined,
+  });
 
 /** "Bracken", "Bracken and Conker" or "Bracken and 3 others". */
 export const namesText = ([first, ...rest]) =>

@@ -73,9 +73,21 @@ test('a preset makes one visit for two horses, once, despite a lost answer', asy
   await screen.findByText(/connection|reach/i);
   await press('Save');
 
-  await screen.findAllByText(/Every 52 weeks · With Bracken/);
+  await screen.findAllByText(/Every year · With Bracken/);
   const yearly = (await horses[1].list()).map(each => each.repeatWeeks);
   expect(yearly).toEqual([52]);
+});
+
+test('one tap books the farrier for the whole yard', async () => {
+  const {horses, open} = await yard('Sterling', 'Bracken', 'Conker', 'Pip');
+  await open();
+  await press('Shoeing');
+  await press('All 3', 'checkbox');
+  await press('Conker', 'checkbox');
+  await press('Save');
+
+  await screen.findAllByText(/With Bracken and Pip/);
+  expect(await horses[2].list()).toEqual([]);
 });
 
 test('the editor shows problems at their fields and asks before discarding', async () => {

@@ -21,7 +21,6 @@ export const PedigreeTree = ({slots, onPress}) => {
   const {fontScale} = useWindowDimensions();
   const scale = Math.min(2, Math.max(1, fontScale));
   const scrolls = useIsCramped();
-  const isBlank = slots.every(({entry}) => !entry);
 
   return slots.map(slot => {
     const columns = (
@@ -37,7 +36,7 @@ export const PedigreeTree = ({slots, onPress}) => {
     return (
       <View key={slot.role} style={styles.side}>
         <ParentBar slot={slot} stacked={scrolls} onPress={onPress} />
-        {!isBlank && (scrolls ? <Sideways>{columns}</Sideways> : columns)}
+        {scrolls ? <Sideways>{columns}</Sideways> : columns}
       </View>
     );
   });

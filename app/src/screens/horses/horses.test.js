@@ -161,6 +161,7 @@ describe('the public page', () => {
 
     await screen.findByText('This is what visitors see.');
     await screen.findByText('No parents are recorded.');
+    expect(screen.getAllByText('Unknown')).toHaveLength(30);
     expect(screen.queryByRole('button', {name: /^Sire/})).toBeNull();
     expect(screen.queryByText(new RegExp(microchipNumber))).toBeNull();
 

@@ -94,7 +94,7 @@ export const AncestorSheet = ({entry, role, foal, onChoose, onClosed}) => {
             setText(value);
           }}
           sex={role === 'dam' ? 'mare' : 'male'}
-          accepts={({id}) => id !== foal.id}
+          exceptId={foal.id}
           hint={t('pedigree.search.parentHint')}
           error={choice.error}
           disabled={choice.isPending}

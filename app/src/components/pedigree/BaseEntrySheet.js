@@ -21,7 +21,7 @@ export const BaseEntrySheet = ({name, sex, onChoose, onClosed}) => {
         text={text}
         onChangeText={setText}
         sex={sex && (sex === 'mare' ? 'mare' : 'male')}
-        accepts={({source}) => source === 'base'}
+        source="base"
         hint={t('pedigree.link.searchHint')}
         onChoose={entry => {
           onChoose(entry);

@@ -1,5 +1,4 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -17,14 +16,15 @@ import {spacing} from '../../theme';
 import {EntrySummary} from './EntrySummary';
 
 /**
- * The body of a sheet that finds an entry. `accepts` narrows the matches,
+ * The body of a sheet that finds an entry. `exceptId` is left out,
  * `onType` offers to type the horse instead, and `error` is why a choice failed.
  */
 export const EntrySearch = ({
   text,
   onChangeText,
   sex,
-  accepts,
+  source,
+  exceptId,
   hint,
   error,
   disabled,
@@ -32,21 +32,9 @@ export const EntrySearch = ({
   onType,
 }) => {
   const {t} = useTranslation();
-  const query = useEntrySearch(text, sex);
+  const query = useEntrySearch(text, {sex, source});
   const name = text.trim();
-  const matches = query.items.filter(accepts);
-
-  // An empty list never reaches its end, which is what asks for the next page.
-  const needsMore =
-    matches.length === 0 &&
-    query.hasNextPage &&
-    query.isSuccess &&
-    query.fetchStatus === 'idle';
-  useEffect(() => {
-    if (needsMore) {
-      query.fetchNextPage();
-    }
-  }, [needsMore, query]);
+  const matches = query.items.filter(({id}) => id !== exceptId);
 
   const renderEntry = ({item}) => (
     <Touchable

@@ -41,9 +41,9 @@ export function useEntry(pedigreeId) {
   );
 }
 
-/** Searches as you type. `sex` is 'mare', 'male' or undefined. */
-export function useEntrySearch(text, sex) {
-  const params = {q: useDebounced(text.trim()), sex};
+/** Searches as you type. `sex` ('mare' or 'male') and `source` narrow it. */
+export function useEntrySearch(text, {sex, source}) {
+  const params = {q: useDebounced(text.trim()), sex, source};
   return usePagedQuery({
     queryKey: pedigreeKeys.search(params),
     path: '/pedigree',

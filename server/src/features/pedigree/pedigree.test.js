@@ -310,6 +310,13 @@ test('search covers everyone’s horses, but only your own typed entries', async
     new Set(found.map(({name}) => name)),
     new Set(['Quillon Mine', 'Ardbeg Star']),
   );
+
+  await importText(server, 'name,sire,dam\nQuillon Studbook,,');
+  const inBase = await user.get('/pedigree?q=quillon&source=base');
+  assert.deepEqual(
+    inBase.items.map(({name}) => name),
+    ['Quillon Studbook'],
+  );
 });
 
 test('the generated base is marked, possible, and made once', async () => {

@@ -20,6 +20,9 @@ export const entrySearchQuery = z.object({
       oneOf([...SEXES, 'male']).optional(),
     )
     .describe('`male` finds whatever can be a sire: stallions and geldings'),
+  source: z
+    .preprocess(value => value || undefined, oneOf(['base', 'user']).optional())
+    .describe('`base` leaves out the network’s horses and typed entries'),
   cursor: cursorOf(z.int().min(0).max(MAX_MATCHES)),
 });
 
@@ -154,7 +157,7 @@ async function rank(db, viewerId, matches) {
 export async function searchEntries(
   db,
   viewerId,
-  {q, sex, cursor: [start] = [0]},
+  {q, sex, source, cursor: [start] = [0]},
 ) {
   const typed = foldForSearch(q);
   const sexes = sex === 'male' ? ['stallion', 'gelding'] : [sex];
@@ -164,7 +167,8 @@ export async function searchEntries(
         viewerId,
         'h',
       )} offset 0))
-    ${sex ? sql`and e.sex = any(${sexes}::text[])` : empty}`;
+    ${sex ? sql`and e.sex = any(${sexes}::text[])` : empty}
+    ${source ? sql`and e.source = ${source}` : empty}`;
 
   const end = start + PAGE_SIZE;
   const ids = new Set();

@@ -12,6 +12,7 @@ import {Touchable} from './Touchable';
  */
 export const ListRow = ({
   title,
+  titleLines,
   subtitle,
   icon,
   leading,
@@ -33,7 +34,7 @@ export const ListRow = ({
           {icon && <Icon icon={icon} tone={tone} />}
           {leading}
           <View style={styles.texts}>
-            <Text variant="bodyStrong" tone={tone}>
+            <Text variant="bodyStrong" tone={tone} numberOfLines={titleLines}>
               {title}
             </Text>
             {Boolean(subtitle) && (

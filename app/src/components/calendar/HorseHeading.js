@@ -62,7 +62,10 @@ export const HorseHeading = ({horse}) => {
     });
 
   const name = (
-    <Text role="heading" variant={isLong ? 'heading' : 'title'}>
+    <Text
+      role="heading"
+      variant={isLong ? 'heading' : 'title'}
+      numberOfLines={2}>
       {horse.name}
     </Text>
   );

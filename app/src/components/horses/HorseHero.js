@@ -9,6 +9,7 @@ import {Sentence} from '../pedigree/Sentence';
 import {breedingKey, entryName} from '../pedigree/wording';
 import {horseDescription, statusWord} from './horseFacts';
 import {ShareHorseButton} from './ShareHorseButton';
+import {useIsCramped} from './useIsCramped';
 
 const LONG_NAME = 22;
 
@@ -45,21 +46,25 @@ export const HorseHero = ({horse, tag, style}) => {
                 {registeredName}
               </Text>
             )}
-            {name ? (
-              <Text
-                role="heading"
-                variant={name.length > LONG_NAME ? 'heading' : 'title'}>
-                {name}
-              </Text>
-            ) : (
-              <Skeleton width="50%" height={32} />
-            )}
+            {name ? <Name name={name} /> : <Skeleton width="50%" height={32} />}
           </View>
           {horse && <ShareHorseButton horse={horse} />}
         </View>
         {horse ? <Facts horse={horse} /> : <Skeleton width="70%" />}
       </View>
     </DarkPanel>
+  );
+};
+
+// This page never shortens a name, so a long one is set smaller.
+const Name = ({name}) => {
+  const longVariant = useIsCramped() ? 'bodyStrong' : 'heading';
+  return (
+    <Text
+      role="heading"
+      variant={name.length > LONG_NAME ? longVariant : 'title'}>
+      {name}
+    </Text>
   );
 };
 

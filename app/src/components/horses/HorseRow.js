@@ -19,6 +19,7 @@ export const HorseRow = ({
   return (
     <ListRow
       title={horse.name}
+      titleLines={2}
       subtitle={joinFacts([subtitle, !hasRoom && status])}
       leading={<HorsePhoto horse={horse} size={44} radius={radii.row} />}
       trailing={hasRoom && status && <Badge title={status} />}

@@ -47,8 +47,8 @@ export const loadClass = async (db, viewerId, id) =>
 
 /**
  * One page in time order, of the classes of some trainers and those that the
- * viewer holds a seat in. Each trainer gives at most a page, so that the cost
- * does not grow with the timetable.
+ * viewer holds a seat in. As in the feed, a first pass finds the trainers with
+ * the nearest classes, so that the cost does not grow with the timetable.
  */
 async function pageOfClasses(
   db,
@@ -63,15 +63,20 @@ async function pageOfClasses(
       beyond,
     )} (${startAt}::text::timestamptz, ${id}::bigint)`;
   const order = raw(`order by start_at ${direction}, id ${direction}`);
+  const nextOfTrainer = sql`
+    select c.id, c.start_at from classes c
+    where c.trainer_id = trainers.trainer_id and ${isInRange} ${order}`;
   const rows = await db.all(sql`
     ${selectClasses(viewerId)}
     where c.id = any (array(
       select id from (
-        select taught.* from (${trainers}) trainers (trainer_id), lateral (
-          select c.id, c.start_at from classes c
-          where c.trainer_id = trainers.trainer_id and ${isInRange}
-          ${order} limit ${PAGE_ROWS}) taught
-        where ${notBlocked(viewerId, 'trainers.trainer_id')}
+        select taught.* from (
+          select trainer_id from (${trainers}) trainers (trainer_id), lateral (${nextOfTrainer} limit 1) nearest
+          where ${notBlocked(
+            viewerId,
+            'trainer_id',
+          )} ${order} limit ${PAGE_ROWS}
+        ) trainers, lateral (${nextOfTrainer} limit ${PAGE_ROWS}) taught
         union
         select c.id, c.start_at from registrations r
         join classes c on c.id = r.class_id join users u on u.id = c.trainer_id

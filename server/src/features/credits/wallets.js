@@ -1,4 +1,4 @@
-import {sql} from '../../db/sql.js';
+import {raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 import {idBelow, toPage} from '../../http/paging.js';
 import {visiblePersonJson} from '../accounts/person.js';
@@ -7,7 +7,8 @@ import {ENTRY_COLUMNS} from './ledger.js';
 import {loadPacks} from './packs.js';
 import {latestPendingPurchase} from './purchases.js';
 
-const HISTORY_PAGE = 100;
+const HISTORY_PAGE = 50;
+const HISTORY_ROWS = raw(String(HISTORY_PAGE + 1));
 
 export async function listWallets(db, viewerId, cursor) {
   const rows = await db.all(sql`
@@ -27,7 +28,7 @@ async function loadHistory(db, walletId, cursor) {
     cursor,
     't.id',
   )}
-    order by t.id desc limit ${HISTORY_PAGE + 1}`);
+    order by t.id desc limit ${HISTORY_ROWS}`);
   const {items, nextCursor} = toPage(rows, row => [row.id], HISTORY_PAGE);
   return {history: items, nextCursor};
 }

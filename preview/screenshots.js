@@ -1,0 +1,84 @@
+// `npm run screenshots` retakes the README's pictures, from the demo.
+import {join} from 'node:path';
+import {chromium} from '@playwright/test';
+import sharp from 'sharp';
+import {startCommand} from '../server/testing/command.js';
+import config from './playwright.config.js';
+import {openTab} from './tests/harness/actions.js';
+
+const SCALE = 1.25;
+const [WIDTH, HEIGHT, GAP, CORNER] = [390, 844, 24, 44].map(points =>
+  Math.round(points * SCALE),
+);
+const SETTLE_MS = 1500;
+
+const server = await startCommand(['local', '--memory']);
+const {launchOptions, ...phone} = config.use;
+const browser = await chromium.launch(launchOptions);
+const page = await browser.newPage({...phone, deviceScaleFactor: SCALE});
+
+const tap = name =>
+  page
+    .getByRole('button', {name})
+    .or(page.getByRole('link', {name}))
+    .first()
+    .click();
+
+async function scrollBy(points) {
+  await page.mouse.move(195, 420);
+  await page.mouse.wheel(0, points);
+}
+
+const PICTURES = {
+  'feed-and-profile': [
+    () => tap(/demo account/).then(() => tap(/Lena/)),
+    () => tap(/^Fernhollow Stud/),
+    () => tap(/^Juniper/),
+    () => scrollBy(700),
+  ],
+  'horses-and-more': [
+    () => openTab(page, 'Horses'),
+    () => tap(/^Sterling/),
+    () => openTab(page, 'Ride').then(() => tap(/Sterling/)),
+    () => openTab(page, 'Profile').then(() => tap(/^Classes/)),
+  ],
+};
+
+const corners = Buffer.from(
+  `<svg width="${WIDTH}" height="${HEIGHT}"><rect width="100%" height="100%" rx="${CORNER}"/></svg>`,
+);
+
+async function screenAfter(step) {
+  await step();
+  await page.waitForTimeout(SETTLE_MS);
+  return sharp(await page.screenshot())
+    .resize(WIDTH, HEIGHT)
+    .ensureAlpha()
+    .composite([{input: corners, blend: 'dest-in'}])
+    .toBuffer();
+}
+
+try {
+  await page.goto(server.url);
+  for (const [name, steps] of Object.entries(PICTURES)) {
+    const screens = [];
+    for (const step of steps) {
+      screens.push({
+        input: await screenAfter(step),
+        top: GAP,
+        left: GAP + screens.length * (WIDTH + GAP),
+      });
+    }
+    const size = {
+      width: GAP + steps.length * (WIDTH + GAP),
+      height: HEIGHT + 2 * GAP,
+    };
+    await sharp({create: {...size, channels: 3, background: '#dfe0e6'}})
+      .composite(screens)
+      .jpeg({quality: 86, chromaSubsampling: '4:4:4'})
+      .toFile(join(import.meta.dirname, `../docs/screenshots/${name}.jpg`));
+  }
+} finally {
+  await browser.close();
+  await server.stop();
+}

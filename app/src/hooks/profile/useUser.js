@@ -15,10 +15,10 @@ const SESSION_FIELDS = [
 const recordsIn = data =>
   data?.pages?.flatMap(page => page.items) ?? data?.items ?? [data];
 
-/** The person as an open screen knows them: a row of a list, or an author or owner in one. */
-function findOnScreen(queryClient, userId) {
+/** The person as the app already knows them: a row of a list, or an author or owner in one. */
+function findLoaded(queryClient, userId) {
   const sightings = queryClient
-    .getQueriesData({type: 'active'})
+    .getQueriesData({})
     .flatMap(([, data]) => recordsIn(data))
     .flatMap(record => [record, ...Object.values(record ?? {})])
     .filter(value => value?.id === userId && value.handle);
@@ -26,7 +26,7 @@ function findOnScreen(queryClient, userId) {
 }
 
 /**
- * A profile. Until the server answers, `data` is what an open screen knew of
+ * A profile. Until the server answers, `data` is what a loaded list knew of
  * the person, which may lack the bio, the counts and `following`.
  */
 export function useUser(userId) {
@@ -47,7 +47,7 @@ export function useUser(userId) {
       return user;
     },
     enabled: Boolean(userId),
-    initialData: () => (isOwn ? viewer : findOnScreen(queryClient, userId)),
+    initialData: () => (isOwn ? viewer : findLoaded(queryClient, userId)),
     initialDataUpdatedAt: 0,
     meta: {persist: isOwn},
   });

@@ -22,8 +22,9 @@ create table horses (
   passport_number text,
   microchip_number text,
   created_at timestamptz(3) not null default now()
-);
--- Without `position`, so that reordering need not rewrite every index.
+) with (fillfactor = 45);
+-- Reordering rewrites rows but no index: none holds `position`, and each page
+-- has room for a second version of its rows.
 create index on horses (owner_id);
 create index on horses (pedigree_id);
 create index on horses (search_name, id);

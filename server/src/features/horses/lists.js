@@ -43,6 +43,12 @@ export async function listRelatives(db, viewerId, horseId, {cursor}) {
     viewerId,
     horseId,
   );
+  // `offset 0` keeps the planner from reading the whole base in id order for the join.
+  const kin = sql`
+    select id, sire_id, dam_id from pedigree_entries
+    where id = any(${[sireId, damId]}::bigint[])
+      or sire_id = any(${[pedigreeId, sireId]}::bigint[])
+      or dam_id = any(${[pedigreeId, damId]}::bigint[]) offset 0`;
   const is = relation => sql`${RELATIONS.indexOf(relation)}::int`;
   const {items, ranks, ...page} = await rankedPage(
     db,
@@ -57,11 +63,8 @@ export async function listRelatives(db, viewerId, horseId, {cursor}) {
     )}
         when e.dam_id = ${damId} then ${is('halfSibling')}
         else ${is('sameSire')} end as rank
-      from pedigree_entries e join horses h on h.pedigree_id = e.id
-      where (e.id = any(${[sireId, damId]}::bigint[])
-          or e.sire_id = any(${[pedigreeId, sireId]}::bigint[])
-          or e.dam_id = any(${[pedigreeId, damId]}::bigint[]))
-        and e.id <> ${pedigreeId} and ${canSeeHorse(viewerId, 'h')}`,
+      from (${kin}) e join horses h on h.pedigree_id = e.id
+      where e.id <> ${pedigreeId} and ${canSeeHorse(viewerId, 'h')}`,
     cursor,
   );
   return {

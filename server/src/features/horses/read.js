@@ -1,10 +1,56 @@
 // Every Horse that leaves the server is made here, so its private fields are
 // withheld in one place.
-import {sql} from '../../db/sql.js';
+import {raw, sql} from '../../db/sql.js';
 import {forbidden, found} from '../../errors.js';
 import {personColumns} from '../accounts/person.js';
 import {mediaUrl} from '../media/photos.js';
 import {canSeeHorse} from '../visibility/policy.js';
+
+const COLUMNS = {
+  id: 'h.id::text',
+  ownerId: 'h.owner_id::text',
+  name: 'h.name',
+  registeredName: 'h.registered_name',
+  breed: 'h.breed',
+  sex: 'h.sex',
+  birthYear: 'h.birth_year',
+  colour: 'h.colour',
+  heightCm: 'h.height_cm',
+  story: 'h.story',
+  status: 'h.status',
+  conditionScore: 'h.condition_score',
+  passportNumber: 'h.passport_number',
+  microchipNumber: 'h.microchip_number',
+  photoKey: 'h.photo_key',
+  focusX: 'h.photo_focus_x',
+  focusY: 'h.photo_focus_y',
+  width: 'm.width',
+  height: 'm.height',
+  photoColour: 'm.colour',
+  pedigreeId: 'e.id::text',
+  entryName: 'e.name',
+  source: 'e.source',
+  generated: 'e.generated',
+  sireId: 'sire.id::text',
+  sireName: 'sire.name',
+  sireGenerated: 'sire.generated',
+  damId: 'dam.id::text',
+  damName: 'dam.name',
+  damGenerated: 'dam.generated',
+};
+const FIELDS = Object.keys(COLUMNS);
+const eachField = toSql => raw(FIELDS.map(toSql).join());
+
+// The embedded database hands over one JSON array a column far faster than 500 wide rows.
+const AS_FIELDS = eachField(field => `${COLUMNS[field]} as "${field}"`);
+const AS_ARRAYS = eachField(field => `json_agg("${field}") as "${field}"`);
+
+const toRows = arrays =>
+  (arrays.id ?? []).map((_, index) => {
+    const row = {};
+    FIELDS.forEach(field => (row[field] = arrays[field][index]));
+    return row;
+  });
 
 const entryOf = (id, name, generated) => id && {id, name, generated};
 
@@ -51,17 +97,9 @@ function toHorse(row, owner, viewerId) {
 
 /** The Horses `h` that meet `condition` and that the viewer may see. */
 async function selectHorses(db, viewerId, condition, order) {
-  // As one JSON value, which the embedded database hands over far faster than 500 wide rows.
-  const {rows} = await db.one(sql`
-    select coalesce(json_agg(horse), '[]') as rows from (
-      select h.id::text, h.owner_id::text as "ownerId", h.name, h.registered_name as "registeredName",
-        h.breed, h.sex, h.birth_year as "birthYear", h.colour, h.height_cm as "heightCm", h.story, h.status,
-        h.condition_score as "conditionScore", h.passport_number as "passportNumber",
-        h.microchip_number as "microchipNumber", h.photo_key as "photoKey", h.photo_focus_x as "focusX",
-        h.photo_focus_y as "focusY", m.width, m.height, m.colour as "photoColour",
-        e.id::text as "pedigreeId", e.name as "entryName", e.source, e.generated,
-        sire.id::text as "sireId", sire.name as "sireName", sire.generated as "sireGenerated",
-        dam.id::text as "damId", dam.name as "damName", dam.generated as "damGenerated"
+  const arrays = await db.one(sql`
+    select ${AS_ARRAYS} from (
+      select ${AS_FIELDS}
       from horses h
       join pedigree_entries e on e.id = h.pedigree_id
       left join pedigree_entries sire on sire.id = e.sire_id
@@ -69,6 +107,7 @@ async function selectHorses(db, viewerId, condition, order) {
       left join media m on m.key = h.photo_key
       where ${condition} and ${canSeeHorse(viewerId, 'h')}
       order by ${order}) horse`);
+  const rows = toRows(arrays);
   const owners = await db.all(sql`
     select ${personColumns('u')} from users u
     where u.id = any(${[...new Set(rows.map(row => row.ownerId))]}::bigint[])`);

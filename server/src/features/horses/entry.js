@@ -2,7 +2,12 @@
 // base entry that its owner links it to.
 import {raw, sql} from '../../db/sql.js';
 import {invalid} from '../../errors.js';
-import {PARENT_ROLES, suitsRole} from '../../rules.js';
+import {
+  PARENT_ROLES,
+  isBornBefore,
+  parentProblem,
+  suitsRole,
+} from '../../rules.js';
 import {findEntry, insertEntry, updateEntry} from '../pedigree/entries.js';
 import {
   checkLineThrough,
@@ -26,6 +31,15 @@ const entryFields = ({
   sireId,
   damId,
 });
+
+async function requireOlderParents(db, entry, horse) {
+  for (const role of PARENT_ROLES) {
+    const parent = await findEntry(db, entry[`${role}Id`]);
+    if (parent && !isBornBefore(parent, horse)) {
+      throw invalid('birthYear', parentProblem(role, parent, horse).message);
+    }
+  }
+}
 
 /** A linked horse keeps its entry's sex and parents. `before` is the horse until now. */
 async function requireFittingBaseEntry(db, horse, before) {
@@ -53,6 +67,9 @@ async function requireFittingBaseEntry(db, horse, before) {
         `The ${role} comes from the pedigree base. Unlink the horse to choose another.`,
       );
     }
+  }
+  if (isNewLink || horse.birthYear !== before.birthYear) {
+    await requireOlderParents(db, entry, horse);
   }
   return entry;
 }

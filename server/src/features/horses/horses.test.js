@@ -368,3 +368,24 @@ test('a horse links only to a base entry of its sex, which outlives it', async (
   await assertRefused(owner.request('GET', `/horses/${id}`), 404);
   assert.equal((await owner.get(`/pedigree/${ids.Clover}`)).horseId, null);
 });
+
+test('a linked horse cannot be born before its parents in the base', async () => {
+  const owner = await server.signUp();
+  const {ids} = await importText(
+    server,
+    'name,sire,dam,year\nTern,,,2000\nAuk,Tern,,',
+  );
+  const linked = {name: 'Auk', sex: 'mare', pedigreeId: ids.Auk};
+  const refusal = {field: 'birthYear', message: /Tern was born in 2000/};
+  await assertRefused(
+    owner.request('POST', '/horses', {...linked, birthYear: 1990}),
+    400,
+    refusal,
+  );
+  const {id} = await owner.post('/horses', {...linked, birthYear: 2010});
+  await assertRefused(
+    owner.request('PATCH', `/horses/${id}`, {birthYear: 2000}),
+    400,
+    refusal,
+  );
+});

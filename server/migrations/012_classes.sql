@@ -89,4 +89,4 @@ create table purchases (
   created_at timestamptz(3) not null default now()
 );
 create index on purchases (check_at) where check_at is not null;
-create index on purchases (user_id, trainer_id, id) where status = 'pending';
+create index on purchases (user_id, trainer_id, id);

@@ -79,6 +79,7 @@ export function usePurchase(wallet) {
       message: [
         t('credits.buy.terms', {name: wallet.trainer.displayName}),
         t(`credits.buy.${wallet.cardPayment}`),
+        ...(purchase?.status === 'pending' ? [t('credits.buy.another')] : []),
       ].join(' '),
       confirmLabel: t('credits.buy.confirm', {price}),
     });

@@ -14,8 +14,8 @@ const standIn = {isStandIn: true, start: approveAtOnce};
  *
  * `start({paymentId, priceMinor, currency, description, returnUrl})` and
  * `check(paymentId)` give `{outcome, priceMinor, currency, checkoutUrl}`. The
- * outcome is `unpaid`, `processing`, `paid` or `failed`. The stand-in leaves
- * nothing open, so it has no `check`.
+ * outcome is `unpaid`, `processing`, `paid`, `failed` or `mispaid` (money moved,
+ * but not the sum asked). The stand-in leaves nothing open, so it has no `check`.
  */
 export function openPayments(settings) {
   if (settings.HYPERSWITCH_URL) {

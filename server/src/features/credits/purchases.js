@@ -10,6 +10,7 @@ import {loadPacks} from './packs.js';
 export const RETURN_PATH = '/checkout/done';
 
 const GIVE_UP_MS = 2 * 3_600_000;
+const WATCH_MS = 7 * 24 * 3_600_000;
 const CHECKS_PER_ROUND = 50;
 const CHECKS_AT_ONCE = 10;
 
@@ -19,11 +20,12 @@ const COLUMNS = sql`id, trainer_id, credits, price_minor, currency, status, crea
 const loadPurchase = (db, id) =>
   db.one(sql`select ${COLUMNS} from purchases where id = ${id}`);
 
-export const latestPendingPurchase = (db, userId, trainerId) =>
+/** Only the latest counts: offering an older checkout again would invite paying twice. */
+export const pendingPurchase = (db, userId, trainerId) =>
   db.one(sql`
     select ${COLUMNS} from purchases
-    where user_id = ${userId} and trainer_id = ${trainerId} and status = 'pending'
-    order by id desc limit 1`);
+    where status = 'pending' and id = (
+      select max(id) from purchases where user_id = ${userId} and trainer_id = ${trainerId})`);
 
 /** Opens a payment for a pack. Its link reaches the buyer only once `recordPurchase` commits. */
 export async function startPayment(services, userId, trainerId, credits) {
@@ -62,29 +64,37 @@ export async function startPayment(services, userId, trainerId, credits) {
 }
 
 function judge(purchase, {outcome, priceMinor, currency}) {
-  if (outcome === 'paid') {
+  if (outcome === 'paid' || outcome === 'mispaid') {
     const isAsOrdered =
-      priceMinor === purchase.priceMinor && currency === purchase.currency;
-    return {status: isAsOrdered ? 'paid' : 'failed', isFinal: true};
+      outcome === 'paid' &&
+      priceMinor === purchase.priceMinor &&
+      currency === purchase.currency;
+    return {
+      status: isAsOrdered ? 'paid' : 'failed',
+      isFinal: true,
+      isMispaid: !isAsOrdered,
+    };
   }
-  // A declined card can be tried again while its link lasts, so a failure is watched too.
-  const isFinal =
-    outcome !== 'processing' && Date.now() - purchase.createdAt > GIVE_UP_MS;
+  if (outcome === 'processing') {
+    return {status: 'pending', isFinal: false};
+  }
+  // A failure is watched too: another card may pay it, or a bank confirm it days later.
+  const age = Date.now() - purchase.createdAt;
   return {
-    status: isFinal || outcome === 'failed' ? 'failed' : 'pending',
-    isFinal,
+    status: outcome === 'failed' || age > GIVE_UP_MS ? 'failed' : 'pending',
+    isFinal: age > WATCH_MS,
   };
 }
 
 /** Acts on the processor's word. Hearing it twice, even at once, credits once. */
 async function settle(db, log, purchase, payment) {
-  const {status, isFinal} = judge(purchase, payment);
+  const {status, isFinal, isMispaid} = judge(purchase, payment);
   const isOpen = await db.run(sql`
     update purchases set status = ${status}, check_at = case when not ${isFinal} then check_at end
     where id = ${purchase.id} and check_at is not null`);
   if (isOpen && status === 'paid') {
     await creditPack(db, purchase);
-  } else if (isOpen && payment.outcome === 'paid') {
+  } else if (isOpen && isMispaid) {
     log.error(
       {paymentId: purchase.paymentId},
       'a payment does not match its purchase and was not credited',

@@ -78,18 +78,23 @@ test('a payment seen many times at once credits once', async () => {
   assert.equal(await balance(), 10);
 });
 
-test('a payment of the wrong amount or currency never credits', async () => {
+test('a payment of the wrong amount or currency never credits, and is reported once', async t => {
+  const reports = t.mock.method(server.services.log, 'error').mock;
   for (const wrong of [
     {amount: 100, amount_received: 100},
     {amount: 17001, amount_received: 17001},
     {amount_received: 16999},
     {currency: 'JPY'},
+    {status: 'conflicted'},
+    {status: 'partially_captured', amount_received: 100},
   ]) {
     const {purchase, status, balance} = await checkout();
     hyperswitch.settle(purchase, wrong);
     assert.equal(await status(), 'failed');
     await runChore();
     assert.equal(await balance(), 0);
+    assert.equal(reports.callCount(), 1);
+    reports.resetCalls();
   }
 });
 
@@ -112,6 +117,35 @@ test('an abandoned checkout is given up, but not while money may be moving', asy
     [await abandoned.status(), await slow.status()],
     ['failed', 'pending'],
   );
+});
+
+test('a payment that the bank confirms days later is credited, for a week', async () => {
+  for (const [days, credits] of [
+    [3, 10],
+    [8, 0],
+  ]) {
+    const {purchase, status, balance} = await checkout();
+    hyperswitch.settle(purchase, {status: 'requires_customer_action'});
+    await server.db.run(sql`
+      update purchases set created_at = now() - make_interval(days => ${days}) where id = ${purchase.id}`);
+    assert.equal(await status(), 'failed');
+    hyperswitch.settle(purchase);
+    await runChore();
+    assert.equal(await balance(), credits);
+  }
+});
+
+test('a checkout left for another is not offered again, but still credits if paid', async () => {
+  const {trainer, rider, path, purchase, balance} = await checkout();
+  hyperswitch.settle(await rider.post(path, {credits: 5}));
+  await runChore();
+  assert.equal(
+    (await rider.get(`/wallets/${trainer.id}`)).pendingPurchase,
+    null,
+  );
+  hyperswitch.settle(purchase);
+  await runChore();
+  assert.equal(await balance(), 15);
 });
 
 test('a processor that is down answers 503 and loses no payment', async t => {

@@ -5,7 +5,7 @@ import {visiblePersonJson} from '../accounts/person.js';
 import {PAGE_ROWS} from '../posts/read.js';
 import {ENTRY_COLUMNS} from './ledger.js';
 import {loadPacks} from './packs.js';
-import {latestPendingPurchase} from './purchases.js';
+import {pendingPurchase} from './purchases.js';
 
 const HISTORY_PAGE = 50;
 const HISTORY_ROWS = raw(String(HISTORY_PAGE + 1));
@@ -56,8 +56,7 @@ export async function loadWallet({db, payments}, viewerId, trainerId, cursor) {
     ...(await loadHistory(db, id, cursor)),
     ...(await loadPacks(db, trainer ?? {})),
     cardPayment: cardPaymentOf(payments),
-    pendingPurchase:
-      (await latestPendingPurchase(db, viewerId, trainerId)) ?? null,
+    pendingPurchase: (await pendingPurchase(db, viewerId, trainerId)) ?? null,
   };
 }
 

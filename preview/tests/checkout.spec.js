@@ -1,0 +1,98 @@
+// Card payment through the mock of Hyperswitch, where other tests use the stand-in.
+import {
+  announce,
+  balanceOf,
+  signUpPupil,
+  signUpTrainer,
+} from '../../server/testing/classes.js';
+import {startHyperswitch} from '../../server/testing/hyperswitch.js';
+import {startTestServer} from '../../server/testing/server.js';
+import {
+  test as base,
+  expect,
+  openTab,
+  screenshot,
+  visibleText,
+} from './harness/index.js';
+
+const test = base.extend({
+  hyperswitch: [
+    async ({}, provide) => {
+      const hyperswitch = await startHyperswitch();
+      await provide(hyperswitch);
+      hyperswitch.stop();
+    },
+    {scope: 'worker'},
+  ],
+  server: [
+    async ({hyperswitch}, provide) => {
+      const server = await startTestServer({
+        preview: true,
+        env: hyperswitch.env,
+      });
+      await provide(server);
+      await server.stop();
+    },
+    {scope: 'worker', timeout: 120_000},
+  ],
+});
+
+const button = (page, name) => page.getByRole('button', {name});
+
+async function openShop(page) {
+  await openTab(page, 'Profile');
+  await button(page, /^Classes$/).click();
+  await button(page, /^Gridwork/).click();
+  await button(page, 'Buy credits to register').click();
+}
+
+async function checkoutBehind(page, name) {
+  const [tab] = await Promise.all([
+    page.context().waitForEvent('page'),
+    button(page, name).click(),
+  ]);
+  await expect(tab.getByText('Checkout')).toBeVisible();
+  const checkoutUrl = tab.url();
+  await tab.close();
+  return {checkoutUrl};
+}
+
+test('a checkout outlasts a restart and a declined card, and leads back to the class', async ({
+  server,
+  hyperswitch,
+  openApp,
+}) => {
+  const trainer = await signUpTrainer(server);
+  const rider = await signUpPupil(server, trainer, {credits: 0});
+  await announce(trainer);
+  const page = await openApp(rider);
+
+  await openShop(page);
+  await button(page, '5 credits for £90').click();
+  const checkout = await checkoutBehind(page, 'Pay £90');
+  await expect(
+    visibleText(page, 'Waiting for your payment of £90.'),
+  ).toBeVisible();
+  await screenshot(page, 'checkout-waiting');
+
+  await page.reload();
+  await openShop(page);
+  expect(await checkoutBehind(page, 'Open checkout')).toEqual(checkout);
+  await button(page, '10 credits for £170').click();
+  await expect(
+    visibleText(page, 'An earlier payment is still open.'),
+  ).toBeVisible();
+  await screenshot(page, 'checkout-another');
+  await page.keyboard.press('Escape');
+
+  hyperswitch.settle(checkout, {status: 'failed', amount_received: null});
+  await expect(
+    visibleText(page, 'The payment didn’t go through'),
+  ).toBeVisible();
+  await screenshot(page, 'checkout-declined');
+  expect(await balanceOf(rider, trainer)).toBe(0);
+
+  hyperswitch.settle(checkout);
+  await button(page, /^Register$/).click();
+  await expect(visibleText(page, 'You have 3 credits')).toBeVisible();
+});

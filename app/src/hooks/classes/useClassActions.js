@@ -46,7 +46,18 @@ export function useCancelRegistration(lesson) {
   const toast = useToast();
   const count = lesson.registration.creditsPaid;
   const {mutate, isPending} = useClassWrite({
-    mutationFn: () => api.delete(`/classes/${lesson.id}/register`),
+    mutationFn: outcome =>
+      api.delete(`/classes/${lesson.id}/register`, {
+        params: outcome === 'refund' ? {onlyIf: 'refunded'} : {},
+      }),
+    onError: error => {
+      // The deadline passed while the question was open, or the phone's clock is wrong.
+      if (error.code === 'no_refund') {
+        ask('late');
+      } else {
+        toast.error(error);
+      }
+    },
     onSuccess: ({refunded}) => {
       const paidOutcome = refunded ? 'doneRefund' : 'doneLate';
       toast.show(
@@ -57,9 +68,7 @@ export function useCancelRegistration(lesson) {
     },
   });
 
-  const start = async () => {
-    const paidOutcome = isRefundable(lesson) ? 'refund' : 'late';
-    const outcome = count > 0 ? paidOutcome : 'free';
+  async function ask(outcome) {
     const confirmed = await confirm({
       title: t('classes.cancel.question'),
       message: t(`classes.cancel.${outcome}`, {count}),
@@ -72,8 +81,13 @@ export function useCancelRegistration(lesson) {
       destructive: true,
     });
     if (confirmed) {
-      mutate();
+      mutate(outcome);
     }
+  }
+
+  const start = () => {
+    const paidOutcome = isRefundable(lesson) ? 'refund' : 'late';
+    return ask(count > 0 ? paidOutcome : 'free');
   };
   return {start, isPending};
 }

@@ -66,6 +66,19 @@ test('cancelling frees the seat, and refunds only with 24 hours’ notice', asyn
   }
 });
 
+test('a cancellation that counts on a refund keeps the seat when it is too late', async () => {
+  const {trainer, rider} = await yard();
+  const lesson = await announce(trainer, {inHours: 23.9, capacity: 1});
+  await rider.post(seat(lesson));
+  await assertRefused(
+    rider.request('DELETE', `${seat(lesson)}?onlyIf=refunded`),
+    409,
+    {code: 'no_refund'},
+  );
+  const {status, registration} = await reload(rider, lesson);
+  assert.deepEqual([status, registration.status], ['full', 'registered']);
+});
+
 test('a trainer’s cancellation refunds every payment once, a late canceller’s too', async () => {
   const {trainer, rider} = await yard();
   const lesson = await announce(trainer, {inHours: 2});

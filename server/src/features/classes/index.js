@@ -1,3 +1,4 @@
+import {z} from 'zod';
 import {idPageQuery, pageOf, timePageQuery} from '../../http/paging.js';
 import {attendanceSchema, newClassSchema, oneOf} from '../../rules.js';
 import {cancelClass, createClass, removeClassesOf} from './classes.js';
@@ -59,9 +60,16 @@ const routes = [
     method: 'DELETE',
     path: '/classes/:id/register',
     summary: 'Give up your seat, with a refund until 24 hours before the start',
+    query: z.object({
+      onlyIf: oneOf(['refunded'])
+        .optional()
+        .describe(
+          'Keep the seat, and answer 409, unless its credits come back',
+        ),
+    }),
     response: registrationSchema,
-    handle: ({db, viewer, params}) =>
-      cancelRegistration(db, viewer.id, params.id),
+    handle: ({db, viewer, params, query}) =>
+      cancelRegistration(db, viewer.id, params.id, query),
   },
   {
     method: 'POST',

@@ -75,12 +75,23 @@ async function freeSeats(db, userId, which, refunds = isRefundable) {
   return freed;
 }
 
-export async function cancelRegistration(db, userId, classId) {
+export async function cancelRegistration(db, userId, classId, {onlyIf}) {
   const [freed] = await freeSeats(db, userId, sql`c.id = ${classId}`);
   if (!freed) {
     refuseWhen(await loadClass(db, userId, classId), ['cancelled', 'past']);
   }
-  return loadRegistration(db, userId, found(freed, 'registration').id);
+  const registration = await loadRegistration(
+    db,
+    userId,
+    found(freed, 'registration').id,
+  );
+  // Throwing rolls the cancellation back.
+  if (onlyIf === 'refunded' && !registration.refunded) {
+    throw conflict('Cancelling now would give no credits back.', {
+      code: 'no_refund',
+    });
+  }
+  return registration;
 }
 
 export const cancelRegistrationsOf = (db, userId) =>

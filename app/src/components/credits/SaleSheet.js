@@ -1,5 +1,5 @@
 import {PACK_SIZES} from '@equestrian/rules';
-import {useController} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   Banner,
@@ -10,7 +10,7 @@ import {
   Text,
   useToast,
 } from '..';
-import {useSaleForm} from '../../hooks/credits/useSelling';
+import {useBuyer, useSaleForm} from '../../hooks/credits/useSelling';
 import {errorMessage} from '../../i18n';
 import {SheetFrame} from '../overlays/SheetFrame';
 import {creditsText} from './wording';
@@ -30,6 +30,7 @@ export const SaleSheet = ({answer, sheet}) => {
     );
   });
   const {field: size} = useController({control, name: 'credits'});
+  const buyer = useBuyer(useWatch({control, name: 'handle'}));
 
   return (
     <SheetFrame
@@ -50,7 +51,15 @@ export const SaleSheet = ({answer, sheet}) => {
         </>
       }>
       <Text tone="muted">{t('credits.sales.note')}</Text>
-      <HandleField control={control} label={t('credits.sales.handle')} />
+      <HandleField
+        control={control}
+        label={t('credits.sales.handle')}
+        hint={
+          buyer
+            ? t('credits.sales.buyer', {name: buyer.displayName})
+            : t('credits.sales.buyerUnknown')
+        }
+      />
       <FieldFrame label={t('credits.sales.pack')}>
         <Segments
           label={t('credits.sales.pack')}

@@ -6,6 +6,7 @@ export const creditKeys = {
   wallet: trainerId => ['credits', 'wallet', trainerId],
   packs: ['credits', 'packs'],
   sales: ['credits', 'sales'],
+  buyer: handle => ['credits', 'buyer', handle],
   purchase: purchaseId => ['purchases', purchaseId],
 };
 

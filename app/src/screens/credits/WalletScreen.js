@@ -1,3 +1,4 @@
+import {canTeach} from '@equestrian/rules';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -62,10 +63,16 @@ export const WalletScreen = ({navigation, route}) => {
                   })}
                 />
               )}
-              {wallet.trainer ? (
+              {wallet.trainer && canTeach(wallet.trainer) ? (
                 <PackShop wallet={wallet} />
               ) : (
-                <Banner message={t('credits.wallet.unusable')} />
+                <Banner
+                  message={t(
+                    wallet.trainer
+                      ? 'credits.wallet.notTeaching'
+                      : 'credits.wallet.unusable',
+                  )}
+                />
               )}
               <SectionTitle title={t('credits.wallet.history')} />
             </View>

@@ -61,7 +61,9 @@ const Registrant = ({registration, canMark}) => {
         canMark && (
           <Chip
             multiple
-            title={t('classes.states.attended')}
+            title={t(
+              attended ? 'classes.states.attended' : 'classes.riders.mark',
+            )}
             label={t('classes.riders.attendedLabel', {name: nameOf(user)})}
             selected={attended}
             disabled={mark.isPending}

@@ -1,50 +1,48 @@
 import {useNavigation} from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {SectionTitle} from '..';
+import {StyleSheet} from 'react-native';
+import {Button, Card, ListRow} from '..';
 import {useClasses} from '../../hooks/classes/useClasses';
+import {formatDayAndTime} from '../../i18n';
 import {spacing} from '../../theme';
-import {ClassRow} from './ClassRow';
+import {isAhead} from './standing';
 
-const SHOWN = 2;
-
-/** A profile's next classes. Takes no room when there are none. */
+/** A profile's next class, in one row so that the posts stay in sight. */
 export const TrainerClasses = ({trainerId}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {items} = useClasses({trainerId});
-  const next = items
-    .filter(({status}) => status !== 'cancelled')
-    .slice(0, SHOWN);
+  const next = items.find(isAhead);
 
-  if (next.length === 0) {
+  if (!next) {
     return null;
   }
   return (
-    <View style={styles.section}>
-      <SectionTitle
-        title={t('classes.title')}
+    <Card flush>
+      <ListRow
+        icon={CalendarDays}
+        title={t('classes.next', {title: next.title})}
+        titleLines={1}
+        subtitle={formatDayAndTime(next.startAt)}
+        onPress={() => navigation.push('Class', {classId: next.id})}
         action={
-          items.length > next.length && {
-            title: t('common.seeAll'),
-            label: t('classes.seeAll'),
-            onPress: () => navigation.push('Classes', {trainerId}),
-          }
+          items.length > 1 && (
+            <Button
+              small
+              variant="plain"
+              title={t('common.seeAll')}
+              label={t('classes.seeAll')}
+              onPress={() => navigation.push('Classes', {trainerId})}
+              style={styles.seeAll}
+            />
+          )
         }
       />
-      {next.map((lesson, index) => (
-        <View key={lesson.id}>
-          <ClassRow
-            hideTrainer
-            lesson={lesson}
-            after={next[index - 1]?.startAt}
-          />
-        </View>
-      ))}
-    </View>
+    </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  section: {gap: spacing.sm},
+  seeAll: {paddingHorizontal: spacing.xs},
 });

@@ -13,14 +13,10 @@ const ICONS = {Classes: CalendarDays, Wallets: Wallet, Groups: Users};
 export const ProfileShortcuts = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {routeNames} = navigation.getState();
-  const shortcuts = Object.entries(ICONS).filter(([screen]) =>
-    routeNames.includes(screen),
-  );
 
   return (
     <View style={styles.row}>
-      {shortcuts.map(([screen, icon]) => (
+      {Object.entries(ICONS).map(([screen, icon]) => (
         <Button
           key={screen}
           small

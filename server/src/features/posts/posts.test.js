@@ -382,6 +382,17 @@ test('each reader’s comment count is the length of that reader’s list', asyn
   await assertCounts([2, 1, 1]);
   await restore();
   await assertCounts([3, 2, 1]);
+
+  // A long thread is counted from the blocked side, here blocked both ways.
+  await server.db.run(
+    sql`insert into blocks (blocker_id, blocked_id) values (${pest.id}, ${reader.id})`,
+  );
+  await server.db.run(
+    sql`insert into comments (post_id, author_id, text)
+      select ${id}, ${author.id}, 'Thanks' from generate_series(1, 10)`,
+  );
+  await hide(await signUpModerator(server), {commentId: spam.id});
+  await assertCounts([12, 11, 11]);
 });
 
 test('likes and comments that race a deletion are taken or refused, never a fault', async () => {

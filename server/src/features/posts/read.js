@@ -32,16 +32,33 @@ const horses = sql`
     from horses h where h.id = ph.horse_id) order by ph.position)
   from post_horses ph where ph.post_id = p.id`;
 
-// The stored count, less the comments that a block keeps from this viewer.
-const commentCount = viewerId => sql`
-  p.comment_count - case when p.comment_count > 0 and exists (${blockedAccounts(
+// Looking up one account's comments on a post costs about as much as reading this many.
+const COMMENTS_FOR_EACH_LOOKUP = raw('4');
+
+/**
+ * The comments that blocks keep from this viewer, found from whichever side is
+ * smaller: the post's comments, or the blocked accounts. `between` keeps the
+ * lookup on the index by author, where `=` would let it read the whole thread.
+ */
+const blockedComments = viewerId => sql`
+  select case when p.comment_count < cardinality(ids) * ${COMMENTS_FOR_EACH_LOOKUP}
+    then (select count(*) from comments c
+      where c.post_id = p.id and not c.hidden and not (${notBlocked(
+        viewerId,
+        'c.author_id',
+      )}))
+    else (select sum((select count(*) from comments c
+      where c.author_id = blocked_id and c.post_id between p.id and p.id and not c.hidden))
+      from unnest(ids) blocked_id) end
+  from (select array(select distinct * from (${blockedAccounts(
     viewerId,
-  )}) then (
-    select count(*)::int from comments c
-    where c.post_id = p.id and not c.hidden and not (${notBlocked(
-      viewerId,
-      'c.author_id',
-    )})) else 0 end`;
+  )}) b) as ids offset 0) blocked
+  where ids <> '{}'`;
+
+const commentCount = viewerId => sql`
+  p.comment_count - case when p.comment_count > 0 then coalesce((${blockedComments(
+    viewerId,
+  )})::int, 0) else 0 end`;
 
 const selectPosts = viewerId => sql`
   select p.id, p.author_id, p.text, p.external_link, p.link_domain, p.group_id,

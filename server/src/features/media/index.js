@@ -71,10 +71,15 @@ export const media = {
   chores: [
     {name: 'unused uploads', everySeconds: 600, run: sweepUnusedUploads},
   ],
-  start: services =>
-    services.db.listen({
-      media_trashed: () => services.inBackground(emptyTrash(services)),
-    }),
+  async start(services) {
+    // A notice can arrive while the database closes; the chore then sweeps up.
+    let stopped = false;
+    await services.db.listen({
+      media_trashed: () =>
+        stopped || services.inBackground(emptyTrash(services)),
+    });
+    return () => (stopped = true);
+  },
   // Attached pictures go with the posts, horses and chats that hold them.
   onAccountDeleted: (db, userId) =>
     db.run(sql`delete from media where owner_id = ${userId} and not attached`),

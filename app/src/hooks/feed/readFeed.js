@@ -37,7 +37,12 @@ export async function refreshFeed(queryClient, {signal, pulled}) {
   const newestKnown = before?.items[0];
   const needsMore = ({items, hasGap, waitingIds}, floor, pages) => {
     if (hasGap) {
-      return waitingIds.length < MOST_COUNTED;
+      // After a follow, the waiting posts that are not yet read again lack some.
+      const lastWaiting = items.find(({id}) => id === waitingIds.at(-1));
+      return (
+        waitingIds.length < MOST_COUNTED ||
+        (isInvalidated && isOlder(lastWaiting, floor))
+      );
     }
     return (
       items.length < SAVED_POSTS ||

@@ -100,6 +100,20 @@ async function worldWith(count) {
 
 afterEach(() => jest.restoreAllMocks());
 
+test('a follow made while 100+ posts wait brings its posts in among them', async () => {
+  const world = await worldWith(50);
+  world.publish(160);
+  const [followedLater] = world.posts.splice(50, 1);
+  await world.poll();
+  world.posts.splice(50, 0, followedLater);
+  await world.invalidate();
+  await world.poll();
+
+  world.showNew();
+  await world.scrollToEnd();
+  expect(world.shown()).toEqual(world.posts);
+});
+
 test('new posts are counted and wait, and the line then marks the old top', async () => {
   const world = await worldWith(60);
   const before = world.rows();

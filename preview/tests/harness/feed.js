@@ -38,7 +38,7 @@ const scan = (page, {until, toTop}) =>
           await frame();
           return seen;
         }
-        list.scrollTop += view.height * 0.6;
+        list.scrollTop += view.height * 0.9;
         await frame();
         await new Promise(done => setTimeout(done, 20));
         await frame();

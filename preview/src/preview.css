@@ -181,3 +181,8 @@ textarea {
     display: none;
   }
 }
+
+/* A phone does not hold a list still by itself when something above it grows. */
+* {
+  overflow-anchor: none;
+}

@@ -1,3 +1,5 @@
+import {insertPosts} from '../../server/testing/posts.js';
+import {scrollToPost} from './harness/feed.js';
 import {
   choosePhotos,
   expect,
@@ -140,23 +142,36 @@ test('a small phone takes six photos, and finds one horse among many', async ({
   expect(post.photos).toHaveLength(6);
 });
 
-test('publishing from far down the feed brings the Posted strip into view', async ({
+test('publishing from far down the feed keeps the reader’s place, and says how it went', async ({
   server,
   openApp,
 }) => {
   const [reader, author] = [await server.signUp(), await server.signUp()];
   await reader.put(`/users/${author.id}/follow`);
-  for (let number = 1; number <= 20; number += 1) {
-    await author.post('/posts', {text: `Day ${number}.`});
-  }
+  await insertPosts(server.db, author.id, 30);
   const page = await openApp(reader);
-  await page.getByText('Day 20.').hover();
-  await page.mouse.wheel(0, 1800);
-  await expect(page.getByText('Day 20.')).not.toBeInViewport();
+  await scrollToPost(page, 'Post 18');
+  const top = async () =>
+    Math.round((await page.getByText('Post 18').boundingBox()).y);
+  const place = await top();
+  const publish = async text => {
+    await button(page, 'New post').click();
+    await page.getByLabel('Post text').fill(text);
+    await button(page, 'Publish').click();
+  };
 
-  await button(page, 'New post').click();
-  await page.getByLabel('Post text').fill('From far down');
-  await button(page, 'Publish').click();
-
+  await publish('From far down');
   await expect(button(page, 'Posted. View your post')).toBeInViewport();
+  await expect.poll(top).toBe(place);
+  await screenshot(page, 'compose-posted-below');
+
+  await page.route('**/posts', route => route.abort());
+  await publish('With no answer');
+  const notice = button(page, 'Waiting to send. View your post');
+  await expect(notice).toBeInViewport();
+  await expect.poll(top).toBe(place);
+  await expectAccessible(page);
+  await screenshot(page, 'compose-queued-below');
+  await notice.click();
+  await expect(page.getByTestId('queued-post')).toBeInViewport();
 });

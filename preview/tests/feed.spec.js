@@ -1,3 +1,4 @@
+import {sql} from '../../server/src/db/sql.js';
 import {insertPosts} from '../../server/testing/posts.js';
 import {
   expect,
@@ -127,6 +128,33 @@ test('the reader’s place outlasts a post, another tab, a restart and new posts
 
   await openTab(page, 'Feed');
   await expect(cardOf(page, 'Post 80')).toBeInViewport();
+});
+
+test('the reader’s place outlasts a follow from Search and a failed refresh', async ({
+  server,
+  openApp,
+}) => {
+  const [reader, author] = await readerAndAuthor(server);
+  const other = await server.signUp({displayName: 'Zoë Quill'});
+  await insertPosts(server.db, author.id, 30, {at: LAST_WEEK});
+  await insertPosts(server.db, other.id, 20, {label: 'Zoe', at: LAST_WEEK});
+  const page = await openApp(reader);
+  await scrollToPost(page, 'Post 9');
+  const place = await topOf(cardOf(page, 'Post 9'));
+  const expectInPlace = () =>
+    expect.poll(() => topOf(cardOf(page, 'Post 9'))).toBe(place);
+
+  await button(page, 'Search').first().click();
+  await page.getByRole('searchbox').fill('zoe qu');
+  await button(page, 'Follow Zoë Quill').click();
+  await expectStored(page, '"Zoe 1"');
+  await button(page, 'Back').click();
+  await expectInPlace();
+
+  await page.route('**/feed*', route => route.fulfill({status: 429, json: {}}));
+  await page.reload();
+  await page.getByText(/Couldn’t refresh/).waitFor();
+  await expectInPlace();
 });
 
 test('unfollowing the author being read leaves the reader at the next post', async ({
@@ -311,9 +339,9 @@ test('a long thread pages to its end, and a new comment shows at once', async ({
 }) => {
   const [reader, author] = await readerAndAuthor(server);
   const post = await author.post('/posts', {text: 'Which saddle?'});
-  for (let number = 1; number <= 65; number += 1) {
-    await author.post(`/posts/${post.id}/comments`, {text: `Saddle ${number}`});
-  }
+  await server.db.run(sql`
+    insert into comments (post_id, author_id, text)
+    select ${post.id}, ${author.id}, 'Saddle ' || n from generate_series(1, 65) n`);
   const page = await openApp(reader);
   await button(page, 'Comment, 65 comments').click();
   await expect(page.getByText('Saddle 1', {exact: true})).toBeVisible();

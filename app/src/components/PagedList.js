@@ -42,6 +42,7 @@ export const PagedList = ({
   gap = spacing.md,
   floatingButton,
   onRefresh = query.refetch,
+  onHeaderLayout,
   contentContainerStyle,
   ...props
 }) => {
@@ -76,7 +77,7 @@ export const PagedList = ({
       keyExtractor={idOf}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
-        <>
+        <View onLayout={onHeaderLayout}>
           {header}
           {refreshFailed && (
             <RetryRow
@@ -85,7 +86,7 @@ export const PagedList = ({
               onRetry={onRefresh}
             />
           )}
-        </>
+        </View>
       }
       ListEmptyComponent={
         <QueryState query={query} skeleton={skeleton}>

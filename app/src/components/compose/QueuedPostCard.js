@@ -1,6 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button, Card, Icon, Text} from '..';
@@ -9,15 +6,15 @@ import {errorMessage} from '../../i18n';
 import {radii, spacing} from '../../theme';
 import {DraftPhoto} from './DraftPhoto';
 import {ProgressBar} from './ProgressBar';
+import {STATUS_LOOKS} from './statusLooks';
 
 const OUTLOOK_WIDTH = 88;
-const ICONS = {waiting: Clock, sending: CloudUpload, refused: CircleAlert};
 
 export const QueuedPostCard = ({item, onRetry, onEdit, onDiscard}) => {
   const {t} = useTranslation();
   const {status, payload: draft} = item;
   const refused = status === 'refused';
-  const tone = refused ? 'danger' : 'main';
+  const {icon, tone} = STATUS_LOOKS[status];
   const excerpt = draft.text.trim() || draft.externalLink;
 
   return (
@@ -28,12 +25,7 @@ export const QueuedPostCard = ({item, onRetry, onEdit, onDiscard}) => {
         )}
         <View style={styles.texts}>
           <View style={styles.heading}>
-            <Icon
-              icon={ICONS[status]}
-              size={16}
-              strokeWidth={2.5}
-              tone={tone}
-            />
+            <Icon icon={icon} size={16} strokeWidth={2.5} tone={tone} />
             <Text variant="row" tone={tone} style={styles.status}>
               {t(`compose.queued.${status}`)}
             </Text>

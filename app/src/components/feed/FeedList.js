@@ -1,13 +1,13 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {EmptyState} from '..';
 import {RiderIcon} from '../../assets/icons';
 import {CAUGHT_UP} from '../../hooks/feed/timeline';
-import {useReadingPosition} from '../../hooks/feed/useReadingPosition';
+import {AT_TOP, useReadingPosition} from '../../hooks/feed/useReadingPosition';
 import {spacing} from '../../theme';
+import {OutboxNotice} from '../compose/OutboxNotice';
 import {QueuedPosts} from '../compose/QueuedPosts';
 import {CaughtUpLine} from './CaughtUpLine';
 import {PostCard} from './PostCard';
@@ -15,7 +15,7 @@ import {PostList} from './PostList';
 
 // Rows that come or go above the reader move nothing, except at the very top,
 // where a queued post must come into view.
-const HOLD_PLACE = {autoscrollToTopThreshold: spacing.sm};
+const HOLD_PLACE = {autoscrollToTopThreshold: AT_TOP};
 
 const renderRow = ({item}) =>
   item === CAUGHT_UP ? <CaughtUpLine /> : <PostCard post={item} />;
@@ -24,43 +24,40 @@ const renderRow = ({item}) =>
 export const FeedList = ({query, resume}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const position = useReadingPosition(query.items, {resume});
+  const {isAtTop, ...position} = useReadingPosition(query.items, {resume});
   const search = {icon: Search, onPress: () => navigation.push('Search')};
-
-  // Compose names the post that it has queued, whose card is at the top.
-  const queuedId = useRoute().params?.queuedId;
-  useEffect(() => {
-    if (queuedId) {
-      position.ref.current?.scrollToOffset({offset: 0, animated: false});
-    }
-  }, [queuedId, position.ref]);
+  const toTop = () =>
+    position.ref.current.scrollToOffset({offset: 0, animated: true});
 
   return (
-    <PostList
-      floatingButton
-      query={query}
-      renderItem={renderRow}
-      maintainVisibleContentPosition={HOLD_PLACE}
-      header={<QueuedPosts />}
-      empty={
-        <EmptyState
-          icon={RiderIcon}
-          title={t('feed.empty.title')}
-          message={t('feed.empty.message')}
-          action={{...search, title: t('feed.empty.action')}}
-        />
-      }
-      endMarker={
-        <EmptyState
-          compact
-          title={t('feed.end.title')}
-          message={t('feed.end.message')}
-          action={{...search, title: t('feed.end.action'), variant: 'white'}}
-          style={styles.end}
-        />
-      }
-      {...position}
-    />
+    <>
+      <PostList
+        floatingButton
+        query={query}
+        renderItem={renderRow}
+        maintainVisibleContentPosition={HOLD_PLACE}
+        header={<QueuedPosts />}
+        empty={
+          <EmptyState
+            icon={RiderIcon}
+            title={t('feed.empty.title')}
+            message={t('feed.empty.message')}
+            action={{...search, title: t('feed.empty.action')}}
+          />
+        }
+        endMarker={
+          <EmptyState
+            compact
+            title={t('feed.end.title')}
+            message={t('feed.end.message')}
+            action={{...search, title: t('feed.end.action'), variant: 'white'}}
+            style={styles.end}
+          />
+        }
+        {...position}
+      />
+      <OutboxNotice onShowQueue={isAtTop ? null : toTop} />
+    </>
   );
 };
 

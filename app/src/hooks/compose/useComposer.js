@@ -37,9 +37,12 @@ export function useComposer(slot, {postId, queuedId, horseId}) {
     defaultValues: withHorse(slot.saved ?? slot.original, horseId),
     send: () => {
       const draft = form.getValues();
-      return postId
-        ? edit.save(draft, ({photos}) => form.setValue('photos', photos))
-        : outbox.add(draft, draft.id);
+      if (postId) {
+        return edit.save(draft, ({photos}) => form.setValue('photos', photos));
+      }
+      // An earlier post's "Posted" would be taken for this one's.
+      outbox.dismissSent();
+      return outbox.add(draft, draft.id);
     },
     onSuccess: () => {
       const draft = form.getValues();
@@ -48,11 +51,7 @@ export function useComposer(slot, {postId, queuedId, horseId}) {
       haptics.success();
       navigation.goBack();
       if (!postId && !draft.groupId) {
-        navigation.navigate('FeedTab', {
-          screen: 'Feed',
-          params: {queuedId: draft.id},
-          pop: true,
-        });
+        navigation.navigate('FeedTab', {screen: 'Feed', pop: true});
       }
     },
   });

@@ -125,7 +125,7 @@ test('a small phone takes six photos, and finds one horse among many', async ({
 
   await button(page, 'All 61 horses').click();
   const sheet = page.getByRole('dialog');
-  await sheet.getByRole('checkbox', {name: 'Pony 1', exact: true}).waitFor();
+  await sheet.getByRole('checkbox', {name: 'Pony 1 Mare'}).waitFor();
   expect(await sheet.getByRole('checkbox').count()).toBeLessThan(30);
   await screenshot(page, 'compose-horses');
   await sheet.getByRole('searchbox').fill('soley');

@@ -16,7 +16,7 @@ export const OverlayHost = ({sheetId}) => {
   }
   return (
     <>
-      {toast && <Toast key={toast.id} {...toast} />}
+      {toast && <Toast key={toast.id} {...toast} overSheet={sheets.length > 0} />}
       {dialog && <Dialog key={dialog.id} {...dialog} />}
     </>
   );

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, shadows, sizes, spacing} from '../../theme';
 import {Button} from '../Button';
@@ -12,9 +12,16 @@ import {clearOverlay} from './store';
 const BRIEF_MS = 3000;
 const LONG_MS = 6000;
 
-// Under the header, where neither the keyboard nor a footer can hide it.
-export const Toast = ({id, message, failed, action}) => {
-  const top = useSafeAreaInsets().top + sizes.touch + spacing.md;
+// Clears the tab bar with a floating button, and so any footer.
+const LIFT = sizes.tabBar + sizes.control + spacing.lg;
+
+/** At the foot of the screen, unless a sheet or the keyboard is there. */
+export const Toast = ({id, message, failed, action, overSheet}) => {
+  const {top, bottom} = useSafeAreaInsets();
+  const place =
+    overSheet || Keyboard.isVisible()
+      ? {top: top + spacing.xs}
+      : {bottom: bottom + LIFT};
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -32,7 +39,7 @@ export const Toast = ({id, message, failed, action}) => {
 
   return (
     <SurfaceContext value="dark">
-      <View style={[styles.dock, action && styles.tappable, {top}]}>
+      <View style={[styles.dock, action && styles.tappable, place]}>
         <View role={failed ? 'alert' : 'status'} style={styles.toast}>
           {failed && <Icon icon={CircleAlert} size={18} tone="danger" />}
           <Text variant="label" style={styles.message}>

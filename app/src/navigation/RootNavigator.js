@@ -3,7 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {Screen} from '../components';
 import {useSession} from '../contexts/SessionContext';
 import {colors} from '../theme';
-import {MainTabs} from './MainTabs';
+import {SignedInTabs} from './SignedInTabs';
 
 const Stack = createNativeStackNavigator();
 
@@ -26,7 +26,7 @@ const SCREEN_BY_STATUS = {
     getComponent: () =>
       require('../screens/auth/FirstLoginScreen').FirstLoginScreen,
   },
-  signedIn: {name: 'Tabs', component: MainTabs},
+  signedIn: {name: 'Tabs', component: SignedInTabs},
 };
 
 export const RootNavigator = () => {

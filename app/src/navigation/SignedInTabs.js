@@ -8,7 +8,7 @@ const Tabs = createBottomTabNavigator();
 
 const renderTabBar = props => <TabBar {...props} />;
 
-export const MainTabs = () => (
+export const SignedInTabs = () => (
   <>
     <CalendarSync />
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>

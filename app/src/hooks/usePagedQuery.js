@@ -20,3 +20,11 @@ export function usePagedQuery({path, params, ...options}) {
   );
   return {...query, items};
 }
+
+/** A record as a loaded list under `queryKey` has it, for its own screen to start from. */
+export const findListed = (queryClient, queryKey, matches) =>
+  queryClient
+    .getQueriesData({queryKey})
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap(page => page.items)
+    .find(matches);

@@ -1,13 +1,12 @@
+import {findListed} from '../hooks/usePagedQuery';
+
 const LISTS = ['rides', 'list'];
 
 export const rideListKey = horseId => [...LISTS, horseId ?? 'all'];
 export const rideKey = rideId => ['rides', 'one', rideId];
 
 export function listedRide(queryClient, rideId) {
-  const ride = queryClient
-    .getQueriesData({queryKey: LISTS})
-    .flatMap(([, list]) => list?.pages.flatMap(page => page.items) ?? [])
-    .find(item => item.id === rideId);
+  const ride = findListed(queryClient, LISTS, ({id}) => id === rideId);
   return ride && {...ride, trace: ride.outline};
 }
 

@@ -1,7 +1,7 @@
 // Other people take seats, so nothing here counts as fresh.
-import {useQuery} from '@tanstack/react-query';
+import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
-import {usePagedQuery} from '../usePagedQuery';
+import {findListed, usePagedQuery} from '../usePagedQuery';
 import {classKeys} from './keys';
 
 /** Your own list, `upcoming` or `past`; or with `trainerId`, that trainer's upcoming classes. */
@@ -16,12 +16,16 @@ export const useClasses = ({when, trainerId}) =>
     staleTime: 0,
   });
 
-export const useClass = classId =>
-  useQuery({
+export function useClass(classId) {
+  const queryClient = useQueryClient();
+  return useQuery({
     queryKey: classKeys.one(classId),
     queryFn: ({signal}) => api.get(`/classes/${classId}`, {signal}),
+    initialData: () =>
+      findListed(queryClient, classKeys.all, ({id}) => id === classId),
     staleTime: 0,
   });
+}
 
 export const useRegistrations = classId =>
   usePagedQuery({

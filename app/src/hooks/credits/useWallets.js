@@ -3,13 +3,16 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {api} from '../../api';
 import {classKeys} from '../classes/keys';
-import {usePagedQuery} from '../usePagedQuery';
+import {findListed, usePagedQuery} from '../usePagedQuery';
 import {creditKeys} from './keys';
 
 export const useWallets = () =>
   usePagedQuery({queryKey: creditKeys.wallets, path: '/wallets', staleTime: 0});
 
-/** A paged query of the history, and the `wallet` that came with its first page. */
+/**
+ * A paged query of the history, and the `wallet` that came with its first
+ * page. `listed` is the balance as the list of wallets has it.
+ */
 export function useWallet(trainerId) {
   const history = usePagedQuery({
     queryKey: creditKeys.wallet(trainerId),
@@ -34,5 +37,10 @@ export function useWallet(trainerId) {
     }
   }, [balance, queryClient]);
 
-  return {history, wallet};
+  const listed = findListed(
+    queryClient,
+    creditKeys.wallets,
+    each => each.trainerId === trainerId,
+  );
+  return {history, wallet, listed};
 }

@@ -6,7 +6,7 @@ import {useConfirm, useToast} from '../../components';
 import {useSession} from '../../contexts/SessionContext';
 import {postKeys} from '../feed/keys';
 import {useApiForm} from '../useApiForm';
-import {usePagedQuery} from '../usePagedQuery';
+import {findListed, usePagedQuery} from '../usePagedQuery';
 
 const groupKeys = {
   all: ['groups'],
@@ -22,12 +22,16 @@ const refreshGroups = queryClient =>
 export const useGroups = () =>
   usePagedQuery({queryKey: groupKeys.list, path: '/groups', staleTime: 0});
 
-export const useGroup = groupId =>
-  useQuery({
+export function useGroup(groupId) {
+  const queryClient = useQueryClient();
+  return useQuery({
     queryKey: groupKeys.one(groupId),
     queryFn: ({signal}) => api.get(`/groups/${groupId}`, {signal}),
+    initialData: () =>
+      findListed(queryClient, groupKeys.list, ({id}) => id === groupId),
     staleTime: 0,
   });
+}
 
 export const useMembers = groupId =>
   usePagedQuery({

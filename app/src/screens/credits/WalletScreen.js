@@ -23,7 +23,7 @@ import {spacing} from '../../theme';
 export const WalletScreen = ({navigation, route}) => {
   const {trainerId, needed} = route.params;
   const {t} = useTranslation();
-  const {wallet, history} = useWallet(trainerId);
+  const {wallet, listed, history} = useWallet(trainerId);
   const isFocused = useIsFocused();
   const shortfall = needed - wallet?.balance;
   const isDone = isFocused && history.isFetchedAfterMount && shortfall <= 0;
@@ -51,7 +51,7 @@ export const WalletScreen = ({navigation, route}) => {
         gap={0}
         renderItem={renderEntry}
         header={
-          wallet && (
+          wallet ? (
             <View style={styles.header}>
               <OfflineBanner />
               <BalanceBanner wallet={wallet} />
@@ -76,6 +76,8 @@ export const WalletScreen = ({navigation, route}) => {
               )}
               <SectionTitle title={t('credits.wallet.history')} />
             </View>
+          ) : (
+            listed && <BalanceBanner wallet={listed} />
           )
         }
         empty={<EmptyState compact title={t('credits.wallet.noHistory')} />}

@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: spacing.sm,
+    paddingHorizontal: spacing.md,
   },
   value: {flexShrink: 1},
 });

@@ -5,8 +5,9 @@ import {spacing} from '../theme';
 import {Button} from './Button';
 import {Text} from './Text';
 
-// In points at the normal font size: any less leaves the title no room between the buttons.
-const STACK_BELOW_WIDTH = 325;
+// In points at the normal font size: the title shrinks, then takes its own line.
+const SHRINK_BELOW_WIDTH = 340;
+const STACK_BELOW_WIDTH = 305;
 
 /** Cancel, a centred title and the screen's one `action`. */
 export const ModalHeader = ({title, action, onCancel}) => {
@@ -14,12 +15,13 @@ export const ModalHeader = ({title, action, onCancel}) => {
   const navigation = useNavigation();
   const {width, fontScale} = useWindowDimensions();
   const stacked = width / fontScale < STACK_BELOW_WIDTH;
+  const shrunk = !stacked && width / fontScale < SHRINK_BELOW_WIDTH;
   const side = [styles.side, !stacked && styles.equalSide];
   const heading = (
     <Text
       centred
       role="heading"
-      variant="section"
+      variant={shrunk ? 'cardTitle' : 'section'}
       numberOfLines={2}
       style={stacked ? styles.ownLine : styles.title}>
       {title}

@@ -1,27 +1,31 @@
 import {useTranslation} from 'react-i18next';
-import {FieldFrame, QueryState, Text} from '..';
+import {StyleSheet, View} from 'react-native';
+import {QueryState, Text} from '..';
 import {useTerms} from '../../hooks/auth/useFirstLogin';
+import {spacing} from '../../theme';
 
 /** The operator's terms and how to reach them. */
 export const Terms = () => {
   const {t} = useTranslation();
   const query = useTerms();
   return (
-    <FieldFrame label={t('auth.firstLogin.terms')}>
-      <QueryState compact query={query}>
-        {({terms, contact}) => (
-          <>
-            <Text selectable variant="small" tone="long">
-              {terms}
+    <QueryState compact query={query}>
+      {({terms, contact}) => (
+        <View style={styles.terms}>
+          <Text selectable tone="long">
+            {terms}
+          </Text>
+          {Boolean(contact) && (
+            <Text selectable variant="chip">
+              {t('auth.firstLogin.contact', {contact})}
             </Text>
-            {Boolean(contact) && (
-              <Text selectable variant="chip">
-                {t('auth.firstLogin.contact', {contact})}
-              </Text>
-            )}
-          </>
-        )}
-      </QueryState>
-    </FieldFrame>
+          )}
+        </View>
+      )}
+    </QueryState>
   );
 };
+
+const styles = StyleSheet.create({
+  terms: {gap: spacing.sm},
+});

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Banner, Button, FormScreen, Text} from '../../components';
+import {Banner, Button, FieldFrame, FormScreen, Text} from '../../components';
 import {AccountTypeField} from '../../components/auth/AccountTypeField';
 import {Terms} from '../../components/auth/Terms';
 import {NameFields} from '../../components/profile/NameFields';
@@ -40,7 +40,9 @@ export const FirstLoginScreen = () => {
       </View>
       <NameFields control={control} setFocus={setFocus} />
       <AccountTypeField control={control} />
-      <Terms />
+      <FieldFrame label={t('auth.firstLogin.terms')}>
+        <Terms />
+      </FieldFrame>
       <Button
         small
         variant="plain"

@@ -8,6 +8,7 @@ import {EmptyState} from './EmptyState';
 /** Why something didn't load, with Retry wherever trying again could help. */
 export const ErrorState = ({error, offline, onRetry, ...props}) => {
   const {t} = useTranslation();
+  const icon = offline ? WifiOff : CircleAlert;
 
   if (isGone(error)) {
     return (
@@ -21,7 +22,7 @@ export const ErrorState = ({error, offline, onRetry, ...props}) => {
   }
   return (
     <EmptyState
-      icon={offline ? WifiOff : CircleAlert}
+      icon={!props.compact && icon}
       title={t(offline ? 'common.offline.title' : 'common.failed.title')}
       message={offline ? t('common.offline.message') : errorMessage(error)}
       action={onRetry && {title: t('common.retry'), onPress: () => onRetry()}}

@@ -28,7 +28,8 @@ const idOf = item => item.id;
 /**
  * A FlashList over `usePagedQuery`'s result, with every state that a list can
  * be in. `header`, `footer`, `empty`, `skeleton` and `endMarker` are elements;
- * `data` replaces the query's items; other props go to FlashList.
+ * `data` replaces the query's items; `compact` suits a list that is only a
+ * section of its screen; other props go to FlashList.
  */
 export const PagedList = ({
   ref,
@@ -40,6 +41,7 @@ export const PagedList = ({
   skeleton,
   endMarker,
   gap = spacing.md,
+  compact,
   floatingButton,
   onRefresh = query.refetch,
   onHeaderLayout,
@@ -89,7 +91,7 @@ export const PagedList = ({
         </View>
       }
       ListEmptyComponent={
-        <QueryState query={query} skeleton={skeleton}>
+        <QueryState query={query} compact={compact} skeleton={skeleton}>
           {empty}
         </QueryState>
       }

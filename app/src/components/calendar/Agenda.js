@@ -20,6 +20,7 @@ export const Agenda = ({horse, query, agenda, header, onAdd, onOpen}) => {
   return (
     <>
       <PagedList
+        compact
         {...agendaListProps}
         floatingButton
         query={query}

@@ -20,6 +20,7 @@ export const Registrants = ({lesson, header, onRefresh}) => {
 
   return (
     <PeopleList
+      compact
       query={registrations}
       renderItem={({item}) => (
         <Registrant key={item.id} registration={item} canMark={canMark} />

@@ -31,6 +31,7 @@ export const RideList = ({horseId, header, emptyAction}) => {
 
   return (
     <PagedList
+      compact
       query={rides}
       renderItem={renderRide}
       header={

@@ -16,6 +16,7 @@ export const AdvisersScreen = ({navigation}) => {
   return (
     <Screen surface="white">
       <PagedList
+        compact
         query={threads}
         data={threads.items.filter(hasMessages)}
         renderItem={renderThread}

@@ -36,6 +36,7 @@ export const CreditSalesScreen = ({navigation}) => {
     <Screen>
       <ScreenHeader back title={t('credits.sales.title')} />
       <PagedList
+        compact
         floatingButton
         query={sales}
         gap={0}

@@ -57,6 +57,7 @@ export const PostScreen = ({navigation, route: {params}}) => {
         style={styles.state}>
         {() => (
           <PagedList
+            compact
             ref={list}
             query={query}
             data={items}

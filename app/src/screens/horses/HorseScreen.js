@@ -76,6 +76,7 @@ export const HorseScreen = ({navigation, route}) => {
   return (
     <Screen>
       <PostList
+        compact
         query={posts}
         // The posts wait for the horse, or they would be pushed down as it loads.
         data={horse ? posts.items : []}

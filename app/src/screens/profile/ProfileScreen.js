@@ -1,6 +1,6 @@
 import {useNavigationState} from '@react-navigation/native';
 import {useRef, useState} from 'react';
-import {ErrorState, PagedList, Screen} from '../../components';
+import {PagedList, QueryState, Screen} from '../../components';
 import {isGone} from '../../components/ErrorState';
 import {NoPosts} from '../../components/profile/NoPosts';
 import {
@@ -42,15 +42,15 @@ export const ProfileScreen = ({route}) => {
     profile.filterBy(horseId);
   };
 
-  if (isGone(profile.user.error)) {
+  const {data: user, error, isPaused} = profile.user;
+  if (isGone(error) || (!user && (error || isPaused))) {
     return (
       <Screen>
         <ProfileBar back={!isTabRoot} />
-        <ErrorState error={profile.user.error} />
+        <QueryState query={{...profile.user, refetch: profile.refresh}} />
       </Screen>
     );
   }
-  const user = profile.user.data;
   return (
     <Screen>
       <ProfileBar
@@ -60,6 +60,7 @@ export const ProfileScreen = ({route}) => {
         showsName={pastName}
       />
       <PagedList
+        compact
         query={profile.posts}
         numColumns={GRID_COLUMNS}
         gap={0}

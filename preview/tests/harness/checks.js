@@ -3,6 +3,7 @@ import {expect} from '@playwright/test';
 import axe from 'axe-core';
 
 const AXE_OPTIONS = {
+  resultTypes: ['violations'],
   runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
   rules: {
     // Takes the initial in an avatar for a control's visible label.
@@ -16,7 +17,9 @@ const SHEET_SLIDE_MS = 300;
 
 /** Fails on whatever axe-core finds against WCAG 2.2 AA on the screen. */
 export async function expectAccessible(page) {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.evaluate(axe.source);
+  }
   const violations = () =>
     page.evaluate(async options => {
       const results = await window.axe.run(options);
@@ -26,6 +29,26 @@ export async function expectAccessible(page) {
     }, AXE_OPTIONS);
   // Polled, since colours are wrong while something fades in.
   await expect.poll(violations).toEqual([]);
+}
+
+/** Fails on a text or control that passes a side of the screen and can't be scrolled to. */
+export async function expectWithinWidth(page) {
+  const overflowing = () =>
+    page.evaluate(() => {
+      const scrollsSideways = node =>
+        node &&
+        (/auto|scroll/.test(getComputedStyle(node).overflowX) ||
+          scrollsSideways(node.parentElement));
+      return [...document.querySelectorAll('[dir="auto"], [role], input')]
+        .filter(node => {
+          const {left, right} = node.getBoundingClientRect();
+          return (
+            (left < -1 || right > innerWidth + 1) && !scrollsSideways(node)
+          );
+        })
+        .map(node => node.ariaLabel ?? node.textContent);
+    });
+  await expect.poll(overflowing).toEqual([]);
 }
 
 /** Saves `name`.png in the folder that SCREENSHOTS names, if it is set. */

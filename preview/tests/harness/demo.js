@@ -1,0 +1,80 @@
+import {fillEmptyDatabase} from '../../../server/src/demo/index.js';
+import {ask, startChat} from '../../../server/testing/advisers.js';
+
+async function demoAccount(server, key) {
+  const credential = `demo_${key}`;
+  const {accessToken} = await server.anonymous.post('/auth/session', {
+    provider: 'local',
+    credential,
+  });
+  const client = server.clientFor(accessToken);
+  return {...(await client.get('/users/me')), ...client, credential};
+}
+
+const first = async (account, path, matches = () => true) =>
+  (await account.all(path)).find(matches);
+
+/** Fills `server` with the demo, adds what that lacks, and gives accounts and ids. */
+export async function addDemo(server) {
+  await fillEmptyDatabase(server.services, () => {});
+  const [rider, trainer, centre, moderator, blocked] = await Promise.all(
+    ['lena', 'fernhollow', 'otterbeck', 'moderator', 'jonas'].map(key =>
+      demoAccount(server, key),
+    ),
+  );
+  const named = name => each => each.name === name;
+  const horse = await first(
+    rider,
+    `/users/${rider.id}/horses`,
+    named('Sterling'),
+  );
+  const bred = await first(
+    rider,
+    `/users/${rider.id}/horses`,
+    named('Bracken'),
+  );
+  const mare = await first(
+    rider,
+    `/users/${trainer.id}/horses`,
+    named('Juniper'),
+  );
+  const post = await first(
+    rider,
+    '/feed',
+    each => each.photos.length > 0 && each.commentCount > 0,
+  );
+  const thread = await startChat(rider, 'coach', horse);
+  await ask(rider, thread, 'Plan the next four weeks');
+  await rider.put(`/users/${blocked.id}/block`);
+  await rider.post('/reports', {postId: post.id, reason: 'spam'});
+
+  // Accounts and records with nothing in them.
+  const newRider = await server.signUp({displayName: 'Robin New'});
+  const newCentre = await server.signUp({
+    displayName: 'New Yard',
+    type: 'centre',
+  });
+  const bare = {
+    horse: await newCentre.post('/horses', {name: 'Pip', sex: 'mare'}),
+    post: await newCentre.post('/posts', {text: 'We open on Monday.'}),
+    group: await newCentre.post('/groups', {name: 'Liveries'}),
+  };
+
+  return {
+    accounts: {rider, centre, moderator, newRider, newCentre},
+    trainer,
+    horse,
+    bred,
+    mare,
+    post,
+    thread,
+    bare,
+    ride: await first(rider, '/rides'),
+    group: await first(rider, '/groups'),
+    lesson: await first(
+      rider,
+      '/classes',
+      each => each.trainerId === centre.id && each.status === 'open',
+    ),
+  };
+}

@@ -1,0 +1,224 @@
+const horse = demo => ({horseId: demo.horse.id});
+const mare = demo => ({horseId: demo.mare.id});
+const bareHorse = demo => ({horseId: demo.bare.horse.id});
+const trainer = demo => ({userId: demo.trainer.id});
+const lesson = demo => ({classId: demo.lesson.id});
+const group = demo => ({groupId: demo.group.id});
+
+/**
+ * Every screen, a row for each way it can look.
+ *
+ * - `shows`: a text that proves the content is there.
+ * - `as`: the account, by default the demo's rider. `params` takes the demo.
+ * - `from`: the row that leads here; what `shows` must then precede any answer.
+ * - `local`: loads nothing that it can't do without, so can't fail or be offline.
+ * - `saved`: is kept on the phone, and says so without a signal.
+ * - `rounds`: the most rounds of requests, by default two.
+ */
+export const SCREENS = [
+  {name: 'Feed', tab: 'FeedTab', shows: 'Fernhollow Stud', saved: true},
+  {
+    name: 'Post',
+    from: 'Feed',
+    params: demo => ({postId: demo.post.id}),
+    shows: 'Comments',
+  },
+  {
+    name: 'PhotoViewer',
+    from: 'Feed',
+    params: demo => ({postId: demo.post.id, index: 0}),
+    local: true,
+  },
+  {name: 'Compose', shows: 'Sterling', local: true},
+  {name: 'Search', shows: 'Kwame Boateng'},
+
+  {name: 'Horses', tab: 'HorsesTab', shows: 'Sterling', saved: true},
+  {name: 'ReorderHorses', from: 'Horses', shows: 'Sterling', local: true},
+  {name: 'HorseEditor', from: 'Horses', params: horse, shows: 'Change photo'},
+  {
+    name: 'HorseDetail',
+    from: 'Horses',
+    params: horse,
+    shows: 'Sterling',
+    saved: true,
+  },
+  {
+    name: 'HorseDetail',
+    view: 'pedigree',
+    params: demo => ({horseId: demo.bred.id, tab: 'pedigree'}),
+    shows: 'Inbreeding coefficient',
+    local: true,
+  },
+  {
+    name: 'HorseDetail',
+    view: 'rides',
+    params: demo => ({...horse(demo), tab: 'rides'}),
+    shows: 'Distance',
+    local: true,
+  },
+  {name: 'HorseHistory', params: horse, shows: 'Flatwork lesson'},
+  {
+    name: 'EventEditor',
+    from: 'HorseDetail',
+    params: horse,
+    shows: 'Routine care',
+    local: true,
+  },
+  {
+    name: 'Horse',
+    from: 'Profile-other',
+    params: mare,
+    shows: 'Juniper',
+    saved: true,
+  },
+  {name: 'Family', from: 'Horse', params: mare, shows: 'Parents'},
+  {
+    name: 'Pedigree',
+    params: demo => ({pedigreeId: demo.mare.pedigreeId}),
+    shows: 'Inbreeding coefficient',
+  },
+
+  {name: 'Ride', tab: 'RideTab', shows: 'Sterling'},
+  {
+    name: 'SavedRide',
+    from: 'Ride',
+    params: demo => ({rideId: demo.ride.id}),
+    shows: 'Avg speed',
+  },
+
+  {name: 'Advisers', tab: 'AdvisersTab', shows: 'Sterling'},
+  {
+    name: 'Chat',
+    params: demo => ({adviser: 'coach', threadId: demo.thread.id}),
+    shows: 'Save to schedule',
+  },
+
+  {
+    name: 'Profile',
+    tab: 'ProfileTab',
+    shows: 'Sterling',
+    rounds: 1,
+    saved: true,
+  },
+  {
+    name: 'Profile',
+    view: 'other',
+    from: 'Feed',
+    params: trainer,
+    shows: 'Fernhollow Stud',
+    rounds: 1,
+  },
+  {
+    name: 'ProfileHorses',
+    from: 'Profile-other',
+    params: trainer,
+    shows: 'Juniper',
+  },
+  {
+    name: 'Follows',
+    params: demo => ({...trainer(demo), list: 'followers'}),
+    shows: 'Priya Nair',
+  },
+  {name: 'EditProfile', from: 'Profile', shows: 'Display name', local: true},
+  {name: 'Settings', shows: 'Delete account', local: true},
+  {name: 'Blocked', shows: 'Jonas Lindqvist'},
+  {name: 'Terms', shows: 'Post only what is yours'},
+  {name: 'Reports', as: 'moderator', shows: 'Reported by @demo_lena'},
+
+  {name: 'Classes', shows: 'Adult beginners'},
+  {name: 'Class', from: 'Classes', params: lesson, shows: 'Seats left'},
+  {
+    name: 'Class',
+    view: 'own',
+    as: 'centre',
+    params: lesson,
+    shows: 'Lena Marsh',
+    local: true,
+  },
+  {name: 'ClassEditor', as: 'centre', shows: 'Price in credits', local: true},
+  {name: 'Wallets', shows: 'Marguerite Delorme'},
+  {
+    name: 'Wallet',
+    from: 'Wallets',
+    params: demo => ({trainerId: demo.accounts.centre.id}),
+    shows: 'Otterbeck Riding Centre',
+  },
+  {name: 'CreditSales', as: 'centre', shows: 'Priya Nair'},
+  {
+    name: 'PackPrices',
+    as: 'centre',
+    from: 'CreditSales',
+    shows: 'Currency',
+    local: true,
+  },
+
+  {name: 'Groups', shows: 'Otterbeck riders'},
+  {name: 'Group', from: 'Groups', params: group, shows: 'Otterbeck riders'},
+  {
+    name: 'Group',
+    view: 'admin',
+    as: 'centre',
+    params: group,
+    shows: 'Post news',
+    local: true,
+  },
+  {name: 'GroupEditor', as: 'centre', shows: 'Description', local: true},
+];
+
+const newRider = demo => ({userId: demo.accounts.newRider.id});
+
+/** The same for screens with nothing to show, by default as a new rider. */
+export const EMPTY_SCREENS = [
+  {name: 'Feed', tab: 'FeedTab', shows: 'Follow riders to see their posts'},
+  {name: 'Horses', tab: 'HorsesTab', shows: 'Add your first horse'},
+  {name: 'Ride', tab: 'RideTab', shows: 'No rides yet'},
+  {name: 'Advisers', tab: 'AdvisersTab', shows: 'No chats yet'},
+  {name: 'Profile', tab: 'ProfileTab', shows: 'No posts yet', rounds: 1},
+  {name: 'HorseEditor', shows: 'New horse'},
+  {name: 'Chat', params: () => ({adviser: 'vet'}), shows: 'You could ask'},
+  {
+    name: 'Follows',
+    params: demo => ({...newRider(demo), list: 'following'}),
+    shows: 'Not following anyone yet',
+  },
+  {name: 'Blocked', shows: 'Nobody is blocked'},
+  {name: 'Classes', shows: 'No classes coming up'},
+  {name: 'Wallets', shows: 'No credits yet'},
+  {
+    name: 'Wallet',
+    params: demo => ({trainerId: demo.trainer.id}),
+    shows: 'Nothing bought or spent yet',
+  },
+  {name: 'Groups', shows: 'No groups yet'},
+  {
+    name: 'Post',
+    params: demo => ({postId: demo.bare.post.id}),
+    shows: 'No comments yet',
+  },
+  {name: 'Horse', params: bareHorse, shows: 'No posts yet'},
+  {name: 'Family', params: bareHorse, shows: 'No relatives here yet'},
+  {
+    name: 'Pedigree',
+    params: demo => ({pedigreeId: demo.bare.horse.pedigreeId}),
+    shows: 'No parents are recorded.',
+  },
+  {
+    name: 'HorseDetail',
+    as: 'newCentre',
+    params: bareHorse,
+    shows: 'Start with routine care',
+  },
+  {
+    name: 'HorseHistory',
+    as: 'newCentre',
+    params: bareHorse,
+    shows: 'Nothing on record yet',
+  },
+  {name: 'CreditSales', as: 'newCentre', shows: 'No packs sold yet'},
+  {
+    name: 'Group',
+    as: 'newCentre',
+    params: demo => ({groupId: demo.bare.group.id}),
+    shows: 'No news yet',
+  },
+].map(row => ({as: 'newRider', ...row}));

@@ -1,0 +1,177 @@
+import {startTestServer} from '../../server/testing/server.js';
+import {addDemo} from './harness/demo.js';
+import {drive} from './harness/driver.js';
+import {
+  test as base,
+  expect,
+  expectAccessible,
+  expectWithinWidth,
+  screenshot,
+  setOffline,
+  visibleText,
+} from './harness/index.js';
+import {EMPTY_SCREENS, SCREENS} from './harness/screens.js';
+
+const PHONES = [
+  {width: 320, height: 640},
+  {width: 430, height: 932},
+];
+const LONG_MS = 600_000;
+
+const idOf = ({name, view}) => (view ? `${name}-${view}` : name);
+const LOADING = SCREENS.filter(row => !row.local);
+
+const test = base.extend({
+  // A server of its own, since the other tests expect no demo content.
+  server: [
+    async ({}, provide) => {
+      const server = await startTestServer({preview: true});
+      await provide({...server, demo: await addDemo(server)});
+      await server.stop();
+    },
+    {scope: 'worker', timeout: LONG_MS},
+  ],
+
+  /** Calls `visit` for each row, with one phone for each account. */
+  eachScreen: async ({server: {demo}, openApp}, provide) => {
+    const phones = {};
+    const phoneOf = async account => {
+      const page = await openApp(demo.accounts[account]);
+      const driver = await drive(page);
+      const open = ({name, tab, params}) =>
+        driver.open({name, tab, params: params?.(demo)});
+      return {page, ...driver, open};
+    };
+
+    await provide(async (rows, visit) => {
+      const faults = [];
+      for (const {as = 'rider', ...row} of rows) {
+        const phone = (phones[as] ??= await phoneOf(as));
+        await phone.forget();
+        // One run reports every screen at fault.
+        await test
+          .step(idOf(row), () => visit(row, phone))
+          .catch(error => faults.push(`${idOf(row)}: ${error.message}`));
+      }
+      expect(faults.length, faults.join('\n\n')).toBe(0);
+    });
+  },
+});
+
+test.describe.configure({timeout: LONG_MS});
+
+const expectText = (page, text) =>
+  expect(visibleText(page, text).first()).toBeVisible();
+
+async function inspect(page, name) {
+  // Starting with the size that the page already has saves a layout.
+  const isWide = page.viewportSize().width === PHONES[1].width;
+  for (const size of isWide ? PHONES.toReversed() : PHONES) {
+    await page.setViewportSize(size);
+    await screenshot(page, `${name}-${size.width}`);
+    await expectWithinWidth(page);
+    await expectAccessible(page);
+  }
+}
+
+async function expectLoaded(row, {page, answer}) {
+  const rounds = await answer();
+  expect(rounds.length, JSON.stringify(rounds)).toBeLessThanOrEqual(
+    row.rounds ?? 2,
+  );
+  await expect(page.getByRole('progressbar', {name: 'Loading'})).toHaveCount(0);
+  if (row.shows) {
+    await expectText(page, row.shows);
+  }
+}
+
+test('the table lists every screen', ({eachScreen}) =>
+  eachScreen(SCREENS.slice(0, 1), async (_, {screenNames}) => {
+    expect(new Set(SCREENS.map(row => row.name))).toEqual(
+      new Set(await screenNames()),
+    );
+  }));
+
+test('signing in and the first login fit and are accessible', async ({
+  openApp,
+}) => {
+  const page = await openApp();
+  await expectText(page, 'Try a demo account');
+  await inspect(page, 'full-SignIn');
+  await page.getByRole('button', {name: 'Start a fresh account'}).click();
+  await expectText(page, 'Account type');
+  await inspect(page, 'full-FirstLogin');
+});
+
+test('full screens show at once what their list knew, and load in two rounds', ({
+  eachScreen,
+}) =>
+  eachScreen(SCREENS, async (row, phone) => {
+    if (row.from) {
+      await phone.open(SCREENS.find(each => idOf(each) === row.from));
+      await phone.answer();
+    }
+    await phone.open(row);
+    if (row.from && row.shows) {
+      await expectText(phone.page, row.shows);
+    }
+    await expectLoaded(row, phone);
+    await inspect(phone.page, `full-${idOf(row)}`);
+  }));
+
+test('empty screens say what is missing', ({eachScreen}) =>
+  eachScreen(EMPTY_SCREENS, async (row, phone) => {
+    await phone.open(row);
+    await expectLoaded(row, phone);
+    await inspect(phone.page, `empty-${idOf(row)}`);
+  }));
+
+test('failed screens offer Retry, which loads them', ({eachScreen}) =>
+  eachScreen(LOADING, async (row, {page, forgetAll, open, answer}) => {
+    const retry = page.getByRole('button', {name: 'Retry'});
+    await page.route(
+      url => !/^\/(health|media)/.test(url.pathname),
+      route => route.fulfill({status: 503}),
+    );
+    try {
+      await forgetAll();
+      await open(row);
+      await answer();
+      await expect(retry.first()).toBeVisible();
+      await inspect(page, `failed-${idOf(row)}`);
+    } finally {
+      await page.unrouteAll();
+    }
+    await expect(async () => {
+      await retry.first().click({timeout: 1000});
+      await expect(retry).toHaveCount(0, {timeout: 500});
+    }).toPass({timeout: 10_000});
+    await expectText(page, row.shows);
+  }));
+
+test('offline screens say so, with nothing saved', ({eachScreen}) =>
+  eachScreen(LOADING, async (row, {page, forgetAll, open}) => {
+    await setOffline(page);
+    await forgetAll();
+    await open(row);
+    await expectText(page, 'You’re offline');
+    await inspect(page, `offline-${idOf(row)}`);
+  }));
+
+test('offline screens keep what is saved', ({eachScreen}) =>
+  eachScreen(
+    SCREENS.filter(row => row.saved),
+    async (row, phone) => {
+      await phone.open(row);
+      await expectLoaded(row, phone);
+      await setOffline(phone.page);
+      try {
+        await expectText(phone.page, 'You’re offline.');
+        await expectText(phone.page, row.shows);
+        await inspect(phone.page, `saved-${idOf(row)}`);
+      } finally {
+        await setOffline(phone.page, false);
+      }
+      await expect(visibleText(phone.page, 'You’re offline.')).toHaveCount(0);
+    },
+  ));

@@ -50,23 +50,27 @@ export const QueuedPostCard = ({item, onRetry, onEdit, onDiscard}) => {
       )}
       <View style={styles.footer}>
         {!refused && <Outlook item={item} />}
-        <Button
-          small
-          variant="plain"
-          tone="danger"
-          title={t('common.discard')}
-          onPress={onDiscard}
-          style={styles.discard}
-        />
-        {status !== 'sending' && (
+        <View style={[styles.footer, styles.buttons]}>
           <Button
             small
-            variant="quiet"
-            title={t('common.retry')}
-            onPress={onRetry}
+            variant="plain"
+            tone="danger"
+            title={t('common.discard')}
+            onPress={onDiscard}
+            style={styles.discard}
           />
-        )}
-        {refused && <Button small title={t('common.edit')} onPress={onEdit} />}
+          {status !== 'sending' && (
+            <Button
+              small
+              variant="quiet"
+              title={t('common.retry')}
+              onPress={onRetry}
+            />
+          )}
+          {refused && (
+            <Button small title={t('common.edit')} onPress={onEdit} />
+          )}
+        </View>
       </View>
     </Card>
   );
@@ -114,6 +118,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.sm,
   },
+  buttons: {maxWidth: '100%'},
   outlook: {flexGrow: 1},
   discard: {paddingHorizontal: spacing.sm},
 });

@@ -1,12 +1,16 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../theme';
 import {ErrorState, isGone} from './ErrorState';
 import {LoadingState} from './LoadingState';
 
 /**
  * Calls `children(data)` once a query has data. Saved data outlives a failed
- * refresh, unless the server says that the record is gone. `style` places the
- * loading and failed states.
+ * refresh, unless the server says that the record is gone. `inset` gives the
+ * loading and failed states the page's margins, where no list does.
  */
-export const QueryState = ({query, skeleton, compact, style, children}) => {
+export const QueryState = ({query, skeleton, compact, inset, children}) => {
+  const style = inset && styles.inset;
+
   if (query.data !== undefined && !isGone(query.error)) {
     return typeof children === 'function' ? children(query.data) : children;
   }
@@ -23,3 +27,7 @@ export const QueryState = ({query, skeleton, compact, style, children}) => {
   }
   return <LoadingState style={style}>{skeleton}</LoadingState>;
 };
+
+const styles = StyleSheet.create({
+  inset: {marginHorizontal: spacing.gutter},
+});

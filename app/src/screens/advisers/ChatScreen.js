@@ -37,7 +37,7 @@ export const ChatScreen = ({navigation, route}) => {
         subtitle={thread.data?.subject ?? horse.name}
       />
       {threadId ? (
-        <QueryState query={thread}>
+        <QueryState inset query={thread}>
           {data => <Conversation thread={data} />}
         </QueryState>
       ) : (

@@ -1,9 +1,7 @@
-import {StyleSheet} from 'react-native';
 import {QueryState, Screen, ScreenHeader} from '../../components';
 import {HorseSwitcher} from '../../components/calendar/HorseSwitcher';
 import {HorseTabs} from '../../components/calendar/HorseTabs';
 import {useHorse} from '../../hooks/horses/useHorses';
-import {spacing} from '../../theme';
 
 export const HorseDetailScreen = ({navigation, route}) => {
   const {horseId, tab = 'calendar'} = route.params;
@@ -17,7 +15,7 @@ export const HorseDetailScreen = ({navigation, route}) => {
           onChange={id => navigation.setParams({horseId: id})}
         />
       </ScreenHeader>
-      <QueryState query={query} style={styles.state}>
+      <QueryState query={query} inset>
         {horse => (
           <HorseTabs
             key={horse.id}
@@ -30,7 +28,3 @@ export const HorseDetailScreen = ({navigation, route}) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  state: {marginHorizontal: spacing.gutter},
-});

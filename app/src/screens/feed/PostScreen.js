@@ -51,10 +51,7 @@ export const PostScreen = ({navigation, route: {params}}) => {
   return (
     <Screen footer={post && <CommentBar form={form} inputRef={input} />}>
       <ScreenHeader back title={t('feed.post.title')} />
-      <QueryState
-        query={postQuery}
-        skeleton={<PostSkeleton withPhoto />}
-        style={styles.state}>
+      <QueryState query={postQuery} skeleton={<PostSkeleton withPhoto />} inset>
         {() => (
           <PagedList
             compact
@@ -99,6 +96,5 @@ export const PostScreen = ({navigation, route: {params}}) => {
 };
 
 const styles = StyleSheet.create({
-  state: {marginHorizontal: spacing.gutter},
   title: {marginTop: spacing.md},
 });

@@ -35,7 +35,7 @@ export const GroupScreen = ({navigation, route}) => {
           )
         }
       />
-      <QueryState query={query}>
+      <QueryState inset query={query}>
         {group => (
           <Tab
             group={group}

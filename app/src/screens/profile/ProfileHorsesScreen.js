@@ -1,13 +1,11 @@
 import {isPastHorse} from '@equestrian/rules';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {QueryState, Screen, ScreenHeader} from '../../components';
 import {HorseFinder} from '../../components/horses/HorseFinder';
 import {useUserHorses} from '../../hooks/horses/useHorses';
 import {useOpenHorse} from '../../hooks/profile/useOpenHorse';
 import {useUser} from '../../hooks/profile/useUser';
-import {spacing} from '../../theme';
 
 /** All of an account's horses, or with `past` only the sold and deceased. */
 export const ProfileHorsesScreen = ({route}) => {
@@ -29,13 +27,9 @@ export const ProfileHorsesScreen = ({route}) => {
         count={horses?.length}
         subtitle={owner?.displayName}
       />
-      <QueryState query={query} style={styles.state}>
+      <QueryState query={query} inset>
         <HorseFinder horses={horses} onChoose={openHorse} />
       </QueryState>
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  state: {paddingHorizontal: spacing.gutter},
-});

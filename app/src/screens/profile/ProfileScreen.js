@@ -47,7 +47,7 @@ export const ProfileScreen = ({route}) => {
     return (
       <Screen>
         <ProfileBar back={!isTabRoot} />
-        <QueryState query={{...profile.user, refetch: profile.refresh}} />
+        <QueryState inset query={{...profile.user, refetch: profile.refresh}} />
       </Screen>
     );
   }

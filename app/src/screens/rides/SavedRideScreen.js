@@ -37,7 +37,7 @@ export const SavedRideScreen = ({navigation, route}) => {
   return (
     <Screen>
       <ScreenHeader back title={t('rides.saved.title')} />
-      <QueryState query={query}>
+      <QueryState inset query={query}>
         {ride => (
           <ScrollArea>
             <SavedRideCard ride={ride} />

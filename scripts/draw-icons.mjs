@@ -26,11 +26,7 @@ const MANE = `
 /** `scale` shrinks the head about the centre; without `radius` the ground is clear. */
 const draw = ({scale, radius}) => `
   <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1024 1024" width="1024" height="1024">
-    ${
-      radius === undefined
-        ? ''
-        : `<rect width="1024" height="1024" rx="${radius}" fill="${BRAND}"/>`
-    }
+    ${radius === undefined ? '' : `<rect width="1024" height="1024" rx="${radius}" fill="${BRAND}"/>`}
     <g fill="#fff" fill-rule="evenodd"
        transform="translate(512 512) scale(${scale}) translate(-516 -508)">
       <path d="${HEAD}"/><path d="${MANE}"/>

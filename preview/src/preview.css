@@ -9,8 +9,9 @@
   font-family: Inter;
   font-weight: 100 900;
   src: url('@fontsource-variable/inter/files/inter-latin-opsz-normal.woff2');
-  unicode-range: U+0000-00FF, U+0131, U+0152-0153, U+02BC, U+2000-206F, U+20AC,
-    U+2122, U+2191, U+2193, U+2212;
+  unicode-range:
+    U+0000-00FF, U+0131, U+0152-0153, U+02BC, U+2000-206F, U+20AC, U+2122,
+    U+2191, U+2193, U+2212;
 }
 
 :root {

@@ -55,9 +55,7 @@ test('Acceptance 5: a horse scored 3 gets light work, saved as the coach’s tra
     conditionScore: 3,
     birthYear: yearsAgo(9),
   });
-  const range = `from=${yearsAgo(1)}-01-01T00:00:00Z&to=${yearsAgo(
-    -2,
-  )}-01-01T00:00:00Z`;
+  const range = `from=${yearsAgo(1)}-01-01T00:00:00Z&to=${yearsAgo(-2)}-01-01T00:00:00Z`;
   const events = async () =>
     (await owner.get(`/horses/${thin.id}/events?${range}`)).items;
 

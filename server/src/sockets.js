@@ -22,11 +22,7 @@ const CLOSE = {
  */
 export const announce = (db, userId, type, id) =>
   db.run(
-    sql`select pg_notify('socket_event', ${JSON.stringify({
-      userId,
-      type,
-      id,
-    })})`,
+    sql`select pg_notify('socket_event', ${JSON.stringify({userId, type, id})})`,
   );
 
 const register = (database, id, viewer) =>
@@ -116,9 +112,7 @@ export async function serveSockets(httpServer, services, loaders) {
     }
     inBackground(
       db.run(
-        sql`update sockets set seen_at = now() where id = any(${[
-          ...open.keys(),
-        ]})`,
+        sql`update sockets set seen_at = now() where id = any(${[...open.keys()]})`,
       ),
     );
   }, HEARTBEAT_MS).unref();

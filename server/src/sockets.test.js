@@ -23,9 +23,10 @@ test('an account holds ten sockets, and closing one frees its place', async () =
     Array.from({length: 11}, () => openSocket(server.url, accessToken)),
   );
   const refused = sockets.filter(({events}) => events.length === 0);
-  assert.deepEqual(await Promise.all(refused.map(({closed}) => closed)), [
-    4429,
-  ]);
+  assert.deepEqual(
+    await Promise.all(refused.map(({closed}) => closed)),
+    [4429],
+  );
   sockets.find(({events}) => events.length > 0).close();
   await eventually(async () =>
     assert.equal((await openSocket(server.url, accessToken)).events.length, 1),

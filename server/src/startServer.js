@@ -20,9 +20,7 @@ async function listen(server, {HOST, PORT}) {
     throw new SetupError(`cannot listen on ${HOST}:${PORT}: ${reason}.`);
   }
   const host = {'0.0.0.0': '127.0.0.1', '::': '::1'}[HOST] ?? HOST;
-  return `http://${host.includes(':') ? `[${host}]` : host}:${
-    server.address().port
-  }`;
+  return `http://${host.includes(':') ? `[${host}]` : host}:${server.address().port}`;
 }
 
 async function finishRequests(server) {

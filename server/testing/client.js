@@ -35,9 +35,7 @@ export function createClient(url, {token, onResponse} = {}) {
     const result = await request(method, path, body, headers);
     if (result.status >= 300) {
       throw new Error(
-        `${method} ${path} answered ${result.status}: ${JSON.stringify(
-          result.body,
-        )}`,
+        `${method} ${path} answered ${result.status}: ${JSON.stringify(result.body)}`,
       );
     }
     return result.body;
@@ -55,7 +53,7 @@ export function createClient(url, {token, onResponse} = {}) {
     /** Every item of a list, following its cursors. */
     async all(path) {
       const items = [];
-      for (let cursor = ''; cursor !== null; ) {
+      for (let cursor = ''; cursor !== null;) {
         const page = await succeed('GET')(
           `${path}${path.includes('?') ? '&' : '?'}cursor=${cursor}`,
         );

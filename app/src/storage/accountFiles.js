@@ -17,9 +17,7 @@ export function accountFiles(accountKey) {
   return {
     /** Copies a picked file into `folder`, and resolves to its name. */
     async keep({uri, type}, folder) {
-      const name = `${folder}/${uuid()}.${
-        type === 'image/png' ? 'png' : 'jpg'
-      }`;
+      const name = `${folder}/${uuid()}.${type === 'image/png' ? 'png' : 'jpg'}`;
       if (!(await FileSystem.exists(pathOf(folder)))) {
         await FileSystem.mkdir(pathOf(folder));
       }

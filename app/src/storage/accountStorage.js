@@ -26,7 +26,7 @@ const partKey = (key, index) => `${key}${PART_MARK}${index}`;
 
 function split(text) {
   const parts = [];
-  for (let start = 0; start < text.length; ) {
+  for (let start = 0; start < text.length;) {
     let end = start + PART_LENGTH;
     if (text.codePointAt(end - 1) > 0xffff) {
       end += 1;

@@ -8,7 +8,7 @@ function installDriver() {
     fiber &&
     (matches(fiber.memoizedProps ?? {})
       ? fiber.memoizedProps
-      : findProps(matches, fiber.child) ?? findProps(matches, fiber.sibling));
+      : (findProps(matches, fiber.child) ?? findProps(matches, fiber.sibling)));
   const {client} = findProps(props => props.client?.getQueryCache);
   const {navigation: tabs} = findProps(props => props.insets && props.state);
 

@@ -11,16 +11,19 @@ const SERVER_START_MS = 120_000;
 /** Taps Sign in, with the stand-in provider answering as `account`. */
 export async function signInAs(page, {credential}) {
   // Not `page.route`, which can miss a request just after the service worker starts.
-  await page.evaluate(body => {
-    const send = window.fetch;
-    window.fetch = (url, options) => {
-      if (!String(url).endsWith('/auth/session')) {
-        return send(url, options);
-      }
-      window.fetch = send;
-      return send(url, {...options, body});
-    };
-  }, JSON.stringify({provider: 'local', credential}));
+  await page.evaluate(
+    body => {
+      const send = window.fetch;
+      window.fetch = (url, options) => {
+        if (!String(url).endsWith('/auth/session')) {
+          return send(url, options);
+        }
+        window.fetch = send;
+        return send(url, {...options, body});
+      };
+    },
+    JSON.stringify({provider: 'local', credential}),
+  );
   await page.getByRole('button', {name: 'Sign in', exact: true}).click();
   await page.getByRole('tab', {name: 'Feed'}).waitFor();
 }

@@ -49,10 +49,7 @@ export function readLink(input) {
   ) {
     return {problem: NOT_A_LINK};
   }
-  const url = `https://${domain}${port ? `:${port}` : ''}${rest.replace(
-    NEEDS_ESCAPING,
-    encodeURI,
-  )}`;
+  const url = `https://${domain}${port ? `:${port}` : ''}${rest.replace(NEEDS_ESCAPING, encodeURI)}`;
   return url.length > MAX_LINK_LENGTH ? {problem: TOO_LONG} : {url, domain};
 }
 

@@ -27,17 +27,13 @@ function printSummary(
   {added, updated, unchanged, absent, ...counts},
 ) {
   console.log(
-    `Imported "${studbook}": ${format(added)} added, ${format(
-      updated,
-    )} updated, ${format(unchanged)} unchanged.`,
+    `Imported "${studbook}": ${format(added)} added, ${format(updated)} updated, ${format(unchanged)} unchanged.`,
   );
   const notes = [
     ['Repeated rows merged', counts.repeats],
     ['Parents added without a row of their own', counts.parentsWithoutRow],
     [
-      `Parent ids with no row, left unknown (such as ${absent
-        .slice(0, EXAMPLES)
-        .join(', ')})`,
+      `Parent ids with no row, left unknown (such as ${absent.slice(0, EXAMPLES).join(', ')})`,
       absent.length,
     ],
     [

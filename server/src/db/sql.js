@@ -12,9 +12,7 @@ const defined = fields =>
 export function columnsAndValues(fields) {
   const entries = defined(fields);
   const columns = entries.map(([field]) => columnFor(field));
-  return sql`(${join(columns)}) values (${join(
-    entries.map(([, value]) => value),
-  )})`;
+  return sql`(${join(columns)}) values (${join(entries.map(([, value]) => value))})`;
 }
 
 /** Sets the defined fields of one row; with none, does nothing. */

@@ -179,9 +179,7 @@ for (const row of ROUTE_TABLE) {
       const answer = await response.text();
       assert.ok(
         response.status < 500,
-        `${url.href.slice(0, 200)} ${String(body).slice(0, 300)} gave ${
-          response.status
-        }`,
+        `${url.href.slice(0, 200)} ${String(body).slice(0, 300)} gave ${response.status}`,
       );
       if (!response.ok) {
         assert.match(JSON.parse(answer).error.message, /\w/);

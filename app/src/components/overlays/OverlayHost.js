@@ -16,7 +16,9 @@ export const OverlayHost = ({sheetId}) => {
   }
   return (
     <>
-      {toast && <Toast key={toast.id} {...toast} overSheet={sheets.length > 0} />}
+      {toast && (
+        <Toast key={toast.id} {...toast} overSheet={sheets.length > 0} />
+      )}
       {dialog && <Dialog key={dialog.id} {...dialog} />}
     </>
   );

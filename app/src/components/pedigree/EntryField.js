@@ -54,7 +54,7 @@ export const EntryField = ({known, placeholder, renderSheet, ...props}) => {
     });
   };
 
-  const shown = id ? entryName(entry) ?? t('common.loading') : placeholder;
+  const shown = id ? (entryName(entry) ?? t('common.loading')) : placeholder;
 
   return (
     <ChoiceField {...props}>

@@ -18,7 +18,7 @@ export function useChatHorse({adviser, horseId, pedigreeId}) {
       !isPastHorse(horse) && (adviser !== 'breeding' || horse.sex === 'mare'),
   );
   return {
-    id: chosenId === undefined ? choices?.[0]?.id ?? null : chosenId,
+    id: chosenId === undefined ? (choices?.[0]?.id ?? null) : chosenId,
     loading: horses.isLoading,
     query: horses,
     choices,

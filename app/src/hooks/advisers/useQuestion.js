@@ -66,7 +66,7 @@ export function useQuestion({threadId, subject, draft = '', onThread}) {
       setImage(file);
     },
     showError: ({message}) => form.setError('root.server', {message}),
-    error: limitReached ? null : fieldState.error?.message ?? form.formError,
+    error: limitReached ? null : (fieldState.error?.message ?? form.formError),
     limitReached,
     unsent: Boolean(image) || (fieldState.isDirty && field.value.trim() !== ''),
     sending: form.isSubmitting,

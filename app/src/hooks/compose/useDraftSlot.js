@@ -24,7 +24,7 @@ export function useDraftSlot(params) {
     const queued = items.find(item => item.id === queuedId);
     const original = postId
       ? draftOfPost(await api.get(`/posts/${postId}`))
-      : queued?.payload ?? blankDraft(groupId);
+      : (queued?.payload ?? blankDraft(groupId));
     const stored = await storage.kept.get(name);
     // The app can die between queueing a post and forgetting its draft.
     const wasPublished = !queued && items.some(({id}) => id === stored?.id);

@@ -42,11 +42,7 @@ function planFormat({limit, days, crowded}) {
     shape: `{"text": string, "sessions": [{"day": integer, "activity": string, "durationMin": integer}]}
 "sessions" is a plan of at most ${MAX_PLAN_SESSIONS} sessions, or empty if the question calls for no plan. The app lists it, so do not repeat it in "text".
 Day 1 is tomorrow. Use only these days, once each: ${days}. Leave a day's rest after ${rest}.
-Use only these activities, and advise nothing harder: ${activities}. A session lasts ${MIN_SESSION_MINUTES} to ${minutes} minutes.${
-      crowded
-        ? '\nThe calendar is full: say that this plan replaces its training.'
-        : ''
-    }`,
+Use only these activities, and advise nothing harder: ${activities}. A session lasts ${MIN_SESSION_MINUTES} to ${minutes} minutes.${crowded ? '\nThe calendar is full: say that this plan replaces its training.' : ''}`,
     fields: {
       sessions: z
         .array(

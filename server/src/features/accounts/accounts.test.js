@@ -31,9 +31,10 @@ test('a handle is taken as people type it, and only once', async () => {
     ['Lena', 'lena_b', 'trainer'],
   );
   await assertRefused(
-    (
-      await newcomer()
-    ).request('POST', '/users', {...profile, handle: 'LENA_B'}),
+    (await newcomer()).request('POST', '/users', {
+      ...profile,
+      handle: 'LENA_B',
+    }),
     409,
     {field: 'handle'},
   );
@@ -108,9 +109,10 @@ test('a deleted account is gone at once, and its handle is not given out again',
   );
   await assertRefused(visitor.request('GET', `/users/${leaver.id}`), 404);
   await assertRefused(
-    (
-      await newcomer()
-    ).request('POST', '/users', {...profile, handle: leaver.handle}),
+    (await newcomer()).request('POST', '/users', {
+      ...profile,
+      handle: leaver.handle,
+    }),
     409,
   );
   const again = await server.anonymous.post('/auth/session', {

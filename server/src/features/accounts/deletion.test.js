@@ -44,9 +44,7 @@ test('after an account’s deletion, no table holds anything that it wrote', asy
   for (const {tablename} of tables) {
     if (
       await server.db.run(
-        sql`select from ${raw(tablename)} t where t::text ~ ${Object.values(
-          MARKS,
-        ).join('|')}`,
+        sql`select from ${raw(tablename)} t where t::text ~ ${Object.values(MARKS).join('|')}`,
       )
     ) {
       holding.push(tablename);

@@ -45,10 +45,7 @@ export async function createUser(db, identityId, fields) {
   }
   const {id} = await db
     .one(
-      sql`insert into users ${columnsAndValues({
-        ...fields,
-        searchName: foldForSearch(fields.displayName),
-      })} returning id`,
+      sql`insert into users ${columnsAndValues({...fields, searchName: foldForSearch(fields.displayName)})} returning id`,
     )
     .catch(explainTakenHandle);
   await db.run(

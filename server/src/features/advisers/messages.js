@@ -5,9 +5,7 @@ import {mediaUrlOf} from '../media/photos.js';
 const MAX_MESSAGES_SHOWN = 200;
 
 const COLUMNS = sql`
-  m.id, m.thread_id, m.role, m.text, m.created_at, ${mediaUrlOf(
-    'm.image_key',
-  )} as image_url,
+  m.id, m.thread_id, m.role, m.text, m.created_at, ${mediaUrlOf('m.image_key')} as image_url,
   m.status, m.asked_at, m.question_id, m.advice, m.saved`;
 
 const toMessage = ({status, askedAt, questionId, advice, saved, ...message}) =>

@@ -25,9 +25,7 @@ function shortlist(db, mare, line) {
   return db.all(sql`
     with recursive descent (id, ancestor_id, up, down) as (
       select id, id, up, 0
-      from unnest(${line.map(({id}) => id)}::bigint[], ${line.map(
-    ({up}) => up,
-  )}::int[]) line (id, up)
+      from unnest(${line.map(({id}) => id)}::bigint[], ${line.map(({up}) => up)}::int[]) line (id, up)
       union
       select foal.id, ancestor_id, up, down + 1 from descent, lateral (
         select id from pedigree_entries where sire_id = descent.id or dam_id = descent.id offset 0) foal
@@ -37,18 +35,14 @@ function shortlist(db, mare, line) {
         coalesce(lower(breed) = any(array(select lower(unnest(${breeds}::text[])))), false) as same_breed,
         id in (select id from descent) as flagged
       from pedigree_entries
-      where source = 'base' and sex = 'stallion' and birth_year between ${
-        year - OLDEST
-      } and ${year - YOUNGEST}
+      where source = 'base' and sex = 'stallion' and birth_year between ${year - OLDEST} and ${year - YOUNGEST}
         and id not in (select id from descent where up = 0 or down = 0 or up + down <= ${CLOSE_KIN_STEPS})
       order by generated, same_breed desc, flagged
       fetch first (${SHOWN}::int) rows with ties)
     select id, generated, same_breed, flagged,
       case when flagged then array(select ancestor_id::text from descent where id = leaders.id) end as shared_ids
     from leaders
-    order by generated, same_breed desc, flagged, num_nulls(sire_id, dam_id), hashint8(id + ${
-      mare.pedigreeId
-    })
+    order by generated, same_breed desc, flagged, num_nulls(sire_id, dam_id), hashint8(id + ${mare.pedigreeId})
     limit ${MAX_COMPARED}`);
 }
 

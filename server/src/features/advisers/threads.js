@@ -10,15 +10,9 @@ import {listMessages} from './messages.js';
 const isOpenTo = userId => sql`
   t.user_id = ${userId}
   and (t.horse_id is null or exists (
-    select from horses h where h.id = t.horse_id and ${canSeeHorse(
-      userId,
-      'h',
-    )}))
+    select from horses h where h.id = t.horse_id and ${canSeeHorse(userId, 'h')}))
   and (t.pedigree_id is null or exists (
-    select from pedigree_entries e where e.id = t.pedigree_id and ${canSeeEntry(
-      userId,
-      'e',
-    )}))`;
+    select from pedigree_entries e where e.id = t.pedigree_id and ${canSeeEntry(userId, 'e')}))`;
 
 const selectThreads = userId => sql`
   select t.id, t.user_id, t.adviser, t.horse_id, t.pedigree_id, t.created_at, t.updated_at,
@@ -57,12 +51,7 @@ export async function createThread(db, userId, {adviser, horseId, pedigreeId}) {
     await requireVisibleEntry(db, userId, pedigreeId);
   }
   const {id} = await db.one(
-    sql`insert into ai_threads ${columnsAndValues({
-      userId,
-      adviser,
-      horseId,
-      pedigreeId: horseId ? null : pedigreeId,
-    })} returning id`,
+    sql`insert into ai_threads ${columnsAndValues({userId, adviser, horseId, pedigreeId: horseId ? null : pedigreeId})} returning id`,
   );
   return loadThread(db, userId, id);
 }

@@ -74,12 +74,8 @@ export async function refresh({db, tokens}, refreshToken) {
   const session =
     claims &&
     (await db.one(sql`
-      update sessions set generation = ${
-        claims.generation + 1
-      }, refreshed_at = now()
-      where id = ${claims.sessionId} and generation <= ${
-      claims.generation + 1
-    } and ${isLive}
+      update sessions set generation = ${claims.generation + 1}, refreshed_at = now()
+      where id = ${claims.sessionId} and generation <= ${claims.generation + 1} and ${isLive}
       returning id, generation`));
   if (!session) {
     await (claims && endSession(db, claims.sessionId));

@@ -220,8 +220,6 @@ export async function deleteEvent(db, ownerId, id, {from, allHorses}) {
   const gone = events.filter(event => !kept.some(each => each.id === event.id));
   await saveEvents(db, kept);
   await db.run(
-    sql`delete from horse_events where id = any(${gone.map(
-      each => each.id,
-    )}::bigint[])`,
+    sql`delete from horse_events where id = any(${gone.map(each => each.id)}::bigint[])`,
   );
 }

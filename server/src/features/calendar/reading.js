@@ -19,9 +19,7 @@ export async function listOccurrences(db, horseId, {from, to}) {
     if (occurrences.length > CALENDAR_LIMITS.occurrences) {
       throw invalid(
         'to',
-        `This range holds more than ${CALENDAR_LIMITS.occurrences.toLocaleString(
-          'en',
-        )} occurrences. Ask for a shorter one.`,
+        `This range holds more than ${CALENDAR_LIMITS.occurrences.toLocaleString('en')} occurrences. Ask for a shorter one.`,
       );
     }
   }
@@ -31,9 +29,7 @@ export async function listOccurrences(db, horseId, {from, to}) {
 /** Whole calendars, as the phone keeps them. Others' horses are left out. */
 export async function loadCalendars(db, ownerId, horseIds) {
   const calendars = await db.all(sql`
-    select c.horse_id, c.revision, ${eventsJson(
-      sql`e.horse_id = c.horse_id`,
-    )} as events
+    select c.horse_id, c.revision, ${eventsJson(sql`e.horse_id = c.horse_id`)} as events
     from calendars c join horses h on h.id = c.horse_id
     where h.owner_id = ${ownerId} and c.horse_id = any(${horseIds}::bigint[])
     order by c.horse_id`);

@@ -52,9 +52,7 @@ async function checkRoom(db, events) {
       group by horse_id having count(*) > ${eventsPerHorse}`));
   if (isFull) {
     throw conflict(
-      `A horse’s calendar holds ${eventsPerHorse.toLocaleString(
-        'en',
-      )} events. Delete some old ones first.`,
+      `A horse’s calendar holds ${eventsPerHorse.toLocaleString('en')} events. Delete some old ones first.`,
     );
   }
 }

@@ -34,10 +34,7 @@ export async function createClass(db, viewer, fields) {
     throw forbidden('Only trainers and centres can announce a class.');
   }
   const {id} = await db.one(
-    sql`insert into classes ${columnsAndValues({
-      trainerId: viewer.id,
-      ...fields,
-    })} returning id`,
+    sql`insert into classes ${columnsAndValues({trainerId: viewer.id, ...fields})} returning id`,
   );
   return loadClass(db, viewer.id, id);
 }
@@ -49,9 +46,7 @@ async function callOff(db, which) {
   );
   const registrations = await db.all(sql`
     update registrations set status = 'cancelled'
-    where class_id = any (${lessons.map(
-      ({id}) => id,
-    )}::bigint[]) returning id`);
+    where class_id = any (${lessons.map(({id}) => id)}::bigint[]) returning id`);
   await refundRegistrations(
     db,
     registrations.map(({id}) => id),

@@ -36,10 +36,7 @@ export const loadClass = async (db, viewerId, id) =>
   withStatus(
     found(
       await db.one(
-        sql`${selectClasses(viewerId)} where c.id = ${id} and ${canSeeUser(
-          viewerId,
-          'u',
-        )}`,
+        sql`${selectClasses(viewerId)} where c.id = ${id} and ${canSeeUser(viewerId, 'u')}`,
       ),
       'class',
     ),
@@ -59,9 +56,7 @@ async function pageOfClasses(
   const [beyond, direction] = isPast ? ['<', 'desc'] : ['>', 'asc'];
   const isInRange = sql`
     c.start_at ${raw(isPast ? '<=' : '>')} now()
-    and (c.start_at, c.id) ${raw(
-      beyond,
-    )} (${startAt}::text::timestamptz, ${id}::bigint)`;
+    and (c.start_at, c.id) ${raw(beyond)} (${startAt}::text::timestamptz, ${id}::bigint)`;
   const order = raw(`order by start_at ${direction}, id ${direction}`);
   const nextOfTrainer = sql`
     select c.id, c.start_at from classes c
@@ -72,19 +67,13 @@ async function pageOfClasses(
       select id from (
         select taught.* from (
           select trainer_id from (${trainers}) trainers (trainer_id), lateral (${nextOfTrainer} limit 1) nearest
-          where ${notBlocked(
-            viewerId,
-            'trainer_id',
-          )} ${order} limit ${PAGE_ROWS}
+          where ${notBlocked(viewerId, 'trainer_id')} ${order} limit ${PAGE_ROWS}
         ) trainers, lateral (${nextOfTrainer} limit ${PAGE_ROWS}) taught
         union
         select c.id, c.start_at from registrations r
         join classes c on c.id = r.class_id join users u on u.id = c.trainer_id
         where ${withOwnSeats} and r.user_id = ${viewerId} and ${isInRange}
-          and (r.status <> 'cancelled' or c.cancelled) and ${canSeeUser(
-            viewerId,
-            'u',
-          )}
+          and (r.status <> 'cancelled' or c.cancelled) and ${canSeeUser(viewerId, 'u')}
       ) candidates ${order} limit ${PAGE_ROWS}))
     ${order}`);
   return toPage(rows.map(withStatus), row => [row.startAt, row.id]);

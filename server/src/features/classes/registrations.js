@@ -10,10 +10,7 @@ import {IS_REFUNDED, loadClass} from './read.js';
 
 const selectRegistrations = viewerId => sql`
   select r.id, r.class_id, r.user_id, r.status, r.credits_paid, r.created_at,
-    ${IS_REFUNDED} as refunded, ${visiblePersonJson(
-  viewerId,
-  'r.user_id',
-)} as "user"
+    ${IS_REFUNDED} as refunded, ${visiblePersonJson(viewerId, 'r.user_id')} as "user"
   from registrations r`;
 
 const loadRegistration = (db, viewerId, id) =>

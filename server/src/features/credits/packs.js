@@ -46,9 +46,7 @@ export async function pricePacks(db, viewer, {currency, packs}) {
   ]);
   if (rows.length > 0) {
     await db.run(
-      sql`insert into credit_packs (trainer_id, credits, price_minor, currency) values ${bulk(
-        rows,
-      )}`,
+      sql`insert into credit_packs (trainer_id, credits, price_minor, currency) values ${bulk(rows)}`,
     );
   }
   return loadPacks(db, viewer);
@@ -75,10 +73,7 @@ export async function listSales(db, viewer, cursor) {
       ${visiblePersonJson(viewer.id, 'page.user_id')} as buyer
     from (
       select ${ENTRY_COLUMNS}, w.user_id from wallets w join credit_txns t on t.wallet_id = w.id
-      where w.trainer_id = ${viewer.id} and t.reason = 'purchase' and ${idBelow(
-    cursor,
-    't.id',
-  )}
+      where w.trainer_id = ${viewer.id} and t.reason = 'purchase' and ${idBelow(cursor, 't.id')}
       order by t.id desc limit ${PAGE_ROWS}) page
     order by page.id desc`);
   return toPage(rows, row => [row.id]);

@@ -104,10 +104,7 @@ async function settle(db, log, purchase, payment) {
 
 export async function recordPurchase(db, log, {order, payment}) {
   const purchase = await db.one(
-    sql`insert into purchases ${columnsAndValues({
-      ...order,
-      checkoutUrl: payment.checkoutUrl,
-    })} returning *`,
+    sql`insert into purchases ${columnsAndValues({...order, checkoutUrl: payment.checkoutUrl})} returning *`,
   );
   await settle(db, log, purchase, payment);
   return loadPurchase(db, purchase.id);

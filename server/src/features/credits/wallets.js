@@ -24,10 +24,7 @@ async function loadHistory(db, walletId, cursor) {
     select ${ENTRY_COLUMNS}, (
       select nullif(c.title, '') from registrations r join classes c on c.id = r.class_id
       where r.id = t.registration_id) as class_title
-    from credit_txns t where t.wallet_id = ${walletId} and ${idBelow(
-    cursor,
-    't.id',
-  )}
+    from credit_txns t where t.wallet_id = ${walletId} and ${idBelow(cursor, 't.id')}
     order by t.id desc limit ${HISTORY_ROWS}`);
   const {items, nextCursor} = toPage(rows, row => [row.id], HISTORY_PAGE);
   return {history: items, nextCursor};

@@ -43,10 +43,7 @@ const askEachAuthor = isCandidate => sql`
  * whose work is bounded, came up short.
  */
 export function loadFeed(db, viewerId, {cursor}) {
-  const isCandidate = sql`${isPublicPost('p')} and ${olderThan(
-    cursor,
-    'p.created_at, p.id',
-  )}`;
+  const isCandidate = sql`${isPublicPost('p')} and ${olderThan(cursor, 'p.created_at, p.id')}`;
   const scanFilledPage = sql`(select count(*) from scanned) = ${PAGE_ROWS}`;
   return pageOfPosts(
     db,
@@ -54,15 +51,10 @@ export function loadFeed(db, viewerId, {cursor}) {
     sql`
       with followed as (
         select followee_id from follows
-        where follower_id = ${viewerId} and ${notBlocked(
-      viewerId,
-      'followee_id',
-    )}),
+        where follower_id = ${viewerId} and ${notBlocked(viewerId, 'followee_id')}),
       scanned as (${scanNewest(isCandidate)})
       select id from scanned where ${scanFilledPage}
       union all
-      select id from (${askEachAuthor(
-        isCandidate,
-      )}) asked where not ${scanFilledPage}`,
+      select id from (${askEachAuthor(isCandidate)}) asked where not ${scanFilledPage}`,
   );
 }

@@ -14,10 +14,7 @@ const selectGroups = viewerId => sql`
   select g.id, g.centre_id, g.name, g.description, m.role, m.joined_at,
     ${personJson('centre')} as centre,
     (select count(*)::int from group_members
-      where group_id = g.id and ${notBlocked(
-        viewerId,
-        'user_id',
-      )}) as member_count
+      where group_id = g.id and ${notBlocked(viewerId, 'user_id')}) as member_count
   from ${visibleGroups(viewerId)}`;
 
 /** The viewer's role in a group. To anyone outside it, a group does not exist. */
@@ -37,10 +34,7 @@ export const loadGroup = async (db, viewerId, groupId) =>
 
 export async function listGroups(db, viewerId, cursor) {
   const rows = await db.all(sql`
-    ${selectGroups(viewerId)} and ${olderThan(
-    cursor,
-    'm.joined_at, m.group_id',
-  )}
+    ${selectGroups(viewerId)} and ${olderThan(cursor, 'm.joined_at, m.group_id')}
     order by m.joined_at desc, m.group_id desc limit ${PAGE_ROWS}`);
   return toPage(rows, row => [row.joinedAt, row.id]);
 }

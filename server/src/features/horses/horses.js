@@ -42,12 +42,7 @@ export async function createHorse(db, ownerId, fields) {
   }
   const pedigreeId = await chooseEntry(db, ownerId, fields);
   const {id} = await db.one(
-    sql`insert into horses ${columnsAndValues({
-      ...(await columnsFor(db, ownerId, fields)),
-      ownerId,
-      position,
-      pedigreeId,
-    })} returning id`,
+    sql`insert into horses ${columnsAndValues({...(await columnsFor(db, ownerId, fields)), ownerId, position, pedigreeId})} returning id`,
   );
   return requireOwnHorse(db, ownerId, id);
 }

@@ -58,9 +58,7 @@ export async function listRelatives(db, viewerId, horseId, {cursor}) {
         when e.id = ${sireId} then ${is('sire')}
         when e.id = ${damId} then ${is('dam')}
         when ${pedigreeId} in (e.sire_id, e.dam_id) then ${is('offspring')}
-        when e.dam_id = ${damId} and e.sire_id = ${sireId} then ${is(
-      'fullSibling',
-    )}
+        when e.dam_id = ${damId} and e.sire_id = ${sireId} then ${is('fullSibling')}
         when e.dam_id = ${damId} then ${is('halfSibling')}
         else ${is('sameSire')} end as rank
       from (${kin}) e join horses h on h.pedigree_id = e.id
@@ -92,10 +90,7 @@ export async function searchHorses(db, viewerId, {q, cursor}) {
         when ${startsWith(name, typed)} then 1
         else 2 end as rank
       from horses h
-      where (${startsWith(name, typed)} or ${hasLaterWord(
-      name,
-      typed,
-    )}) and ${canSeeHorse(viewerId, 'h')}`,
+      where (${startsWith(name, typed)} or ${hasLaterWord(name, typed)}) and ${canSeeHorse(viewerId, 'h')}`,
     cursor,
   );
   return {items, nextCursor};

@@ -15,9 +15,7 @@ const person = id =>
   sql`(select ${personJson('u')} from users u where u.id = ${raw(id)})`;
 
 const photos = sql`
-  select coalesce(json_agg(${photoJson(
-    'pp.media_key',
-  )} order by pp.position), '[]')
+  select coalesce(json_agg(${photoJson('pp.media_key')} order by pp.position), '[]')
   from post_photos pp where pp.post_id = p.id`;
 
 const withContent = reports => sql`

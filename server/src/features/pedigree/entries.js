@@ -21,12 +21,7 @@ export async function insertEntry(db, creatorId, fields) {
     await checkParents(db, creatorId, fields);
   }
   const {id} = await db.one(
-    sql`insert into pedigree_entries ${columnsAndValues({
-      ...fields,
-      searchName: foldForSearch(fields.name),
-      source: 'user',
-      creatorId,
-    })} returning id`,
+    sql`insert into pedigree_entries ${columnsAndValues({...fields, searchName: foldForSearch(fields.name), source: 'user', creatorId})} returning id`,
   );
   return id;
 }
@@ -39,9 +34,7 @@ export async function typeEntry(db, creatorId, fields) {
           where h.owner_id = ${creatorId} and e.source = 'user') as typed`);
   if (typed >= MAX_TYPED_ENTRIES) {
     throw overLimit(
-      `An account can type ${MAX_TYPED_ENTRIES.toLocaleString(
-        'en',
-      )} pedigree entries, and yours has.`,
+      `An account can type ${MAX_TYPED_ENTRIES.toLocaleString('en')} pedigree entries, and yours has.`,
       {code: 'entry_limit'},
     );
   }

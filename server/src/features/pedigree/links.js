@@ -29,10 +29,7 @@ export async function checkParents(db, userId, entry, before = {}) {
     const isNew = entry[field] !== before[field];
     const parent = await db.one(sql`
       select id, name, sex, birth_year from pedigree_entries e
-      where id = ${entry[field]} and (not ${isNew} or ${canSeeEntry(
-      userId,
-      'e',
-    )})`);
+      where id = ${entry[field]} and (not ${isNew} or ${canSeeEntry(userId, 'e')})`);
     if (!parent) {
       throw invalid(field, `This ${role} is not available. Choose another.`);
     }

@@ -18,10 +18,7 @@ export const loadEntries = (db, viewerId, ids) =>
       (select name from pedigree_entries where id = e.sire_id) as sire_name,
       (select name from pedigree_entries where id = e.dam_id) as dam_name,
       e.source, e.generated, e.creator_id is not distinct from ${viewerId} as editable,
-      (select h.id from horses h where h.pedigree_id = e.id and ${canSeeHorse(
-        viewerId,
-        'h',
-      )}
+      (select h.id from horses h where h.pedigree_id = e.id and ${canSeeHorse(viewerId, 'h')}
         order by h.owner_id = ${viewerId} desc, h.id limit 1) as horse_id
     from unnest(${ids}::bigint[]) with ordinality wanted (id, place)
     join pedigree_entries e using (id)
@@ -30,10 +27,7 @@ export const loadEntries = (db, viewerId, ids) =>
 export const requireVisibleEntry = async (db, viewerId, id) =>
   found(
     await db.one(
-      sql`select id from pedigree_entries e where id = ${id} and ${canSeeEntry(
-        viewerId,
-        'e',
-      )}`,
+      sql`select id from pedigree_entries e where id = ${id} and ${canSeeEntry(viewerId, 'e')}`,
     ),
     'pedigree',
   );

@@ -61,54 +61,33 @@ const NAME = sql`e.search_name`;
 // Each gives `(id, closeness)`, and runs only when those before it found too few.
 function matchesAsTyped(viewerId, typed, isWanted) {
   const closeness = name => sql`
-    case when ${name} = ${typed} then 0 when ${startsWith(
-    name,
-    typed,
-  )} then 1 else 2 end`;
+    case when ${name} = ${typed} then 0 when ${startsWith(name, typed)} then 1 else 2 end`;
   const hasWord = name => sql`strpos(' ' || ${name}, ' ' || ${typed}) > 0`;
   const horseName = sql`h.search_name`;
   // The viewer's own are looked up apart, so that no crowd of namesakes hides them.
   return sql`
     (select id, ${closeness(NAME)} as closeness from pedigree_entries e
-      where ${startsWith(
-        NAME,
-        typed,
-      )} and ${isWanted} order by ${NAME} limit ${MAX_MATCHES})
+      where ${startsWith(NAME, typed)} and ${isWanted} order by ${NAME} limit ${MAX_MATCHES})
     union all
     (select id, ${closeness(NAME)} from pedigree_entries e
-      where creator_id = ${viewerId} and ${hasWord(
-    NAME,
-  )} and ${isWanted} limit ${MAX_MATCHES})
+      where creator_id = ${viewerId} and ${hasWord(NAME)} and ${isWanted} limit ${MAX_MATCHES})
     union all
-    (select e.id, ${closeness(
-      horseName,
-    )} from horses h join pedigree_entries e on e.id = h.pedigree_id
-      where ${startsWith(horseName, typed)} and ${canSeeHorse(
-    viewerId,
-    'h',
-  )} and ${isWanted}
+    (select e.id, ${closeness(horseName)} from horses h join pedigree_entries e on e.id = h.pedigree_id
+      where ${startsWith(horseName, typed)} and ${canSeeHorse(viewerId, 'h')} and ${isWanted}
       order by ${horseName} limit ${MAX_MATCHES})`;
 }
 
 const matchesInLaterWord = (typed, isWanted) => sql`
   select id, 2 as closeness
-  from (select * from pedigree_entries e where ${hasLaterWord(
-    NAME,
-    typed,
-  )} offset 0) e
+  from (select * from pedigree_entries e where ${hasLaterWord(NAME, typed)} offset 0) e
   where ${isWanted} limit ${MAX_MATCHES}`;
 
 // Trigrams miss a typo in a short name; trying each correction in the index misses none.
 const matchesWithTypo = (typed, isWanted) => sql`
   select id, case when ${NAME} = spelling then 3 else 4 end as closeness
-  from unnest(${corrections(typed, [
-    ...new Set(LETTERS + typed),
-  ])}::text[]) spelling, lateral (
+  from unnest(${corrections(typed, [...new Set(LETTERS + typed)])}::text[]) spelling, lateral (
     select id, search_name from pedigree_entries e
-    where ${startsWith(
-      NAME,
-      sql`spelling`,
-    )} and ${isWanted} order by ${NAME} limit 50) e`;
+    where ${startsWith(NAME, sql`spelling`)} and ${isWanted} order by ${NAME} limit 50) e`;
 
 /** Patterns of which a name with one typo fits at least one: the typo lies in the gap. */
 function withAThirdLeftOut(typed) {
@@ -128,17 +107,12 @@ function matchesWithLaterTypo(typed, isWanted) {
   const probes =
     typed.length < MIN_LENGTH_FOR_THIRDS ? spellings : withAThirdLeftOut(typed);
   const fitsAny = ending =>
-    sql`${NAME} || ' ' like any(${spellings.map(
-      each => `% ${each}${ending}`,
-    )}::text[])`;
+    sql`${NAME} || ' ' like any(${spellings.map(each => `% ${each}${ending}`)}::text[])`;
   return sql`
     select id, case when ${fitsAny(' %')} then 5 else 6 end as closeness
     from unnest(${probes}::text[]) probe, lateral (
       select id, search_name
-      from (select * from pedigree_entries e where ${hasLaterWord(
-        NAME,
-        sql`probe`,
-      )} offset 0) e
+      from (select * from pedigree_entries e where ${hasLaterWord(NAME, sql`probe`)} offset 0) e
       where ${fitsAny('%')} and ${isWanted} limit 50) e`;
 }
 
@@ -163,10 +137,7 @@ export async function searchEntries(
   const sexes = sex === 'male' ? ['stallion', 'gelding'] : [sex];
   const isWanted = sql`
     (e.source = 'base' or e.creator_id = ${viewerId} or exists (
-      select from horses h where h.pedigree_id = e.id and ${canSeeHorse(
-        viewerId,
-        'h',
-      )} offset 0))
+      select from horses h where h.pedigree_id = e.id and ${canSeeHorse(viewerId, 'h')} offset 0))
     ${sex ? sql`and e.sex = any(${sexes}::text[])` : empty}
     ${source ? sql`and e.source = ${source}` : empty}`;
 

@@ -17,10 +17,7 @@ export async function listComments(db, viewerId, postId, {cursor}) {
   return toPage(
     await db.all(sql`
       select ${commentColumns} from comments c
-      where c.post_id = ${postId} and ${canSeeComment(
-      viewerId,
-      'c',
-    )} ${afterCursor}
+      where c.post_id = ${postId} and ${canSeeComment(viewerId, 'c')} ${afterCursor}
       order by c.created_at, c.id limit ${PAGE_ROWS}`),
   );
 }
@@ -38,10 +35,7 @@ export async function deleteComment(db, viewerId, id) {
     await db.one(sql`
       select ${viewerId} in (c.author_id, p.author_id) as is_allowed
       from comments c join posts p on p.id = c.post_id
-      where c.id = ${id} and ${canSeeComment(viewerId, 'c')} and ${canSeePost(
-      viewerId,
-      'p',
-    )}`),
+      where c.id = ${id} and ${canSeeComment(viewerId, 'c')} and ${canSeePost(viewerId, 'p')}`),
     'comment',
   );
   if (!isAllowed) {

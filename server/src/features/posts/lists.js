@@ -10,18 +10,13 @@ import {
 import {PAGE_ROWS, olderThan, pageOfPosts} from './read.js';
 
 const newestWhere = (condition, cursor) => sql`
-  select id from posts p where ${condition} and ${olderThan(
-  cursor,
-  'created_at, id',
-)}
+  select id from posts p where ${condition} and ${olderThan(cursor, 'created_at, id')}
   order by created_at desc, id desc limit ${PAGE_ROWS}`;
 
 const newestWithHorse = (horseId, authorId, cursor) => sql`
   select post_id from post_horses tag
   where horse_id = ${horseId} and ${olderThan(cursor, 'created_at, post_id')}
-    and (select p.author_id = ${authorId} and ${isPublicPost(
-  'p',
-)} from posts p where p.id = tag.post_id)
+    and (select p.author_id = ${authorId} and ${isPublicPost('p')} from posts p where p.id = tag.post_id)
   order by created_at desc, post_id desc limit ${PAGE_ROWS}`;
 
 export async function listUserPosts(db, viewerId, userId, {horseId, cursor}) {
@@ -41,10 +36,7 @@ export async function listUserPosts(db, viewerId, userId, {horseId, cursor}) {
 export async function listHorsePosts(db, viewerId, horseId, {cursor}) {
   const {ownerId} = found(
     await db.one(
-      sql`select owner_id from horses h where id = ${horseId} and ${canSeeHorse(
-        viewerId,
-        'h',
-      )}`,
+      sql`select owner_id from horses h where id = ${horseId} and ${canSeeHorse(viewerId, 'h')}`,
     ),
     'horse',
   );
@@ -54,10 +46,7 @@ export async function listHorsePosts(db, viewerId, horseId, {cursor}) {
 export async function listGroupPosts(db, viewerId, groupId, {cursor}) {
   found(
     await db.one(
-      sql`select id from groups g where id = ${groupId} and ${isMember(
-        viewerId,
-        'g.id',
-      )}`,
+      sql`select id from groups g where id = ${groupId} and ${isMember(viewerId, 'g.id')}`,
     ),
     'group',
   );

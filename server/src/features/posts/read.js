@@ -15,10 +15,7 @@ export const olderThan = ([createdAt, id] = START, columns) =>
   sql`(${raw(columns)}) < (${createdAt}::text::timestamptz, ${id}::bigint)`;
 
 const photos = sql`
-  select json_agg(${photoJson(
-    'pp.media_key',
-    "'alt', pp.alt",
-  )} order by pp.position)
+  select json_agg(${photoJson('pp.media_key', "'alt', pp.alt")} order by pp.position)
   from post_photos pp where pp.post_id = p.id`;
 
 const horsePhoto = photoJson(
@@ -43,22 +40,15 @@ const COMMENTS_FOR_EACH_LOOKUP = raw('4');
 const blockedComments = viewerId => sql`
   select case when p.comment_count < cardinality(ids) * ${COMMENTS_FOR_EACH_LOOKUP}
     then (select count(*) from comments c
-      where c.post_id = p.id and not c.hidden and not (${notBlocked(
-        viewerId,
-        'c.author_id',
-      )}))
+      where c.post_id = p.id and not c.hidden and not (${notBlocked(viewerId, 'c.author_id')}))
     else (select sum((select count(*) from comments c
       where c.author_id = blocked_id and c.post_id between p.id and p.id and not c.hidden))
       from unnest(ids) blocked_id) end
-  from (select array(select distinct * from (${blockedAccounts(
-    viewerId,
-  )}) b) as ids offset 0) blocked
+  from (select array(select distinct * from (${blockedAccounts(viewerId)}) b) as ids offset 0) blocked
   where ids <> '{}'`;
 
 const commentCount = viewerId => sql`
-  p.comment_count - case when p.comment_count > 0 then coalesce((${blockedComments(
-    viewerId,
-  )})::int, 0) else 0 end`;
+  p.comment_count - case when p.comment_count > 0 then coalesce((${blockedComments(viewerId)})::int, 0) else 0 end`;
 
 const selectPosts = viewerId => sql`
   select p.id, p.author_id, p.text, p.external_link, p.link_domain, p.group_id,
@@ -97,9 +87,7 @@ export const loadPost = async (db, viewerId, postId) =>
 export const requireVisiblePost = async (db, viewerId, postId, {hold} = {}) =>
   found(
     await db.one(
-      sql`select p.author_id ${visiblePost(viewerId, postId)} ${
-        hold ? sql`for no key update` : empty
-      }`,
+      sql`select p.author_id ${visiblePost(viewerId, postId)} ${hold ? sql`for no key update` : empty}`,
     ),
     'post',
   );

@@ -22,9 +22,7 @@ async function addPhotos(db, authorId, postId, urls = [], alts = []) {
   }
   if (rows.length > 0) {
     await db.run(
-      sql`insert into post_photos (post_id, position, media_key, alt) values ${bulk(
-        rows,
-      )}`,
+      sql`insert into post_photos (post_id, position, media_key, alt) values ${bulk(rows)}`,
     );
   }
 }
@@ -73,11 +71,7 @@ export async function createPost(db, authorId, fields) {
     await requireGroupAdmin(db, authorId, groupId);
   }
   const {id} = await db.one(
-    sql`insert into posts ${columnsAndValues({
-      authorId,
-      groupId,
-      ...columnsOf(fields),
-    })} returning id`,
+    sql`insert into posts ${columnsAndValues({authorId, groupId, ...columnsOf(fields)})} returning id`,
   );
   await addPhotos(db, authorId, id, mediaUrls, mediaAlts);
   await addTags(db, authorId, id, horseIds);

@@ -54,12 +54,7 @@ export async function createRide(db, userId, ride, {bytes, ...measured}) {
   await spend(db, STORED_BYTES, userId, bytes);
   const horseId = await linkableHorseId(db, userId, ride.horseId ?? null);
   return db.one(sql`
-    insert into rides ${columnsAndValues({
-      ...ride,
-      ...measured,
-      userId,
-      horseId,
-    })}
+    insert into rides ${columnsAndValues({...ride, ...measured, userId, horseId})}
     returning ${FIGURES}`);
 }
 

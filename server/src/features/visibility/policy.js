@@ -27,14 +27,10 @@ export const canSeeHorse = (viewerId, horse) =>
 /** A horse's own pedigree entry is as visible as the horse. It still fills its slot in others' trees. */
 export const canSeeEntry = (viewerId, entry) => sql`
   (${raw(entry)}.source = 'base' or not exists (
-    select from horses h where h.pedigree_id = ${raw(
-      entry,
-    )}.id and not ${canSeeHorse(viewerId, 'h')}))`;
+    select from horses h where h.pedigree_id = ${raw(entry)}.id and not ${canSeeHorse(viewerId, 'h')}))`;
 
 export const isMember = (viewerId, groupColumn) => sql`
-  exists (select from group_members where group_id = ${raw(
-    groupColumn,
-  )} and user_id = ${viewerId})`;
+  exists (select from group_members where group_id = ${raw(groupColumn)} and user_id = ${viewerId})`;
 
 /** What feeds, profile grids, post counts and a horse's posts may hold: never group news. */
 export const isPublicPost = post =>
@@ -43,26 +39,17 @@ export const isPublicPost = post =>
 export const canSeePost = (viewerId, post) => sql`
   not ${raw(post)}.hidden
   and ${notBlocked(viewerId, `${post}.author_id`)}
-  and (${raw(post)}.group_id is null or ${isMember(
-  viewerId,
-  `${post}.group_id`,
-)})`;
+  and (${raw(post)}.group_id is null or ${isMember(viewerId, `${post}.group_id`)})`;
 
 /** Among the comments of a post that the viewer can see. */
 export const canSeeComment = (viewerId, comment) =>
-  sql`not ${raw(comment)}.hidden and ${notBlocked(
-    viewerId,
-    `${comment}.author_id`,
-  )}`;
+  sql`not ${raw(comment)}.hidden and ${notBlocked(viewerId, `${comment}.author_id`)}`;
 
 /** The account's `{id, type}`, or 404 when it is deleted, blocked or unknown. */
 export const requireVisibleUser = async (db, viewerId, userId) =>
   found(
     await db.one(
-      sql`select id, type from users u where id = ${userId} and ${canSeeUser(
-        viewerId,
-        'u',
-      )}`,
+      sql`select id, type from users u where id = ${userId} and ${canSeeUser(viewerId, 'u')}`,
     ),
     'profile',
   );

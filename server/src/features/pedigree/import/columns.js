@@ -109,9 +109,7 @@ export function requireColumns(headings, where) {
   if (missing.length > 0) {
     const given = headings.join(', ').slice(0, 200);
     throw refusal(
-      `Missing columns: ${missing.join(
-        ', ',
-      )}. In ${where} there are: ${given}.\n` +
+      `Missing columns: ${missing.join(', ')}. In ${where} there are: ${given}.\n` +
         'Name the columns with --columns, such as --columns name,sire,dam,year,sex, and add --skip-header if the file has a header.',
     );
   }

@@ -10,9 +10,7 @@ export const refusal = reason =>
 function nameRows(rows) {
   const known = [...new Set(rows)].filter(Boolean).sort((a, b) => a - b);
   const more = known.length > MAX_ROWS_NAMED ? ', …' : '';
-  return `${known.length > 1 ? 'Rows' : 'Row'} ${known
-    .slice(0, MAX_ROWS_NAMED)
-    .join(', ')}${more}`;
+  return `${known.length > 1 ? 'Rows' : 'Row'} ${known.slice(0, MAX_ROWS_NAMED).join(', ')}${more}`;
 }
 
 /** Collects what is wrong with a file, so that one run reports it all. */

@@ -29,10 +29,7 @@ const LABELS = {
 
 function rowProblem(cells, width) {
   if (cells.length === 1) {
-    return `"${cells[0].slice(
-      0,
-      60,
-    )}" is not a row of the table. Remove it, or start it with #.`;
+    return `"${cells[0].slice(0, 60)}" is not a row of the table. Remove it, or start it with #.`;
   }
   if (cells.slice(width).some(Boolean)) {
     return `it has more than the table’s ${width} cells. Put quotes around a name that holds the separator.`;
@@ -46,10 +43,7 @@ function readRecord({row, cells}, fields, problems) {
     const cell = cells[position] ?? '';
     if (cell.includes('\ufffd')) {
       throw refusal(
-        `Row ${row} is not UTF-8 text: "${cell.slice(
-          0,
-          60,
-        )}". Save the file as "CSV UTF-8".`,
+        `Row ${row} is not UTF-8 text: "${cell.slice(0, 60)}". Save the file as "CSV UTF-8".`,
       );
     }
     const [read, complaint] = READERS[field] ?? [readText];
@@ -57,9 +51,7 @@ function readRecord({row, cells}, fields, problems) {
     if (record[field] === undefined) {
       problems.add(
         [row],
-        `"${cell.slice(0, 60)}" ${
-          complaint ?? `is longer than ${MAX_CELL_LENGTH} characters.`
-        }`,
+        `"${cell.slice(0, 60)}" ${complaint ?? `is longer than ${MAX_CELL_LENGTH} characters.`}`,
       );
     }
   }
@@ -102,9 +94,7 @@ export async function readRecords(
     count += 1;
     if (count > MAX_ROWS) {
       throw refusal(
-        `A file can hold ${MAX_ROWS.toLocaleString(
-          'en',
-        )} rows. Split it, and import the parts under one --source.`,
+        `A file can hold ${MAX_ROWS.toLocaleString('en')} rows. Split it, and import the parts under one --source.`,
       );
     }
     if (count % PROGRESS_EVERY === 0) {
@@ -122,10 +112,7 @@ export async function readRecords(
         [each.row],
         problem ??
           (cell
-            ? `"${cell.slice(
-                0,
-                60,
-              )}" cannot be a horse’s ${keyField}, since it stands for an unknown parent.`
+            ? `"${cell.slice(0, 60)}" cannot be a horse’s ${keyField}, since it stands for an unknown parent.`
             : `the ${keyField} is empty.`),
       );
       continue;
@@ -146,9 +133,7 @@ export async function readRecords(
   for (const [first, {rows: differing, field, other}] of conflicts) {
     problems.add(
       differing,
-      `conflicting rows for ${first.name ?? first.id}: the ${
-        LABELS[field] ?? field
-      } is both "${first[field]}" and "${other}".` +
+      `conflicting rows for ${first.name ?? first.id}: the ${LABELS[field] ?? field} is both "${first[field]}" and "${other}".` +
         (keyField === 'name'
           ? ' Namesakes need different names, or an id column.'
           : ''),

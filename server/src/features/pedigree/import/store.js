@@ -52,9 +52,7 @@ export async function loadStudbook(db, studbook) {
         select id::text, studbook_key as key, name, sex, breed, birth_year as "birthYear", country,
           sire_id::text as "sireId", dam_id::text as "damId"
         from pedigree_entries
-        where studbook = ${studbook} and studbook_key > ${
-      entries.at(-1)?.key ?? ''
-    }
+        where studbook = ${studbook} and studbook_key > ${entries.at(-1)?.key ?? ''}
         order by studbook_key limit ${raw(BATCH_SIZE)}) batch`);
     batch = rows ?? [];
     entries.push(...batch);
@@ -78,9 +76,7 @@ async function insertInBatches(
     done += await db.run(sql`
       insert into pedigree_entries (id, studbook_key, ${COLUMNS}, source, studbook, generated)
       overriding system value
-      select id, key, ${COLUMNS}, 'base', ${studbook}::text, ${generated}::boolean from ${tableOf(
-      batch,
-    )}`);
+      select id, key, ${COLUMNS}, 'base', ${studbook}::text, ${generated}::boolean from ${tableOf(batch)}`);
     onProgress?.('Horses added', done);
   }
 }
@@ -136,12 +132,8 @@ export async function clearImpossibleLinks(db, studbook) {
     cleared += await db.run(sql`
       update pedigree_entries foal set ${raw(role)}_id = null
       from pedigree_entries parent
-      where foal.source = 'user' and parent.id = foal.${raw(
-        role,
-      )}_id and parent.studbook = ${studbook}
-        and ((parent.sex = 'mare') <> ${
-          role === 'dam'
-        } or parent.birth_year >= foal.birth_year)`);
+      where foal.source = 'user' and parent.id = foal.${raw(role)}_id and parent.studbook = ${studbook}
+        and ((parent.sex = 'mare') <> ${role === 'dam'} or parent.birth_year >= foal.birth_year)`);
   }
   return cleared;
 }

@@ -148,8 +148,8 @@ export function linkStudbook({records, columns, entries, breed}, problems) {
       foal[role] = id
         ? parentWithId(id, name)
         : name
-        ? parentNamed(name, role, foal)
-        : null;
+          ? parentNamed(name, role, foal)
+          : null;
     }
   }
 

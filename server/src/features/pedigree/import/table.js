@@ -57,12 +57,8 @@ async function* readRows(file, delimiter, options) {
   } catch (error) {
     throw refusal(
       error instanceof CsvError
-        ? `Row ${
-            error.records + 1
-          } opens a quote that never closes, or ${file} is not a CSV file.`
-        : `${file} ${
-            FILE_ERRORS[error.code] ?? `could not be read: ${error.message}`
-          }.`,
+        ? `Row ${error.records + 1} opens a quote that never closes, or ${file} is not a CSV file.`
+        : `${file} ${FILE_ERRORS[error.code] ?? `could not be read: ${error.message}`}.`,
     );
   }
 }

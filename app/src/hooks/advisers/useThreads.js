@@ -1,6 +1,6 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
-import {usePagedQuery} from '../usePagedQuery';
+import {findListed, usePagedQuery} from '../usePagedQuery';
 
 export const THREAD_LISTS = ['advisers', 'threads'];
 
@@ -12,6 +12,10 @@ export const useThreads = adviser =>
     params: {adviser: adviser === 'breeding' ? 'breeding,pedigree' : adviser},
     staleTime: 0,
   });
+
+/** A chat as its list has it: everything but the messages. */
+export const useListedThread = threadId =>
+  findListed(useQueryClient(), THREAD_LISTS, ({id}) => id === threadId);
 
 export function useDeleteThread() {
   const queryClient = useQueryClient();

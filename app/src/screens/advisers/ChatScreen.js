@@ -6,12 +6,14 @@ import {Conversation} from '../../components/advisers/Conversation';
 import {useChatHorse} from '../../hooks/advisers/useChatHorse';
 import {useQuestion} from '../../hooks/advisers/useQuestion';
 import {useThread} from '../../hooks/advisers/useThread';
+import {useListedThread} from '../../hooks/advisers/useThreads';
 
 /** A chat gets its thread with its first question, so it opens without a signal. */
 export const ChatScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const {threadId, adviser, pedigreeId, draft} = route.params;
   const thread = useThread(threadId);
+  const listed = useListedThread(threadId);
   const horse = useChatHorse(route.params);
   const question = useQuestion({
     threadId,
@@ -34,7 +36,7 @@ export const ChatScreen = ({navigation, route}) => {
       <ScreenHeader
         back
         title={t(`advisers.${adviser}.name`)}
-        subtitle={thread.data?.subject ?? horse.name}
+        subtitle={(thread.data ?? listed)?.subject ?? horse.name}
       />
       {threadId ? (
         <QueryState inset query={thread}>

@@ -16,7 +16,7 @@ export const ModalHeader = ({title, action, onCancel}) => {
   const {width, fontScale} = useWindowDimensions();
   const stacked = width / fontScale < STACK_BELOW_WIDTH;
   const shrunk = !stacked && width / fontScale < SHRINK_BELOW_WIDTH;
-  const side = [styles.side, !stacked && styles.equalSide];
+  const side = [styles.side, !stacked && !shrunk && styles.equalSide];
   const heading = (
     <Text
       centred

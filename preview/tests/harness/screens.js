@@ -11,8 +11,8 @@ const group = demo => ({groupId: demo.group.id});
  * - `shows`: a text that proves the content is there.
  * - `as`: the account, by default the demo's rider. `params` takes the demo.
  * - `from`: the row that leads here; what `shows` must then precede any answer.
- * - `local`: loads nothing that it can't do without, so can't fail or be offline.
- * - `saved`: is kept on the phone, and says so without a signal.
+ * - `local`: has no failed or offline state, or none that another row lacks.
+ * - `saved`: stays in view when the signal goes, under a banner.
  * - `rounds`: the most rounds of requests, by default two.
  */
 export const SCREENS = [

@@ -1,4 +1,5 @@
 import {EVENT_KINDS} from '@equestrian/rules';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -68,6 +69,7 @@ export const HorseHistoryScreen = ({route}) => {
         )}
         empty={
           <EmptyState
+            icon={CalendarDays}
             title={t('calendar.history.empty')}
             message={t('calendar.history.emptyHint')}
           />

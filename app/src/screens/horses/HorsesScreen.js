@@ -101,12 +101,7 @@ export const HorsesScreen = ({navigation}) => {
         keyboardDismissMode="on-drag"
         header={
           <>
-            {query.data && (
-              <OfflineBanner
-                message={t('horses.list.offline')}
-                style={styles.banner}
-              />
-            )}
+            {query.data && <OfflineBanner style={styles.banner} />}
             {list.canSearch && <HorseFilters list={list} />}
           </>
         }

@@ -114,7 +114,7 @@ describe('the Horses tab', () => {
 
     await navigate('HorsesTab');
     expect(await screen.findByText('Past horses 1')).toBeOnTheScreen();
-    expect(screen.getByText(/Showing your saved horses/)).toBeOnTheScreen();
+    expect(screen.getByText(/Showing what’s saved/)).toBeOnTheScreen();
     await navigate('Horse', {horseId: maple.id});
     expect(await screen.findByText('Opens gates.')).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
 // Imports nothing of the server, so the screen and browser tests use it too.
-export const hoursFromNow = hours =>
+const hoursFromNow = hours =>
   new Date(Date.now() + hours * 3_600_000).toISOString();
 
 export const PACK_PRICES = {

@@ -4,6 +4,15 @@ import {idSchema, instantSchema} from '../rules.js';
 
 export const PAGE_SIZE = 20;
 
+/** A page and one row more. A literal, so that a prepared plan knows how few rows it needs. */
+export const PAGE_ROWS = raw(String(PAGE_SIZE + 1));
+
+const START = ['infinity', '0'];
+
+/** The rows past a `(createdAt, id)` cursor, in a list that runs newest first. */
+export const olderThan = ([createdAt, id] = START, columns) =>
+  sql`(${raw(columns)}) < (${createdAt}::text::timestamptz, ${id}::bigint)`;
+
 const BROKEN_CURSOR = 'This cursor is not one that the server gave out.';
 
 function decode(cursor) {

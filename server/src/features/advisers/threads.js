@@ -1,6 +1,6 @@
 import {columnsAndValues, empty, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
-import {PAGE_SIZE, toPage} from '../../http/paging.js';
+import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {requireOwnHorse, requireVisibleHorse} from '../horses/read.js';
 import {requireVisibleEntry} from '../pedigree/pedigrees.js';
 import {canSeeEntry, canSeeHorse} from '../visibility/policy.js';
@@ -38,7 +38,7 @@ export async function listThreads(db, userId, {adviser, cursor}) {
     : empty;
   const rows = await db.all(sql`
     ${selectThreads(userId)} and t.adviser = any(${adviser}::text[]) ${after}
-    order by t.updated_at desc, t.id desc limit ${PAGE_SIZE + 1}`);
+    order by t.updated_at desc, t.id desc limit ${PAGE_ROWS}`);
   return toPage(rows, ({updatedAt, id}) => [updatedAt, id]);
 }
 

@@ -1,10 +1,9 @@
 import {raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
-import {toPage} from '../../http/paging.js';
+import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {classStatus} from '../../rules.js';
 import {personJson} from '../accounts/person.js';
 import {isFollowing} from '../people/relations.js';
-import {PAGE_ROWS} from '../posts/read.js';
 import {
   canSeeUser,
   notBlocked,

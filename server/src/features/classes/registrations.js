@@ -1,10 +1,9 @@
 import {sql} from '../../db/sql.js';
 import {conflict, forbidden, found} from '../../errors.js';
-import {toPage} from '../../http/paging.js';
+import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {isRefundable, takesAttendance} from '../../rules.js';
 import {visiblePersonJson} from '../accounts/person.js';
 import {chargeRegistration, refundRegistrations} from '../credits/ledger.js';
-import {PAGE_ROWS} from '../posts/read.js';
 import {holdClass, refuseWhen, requireTrainer} from './classes.js';
 import {IS_REFUNDED, loadClass} from './read.js';
 

@@ -1,10 +1,9 @@
 import {bulk, lock, sql} from '../../db/sql.js';
 import {forbidden, invalid} from '../../errors.js';
-import {idBelow, toPage} from '../../http/paging.js';
+import {PAGE_ROWS, idBelow, toPage} from '../../http/paging.js';
 import {UNKNOWN_CURRENCY, canTeach} from '../../rules.js';
 import {holdPersonByHandle} from '../accounts/byHandle.js';
 import {visiblePersonJson} from '../accounts/person.js';
-import {PAGE_ROWS} from '../posts/read.js';
 import {ENTRY_COLUMNS, creditPack} from './ledger.js';
 
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));

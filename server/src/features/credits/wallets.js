@@ -1,8 +1,7 @@
 import {raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
-import {idBelow, toPage} from '../../http/paging.js';
+import {PAGE_ROWS, idBelow, toPage} from '../../http/paging.js';
 import {visiblePersonJson} from '../accounts/person.js';
-import {PAGE_ROWS} from '../posts/read.js';
 import {ENTRY_COLUMNS} from './ledger.js';
 import {loadPacks} from './packs.js';
 import {pendingPurchase} from './purchases.js';

@@ -1,5 +1,6 @@
 import {raw, sql} from '../../db/sql.js';
-import {PAGE_ROWS, olderThan, pageOfPosts} from '../posts/read.js';
+import {PAGE_ROWS, olderThan} from '../../http/paging.js';
+import {pageOfPosts} from '../posts/read.js';
 import {isPublicPost, notBlocked} from '../visibility/policy.js';
 
 // Passing over this many posts in time order costs under half of what it costs

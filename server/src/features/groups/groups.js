@@ -1,9 +1,8 @@
 import {sql} from '../../db/sql.js';
 import {forbidden, found} from '../../errors.js';
-import {toPage} from '../../http/paging.js';
+import {PAGE_ROWS, olderThan, toPage} from '../../http/paging.js';
 import {canCreateGroups} from '../../rules.js';
 import {personJson} from '../accounts/person.js';
-import {PAGE_ROWS, olderThan} from '../posts/read.js';
 import {notBlocked} from '../visibility/policy.js';
 
 const visibleGroups = viewerId => sql`

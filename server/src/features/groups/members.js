@@ -1,9 +1,8 @@
 import {sql} from '../../db/sql.js';
 import {conflict, forbidden, found} from '../../errors.js';
-import {toPage} from '../../http/paging.js';
+import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {holdPersonByHandle} from '../accounts/byHandle.js';
 import {personColumns} from '../accounts/person.js';
-import {PAGE_ROWS} from '../posts/read.js';
 import {notBlocked} from '../visibility/policy.js';
 import {requireRole} from './groups.js';
 

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {sql} from '../../db/sql.js';
-import {PAGE_SIZE, cursorOf, toPage} from '../../http/paging.js';
+import {PAGE_ROWS, cursorOf, toPage} from '../../http/paging.js';
 import {RELATIONS, foldForSearch, idSchema} from '../../rules.js';
 import {
   hasLaterWord,
@@ -22,7 +22,7 @@ async function rankedPage(db, viewerId, ranked, [rank, id] = [0, '0']) {
   const rows = await db.all(sql`
     select * from (select *, count(*) over ()::int as total from (${ranked}) ranked) counted
     where (rank, id) > (${rank}::int, ${id}::bigint)
-    order by rank, id limit ${PAGE_SIZE + 1}`);
+    order by rank, id limit ${PAGE_ROWS}`);
   const {items, nextCursor} = toPage(rows, row => [row.rank, row.id]);
   return {
     items: await loadHorses(

@@ -2,10 +2,9 @@
 // shows its one piece of content, and nothing around it.
 import {raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
-import {toPage} from '../../http/paging.js';
+import {PAGE_ROWS, olderThan, toPage} from '../../http/paging.js';
 import {personJson} from '../accounts/person.js';
 import {photoJson} from '../media/photos.js';
-import {PAGE_ROWS, olderThan} from '../posts/read.js';
 
 export const reportColumns = sql`
   r.id, r.reporter_id, r.post_id, r.comment_id, r.user_id, r.ai_message_id,

@@ -1,7 +1,6 @@
 import {raw, sql} from '../../db/sql.js';
-import {toPage} from '../../http/paging.js';
+import {PAGE_ROWS, olderThan, toPage} from '../../http/paging.js';
 import {personColumns} from '../accounts/person.js';
-import {PAGE_ROWS, olderThan} from '../posts/read.js';
 import {notBlocked, requireVisibleUser} from '../visibility/policy.js';
 import {isFollowing} from './relations.js';
 

@@ -1,7 +1,6 @@
 import {empty, sql} from '../../db/sql.js';
-import {toPage} from '../../http/paging.js';
+import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {foldForSearch, handleSchema} from '../../rules.js';
-import {PAGE_ROWS} from '../posts/read.js';
 import {canSeeUser} from '../visibility/policy.js';
 import {rowColumns} from './lists.js';
 

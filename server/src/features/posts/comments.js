@@ -1,9 +1,9 @@
 import {empty, sql} from '../../db/sql.js';
 import {forbidden, found} from '../../errors.js';
-import {toPage} from '../../http/paging.js';
+import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {personJson} from '../accounts/person.js';
 import {canSeeComment, canSeePost} from '../visibility/policy.js';
-import {PAGE_ROWS, requireVisiblePost} from './read.js';
+import {requireVisiblePost} from './read.js';
 
 const commentColumns = sql`
   c.id, c.post_id, c.author_id, c.text, c.created_at,

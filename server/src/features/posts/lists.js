@@ -1,4 +1,5 @@
 import {sql} from '../../db/sql.js';
+import {PAGE_ROWS, olderThan} from '../../http/paging.js';
 import {found} from '../../errors.js';
 import {
   canSeeHorse,
@@ -7,7 +8,7 @@ import {
   isPublicPost,
   requireVisibleUser,
 } from '../visibility/policy.js';
-import {PAGE_ROWS, olderThan, pageOfPosts} from './read.js';
+import {pageOfPosts} from './read.js';
 
 const newestWhere = (condition, cursor) => sql`
   select id from posts p where ${condition} and ${olderThan(cursor, 'created_at, id')}

@@ -1,18 +1,9 @@
 import {empty, raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
-import {PAGE_SIZE, toPage} from '../../http/paging.js';
+import {toPage} from '../../http/paging.js';
 import {personJson} from '../accounts/person.js';
 import {photoJson} from '../media/photos.js';
 import {blockedAccounts, canSeePost, notBlocked} from '../visibility/policy.js';
-
-/** A page and one row more. A literal, so that a prepared plan knows how few rows it needs. */
-export const PAGE_ROWS = raw(String(PAGE_SIZE + 1));
-
-const START = ['infinity', '0'];
-
-/** The rows past a `(createdAt, id)` cursor, in a list that runs newest first. */
-export const olderThan = ([createdAt, id] = START, columns) =>
-  sql`(${raw(columns)}) < (${createdAt}::text::timestamptz, ${id}::bigint)`;
 
 const photos = sql`
   select json_agg(${photoJson('pp.media_key', "'alt', pp.alt")} order by pp.position)

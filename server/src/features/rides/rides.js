@@ -3,7 +3,7 @@ import zlib from 'node:zlib';
 import {STORED_BYTES, spend} from '../../allowances.js';
 import {columnsAndValues, empty, sql} from '../../db/sql.js';
 import {forbidden, found, notFound} from '../../errors.js';
-import {PAGE_SIZE, toPage} from '../../http/paging.js';
+import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {
   OUTLINE_POINTS,
   TRACE_POINTS,
@@ -89,7 +89,7 @@ export async function listRides(db, {userId, horseId, cursor}) {
     : empty;
   const rows = await db.all(sql`
     select ${FIGURES}, outline from rides where ${own} ${older}
-    order by started_at desc, id desc limit ${PAGE_SIZE + 1}`);
+    order by started_at desc, id desc limit ${PAGE_ROWS}`);
   const totals = await db.one(sql`
     select count(*)::int as count, coalesce(sum(distance_m), 0) as distance_m,
       coalesce(sum(duration_sec), 0) as duration_sec

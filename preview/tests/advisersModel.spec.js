@@ -4,33 +4,15 @@ import {
   says,
   startMockModel,
 } from '../../server/testing/advisers.js';
-import {startTestServer} from '../../server/testing/server.js';
 import {
-  test as base,
   expect,
   openTab,
   screenshot,
+  testWithMock,
   visibleText,
 } from './harness/index.js';
 
-const test = base.extend({
-  model: [
-    async ({}, provide) => {
-      const model = await startMockModel();
-      await provide(model);
-      model.stop();
-    },
-    {scope: 'worker'},
-  ],
-  server: [
-    async ({model}, provide) => {
-      const server = await startTestServer({preview: true, env: model.env});
-      await provide(server);
-      await server.stop();
-    },
-    {scope: 'worker', timeout: 120_000},
-  ],
-});
+const test = testWithMock(startMockModel);
 
 const button = (page, name) => page.getByRole('button', {name});
 
@@ -43,7 +25,7 @@ async function askCoach(page) {
 
 test('a reply comes over the socket alone, after it has reconnected', async ({
   server,
-  model,
+  mock: model,
   openApp,
   page,
 }) => {
@@ -71,7 +53,7 @@ test('a reply comes over the socket alone, after it has reconnected', async ({
 
 test('with no socket the chat polls, and a failed reply can be tried again', async ({
   server,
-  model,
+  mock: model,
   openApp,
   page,
 }) => {
@@ -89,7 +71,7 @@ test('with no socket the chat polls, and a failed reply can be tried again', asy
 
 test('"Try again" shows after 60 seconds without a word from the server', async ({
   server,
-  model,
+  mock: model,
   openApp,
   page,
 }) => {

@@ -6,36 +6,15 @@ import {
   signUpTrainer,
 } from '../../server/testing/classes.js';
 import {startHyperswitch} from '../../server/testing/hyperswitch.js';
-import {startTestServer} from '../../server/testing/server.js';
 import {
-  test as base,
   expect,
   openTab,
   screenshot,
+  testWithMock,
   visibleText,
 } from './harness/index.js';
 
-const test = base.extend({
-  hyperswitch: [
-    async ({}, provide) => {
-      const hyperswitch = await startHyperswitch();
-      await provide(hyperswitch);
-      hyperswitch.stop();
-    },
-    {scope: 'worker'},
-  ],
-  server: [
-    async ({hyperswitch}, provide) => {
-      const server = await startTestServer({
-        preview: true,
-        env: hyperswitch.env,
-      });
-      await provide(server);
-      await server.stop();
-    },
-    {scope: 'worker', timeout: 120_000},
-  ],
-});
+const test = testWithMock(startHyperswitch);
 
 const button = (page, name) => page.getByRole('button', {name});
 
@@ -59,7 +38,7 @@ async function checkoutBehind(page, name) {
 
 test('a checkout outlasts a restart and a declined card, and leads back to the class', async ({
   server,
-  hyperswitch,
+  mock: hyperswitch,
   openApp,
 }) => {
   const trainer = await signUpTrainer(server);

@@ -9,7 +9,7 @@ const PHOTO = {...ANY_IMAGE, maxWidth: 2048, maxHeight: 2048, quality: 0.8};
 const XRAY = {...ANY_IMAGE, quality: 1};
 
 /** `message` is fit to show. `denied` means that Settings can put it right. */
-export class PickError extends Error {
+class PickError extends Error {
   constructor(message, {denied = false} = {}) {
     super(message);
     this.name = 'PickError';

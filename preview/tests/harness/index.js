@@ -6,7 +6,13 @@ export {jpeg} from '../../../server/testing/pictures.js';
 export * from './actions.js';
 export * from './checks.js';
 
-const SERVER_START_MS = 120_000;
+const SERVER_FIXTURE = {scope: 'worker', timeout: 120_000};
+
+async function provideServer(provide, env) {
+  const server = await startTestServer({preview: true, env});
+  await provide(server);
+  await server.stop();
+}
 
 /** Taps Sign in, with the stand-in provider answering as `account`. */
 export async function signInAs(page, {credential}) {
@@ -30,15 +36,8 @@ export async function signInAs(page, {credential}) {
 
 export const test = base.extend({
   /** The API tests' server, which here serves the preview too: `server.signUp()`. */
-  server: [
-    // Playwright reads what a fixture needs from this pattern.
-    async ({}, provide) => {
-      const server = await startTestServer({preview: true});
-      await provide(server);
-      await server.stop();
-    },
-    {scope: 'worker', timeout: SERVER_START_MS},
-  ],
+  // Playwright reads what a fixture needs from its first parameter's pattern.
+  server: [({}, provide) => provideServer(provide), SERVER_FIXTURE],
 
   baseURL: ({server}, provide) => provide(server.url),
 
@@ -80,3 +79,20 @@ export const test = base.extend({
     expect(faults, 'errors in the page').toEqual([]);
   },
 });
+
+/** `test`, on a server whose settings point at a mock of an outside service: the fixture `mock`. */
+export const testWithMock = startMock =>
+  test.extend({
+    mock: [
+      async ({}, provide) => {
+        const mock = await startMock();
+        await provide(mock);
+        mock.stop();
+      },
+      {scope: 'worker'},
+    ],
+    server: [
+      ({mock}, provide) => provideServer(provide, mock.env),
+      SERVER_FIXTURE,
+    ],
+  });

@@ -4,7 +4,7 @@ import {requiredText} from '../common/text.js';
 
 const HOUR_MS = 3_600_000;
 
-export const REFUND_NOTICE_HOURS = 24;
+const REFUND_NOTICE_HOURS = 24;
 
 export const CLASS_STATUSES = ['open', 'full', 'cancelled', 'past'];
 

@@ -3,7 +3,7 @@ import {useRecyclingState} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Text, Touchable} from '..';
+import {Excerpt, Text, Touchable} from '..';
 import {spacing} from '../../theme';
 
 /** A tap on a shortened text shows the rest in place; on a whole one, it opens the post. */
@@ -24,18 +24,11 @@ export const PostText = ({post: {id, text}, full, onOpen}) => {
   }
   return (
     <Touchable
-      accessibilityHint={t(
-        excerpt ? 'feed.post.moreHint' : 'feed.post.openHint',
-      )}
+      accessibilityHint={t(excerpt ? 'common.moreHint' : 'feed.post.openHint')}
       onPress={excerpt ? () => setExpanded(true) : onOpen}
       style={styles.text}>
       {excerpt ? (
-        <Text tone="long">
-          {t('feed.post.excerpt', {excerpt})}
-          <Text variant="bodyStrong" tone="brand">
-            {t('common.more')}
-          </Text>
-        </Text>
+        <Excerpt excerpt={excerpt} />
       ) : (
         <Text tone="long">{text}</Text>
       )}

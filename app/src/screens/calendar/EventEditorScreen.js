@@ -1,19 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Banner,
-  Button,
-  FormScreen,
-  ModalHeader,
-  useLeaveGuard,
-  useToast,
-} from '../../components';
+import {Banner, EditorScreen, useLeaveGuard, useToast} from '../../components';
 import {AllHorsesChoice} from '../../components/calendar/AllHorsesChoice';
 import {EventFields} from '../../components/calendar/EventFields';
 import {useCalendar} from '../../hooks/calendar/useCalendar';
 import {useCompanions} from '../../hooks/calendar/useCompanions';
 import {findEditable, useEventForm} from '../../hooks/calendar/useEventForm';
-import {errorMessage, formatDay} from '../../i18n';
+import {formatDay} from '../../i18n';
 
 /** Params: `horseId`, then `id` and `scheduledAt` to edit, or a `day` or `preset` to start from. */
 export const EventEditorScreen = ({navigation, route: {params}}) => {
@@ -40,25 +33,10 @@ export const EventEditorScreen = ({navigation, route: {params}}) => {
   const release = useLeaveGuard(form.formState.isDirty);
 
   return (
-    <FormScreen
-      header={
-        <ModalHeader
-          title={t(occurrence ? 'calendar.editor.edit' : 'calendar.editor.new')}
-          action={
-            <Button
-              small
-              title={t('common.save')}
-              loading={form.isSubmitting}
-              onPress={form.submit}
-            />
-          }
-        />
-      }
-      footer={
-        form.formError && (
-          <Banner tone="danger" message={errorMessage(form.formError)} />
-        )
-      }>
+    <EditorScreen
+      form={form}
+      title={t(occurrence ? 'calendar.editor.edit' : 'calendar.editor.new')}
+      submitTitle={t('common.save')}>
       {Boolean(occurrence?.repeatWeeks) && (
         <Banner
           tone="brand"
@@ -73,6 +51,6 @@ export const EventEditorScreen = ({navigation, route: {params}}) => {
         onChange={setAllHorses}
       />
       <EventFields form={form} horseId={params.horseId} isNew={!occurrence} />
-    </FormScreen>
+    </EditorScreen>
   );
 };

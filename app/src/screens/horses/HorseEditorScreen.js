@@ -4,8 +4,7 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Banner,
-  Button,
-  FormScreen,
+  EditorScreen,
   haptics,
   ModalHeader,
   QueryState,
@@ -18,7 +17,6 @@ import {DeleteHorseButton} from '../../components/horses/DeleteHorseButton';
 import {HorseFields} from '../../components/horses/HorseFields';
 import {useHorseForm} from '../../hooks/horses/useHorseForm';
 import {useHorse, useOwnHorses} from '../../hooks/horses/useHorses';
-import {errorMessage} from '../../i18n';
 
 // A horse added after this many lies out of sight in the list, so a toast offers it.
 const HORSES_IN_SIGHT = 3;
@@ -72,32 +70,11 @@ const Editor = ({horse}) => {
   };
 
   return (
-    <FormScreen
+    <EditorScreen
       scrollRef={scrollRef}
-      header={
-        <ModalHeader
-          title={t(
-            horse ? 'horses.editor.editTitle' : 'horses.editor.newTitle',
-          )}
-          action={
-            <Button
-              small
-              title={t('common.save')}
-              loading={form.isSubmitting}
-              onPress={form.submit}
-            />
-          }
-        />
-      }
-      footer={
-        form.formError && (
-          <Banner
-            tone="danger"
-            message={errorMessage(form.formError)}
-            action={{title: t('common.retry'), onPress: form.submit}}
-          />
-        )
-      }>
+      form={form}
+      title={t(horse ? 'horses.editor.editTitle' : 'horses.editor.newTitle')}
+      submitTitle={t('common.save')}>
       {!horse && countOnOpening >= MAX_HORSES && (
         <Banner message={t('horses.editor.full', {limit: MAX_HORSES})} />
       )}
@@ -109,6 +86,6 @@ const Editor = ({horse}) => {
           onDeleted={leaveDeleted}
         />
       )}
-    </FormScreen>
+    </EditorScreen>
   );
 };

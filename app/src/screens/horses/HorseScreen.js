@@ -10,6 +10,7 @@ import {
   ScreenHeader,
   ScrollArea,
   SectionTitle,
+  ShortenedText,
 } from '../../components';
 import {isGone} from '../../components/ErrorState';
 import {PostList} from '../../components/feed/PostList';
@@ -17,7 +18,6 @@ import {FamilyStrip} from '../../components/horses/FamilyStrip';
 import {HorseHero} from '../../components/horses/HorseHero';
 import {HorseOwner} from '../../components/horses/HorseOwner';
 import {HorsePageBar} from '../../components/horses/HorsePageBar';
-import {HorseStory} from '../../components/horses/HorseStory';
 import {PedigreePanel} from '../../components/pedigree/PedigreePanel';
 import {useSession} from '../../contexts/SessionContext';
 import {useHorsePosts} from '../../hooks/feed/usePosts';
@@ -65,7 +65,7 @@ export const HorseScreen = ({navigation, route}) => {
     <>
       <OfflineBanner style={styles.section} />
       <HorseOwner horse={horse} />
-      {horse.story && <HorseStory story={horse.story} style={styles.story} />}
+      {horse.story && <ShortenedText text={horse.story} style={styles.story} />}
       <FamilyStrip horseId={horseId} family={family} style={styles.section} />
       <SectionTitle title={t('pedigree.title')} style={styles.section} />
       <PedigreePanel readOnly pedigreeId={horse.pedigreeId} horseId={horseId} />

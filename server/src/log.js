@@ -7,5 +7,6 @@ const err = ({name, message, code, stack}) => ({name, message, code, stack});
 export const createLog = ({LOG_LEVEL}) =>
   pino(
     {level: LOG_LEVEL, base: undefined, serializers: {err}},
-    pino.destination({sync: false}),
+    // In batches, since a write for each request slows the feed. Exiting flushes the rest.
+    pino.destination({sync: false, minLength: 8192, periodicFlush: 250}),
   );

@@ -4,6 +4,7 @@ import {openPayments} from './adapters/payments/index.js';
 import {openStorage} from './adapters/storage/index.js';
 import {openDatabase} from './db/index.js';
 import {claimDatabase} from './db/installation.js';
+import {createViewerLoader} from './features/auth/access.js';
 import {createTokens} from './features/auth/tokens.js';
 import {createLog} from './log.js';
 
@@ -26,6 +27,7 @@ export async function openServices(settings) {
       log,
       db,
       tokens: await createTokens(settings.TOKEN_SECRET ?? localTokenSecret),
+      viewers: createViewerLoader(db),
       identityProviders: openIdentityProviders(settings),
       storage: await openStorage(settings),
       adviser: await openAdviser(settings),

@@ -17,6 +17,15 @@ const PREVIEW_POLICY = {
   frameAncestors: ["'self'"],
 };
 
+// For Flash, Internet Explorer and pages with outside links. Every header costs each request.
+const UNNEEDED_HEADERS = {
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
 // The route's pattern is logged, never the address: addresses hold picture
 // keys and search text.
 const logRequests = log => (request, response, next) => {
@@ -42,6 +51,7 @@ export function createApp(services, {preview}) {
   app.use(logRequests(log));
   app.use(
     helmet({
+      ...UNNEEDED_HEADERS,
       contentSecurityPolicy: {
         useDefaults: false,
         directives: preview ? PREVIEW_POLICY : API_POLICY,

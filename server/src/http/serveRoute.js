@@ -4,6 +4,7 @@ import {OPEN_ACCESS, authorise, holdAccount} from '../features/auth/access.js';
 import {idSchema} from '../rules.js';
 import {standardJsonBody} from './body.js';
 import {createOnce, findFirstResult} from './idempotency.js';
+import {JsonText} from './JsonText.js';
 
 // For a problem that its schema has no words for: zod's own are for programmers.
 const plainMessage = ({path}) =>
@@ -93,6 +94,9 @@ export const serveRoute = (route, services) => async (request, response) => {
   response.status(successStatus(route));
   if (route.send) {
     await route.send(response, result, context);
+  } else if (result instanceof JsonText) {
+    response.setHeader('Content-Type', 'application/json; charset=utf-8');
+    response.end(result.text);
   } else if (route.response) {
     response.json(result);
   } else {

@@ -1,22 +1,37 @@
+import DataLoader from 'dataloader';
 import {sql} from '../../db/sql.js';
 import {forbidden, unauthenticated} from '../../errors.js';
 
 export const OPEN_ACCESS = ['anyone', 'optional'];
 
-// The session is read on every request, so that signing out or deleting an
-// account takes effect at once on every server.
-async function findViewer({db, tokens}, authorization) {
-  const token = /^Bearer (.+)$/i.exec(authorization)?.[1];
-  const claims = token && (await tokens.readAccess(token));
-  return (
-    claims &&
-    db.one(sql`
+/**
+ * Loads viewers by session id. Nothing is cached, so that signing out or deleting
+ * an account takes effect at once on every server; requests that arrive
+ * together share one query.
+ */
+export function createViewerLoader(db) {
+  async function load(sessionIds) {
+    const viewers = await db.all(sql`
       select u.id, u.type, u.moderator, s.id as session_id, s.identity_id
       from sessions s
       join identities i on i.id = s.identity_id
       left join users u on u.id = i.user_id
-      where s.id = ${claims.sessionId}`)
-  );
+      where s.id = any (array(select unnest(${sessionIds}::uuid[])))`);
+    return sessionIds.map(id =>
+      viewers.find(({sessionId}) => sessionId === id),
+    );
+  }
+  return new DataLoader(load, {
+    cache: false,
+    maxBatchSize: 100,
+    batchScheduleFn: setImmediate,
+  });
+}
+
+async function findViewer({tokens, viewers}, authorization) {
+  const token = /^Bearer (.+)$/i.exec(authorization)?.[1];
+  const claims = token && (await tokens.readAccess(token));
+  return claims && viewers.load(claims.sessionId);
 }
 
 /**

@@ -1,75 +1,58 @@
 import {empty, raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
+import {JsonText} from '../../http/JsonText.js';
 import {toPage} from '../../http/paging.js';
 import {personJson} from '../accounts/person.js';
-import {photoJson} from '../media/photos.js';
-import {blockedAccounts, canSeePost, notBlocked} from '../visibility/policy.js';
-
-const photos = sql`
-  select json_agg(${photoJson('pp.media_key', "'alt', pp.alt")} order by pp.position)
-  from post_photos pp where pp.post_id = p.id`;
+import {mediaUrlOf, photoJson} from '../media/photos.js';
+import {blockedAccounts, canSeePost} from '../visibility/policy.js';
 
 const horsePhoto = photoJson(
   'h.photo_key',
   "'focusX', h.photo_focus_x, 'focusY', h.photo_focus_y",
 );
 
-const horses = sql`
-  select json_agg((
-    select json_build_object('id', h.id::text, 'name', h.name, 'photo', ${horsePhoto})
-    from horses h where h.id = ph.horse_id) order by ph.position)
-  from post_horses ph where ph.post_id = p.id`;
+const horseTag = sql`(
+  select json_build_object('id', h.id::text, 'name', h.name, 'photo', ${horsePhoto})
+  from horses h where h.id = ph.horse_id)`;
 
-// Looking up one account's comments on a post costs about as much as reading this many.
-const COMMENTS_FOR_EACH_LOOKUP = raw('4');
+const ofEachPhoto = value =>
+  sql`array(select ${value} from post_photos pp where pp.post_id = p.id order by pp.position)`;
 
-/**
- * The comments that blocks keep from this viewer, found from whichever side is
- * smaller: the post's comments, or the blocked accounts. `between` keeps the
- * lookup on the index by author, where `=` would let it read the whole thread.
- */
-const blockedComments = viewerId => sql`
-  select case when p.comment_count < cardinality(ids) * ${COMMENTS_FOR_EACH_LOOKUP}
-    then (select count(*) from comments c
-      where c.post_id = p.id and not c.hidden and not (${notBlocked(viewerId, 'c.author_id')}))
-    else (select sum((select count(*) from comments c
-      where c.author_id = blocked_id and c.post_id between p.id and p.id and not c.hidden))
-      from unnest(ids) blocked_id) end
-  from (select array(select distinct * from (${blockedAccounts(viewerId)}) b) as ids offset 0) blocked
-  where ids <> '{}'`;
+const ofEachTag = value =>
+  sql`array(select ${value} from post_horses ph where ph.post_id = p.id order by ph.position)`;
 
+const isoTime = column =>
+  raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+
+// The stored count, less the comments that blocks keep from this viewer.
 const commentCount = viewerId => sql`
-  p.comment_count - case when p.comment_count > 0 then coalesce((${blockedComments(viewerId)})::int, 0) else 0 end`;
+  p.comment_count - case when p.comment_count = 0 then 0 else coalesce(count_comments_by(
+    (select array_agg(distinct id) from (${blockedAccounts(viewerId)}) blocked (id)), p.id, p.comment_count), 0) end`;
 
-const selectPosts = viewerId => sql`
-  select p.id, p.author_id, p.text, p.external_link, p.link_domain, p.group_id,
-    p.created_at, p.edited_at, p.hidden, p.like_count,
-    ${commentCount(viewerId)} as comment_count,
+/** The Post in row `p`, as JSON. */
+const postJson = viewerId => sql`(
+  select to_json(post) from (select
+    p.id::text, p.author_id::text as "authorId", p.group_id::text as "groupId",
+    p.text, p.external_link as "externalLink", p.link_domain as "linkDomain", p.hidden,
+    ${isoTime('p.created_at')} as "createdAt", ${isoTime('p.edited_at')} as "editedAt",
+    p.like_count as "likeCount", ${commentCount(viewerId)} as "commentCount",
     p.like_count > 0 and (select true from likes where user_id = ${viewerId} and post_id = p.id) is true as liked,
     (select ${personJson('u')} from users u where u.id = p.author_id) as author,
-    (${photos}) as photos,
-    (${horses}) as horses`;
-
-function toPost(row) {
-  row.photos ??= [];
-  row.horses ??= [];
-  row.mediaUrls = row.photos.map(photo => photo.url);
-  row.horseIds = row.horses.map(horse => horse.id);
-  return row;
-}
+    ${ofEachPhoto(photoJson('pp.media_key', "'alt', pp.alt"))} as photos,
+    ${ofEachPhoto(mediaUrlOf('pp.media_key'))} as "mediaUrls",
+    ${ofEachTag(horseTag)} as horses,
+    ${ofEachTag(raw('ph.horse_id::text'))} as "horseIds") post)`;
 
 const visiblePost = (viewerId, postId) =>
   sql`from posts p where p.id = ${postId} and ${canSeePost(viewerId, 'p')}`;
 
 export const loadPost = async (db, viewerId, postId) =>
-  toPost(
-    found(
-      await db.one(
-        sql`${selectPosts(viewerId)} ${visiblePost(viewerId, postId)}`,
-      ),
-      'post',
+  found(
+    await db.one(
+      sql`select ${postJson(viewerId)} as post ${visiblePost(viewerId, postId)}`,
     ),
-  );
+    'post',
+  ).post;
 
 /**
  * The post's `{authorId}`, or 404. With `hold`, other writes to the post, and
@@ -84,10 +67,19 @@ export const requireVisiblePost = async (db, viewerId, postId, {hold} = {}) =>
   );
 
 /** One statement: `choice` picks up to `PAGE_ROWS` ids, and only those are filled in. */
-export async function pageOfPosts(db, viewerId, choice) {
-  const rows = await db.all(sql`
-    ${selectPosts(viewerId)}
+export const selectPostRows = (db, viewerId, choice) =>
+  db.all(sql`
+    select p.id, ${isoTime('p.created_at')} as created_at, ${postJson(viewerId)}::text as json
     from posts p where p.id = any (array(${choice}))
     order by p.created_at desc, p.id desc`);
-  return toPage(rows.map(toPost));
+
+/** The JSON stays text: parsing it to write it again takes a quarter of the server's time. */
+export function toPostPage(rows) {
+  const {items, nextCursor} = toPage(rows);
+  return new JsonText(
+    `{"items":[${items.map(({json}) => json)}],"nextCursor":${JSON.stringify(nextCursor)}}`,
+  );
 }
+
+export const pageOfPosts = async (db, viewerId, choice) =>
+  toPostPage(await selectPostRows(db, viewerId, choice));

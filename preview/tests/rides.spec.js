@@ -21,7 +21,13 @@ async function startRide(page) {
   await moveTo(page, 0);
   await openTab(page, 'Ride');
   await button(page, 'Start').click();
-  await expect(page.getByRole('img', {name: /Route/})).toBeVisible();
+  // A phone reports every second, and the browser only when it is moved.
+  await expect(async () => {
+    await moveTo(page, 0);
+    await expect(page.getByRole('img', {name: /Route/})).toBeVisible({
+      timeout: 1000,
+    });
+  }).toPass();
 }
 
 /** Ends `metres` north of the start, slowly enough for the 70 km/h rule. */

@@ -114,7 +114,9 @@ async function openEvents(db, ownerId, id, allHorses) {
     horses.map(({horseId}) => horseId),
   );
   found(calendars[0], 'event');
-  const events = await loadEvents(db, allHorses ? inVisit : sql`e.id = ${id}`);
+  const events = await loadEvents(db, allHorses ? inVisit : sql`e.id = ${id}`, {
+    companions: false,
+  });
   const event = found(
     events.find(each => each.id === id),
     'event',

@@ -6,8 +6,16 @@ import {offsetAt} from './zones.js';
 const ISO = sql`'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
 export const isoText = time => sql`to_char(${time} at time zone 'UTC', ${ISO})`;
 
-/** A JSON array, in the rules' shape, of the events `e` that meet the condition. */
-export const eventsJson = condition => sql`(
+const OTHER_HORSES = sql`
+  case when e.visit_id is null then '{}' else array(
+    select horse_id::text from horse_events other
+    where visit_id = e.visit_id and other.id <> e.id order by other.id) end`;
+
+/**
+ * A JSON array, in the rules' shape, of the events `e` that meet the condition.
+ * A write needs no `companions`, whose cost is the square of a visit's size.
+ */
+export const eventsJson = (condition, {companions = true} = {}) => sql`(
   select coalesce(json_agg(event), '[]') from (
     select e.id::text, e.horse_id::text as "horseId", e.visit_id as "visitId", e.kind, e.title, e.notes,
       e.duration_min as "durationMin", e.created_by as "createdBy", e.time_zone as "timeZone",
@@ -15,15 +23,14 @@ export const eventsJson = condition => sql`(
       ${isoText(sql`e.start_at`)} as "startAt",
       ${isoText(sql`e.repeat_until`)} as "repeatUntil",
       ${isoText(sql`calendars.stopped_at`)} as "stoppedAt",
-      case when e.visit_id is null then '{}' else array(
-        select horse_id::text from horse_events other
-        where visit_id = e.visit_id and other.id <> e.id order by other.id) end as "withHorseIds"
+      ${companions ? OTHER_HORSES : sql`null`} as "withHorseIds"
     from horse_events e join calendars using (horse_id)
     where ${condition}
     order by e.id) event)`;
 
-export const loadEvents = async (db, condition) =>
-  (await db.one(sql`select ${eventsJson(condition)} as events`)).events;
+export const loadEvents = async (db, condition, options) =>
+  (await db.one(sql`select ${eventsJson(condition, options)} as events`))
+    .events;
 
 /** Begins a write to those of the horses that the owner has, and gives their calendars. */
 export const lockCalendars = (db, ownerId, horseIds) =>

@@ -86,11 +86,12 @@ const routes = [
     summary: 'All of an account’s horses in one page, in its owner’s order',
     response: pageOf(horseSchema),
     async handle({db, viewer, params}) {
-      await requireVisibleUser(db, viewer.id, params.id);
-      return {
-        items: await loadHorsesOf(db, viewer.id, params.id),
-        nextCursor: null,
-      };
+      const items = await loadHorsesOf(db, viewer.id, params.id);
+      // A visible horse has a visible owner.
+      if (items.length === 0) {
+        await requireVisibleUser(db, viewer.id, params.id);
+      }
+      return {items, nextCursor: null};
     },
   },
 ];

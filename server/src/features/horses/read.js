@@ -2,7 +2,7 @@
 // withheld in one place.
 import {raw, sql} from '../../db/sql.js';
 import {forbidden, found} from '../../errors.js';
-import {personColumns} from '../accounts/person.js';
+import {personJson} from '../accounts/person.js';
 import {mediaUrl} from '../media/photos.js';
 import {canSeeHorse} from '../visibility/policy.js';
 
@@ -95,28 +95,28 @@ function toHorse(row, owner, viewerId) {
   };
 }
 
+// `offset 0` keeps this a lookup; as a join, the planner may read the whole base.
+const entry = id =>
+  raw(
+    `lateral (select id, name, source, generated, sire_id, dam_id from pedigree_entries where id = ${id} offset 0)`,
+  );
+
 /** The Horses `h` that meet `condition` and that the viewer may see. */
 async function selectHorses(db, viewerId, condition, order) {
-  const arrays = await db.one(sql`
-    select ${AS_ARRAYS} from (
-      select ${AS_FIELDS}
-      from horses h
-      join pedigree_entries e on e.id = h.pedigree_id
-      left join pedigree_entries sire on sire.id = e.sire_id
-      left join pedigree_entries dam on dam.id = e.dam_id
-      left join media m on m.key = h.photo_key
-      where ${condition} and ${canSeeHorse(viewerId, 'h')}
-      order by ${order}) horse`);
-  const rows = toRows(arrays);
-  const owners = await db.all(sql`
-    select ${personColumns('u')} from users u
-    where u.id = any(${[...new Set(rows.map(row => row.ownerId))]}::bigint[])`);
-  return rows.map(row =>
-    toHorse(
-      row,
-      owners.find(({id}) => id === row.ownerId),
-      viewerId,
-    ),
+  const {owners, ...arrays} = await db.one(sql`
+    select horse.*, (select json_agg(${personJson('u')}) from users u where u.id = any (owner_ids)) as owners
+    from (
+      select ${AS_ARRAYS}, array_agg(distinct owner_id) as owner_ids from (
+        select h.owner_id, ${AS_FIELDS}
+        from (select * from horses h where ${condition} and ${canSeeHorse(viewerId, 'h')} order by ${order}) h
+        cross join ${entry('h.pedigree_id')} e
+        left join ${entry('e.sire_id')} sire on true
+        left join ${entry('e.dam_id')} dam on true
+        left join lateral (select * from media where key = h.photo_key offset 0) m on true
+        order by ${order}) ordered) horse`);
+  const ownerOf = new Map(owners?.map(owner => [owner.id, owner]));
+  return toRows(arrays).map(row =>
+    toHorse(row, ownerOf.get(row.ownerId), viewerId),
   );
 }
 

@@ -101,12 +101,12 @@ const entry = id =>
     `lateral (select id, name, source, generated, sire_id, dam_id from pedigree_entries where id = ${id} offset 0)`,
   );
 
-/** The Horses `h` that meet `condition` and that the viewer may see. */
+/** The Horses `h` that meet `condition` and that the viewer may see. A `distinct` aggregate would sort them anew. */
 async function selectHorses(db, viewerId, condition, order) {
   const {owners, ...arrays} = await db.one(sql`
     select horse.*, (select json_agg(${personJson('u')}) from users u where u.id = any (owner_ids)) as owners
     from (
-      select ${AS_ARRAYS}, array_agg(distinct owner_id) as owner_ids from (
+      select ${AS_ARRAYS}, array_agg(owner_id) as owner_ids from (
         select h.owner_id, ${AS_FIELDS}
         from (select * from horses h where ${condition} and ${canSeeHorse(viewerId, 'h')} order by ${order}) h
         cross join ${entry('h.pedigree_id')} e

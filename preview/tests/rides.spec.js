@@ -63,11 +63,14 @@ test.describe('in kilometres', () => {
     await button(page, 'Save').click();
     await expect(visibleText(page, 'Waiting to sync')).toBeVisible();
 
+    // Chromium's offline mode lapses for a moment while a page reloads.
+    await page.route('**/rides*', route => route.abort());
     await page.reload();
     await openTab(page, 'Ride');
     await expect(visibleText(page, 'Waiting to sync')).toBeVisible();
     expect(await rider.all('/rides')).toEqual([]);
 
+    await page.unroute('**/rides*');
     await setOffline(page, false);
     await expect(
       page.getByRole('button', {name: /Conker.*0\.04\s*km/}),

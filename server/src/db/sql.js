@@ -27,6 +27,10 @@ export async function updateRow(db, table, id, fields) {
   }
 }
 
+/** A time column as the API writes it, for JSON that is built in SQL. */
+export const isoTime = column =>
+  raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
+
 /** Waits until no other transaction, on any server, holds the named lock. */
 export const lock = (db, name) =>
   db.run(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);

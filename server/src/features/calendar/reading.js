@@ -1,7 +1,7 @@
-import {sql} from '../../db/sql.js';
+import {isoTime, sql} from '../../db/sql.js';
 import {invalid} from '../../errors.js';
 import {CALENDAR_LIMITS, inTimeOrder, occurrencesBetween} from '../../rules.js';
-import {eventsJson, isoText, loadEvents} from './store.js';
+import {eventsJson, loadEvents} from './store.js';
 import {offsetAt, zonesOf} from './zones.js';
 
 /**
@@ -46,7 +46,7 @@ export const listCare = async (db, ownerId) =>
       select coalesce(json_agg(item), '[]') as items from (
         select c.horse_id::text as "horseId", c.revision, (
           select json_build_object('id', e.id::text, 'kind', e.kind, 'title', e.title,
-            'startAt', ${isoText(sql`e.due_at`)})
+            'startAt', ${isoTime('e.due_at')})
           from horse_events e
           where e.horse_id = c.horse_id and e.due_at is not null and c.stopped_at is null
           order by e.due_at, e.id limit 1) as due

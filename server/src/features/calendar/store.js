@@ -1,10 +1,7 @@
-import {sql} from '../../db/sql.js';
+import {isoTime, sql} from '../../db/sql.js';
 import {conflict} from '../../errors.js';
 import {CALENDAR_LIMITS, dueOccurrence, eventSpan} from '../../rules.js';
 import {offsetAt} from './zones.js';
-
-const ISO = sql`'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
-export const isoText = time => sql`to_char(${time} at time zone 'UTC', ${ISO})`;
 
 const OTHER_HORSES = sql`
   case when e.visit_id is null then '{}' else array(
@@ -20,9 +17,9 @@ export const eventsJson = (condition, {companions = true} = {}) => sql`(
     select e.id::text, e.horse_id::text as "horseId", e.visit_id as "visitId", e.kind, e.title, e.notes,
       e.duration_min as "durationMin", e.created_by as "createdBy", e.time_zone as "timeZone",
       e.repeat_weeks as "repeatWeeks", e.exceptions,
-      ${isoText(sql`e.start_at`)} as "startAt",
-      ${isoText(sql`e.repeat_until`)} as "repeatUntil",
-      ${isoText(sql`calendars.stopped_at`)} as "stoppedAt",
+      ${isoTime('e.start_at')} as "startAt",
+      ${isoTime('e.repeat_until')} as "repeatUntil",
+      ${isoTime('calendars.stopped_at')} as "stoppedAt",
       ${companions ? OTHER_HORSES : sql`null`} as "withHorseIds"
     from horse_events e join calendars using (horse_id)
     where ${condition}

@@ -1,4 +1,4 @@
-import {empty, raw, sql} from '../../db/sql.js';
+import {empty, isoTime, raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 import {JsonText} from '../../http/JsonText.js';
 import {toPage} from '../../http/paging.js';
@@ -20,9 +20,6 @@ const ofEachPhoto = value =>
 
 const ofEachTag = value =>
   sql`array(select ${value} from post_horses ph where ph.post_id = p.id order by ph.position)`;
-
-const isoTime = column =>
-  raw(`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
 
 // The stored count, less the comments that blocks keep from this viewer.
 const commentCount = viewerId => sql`

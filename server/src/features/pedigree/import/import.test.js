@@ -87,6 +87,40 @@ test('the same family comes out of every usual form of file', async () => {
   }
 });
 
+test('a padded title or footer is no horse, and a founder with only a name is one', async () => {
+  const columns = 'name,sire,dam';
+  const rows = 'Rebel;;\nOld Tom;;\nPip;Rebel;\nTotal Eclipse;;';
+  for (const [text, options] of [
+    [rows, {columns}],
+    [`Studbook 2020;;\n${rows}\nTotal: 4;;`, {columns}],
+    [`Our horses;;\nname;sire;dam\n${rows}`, {columns}],
+    [`name;sire;dam\nStallions;;\n${rows}\n;;\nTotal;4;\n4 horses`],
+    [`id;sire;dam\n${rows}\n;;Printed: 5 May\nTotal;7;11\nBy:;Lena;`],
+  ]) {
+    assert.deepEqual(
+      await imported(text, options),
+      ['Old Tom', 'Pip by Rebel', 'Rebel stallion', 'Total Eclipse'],
+      text,
+    );
+  }
+  for (const [text, row, options] of [
+    [`Fernhollow Stud;;\n${rows}`, 1, {columns}],
+    [`name;sire;dam\n${rows}\n;;\nFernhollow Stud;;\nConfidential;;`, 8],
+    [`name;sire;dam\n${rows}\nExported from Breedmate;;`, 6],
+    [`id;sire;dam\n${rows}\nStand 5.1.2026;;`, 6],
+  ]) {
+    await assert.rejects(
+      importText(server, text, options),
+      new RegExp(`Row ${row}: .* could be a title, a footer or a horse`),
+    );
+  }
+  assert.deepEqual(await imported('Old Tom;unknown;', {columns}), ['Old Tom']);
+  assert.deepEqual(await imported('7;;\n\n2020;;', {columns: 'id,sire,dam'}), [
+    '2020',
+    '7',
+  ]);
+});
+
 test('a parent without a row is added when it has a name, and --breed fills gaps', async () => {
   assert.deepEqual(
     await imported('name,sire,dam,breed\nPip,Rebel,,Cob', {breed: 'Fell'}),

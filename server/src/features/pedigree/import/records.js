@@ -1,4 +1,5 @@
 // From a table's rows to one record for each horse.
+import {watchEnds} from './captions.js';
 import {keyOf, readSex, readText, readYear} from './cells.js';
 import {refusal} from './problems.js';
 
@@ -78,15 +79,13 @@ function merge(first, repeat, fields, conflicts) {
 }
 
 /** Gives `records`, by the key of their id or else their name, and how many rows were `repeats`. */
-export async function readRecords(
-  {columns, width, rows},
-  problems,
-  onProgress,
-) {
+export async function readRecords(table, problems, onProgress) {
+  const {columns, width, rows} = table;
   const fields = Object.entries(columns);
   const keyField = 'id' in columns ? 'id' : 'name';
   const records = new Map();
   const conflicts = new Map();
+  const ends = watchEnds(table, keyField);
   let count = 0;
   let repeats = 0;
 
@@ -117,6 +116,7 @@ export async function readRecords(
       );
       continue;
     }
+    ends.see(each);
     const key = keyOf(record[keyField]);
     if (records.has(key)) {
       repeats += 1;
@@ -129,6 +129,7 @@ export async function readRecords(
     throw refusal('The file has a header but no horses.');
   }
   onProgress('Rows read', count);
+  ends.report(records, problems);
 
   for (const [first, {rows: differing, field, other}] of conflicts) {
     problems.add(

@@ -2,6 +2,7 @@
 import {createReadStream} from 'node:fs';
 import {pipeline} from 'node:stream';
 import {CsvError, parse} from 'csv-parse';
+import {isCaption} from './captions.js';
 import {tidy} from './cells.js';
 import {
   findColumns,
@@ -93,6 +94,7 @@ function findLayout(rows, {columns, skipHeader}) {
     return {
       columns: requireColumns(header.cells, `the header (row ${header.row})`),
       width: header.cells.length,
+      hasHeader: true,
       firstRow: header.row + 1,
     };
   }
@@ -106,15 +108,14 @@ function findLayout(rows, {columns, skipHeader}) {
       `--columns names ${headings.length} columns, and the file has fewer.`,
     );
   }
+  const top = table.find(row => filledCells(row) >= FEWEST_COLUMNS) ?? table[0];
   const hasPlainHeader =
-    missingColumns(findColumns(header.cells)).length === 0 &&
-    header === table[0];
-  const replaced =
-    (skipHeader || hasPlainHeader) &&
-    (table.find(row => filledCells(row) >= FEWEST_COLUMNS) ?? table[0]);
+    missingColumns(findColumns(header.cells)).length === 0 && header === top;
+  const replaced = (skipHeader || hasPlainHeader) && top;
   return {
     columns: named,
     width: (replaced || table[0]).cells.length,
+    hasHeader: Boolean(replaced),
     firstRow: replaced
       ? replaced.row + 1
       : rows.find(row => row.cells.length >= FEWEST_COLUMNS).row,
@@ -123,7 +124,7 @@ function findLayout(rows, {columns, skipHeader}) {
 
 /**
  * Gives the position of each known field in `columns`, the table's `width`,
- * and its data `rows` as a stream.
+ * whether it `hasHeader`, and its data `rows` as a stream.
  */
 export async function openTable(file, options) {
   if (options.skipHeader && !options.columns) {
@@ -161,7 +162,12 @@ export async function openTable(file, options) {
       const isHeader = header?.every(
         (cell, position) => cell === each.cells[position],
       );
-      if (each.row >= firstRow && !isComment(each) && !isHeader) {
+      if (
+        each.row >= firstRow &&
+        !isComment(each) &&
+        !isCaption(each) &&
+        !isHeader
+      ) {
         yield each;
       }
     }

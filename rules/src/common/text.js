@@ -15,6 +15,10 @@ const BYTES_PER_CHARACTER = 32;
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /\0|\p{Surrogate}/u;
 
+// Anything but spaces, controls, joiners, fillers and blank glyphs.
+const VISIBLE =
+  /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800\ufff9-\ufffb\u{1d159}]/u;
+
 /** Counts characters as a reader sees them, and stops counting at `stopAt`. */
 export function countCharacters(text, stopAt = Infinity) {
   const characters = graphemeSegments(text);
@@ -37,7 +41,7 @@ export function fitsLimit(text, limit) {
   );
 }
 
-/** Trimmed text, which may be empty. */
+/** Trimmed text, which may be empty, as it is when nothing in it can be seen. */
 export const text = (limit, error = 'Enter text.') =>
   z
     .string({error})
@@ -46,6 +50,7 @@ export const text = (limit, error = 'Enter text.') =>
       value => !UNSTORABLE.test(value),
       'Remove the unreadable character.',
     )
+    .overwrite(value => (VISIBLE.test(value) ? value : ''))
     .refine(
       value => fitsLimit(value, limit),
       `Use at most ${limit.toLocaleString('en')} characters.`,

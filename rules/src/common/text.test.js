@@ -34,6 +34,22 @@ test('blank text is no text', () => {
   );
 });
 
+test('invisible text is blank, and joiners in real text stay', () => {
+  for (const blank of [
+    '\u200b',
+    '\u200d \u2060\ufe0f',
+    '\u200e\u00ad',
+    '\u3164\u2800',
+    '\u0007\u{e0067}',
+  ]) {
+    assert.equal(optionalText(10).parse(blank), null);
+    assert.equal(requiredText(10).safeParse(blank).success, false);
+  }
+  for (const real of ['👩‍👩‍👧', '❤️', '🏴󠁧󠁢󠁳󠁣󠁴󠁿', 'می\u200cروم', 'അവന്\u200d', '⠓']) {
+    assert.equal(requiredText(10).parse(real), real);
+  }
+});
+
 test('counting agrees with the platform segmenter', () => {
   const pieces = fc.constantFrom(
     'a',

@@ -1,5 +1,9 @@
 import {raw, sql} from '../db/sql.js';
 import {conflict, invalid} from '../errors.js';
+import {
+  restoreOthersNames,
+  withoutOthersNames,
+} from '../features/accounts/storedAnswers.js';
 
 const MAX_KEY_LENGTH = 200;
 
@@ -14,7 +18,11 @@ export async function findFirstResult(db, attempt) {
   if (first && first.path !== attempt.path) {
     throw conflict('This Idempotency-Key was already used on another route.');
   }
-  return first;
+  return (
+    first && {
+      response: await restoreOthersNames(db, first.response, attempt.userId),
+    }
+  );
 }
 
 /**
@@ -22,7 +30,7 @@ export async function findFirstResult(db, attempt) {
  * that arrives meanwhile waits on its row and then gets the first result.
  */
 export async function createOnce(db, attempt, create) {
-  const {identityId, key, path, keyLastsWith = null} = attempt;
+  const {identityId, userId, key, path, keyLastsWith = null} = attempt;
   if (key.length > MAX_KEY_LENGTH) {
     throw invalid(
       'Idempotency-Key',
@@ -38,7 +46,7 @@ export async function createOnce(db, attempt, create) {
   const response = await create();
   await db.run(sql`
     update idempotency_keys
-    set response = ${JSON.stringify(response)}::text::json,
+    set response = ${JSON.stringify(withoutOthersNames(response, userId))}::text::json,
       record_table = ${keyLastsWith}, record_id = ${keyLastsWith && response.id}
     where ${rowOf(attempt)}`);
   return response;

@@ -41,6 +41,7 @@ async function write(route, context, request) {
   const key = route.creates && request.headers['idempotency-key'];
   const attempt = key && {
     identityId: viewer.identityId,
+    userId: viewer.id,
     key,
     path: request.path,
     keyLastsWith: route.keyLastsWith,

@@ -36,7 +36,7 @@ await owner.post(`/posts/${theirs.id}/comments`, {text: MARKS.public});
 
 await owner.delete('/users/me');
 
-test('after an account’s deletion, no table holds anything that it wrote', async () => {
+async function tablesHolding(pattern) {
   const tables = await server.db.all(
     sql`select tablename from pg_tables where schemaname = 'public'`,
   );
@@ -44,13 +44,17 @@ test('after an account’s deletion, no table holds anything that it wrote', asy
   for (const {tablename} of tables) {
     if (
       await server.db.run(
-        sql`select from ${raw(tablename)} t where t::text ~ ${Object.values(MARKS).join('|')}`,
+        sql`select from ${raw(tablename)} t where t::text ~ ${pattern}`,
       )
     ) {
       holding.push(tablename);
     }
   }
-  assert.deepEqual(holding, []);
+  return holding;
+}
+
+test('after an account’s deletion, no table holds anything that it wrote', async () => {
+  assert.deepEqual(await tablesHolding(Object.values(MARKS).join('|')), []);
 });
 
 test('its files are gone', () =>
@@ -93,4 +97,33 @@ test('of several deletions at once, one succeeds and the rest find no account', 
     answers.map(({status}) => status).sort(),
     [204, 401, 401, 401, 401, 401],
   );
+});
+
+test('an answer stored under another account’s key neither keeps nor repeats its name', async () => {
+  const centre = await server.signUp({type: 'centre'});
+  const rider = await server.signUp({displayName: 'Leavermark'});
+  const group = await centre.post('/groups', {name: 'Liveries'});
+  const {handle} = rider;
+  const send = async () => [
+    await centre.post(
+      `/groups/${group.id}/members`,
+      {handle},
+      {'idempotency-key': 'member'},
+    ),
+    await centre.post(
+      '/credit-sales',
+      {handle, credits: 5},
+      {'idempotency-key': 'sale'},
+    ),
+  ];
+  const [member, sale] = await send();
+  assert.equal(member.displayName, 'Leavermark');
+  assert.deepEqual(await send(), [member, sale]);
+
+  await rider.delete('/users/me');
+  assert.deepEqual(await tablesHolding('Leavermark'), []);
+  assert.deepEqual(await send(), [
+    {...member, displayName: ''},
+    {...sale, buyer: {...sale.buyer, displayName: ''}},
+  ]);
 });

@@ -41,6 +41,8 @@ create table idempotency_keys (
   identity_id bigint not null references identities on delete cascade,
   key text not null,
   path text not null,
+  -- Only when the caller asked that a repeat have the same body.
+  body_hash text,
   response json,
   record_table text,
   record_id bigint,

@@ -2,7 +2,7 @@ import {API_URL, absoluteUrl} from './address';
 import {authorised, currentSession} from './session';
 import {sendFile, sendJson} from './transport';
 
-/** Options: `params`, `idempotencyKey`, `signal`, `timeoutMs`. */
+/** Options: `params`, `idempotencyKey`, `matchBody`, `signal`, `timeoutMs`. */
 function createApi(sessionOf) {
   const request = (method, path, options) =>
     authorised(sessionOf(), token =>

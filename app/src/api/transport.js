@@ -30,10 +30,11 @@ function readAnswer(status, text) {
   return body;
 }
 
-const headersFor = ({token, idempotencyKey}) => ({
+const headersFor = ({token, idempotencyKey, matchBody}) => ({
   Accept: 'application/json',
   ...(token && {Authorization: `Bearer ${token}`}),
   ...(idempotencyKey && {'Idempotency-Key': idempotencyKey}),
+  ...(matchBody && {'Idempotency-Match': 'body'}),
 });
 
 /** One JSON request to our server; the path cannot name another host. */

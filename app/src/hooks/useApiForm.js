@@ -5,16 +5,24 @@ import {v4 as uuid} from 'uuid';
 
 /**
  * A react-hook-form form, checked by a zod `schema` and sent by
- * `send(values, {idempotencyKey})`. Other options go to `useForm`.
+ * `send(values, requestOptions)`. Other options go to `useForm`.
  *
  * Adds `submit`, `isSubmitting` and `formError`: the message of a failure that
- * belongs to no field. Sending the same values again after a lost answer
- * uses the same key, and creates nothing twice. Changed values get a new one,
- * since the old key would answer with the first try's record.
+ * belongs to no field.
+ *
+ * One key serves every try, so a lost answer creates nothing twice. If a try
+ * with other values turns out to have been saved, the form says so and calls
+ * `onEarlierTry`; only a further submit makes a second record.
  */
-export function useApiForm({schema, send, onSuccess, ...options}) {
+export function useApiForm({
+  schema,
+  send,
+  onSuccess,
+  onEarlierTry,
+  ...options
+}) {
   const form = useForm({resolver: zodResolver(schema), ...options});
-  const attempt = useRef({key: null, sent: null, running: false}).current;
+  const attempt = useRef({key: null, running: false}).current;
   const {errors, isSubmitting} = form.formState;
 
   const showError = ({field, message}) => {
@@ -27,17 +35,20 @@ export function useApiForm({schema, send, onSuccess, ...options}) {
   };
 
   const sendValues = async values => {
-    const sent = JSON.stringify(values);
-    if (!attempt.key || sent !== attempt.sent) {
-      Object.assign(attempt, {key: uuid(), sent});
-    }
+    attempt.key ??= uuid();
     let result;
     try {
-      result = await send(values, {idempotencyKey: attempt.key});
+      result = await send(values, {
+        idempotencyKey: attempt.key,
+        matchBody: true,
+      });
     } catch (error) {
-      // The key itself may be the conflict, if the form now names another route.
+      // The key itself may be the conflict: it was used for other values, or another route.
       if (error.status === 409) {
         attempt.key = null;
+      }
+      if (error.code === 'earlier_try_stands') {
+        onEarlierTry?.();
       }
       showError(error);
       return;

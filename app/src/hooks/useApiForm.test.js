@@ -18,7 +18,6 @@ const useSaverForm = () => useHorseForm(useRecordSaver('/horses'));
 
 test.each([
   ['the same values make one record', usePlainForm, 'Mapel', ['Mapel']],
-  ['changed values are sent anew', usePlainForm, 'Maple', ['Mapel', 'Maple']],
   ['a record saver corrects its record', useSaverForm, 'Maple', ['Maple']],
 ])('after a lost answer, %s', async (_title, useForm, name, names) => {
   const rider = await createAccount();

@@ -6,16 +6,18 @@ import {api} from '../api';
  * `path`, or without an `id` creates one, however often it is called.
  */
 export function useRecordSaver(path, id) {
-  const firstOptions = useRef(null);
+  const firstKey = useRef(null);
   const update = (recordId, values) => api.patch(`${path}/${recordId}`, values);
 
-  return async (values, options) => {
+  return async (values, {idempotencyKey}) => {
     if (id) {
       return update(id, values);
     }
-    const isRepeat = firstOptions.current !== null;
-    firstOptions.current ??= options;
-    const record = await api.post(path, values, firstOptions.current);
+    const isRepeat = firstKey.current !== null;
+    firstKey.current ??= idempotencyKey;
+    const record = await api.post(path, values, {
+      idempotencyKey: firstKey.current,
+    });
     // A repeat gets the first result, which lacks whatever was corrected since.
     return isRepeat ? update(record.id, values) : record;
   };

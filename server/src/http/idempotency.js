@@ -1,3 +1,4 @@
+import {createHash} from 'node:crypto';
 import {raw, sql} from '../db/sql.js';
 import {conflict, invalid} from '../errors.js';
 import {
@@ -10,19 +11,48 @@ const MAX_KEY_LENGTH = 200;
 const rowOf = ({identityId, key}) =>
   sql`identity_id = ${identityId} and key = ${key}`;
 
+/** What tells a repeat of this request from a new one; nothing if it has no key. */
+export function attemptOf({headers, path}, route, {viewer, body = null}) {
+  const key = route.creates && headers['idempotency-key'];
+  return (
+    key && {
+      identityId: viewer.identityId,
+      userId: viewer.id,
+      key,
+      path,
+      keyLastsWith: route.keyLastsWith,
+      bodyHash:
+        headers['idempotency-match'] === 'body'
+          ? createHash('sha256').update(JSON.stringify(body)).digest('base64')
+          : null,
+    }
+  );
+}
+
 /** The `{response}` that this key has already had, if any. */
 export async function findFirstResult(db, attempt) {
   const first = await db.one(
-    sql`select path, response from idempotency_keys where ${rowOf(attempt)}`,
+    sql`select path, body_hash, response from idempotency_keys where ${rowOf(attempt)}`,
   );
-  if (first && first.path !== attempt.path) {
+  if (!first) {
+    return undefined;
+  }
+  if (first.path !== attempt.path) {
     throw conflict('This Idempotency-Key was already used on another route.');
   }
-  return (
-    first && {
-      response: await restoreOthersNames(db, first.response, attempt.userId),
-    }
-  );
+  if (
+    attempt.bodyHash &&
+    first.bodyHash &&
+    attempt.bodyHash !== first.bodyHash
+  ) {
+    throw conflict(
+      'Your earlier try did go through, without these changes. Nothing more was added. Try again only if you want both.',
+      {code: 'earlier_try_stands'},
+    );
+  }
+  return {
+    response: await restoreOthersNames(db, first.response, attempt.userId),
+  };
 }
 
 /**
@@ -30,7 +60,14 @@ export async function findFirstResult(db, attempt) {
  * that arrives meanwhile waits on its row and then gets the first result.
  */
 export async function createOnce(db, attempt, create) {
-  const {identityId, userId, key, path, keyLastsWith = null} = attempt;
+  const {
+    identityId,
+    userId,
+    key,
+    path,
+    bodyHash,
+    keyLastsWith = null,
+  } = attempt;
   if (key.length > MAX_KEY_LENGTH) {
     throw invalid(
       'Idempotency-Key',
@@ -38,7 +75,8 @@ export async function createOnce(db, attempt, create) {
     );
   }
   const isFirst = await db.run(sql`
-    insert into idempotency_keys (identity_id, key, path) values (${identityId}, ${key}, ${path})
+    insert into idempotency_keys (identity_id, key, path, body_hash)
+    values (${identityId}, ${key}, ${path}, ${bodyHash})
     on conflict do nothing`);
   if (!isFirst) {
     return (await findFirstResult(db, attempt)).response;

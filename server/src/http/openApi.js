@@ -26,6 +26,14 @@ const IDEMPOTENCY_KEY = {
   schema: {type: 'string'},
 };
 
+const IDEMPOTENCY_MATCH = {
+  name: 'Idempotency-Match',
+  in: 'header',
+  description:
+    'Sent with every try: a repeat whose body differs gets 409 `earlier_try_stands`.',
+  schema: {enum: ['body']},
+};
+
 const SECURITY = {anyone: [], optional: [{}, {bearer: []}]};
 
 /** The OpenAPI description of the routes, from their zod schemas. */
@@ -62,7 +70,11 @@ export function describeApi(routes) {
       required: required.includes(name),
       schema,
     }));
-    return [...inPath, ...inQuery, ...(creates ? [IDEMPOTENCY_KEY] : [])];
+    return [
+      ...inPath,
+      ...inQuery,
+      ...(creates ? [IDEMPOTENCY_KEY, IDEMPOTENCY_MATCH] : []),
+    ];
   }
 
   const paths = {};

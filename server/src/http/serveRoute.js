@@ -3,7 +3,7 @@ import {invalid, notFound} from '../errors.js';
 import {OPEN_ACCESS, authorise, holdAccount} from '../features/auth/access.js';
 import {idSchema} from '../rules.js';
 import {standardJsonBody} from './body.js';
-import {createOnce, findFirstResult} from './idempotency.js';
+import {attemptOf, createOnce, findFirstResult} from './idempotency.js';
 import {JsonText} from './JsonText.js';
 
 // For a problem that its schema has no words for: zod's own are for programmers.
@@ -38,14 +38,7 @@ export const successStatus = ({status, creates, response}) =>
 
 async function write(route, context, request) {
   const {viewer, services} = context;
-  const key = route.creates && request.headers['idempotency-key'];
-  const attempt = key && {
-    identityId: viewer.identityId,
-    userId: viewer.id,
-    key,
-    path: request.path,
-    keyLastsWith: route.keyLastsWith,
-  };
+  const attempt = attemptOf(request, route, context);
   // A repeat skips the slow work, and whatever might now refuse it.
   const first =
     attempt && route.prepare && (await findFirstResult(services.db, attempt));

@@ -10,6 +10,8 @@ const tomorrowAtTen = () =>
 
 export function useClassForm(onCreated) {
   const queryClient = useQueryClient();
+  const refresh = () =>
+    queryClient.invalidateQueries({queryKey: classKeys.all});
   return useApiForm({
     schema: newClassSchema,
     defaultValues: {
@@ -21,8 +23,9 @@ export function useClassForm(onCreated) {
       priceCredits: 0,
     },
     send: (values, options) => api.post('/classes', values, options),
+    onEarlierTry: refresh,
     onSuccess: lesson => {
-      queryClient.invalidateQueries({queryKey: classKeys.all});
+      refresh();
       queryClient.setQueryData(classKeys.one(lesson.id), lesson);
       onCreated(lesson);
     },

@@ -6,12 +6,8 @@ import {
   typedPricesSchema,
 } from '@equestrian/rules';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
-import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {getCurrencies} from 'react-native-localize';
-import {v4 as uuid} from 'uuid';
 import {api} from '../../api';
-import {creditsText} from '../../components/credits/wording';
 import {useApiForm} from '../useApiForm';
 import {usePagedQuery} from '../usePagedQuery';
 import {creditKeys} from './keys';
@@ -50,34 +46,14 @@ export function usePricesForm({currency, packs}, onSaved) {
 }
 
 export function useSaleForm(onRecorded) {
-  const {t} = useTranslation();
   const queryClient = useQueryClient();
-  // A sale cannot be taken back, so a key lasts until one is seen, whatever is retyped.
-  const key = useRef();
-
-  async function record(values) {
-    key.current ??= uuid();
-    const sale = await api
-      .post('/credit-sales', values, {idempotencyKey: key.current})
-      .finally(() => {
-        queryClient.invalidateQueries({queryKey: creditKeys.sales});
-      });
-    key.current = undefined;
-    if (sale.delta !== values.credits || sale.buyer.handle !== values.handle) {
-      throw new Error(
-        t('credits.sales.firstTryStands', {
-          credits: creditsText(sale.delta),
-          name: sale.buyer.displayName,
-        }),
-      );
-    }
-    return sale;
-  }
-
   return useApiForm({
     schema: newSaleSchema,
     defaultValues: {handle: '', credits: PACK_SIZES[0]},
-    send: record,
+    send: (values, options) =>
+      api.post('/credit-sales', values, options).finally(() => {
+        queryClient.invalidateQueries({queryKey: creditKeys.sales});
+      }),
     onSuccess: onRecorded,
   });
 }

@@ -45,6 +45,7 @@ function useCreatingForm(path, schema, defaultValues, onCreated) {
     schema,
     defaultValues,
     send: (values, options) => api.post(path, values, options),
+    onEarlierTry: () => refreshGroups(queryClient),
     onSuccess: record => {
       refreshGroups(queryClient);
       onCreated(record);

@@ -6,6 +6,7 @@ export const useReportForm = (target, onSuccess) =>
   useApiForm({
     schema: newReportSchema,
     defaultValues: {...target, reason: '', details: ''},
-    send: (report, options) => api.post('/reports', report, options),
+    // It needs no key: sending it again rewords the open report.
+    send: report => api.post('/reports', report),
     onSuccess,
   });

@@ -21,7 +21,20 @@ async function sendRide(response, ride, {db, query}) {
   if (withPoints) {
     await takeHeavyTurn(response);
   }
-  response.json({...ride, ...(await routeOf(db, ride.id, {withPoints}))});
+  const {pointsJson, ...lines} = await routeOf(db, ride.id, {withPoints});
+  const answer = {...ride, ...lines};
+  if (!pointsJson) {
+    return response.json(answer);
+  }
+  // The points go out as stored: parsing and rewriting them would double the work.
+  const parts = [
+    `${JSON.stringify(answer).slice(0, -1)},"points":`,
+    pointsJson,
+    '}',
+  ];
+  response
+    .type('json')
+    .send(Buffer.concat(parts.map(part => Buffer.from(part))));
 }
 
 const routes = [

@@ -39,6 +39,12 @@ test('its first account has something on every screen', async () => {
   ]) {
     assert.ok((await rider.get(list)).items.length > 0, list);
   }
+  const horses = await rider.all(`/users/${user.id}/horses`);
+  const {pedigreeId} = horses.find(({name}) => name === 'Sterling');
+  assert.ok((await rider.get(`/pedigree/${pedigreeId}`)).sire.sire.generated);
+  const [{id}] = await rider.all('/ai/threads?adviser=coach');
+  const [, reply] = (await rider.get(`/ai/threads/${id}`)).messages;
+  assert.ok(reply.standIn && reply.proposedEvents.length > 0);
   assert.ok(
     (await rider.get('/pedigree?q=star')).items.some(
       ({generated}) => generated,

@@ -17,8 +17,10 @@ function fieldFor({name}) {
 
 function toRecords({fields, rows}) {
   const names = fields.map(fieldFor);
+  // Copies of one blank share its shape; a wide record built up from `{}` is slow to fill and read.
+  const blank = Object.fromEntries(names.map(name => [name, null]));
   return rows.map(row => {
-    const record = {};
+    const record = {...blank};
     names.forEach((name, column) => {
       record[name] = row[column];
     });

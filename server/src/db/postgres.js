@@ -1,8 +1,7 @@
 import pg from 'pg';
 import {unavailable} from '../errors.js';
 import {startListener} from './postgresListener.js';
-
-const MAX_PREPARED_STATEMENTS = 1000;
+import {inTransaction, runPrepared} from './statements.js';
 
 // SQLSTATE: connection lost, a read-only standby, out of resources, a lock that
 // stayed taken, shutting down or starting.
@@ -37,29 +36,16 @@ export function openPostgres(connectionString, log) {
   // The client's own listener, above, has already logged it.
   pool.on('error', () => {});
 
-  const statementNames = new Map();
-  function nameFor(text) {
-    if (
-      !statementNames.has(text) &&
-      statementNames.size < MAX_PREPARED_STATEMENTS
-    ) {
-      statementNames.set(text, `s${statementNames.size}`);
-    }
-    return statementNames.get(text);
-  }
-
   // Never reused: after a failover, one may lead to what is now a standby.
   const hasFailed = new WeakSet();
   const queryOn = client => (text, values) =>
-    client
-      .query({name: nameFor(text), text, values, rowMode: 'array'})
-      .catch(error => {
-        if (isOutage(error)) {
-          hasFailed.add(client);
-          reportOutage(error);
-        }
-        throw error;
-      });
+    runPrepared(client, text, values).catch(error => {
+      if (isOutage(error)) {
+        hasFailed.add(client);
+        reportOutage(error);
+      }
+      throw error;
+    });
 
   async function withClient(work) {
     const client = await pool.connect().catch(reportOutage);
@@ -69,20 +55,6 @@ export function openPostgres(connectionString, log) {
       client.release(hasFailed.has(client));
     }
   }
-
-  const transaction = work =>
-    withClient(async client => {
-      const query = queryOn(client);
-      try {
-        await query('begin');
-        const result = await work(query);
-        await query('commit');
-        return result;
-      } catch (error) {
-        await client.query('rollback').catch(noteLostConnection);
-        throw error;
-      }
-    });
 
   // Waiting queries then fail, and later ones start on new connections.
   const dropConnections = () =>
@@ -116,7 +88,8 @@ export function openPostgres(connectionString, log) {
   return {
     query: (text, values) =>
       withClient(client => queryOn(client)(text, values)),
-    transaction,
+    transaction: work =>
+      withClient(client => inTransaction(queryOn(client), work)),
     withMigrationClient,
     listen,
     close: () =>

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import {subscribe} from './statements.js';
 
 const RECONNECT_MS = 1000;
 const BEAT_MS = 1000;
@@ -36,9 +37,6 @@ export async function startListener(
   async function connect() {
     client = new pg.Client(options);
     client.on('error', onError);
-    client.on('notification', ({channel, payload}) =>
-      channels[channel](payload),
-    );
     client.on('end', () => {
       if (!stopped) {
         timer = setTimeout(() => connect().then(onGap, onError), RECONNECT_MS);
@@ -46,11 +44,7 @@ export async function startListener(
     });
     await client.connect();
     watchForSilence(client, onSilence);
-    await client.query(
-      Object.keys(channels)
-        .map(channel => `listen ${channel};`)
-        .join(''),
-    );
+    await subscribe(client, channels);
   }
 
   function stop() {

@@ -2,55 +2,9 @@
 // withheld in one place.
 import {raw, sql} from '../../db/sql.js';
 import {forbidden, found} from '../../errors.js';
-import {personJson} from '../accounts/person.js';
+import {personColumns} from '../accounts/person.js';
 import {mediaUrl} from '../media/photos.js';
 import {canSeeHorse} from '../visibility/policy.js';
-
-const COLUMNS = {
-  id: 'h.id::text',
-  ownerId: 'h.owner_id::text',
-  name: 'h.name',
-  registeredName: 'h.registered_name',
-  breed: 'h.breed',
-  sex: 'h.sex',
-  birthYear: 'h.birth_year',
-  colour: 'h.colour',
-  heightCm: 'h.height_cm',
-  story: 'h.story',
-  status: 'h.status',
-  conditionScore: 'h.condition_score',
-  passportNumber: 'h.passport_number',
-  microchipNumber: 'h.microchip_number',
-  photoKey: 'h.photo_key',
-  focusX: 'h.photo_focus_x',
-  focusY: 'h.photo_focus_y',
-  width: 'm.width',
-  height: 'm.height',
-  photoColour: 'm.colour',
-  pedigreeId: 'e.id::text',
-  entryName: 'e.name',
-  source: 'e.source',
-  generated: 'e.generated',
-  sireId: 'sire.id::text',
-  sireName: 'sire.name',
-  sireGenerated: 'sire.generated',
-  damId: 'dam.id::text',
-  damName: 'dam.name',
-  damGenerated: 'dam.generated',
-};
-const FIELDS = Object.keys(COLUMNS);
-const eachField = toSql => raw(FIELDS.map(toSql).join());
-
-// The embedded database hands over one JSON array a column far faster than 500 wide rows.
-const AS_FIELDS = eachField(field => `${COLUMNS[field]} as "${field}"`);
-const AS_ARRAYS = eachField(field => `json_agg("${field}") as "${field}"`);
-
-const toRows = arrays =>
-  (arrays.id ?? []).map((_, index) => {
-    const row = {};
-    FIELDS.forEach(field => (row[field] = arrays[field][index]));
-    return row;
-  });
 
 const entryOf = (id, name, generated) => id && {id, name, generated};
 
@@ -75,14 +29,12 @@ function toHorse(row, owner, viewerId) {
       width: row.width,
       height: row.height,
       colour: row.photoColour,
-      focusX: row.focusX,
-      focusY: row.focusY,
+      focusX: row.photoFocusX,
+      focusY: row.photoFocusY,
     },
     pedigreeId: row.pedigreeId,
     baseEntry:
-      row.source === 'base'
-        ? entryOf(row.pedigreeId, row.entryName, row.generated)
-        : null,
+      row.baseName && entryOf(row.pedigreeId, row.baseName, row.generated),
     sireId: row.sireId,
     damId: row.damId,
     sire: entryOf(row.sireId, row.sireName, row.sireGenerated),
@@ -101,23 +53,31 @@ const entry = id =>
     `lateral (select id, name, source, generated, sire_id, dam_id from pedigree_entries where id = ${id} offset 0)`,
   );
 
-/** The Horses `h` that meet `condition` and that the viewer may see. A `distinct` aggregate would sort them anew. */
+/**
+ * The Horses `h` that meet `condition` and that the viewer may see. They are
+ * assembled here: for 500 of them, the database takes half as long again.
+ */
 async function selectHorses(db, viewerId, condition, order) {
-  const {owners, ...arrays} = await db.one(sql`
-    select horse.*, (select json_agg(${personJson('u')}) from users u where u.id = any (owner_ids)) as owners
-    from (
-      select ${AS_ARRAYS}, array_agg(owner_id) as owner_ids from (
-        select h.owner_id, ${AS_FIELDS}
-        from (select * from horses h where ${condition} and ${canSeeHorse(viewerId, 'h')} order by ${order}) h
-        cross join ${entry('h.pedigree_id')} e
-        left join ${entry('e.sire_id')} sire on true
-        left join ${entry('e.dam_id')} dam on true
-        left join lateral (select * from media where key = h.photo_key offset 0) m on true
-        order by ${order}) ordered) horse`);
-  const ownerOf = new Map(owners?.map(owner => [owner.id, owner]));
-  return toRows(arrays).map(row =>
-    toHorse(row, ownerOf.get(row.ownerId), viewerId),
+  const rows = await db.all(sql`
+    select h.id, h.owner_id, h.name, h.registered_name, h.breed, h.sex, h.birth_year, h.colour, h.height_cm,
+      h.story, h.status, h.condition_score, h.passport_number, h.microchip_number,
+      h.photo_key, h.photo_focus_x, h.photo_focus_y, m.width, m.height, m.colour as photo_colour,
+      h.pedigree_id, case when e.source = 'base' then e.name end as base_name, e.generated,
+      e.sire_id, sire.name as sire_name, sire.generated as sire_generated,
+      e.dam_id, dam.name as dam_name, dam.generated as dam_generated
+    from horses h
+    cross join ${entry('h.pedigree_id')} e
+    left join ${entry('e.sire_id')} sire on true
+    left join ${entry('e.dam_id')} dam on true
+    left join lateral (select width, height, colour from media where key = h.photo_key offset 0) m on true
+    where ${condition} and ${canSeeHorse(viewerId, 'h')}
+    order by ${order}`);
+  const ownerIds = [...new Set(rows.map(({ownerId}) => ownerId))];
+  const owners = await db.all(
+    sql`select ${personColumns('u')} from users u where id = any(${ownerIds}::bigint[])`,
   );
+  const ownerOf = new Map(owners.map(owner => [owner.id, owner]));
+  return rows.map(row => toHorse(row, ownerOf.get(row.ownerId), viewerId));
 }
 
 /** Those of these horses that the viewer may see, in the order given. */

@@ -21,3 +21,5 @@ create index on blocks (blocked_id, blocker_id);
 alter table users add search_words text collate "C" not null
   generated always as (' ' || search_name || ' ' || replace(handle, '_', ' ')) stored;
 create index on users using gin (search_words gin_trgm_ops) with (fastupdate = off);
+create index on users using gin (string_to_array(search_words, null)) with (fastupdate = off);
+create index on users (search_name);

@@ -29,11 +29,11 @@ function toRecords({fields, rows}) {
 }
 
 function queries(query) {
-  const all = async ({text, values}) => toRecords(await query(text, values));
+  const all = async statement => toRecords(await query(statement));
   return {
     all,
     one: async statement => (await all(statement))[0],
-    run: async ({text, values}) => (await query(text, values)).rowCount,
+    run: async statement => (await query(statement)).rowCount,
   };
 }
 

@@ -1,7 +1,7 @@
 import pg from 'pg';
 import {unavailable} from '../errors.js';
 import {startListener} from './postgresListener.js';
-import {inTransaction, runPrepared} from './statements.js';
+import {inTransaction, runStatement} from './statements.js';
 
 // SQLSTATE: connection lost, a read-only standby, out of resources, a lock that
 // stayed taken, shutting down or starting.
@@ -38,8 +38,8 @@ export function openPostgres(connectionString, log) {
 
   // Never reused: after a failover, one may lead to what is now a standby.
   const hasFailed = new WeakSet();
-  const queryOn = client => (text, values) =>
-    runPrepared(client, text, values).catch(error => {
+  const queryOn = client => statement =>
+    runStatement(client, statement).catch(error => {
       if (isOutage(error)) {
         hasFailed.add(client);
         reportOutage(error);
@@ -86,8 +86,7 @@ export function openPostgres(connectionString, log) {
   }
 
   return {
-    query: (text, values) =>
-      withClient(client => queryOn(client)(text, values)),
+    query: statement => withClient(client => queryOn(client)(statement)),
     transaction: work =>
       withClient(client => inTransaction(queryOn(client), work)),
     withMigrationClient,

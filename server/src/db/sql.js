@@ -34,3 +34,10 @@ export const isoTime = column =>
 /** Waits until no other transaction, on any server, holds the named lock. */
 export const lock = (db, name) =>
   db.run(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+
+/** For a statement whose best plan depends on its values: it is not prepared. */
+export const plannedAnew = ({text, values}) => ({
+  text,
+  values,
+  isPlannedAnew: true,
+});

@@ -10,18 +10,23 @@ function nameFor(text) {
 }
 
 /** A connection parses a statement once, and soon stops planning it too. */
-export const runPrepared = (client, text, values) =>
-  client.query({name: nameFor(text), text, values, rowMode: 'array'});
+export const runStatement = (client, {text, values, isPlannedAnew}) =>
+  client.query({
+    name: isPlannedAnew ? undefined : nameFor(text),
+    text,
+    values,
+    rowMode: 'array',
+  });
 
 /** Runs `work(query)` in a transaction. A failed rollback never hides the error that led to it. */
 export async function inTransaction(query, work) {
   try {
-    await query('begin');
+    await query({text: 'begin'});
     const result = await work(query);
-    await query('commit');
+    await query({text: 'commit'});
     return result;
   } catch (error) {
-    await query('rollback').catch(() => {});
+    await query({text: 'rollback'}).catch(() => {});
     throw error;
   }
 }

@@ -29,7 +29,7 @@ const routes = [
       cursor: cursorOf(wholeNumber(0, 4), idSchema),
     }),
     response: pageOf(
-      listedPerson.extend({rank: z.int().describe('Higher is a closer match')}),
+      listedPerson.extend({rank: z.int().describe('Lower is a closer match')}),
     ),
     handle: ({db, viewer, query}) => searchPeople(db, viewer.id, query),
   },

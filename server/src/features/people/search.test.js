@@ -37,6 +37,7 @@ test('other scripts, and a handle without letters, are found', async () => {
   await server.signUp({displayName: '山田花子', handle: '___'});
   await server.signUp({displayName: 'Юлия', handle: 'yulia'});
   assert.deepEqual(await search('花子'), ['___']);
+  assert.deepEqual(await search('子花'), []);
   assert.deepEqual(await search('___'), ['___']);
   assert.deepEqual(await search('юли'), ['yulia']);
 });

@@ -49,16 +49,30 @@ create table post_horses (
 );
 create unique index on post_horses (horse_id, created_at desc, post_id desc);
 
+-- A post can have tens of thousands of likes and comments, so no foreign key
+-- takes them with it: a chore sweeps them up. They are read only through their
+-- post, and written only while holding it.
+create table deleted_posts (id bigint primary key);
+
+create function note_deleted_posts() returns trigger language plpgsql as $$
+begin
+  insert into deleted_posts select id from deleted;
+  return null;
+end $$;
+
+create trigger note_deleted after delete on posts
+  referencing old table as deleted execute function note_deleted_posts();
+
 create table likes (
   user_id bigint not null references users,
-  post_id bigint not null references posts on delete cascade,
+  post_id bigint not null,
   primary key (user_id, post_id)
 );
 create index on likes (post_id);
 
 create table comments (
   id bigint generated always as identity primary key,
-  post_id bigint not null references posts on delete cascade,
+  post_id bigint not null,
   author_id bigint not null references users,
   created_at timestamptz(3) not null default clock_timestamp(),
   hidden boolean not null default false,

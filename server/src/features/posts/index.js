@@ -16,6 +16,7 @@ import {
   editPost,
   removeAllBy,
   setLiked,
+  sweepDeletedPosts,
 } from './write.js';
 
 const routes = [
@@ -122,4 +123,8 @@ const routes = [
   },
 ];
 
-export const posts = {routes, onAccountDeleted: removeAllBy};
+export const posts = {
+  routes,
+  chores: [{name: 'deleted posts', everySeconds: 60, run: sweepDeletedPosts}],
+  onAccountDeleted: removeAllBy,
+};

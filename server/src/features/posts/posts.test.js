@@ -4,6 +4,7 @@ import {assertRefused, eventually} from '../../../testing/expect.js';
 import {jpeg} from '../../../testing/pictures.js';
 import {hide, idsOf, signUpModerator} from '../../../testing/posts.js';
 import {startTestServer} from '../../../testing/server.js';
+import {runDueChores} from '../../chores.js';
 import {sql} from '../../db/sql.js';
 import {forgetOldKeys} from '../../http/idempotency.js';
 
@@ -329,6 +330,29 @@ test('a deleted account takes its posts, photos, likes and comments with it', as
     await server.db.run(sql`select from posts where author_id = ${leaver.id}`),
     0,
   );
+});
+
+test('a deleted post’s likes, comments and their reports are swept up, and no others', async () => {
+  const [author, fan] = await accounts(2);
+  async function busyPost() {
+    const {id} = await author.post('/posts', {text: 'Clear round'});
+    await fan.put(`/posts/${id}/like`);
+    const comment = await fan.post(`/posts/${id}/comments`, {text: 'Hm'});
+    await author.post('/reports', {commentId: comment.id, reason: 'spam'});
+    return id;
+  }
+  const [deleted, kept] = [await busyPost(), await busyPost()];
+
+  await author.delete(`/posts/${deleted}`);
+  await server.db.run(sql`delete from chores`);
+  await runDueChores(server.services);
+
+  const left = await server.db.all(sql`
+    select post_id from likes where user_id = ${fan.id}
+    union all select post_id from comments where author_id = ${fan.id}
+    union all select c.post_id from reports r left join comments c on c.id = r.comment_id
+      where reporter_id = ${author.id}`);
+  assert.deepEqual(left, Array(3).fill({postId: kept}));
 });
 
 test('comments page oldest first, and go by their writer or the post’s author', async () => {

@@ -125,6 +125,12 @@ export async function deletePost(db, authorId, id) {
   await db.run(sql`delete from posts where id = ${id}`);
 }
 
+export const sweepDeletedPosts = ({db}) =>
+  db.run(sql`
+    with gone as (delete from deleted_posts returning id),
+      unliked as (delete from likes where post_id = any (array(select id from gone)))
+    delete from comments where post_id = any (array(select id from gone))`);
+
 export async function setLiked(db, viewerId, postId, liked) {
   await requireVisiblePost(db, viewerId, postId, {hold: true});
   await db.run(

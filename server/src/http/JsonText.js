@@ -4,3 +4,18 @@ export class JsonText {
     this.text = text;
   }
 }
+
+function toText(value) {
+  if (value instanceof JsonText) {
+    return value.text;
+  }
+  return Array.isArray(value)
+    ? `[${value.map(toText)}]`
+    : JSON.stringify(value);
+}
+
+/** An object as JSON. Its fields may be `JsonText`, or lists of it, which spares parsing them only to write them again. */
+export const jsonObject = fields =>
+  new JsonText(
+    `{${Object.entries(fields).map(([name, value]) => `"${name}":${toText(value)}`)}}`,
+  );

@@ -14,7 +14,7 @@ import {
   updateEvent,
   updateOccurrence,
 } from './events.js';
-import {listCare, listOccurrences, loadCalendars} from './reading.js';
+import {listCalendars, listCare, listOccurrences} from './reading.js';
 import {
   calendarSchema,
   calendarsQuery,
@@ -98,16 +98,15 @@ const routes = [
     summary: 'Whole calendars of your horses, to keep on a phone',
     query: calendarsQuery,
     response: listOf(calendarSchema),
-    handle: async ({db, viewer, query}) => ({
-      items: await loadCalendars(db, viewer.id, query.horseIds),
-    }),
+    handle: ({db, viewer, query}) =>
+      listCalendars(db, viewer.id, query.horseIds),
   },
   {
     method: 'GET',
     path: '/calendars/care',
     summary: 'The next due or overdue care of each of your horses',
     response: listOf(careSchema),
-    handle: async ({db, viewer}) => ({items: await listCare(db, viewer.id)}),
+    handle: ({db, viewer}) => listCare(db, viewer.id),
   },
 ];
 

@@ -1,8 +1,9 @@
 import {isoTime, sql} from '../../db/sql.js';
 import {invalid} from '../../errors.js';
+import {JsonText, jsonObject} from '../../http/JsonText.js';
 import {CALENDAR_LIMITS, inTimeOrder, occurrencesBetween} from '../../rules.js';
 import {eventsJson, loadEvents} from './store.js';
-import {offsetAt, zonesOf} from './zones.js';
+import {offsetAt, zonesFrom} from './zones.js';
 
 /**
  * A horse's occurrences from `from` until just before `to` (ISO strings in UTC),
@@ -27,30 +28,40 @@ export async function listOccurrences(db, horseId, {from, to}) {
 }
 
 /** Whole calendars, as the phone keeps them. Others' horses are left out. */
-export async function loadCalendars(db, ownerId, horseIds) {
+export async function listCalendars(db, ownerId, horseIds) {
   const calendars = await db.all(sql`
-    select c.horse_id, c.revision, ${eventsJson(sql`e.horse_id = c.horse_id`)} as events
+    select c.horse_id, c.revision, ${eventsJson(sql`e.horse_id = c.horse_id`)}::text as events,
+      (select json_object_agg(time_zone, year) from (
+        select time_zone, extract(year from min(start_at) at time zone 'UTC') as year from horse_events
+        where horse_id = c.horse_id and repeat_weeks is not null group by time_zone) zones) as first_years
     from calendars c join horses h on h.id = c.horse_id
     where h.owner_id = ${ownerId} and c.horse_id = any(${horseIds}::bigint[])
     order by c.horse_id`);
-  for (const calendar of calendars) {
-    calendar.zones = await zonesOf(calendar.events);
+  const items = [];
+  for (const {events, firstYears, ...calendar} of calendars) {
+    items.push(
+      jsonObject({
+        ...calendar,
+        events: new JsonText(events),
+        zones: await zonesFrom(firstYears ?? {}),
+      }),
+    );
   }
-  return calendars;
+  return jsonObject({items});
 }
 
 /** For each of the owner's horses, its calendar's revision and the care it needs first. */
-export const listCare = async (db, ownerId) =>
-  (
-    await db.one(sql`
-      select coalesce(json_agg(item), '[]') as items from (
-        select c.horse_id::text as "horseId", c.revision, (
-          select json_build_object('id', e.id::text, 'kind', e.kind, 'title', e.title,
-            'startAt', ${isoTime('e.due_at')})
-          from horse_events e
-          where e.horse_id = c.horse_id and e.due_at is not null and c.stopped_at is null
-          order by e.due_at, e.id limit 1) as due
-        from horses h join calendars c on c.horse_id = h.id
-        where h.owner_id = ${ownerId}
-        order by c.horse_id) item`)
-  ).items;
+export async function listCare(db, ownerId) {
+  const {items} = await db.one(sql`
+    select coalesce(json_agg(item), '[]')::text as items from (
+      select c.horse_id::text as "horseId", c.revision, (
+        select json_build_object('id', e.id::text, 'kind', e.kind, 'title', e.title,
+          'startAt', ${isoTime('e.due_at')})
+        from horse_events e
+        where e.horse_id = c.horse_id and e.due_at is not null and c.stopped_at is null
+        order by e.due_at, e.id limit 1) as due
+      from horses h join calendars c on c.horse_id = h.id
+      where h.owner_id = ${ownerId}
+      order by c.horse_id) item`);
+  return jsonObject({items: new JsonText(items)});
+}

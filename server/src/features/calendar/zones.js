@@ -62,15 +62,10 @@ function clockChanges(timeZone, firstYear) {
     .filter(([, offset], index, all) => offset !== all[index - 1]?.[1]);
 }
 
-/** By zone, the clock changes that a phone needs to work out these events' repeats. */
-export async function zonesOf(events) {
-  const firstYears = new Map();
-  for (const {timeZone, startAt} of events.filter(each => each.repeatWeeks)) {
-    const known = firstYears.get(timeZone) ?? Infinity;
-    firstYears.set(timeZone, Math.min(known, yearOf(startAt)));
-  }
+/** By zone, the clock changes that a phone needs to work out repeats from that zone's first year on. */
+export async function zonesFrom(firstYears) {
   const zones = {};
-  for (const [zone, year] of firstYears) {
+  for (const [zone, year] of Object.entries(firstYears)) {
     zones[zone] = clockChanges(zone, year);
     // A first scan of many zones must not hold up other requests.
     await setImmediate();

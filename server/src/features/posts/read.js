@@ -1,6 +1,6 @@
 import {empty, isoTime, raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
-import {JsonText} from '../../http/JsonText.js';
+import {JsonText, jsonObject} from '../../http/JsonText.js';
 import {toPage} from '../../http/paging.js';
 import {personJson} from '../accounts/person.js';
 import {mediaUrlOf, photoJson} from '../media/photos.js';
@@ -73,9 +73,10 @@ export const selectPostRows = (db, viewerId, choice) =>
 /** The JSON stays text: parsing it to write it again takes a quarter of the server's time. */
 export function toPostPage(rows) {
   const {items, nextCursor} = toPage(rows);
-  return new JsonText(
-    `{"items":[${items.map(({json}) => json)}],"nextCursor":${JSON.stringify(nextCursor)}}`,
-  );
+  return jsonObject({
+    items: items.map(({json}) => new JsonText(json)),
+    nextCursor,
+  });
 }
 
 export const pageOfPosts = async (db, viewerId, choice) =>

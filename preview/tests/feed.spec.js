@@ -157,6 +157,46 @@ test('the reader’s place outlasts a follow from Search and a failed refresh', 
   await expectInPlace();
 });
 
+test('the reader’s place outlasts the signal going and coming back', async ({
+  server,
+  openApp,
+}) => {
+  const [reader, author] = await readerAndAuthor(server);
+  await insertPosts(server.db, author.id, 30, {at: LAST_WEEK});
+  const page = await openApp(reader);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  const banner = page.getByRole('status').filter({hasText: 'You’re offline.'});
+  await scrollToPost(page, 'Post 15');
+  await expectStored(page, '"offset"');
+  const place = await topOf(cardOf(page, 'Post 14'));
+  const scrolled = () => feedList(page).evaluate(list => list.scrollTop);
+  const withoutBanner = await scrolled();
+  const expectInPlace = async ({offline}) => {
+    await expect(banner).toBeVisible({visible: offline});
+    await expect
+      .poll(async () => (await scrolled()) > withoutBanner)
+      .toBe(offline);
+    await expect.poll(() => topOf(cardOf(page, 'Post 14'))).toBe(place);
+  };
+
+  await setOffline(page);
+  await expectInPlace({offline: true});
+  await page.reload();
+  await expectInPlace({offline: true});
+  await openTab(page, 'Horses');
+  await setOffline(page, false);
+  await openTab(page, 'Feed');
+  await expectInPlace({offline: false});
+  await setOffline(page);
+  await expectInPlace({offline: true});
+
+  await openTab(page, 'Feed');
+  const {y, height} = await banner.boundingBox();
+  await expect
+    .poll(() => topOf(cardOf(page, 'Post 30')))
+    .toBeGreaterThan(y + height);
+});
+
 test('unfollowing the author being read leaves the reader at the next post', async ({
   server,
   openApp,

@@ -1,17 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {EmptyState} from '..';
 import {RiderIcon} from '../../assets/icons';
 import {CAUGHT_UP} from '../../hooks/feed/timeline';
 import {AT_TOP, useReadingPosition} from '../../hooks/feed/useReadingPosition';
-import {spacing} from '../../theme';
+import {colors, spacing} from '../../theme';
 import {OutboxNotice} from '../compose/OutboxNotice';
 import {QueuedPosts} from '../compose/QueuedPosts';
 import {CaughtUpLine} from './CaughtUpLine';
 import {PostCard} from './PostCard';
 import {PostList} from './PostList';
+import {SavedFeedBanner} from './SavedFeedBanner';
 
 // Rows that come or go above the reader move nothing, except at the very top,
 // where a queued post must come into view.
@@ -21,21 +23,29 @@ const renderRow = ({item}) =>
   item === CAUGHT_UP ? <CaughtUpLine /> : <PostCard post={item} />;
 
 /** With `resume`, it opens where the reader last was. */
-export const FeedList = ({query, resume}) => {
+export const FeedList = ({query, savedAt, resume}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isAtTop, ...position} = useReadingPosition(query.items, {resume});
+  const [bannerHeight, setBannerHeight] = useState(0);
   const search = {icon: Search, onPress: () => navigation.push('Search')};
   const toTop = () =>
     position.ref.current.scrollToOffset({offset: 0, animated: true});
 
   return (
-    <>
+    <View style={styles.fill}>
+      {/* Over the list, so that losing the signal does not move the post being read. */}
+      <View
+        onLayout={({nativeEvent}) => setBannerHeight(nativeEvent.layout.height)}
+        style={styles.banner}>
+        {query.data && <SavedFeedBanner savedAt={savedAt} />}
+      </View>
       <PostList
         floatingButton
         query={query}
         renderItem={renderRow}
         maintainVisibleContentPosition={HOLD_PLACE}
+        contentContainerStyle={{paddingTop: bannerHeight}}
         header={<QueuedPosts />}
         empty={
           <EmptyState
@@ -57,10 +67,19 @@ export const FeedList = ({query, resume}) => {
         {...position}
       />
       <OutboxNotice onShowQueue={isAtTop ? null : toTop} />
-    </>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  fill: {flex: 1},
+  banner: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    backgroundColor: colors.page,
+  },
   end: {paddingTop: spacing.xxxl, paddingBottom: spacing.sm},
 });

@@ -1,7 +1,14 @@
 import {isOlder} from '@equestrian/rules';
 import {useIsFocused} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useReducer,
+  useRef,
+  useState,
+} from 'react';
 import {CAUGHT_UP, placeOf} from './timeline';
 
 const SAVE_AFTER_MS = 150;
@@ -16,24 +23,32 @@ const queryKey = ['readingPosition'];
 const indexAt = (rows, place) =>
   rows.findIndex(row => row !== CAUGHT_UP && !isOlder(place, row));
 
-function startAt(rows, place) {
+/** Where `place` now lies in `rows`, or null if they end before it. */
+function locate(rows, place) {
   const index = place ? indexAt(rows, place) : -1;
-  return (
-    index >= 0 && {
-      initialScrollIndex: index,
-      initialScrollIndexParams: {
-        viewOffset: rows[index].id === place.id ? place.offset : 0,
-      },
-    }
-  );
+  return index < 0
+    ? null
+    : {index, viewOffset: rows[index].id === place.id ? place.offset : 0};
 }
 
-function placeIn(list, scrolled, headerHeight) {
+function scrollToPlace(list, place) {
+  const spot = locate(list.props.data, place);
+  const row = spot && list.getLayout(spot.index);
+  if (row) {
+    const offset = list.getFirstItemOffset() + row.y + spot.viewOffset;
+    list.scrollToOffset({offset, animated: false});
+  }
+}
+
+const isSamePlace = (a, b) =>
+  a?.id === b.id && Math.abs(a.offset - b.offset) < 1;
+
+function placeIn(list, scrolled) {
   const rows = list.props.data;
   const first = list.getFirstVisibleIndex();
   const index = rows[first] === CAUGHT_UP ? first + 1 : first;
   const layout = list.getLayout(index);
-  const intoRows = scrolled - (headerHeight ?? list.getFirstItemOffset());
+  const intoRows = scrolled - list.getFirstItemOffset();
   return layout && intoRows > 0
     ? {...placeOf(rows[index]), offset: intoRows - layout.y}
     : null;
@@ -49,11 +64,16 @@ export function useReadingPosition(rows, {resume}) {
   const list = useRef(null);
   const isFocused = useIsFocused();
   const saving = useRef(null);
-  const headerHeight = useRef(null);
+  const rowsTop = useRef(null);
   const indexWhenLeft = useRef(null);
-  const place = useRef(resume ? queryClient.getQueryData(queryKey) : null);
-  const [start] = useState(() => startAt(rows, place.current));
-  const [isAtTop, setIsAtTop] = useState(!start);
+  const [opening] = useState(() => {
+    const saved = resume && queryClient.getQueryData(queryKey);
+    return locate(rows, saved) ? saved : null;
+  });
+  const place = useRef(opening);
+  const [isAtTop, setIsAtTop] = useState(!opening);
+  // FlashList measures its header only when it renders.
+  const [, remeasure] = useReducer(count => count + 1, 0);
 
   const save = useCallback(() => {
     queryClient.setQueryDefaults(queryKey, {meta: {persist: true}});
@@ -61,12 +81,20 @@ export function useReadingPosition(rows, {resume}) {
   }, [queryClient]);
 
   useEffect(() => {
-    if (!start) {
-      place.current = null;
+    if (!opening) {
       save();
     }
     return () => clearTimeout(saving.current);
-  }, [start, save]);
+  }, [opening, save]);
+
+  // FlashList repeats its opening scroll on timers, which may outlast the first
+  // refresh and aim at where the post was before it. This one comes after them.
+  useLayoutEffect(() => {
+    if (opening && isSamePlace(place.current, opening)) {
+      const timer = setTimeout(() => scrollToPlace(list.current, opening));
+      return () => clearTimeout(timer);
+    }
+  }, [rows, opening]);
 
   // FlashList holds the first visible row still, but not if that row itself
   // goes, nor while another screen covers the list.
@@ -92,19 +120,19 @@ export function useReadingPosition(rows, {resume}) {
         : null;
   }, [isFocused]);
 
-  // Nor does it allow for a queued post or a retry row that comes or goes above.
-  const onHeaderLayout = ({nativeEvent: {layout}}) => {
-    const before = headerHeight.current ?? layout.height;
-    if (layout.width === 0) {
+  // Nor does it allow for a banner, queued post or retry row that comes or goes
+  // above. Only its own measure will do: `onLayout` comes after scroll events
+  // that already include the change, which would then count twice.
+  const onCommitLayoutEffect = () => {
+    const isHidden = !list.current?.getWindowSize().width;
+    if (isHidden) {
       return;
     }
-    headerHeight.current = layout.height;
-    const row =
-      place.current && list.current?.getLayout(indexAt(rows, place.current));
-    if (row && layout.height !== before) {
-      const offset = layout.height + row.y + place.current.offset;
-      list.current.scrollToOffset({offset, animated: false});
+    const top = list.current.getFirstItemOffset();
+    if (Math.abs(top - (rowsTop.current ?? top)) >= 1) {
+      scrollToPlace(list.current, place.current);
     }
+    rowsTop.current = top;
   };
 
   const onScroll = useCallback(
@@ -112,9 +140,7 @@ export function useReadingPosition(rows, {resume}) {
       if (indexWhenLeft.current !== null) {
         return;
       }
-      place.current =
-        list.current &&
-        placeIn(list.current, contentOffset.y, headerHeight.current);
+      place.current = list.current && placeIn(list.current, contentOffset.y);
       setIsAtTop(contentOffset.y <= AT_TOP);
       clearTimeout(saving.current);
       saving.current = setTimeout(save, SAVE_AFTER_MS);
@@ -122,5 +148,14 @@ export function useReadingPosition(rows, {resume}) {
     [save],
   );
 
-  return {isAtTop, ref: list, onScroll, onHeaderLayout, ...start};
+  const start = locate(rows, opening);
+  return {
+    isAtTop,
+    ref: list,
+    onScroll,
+    onCommitLayoutEffect,
+    onHeaderLayout: remeasure,
+    initialScrollIndex: start?.index,
+    initialScrollIndexParams: start,
+  };
 }

@@ -9,7 +9,6 @@ import {
 } from '../../components';
 import {FeedList} from '../../components/feed/FeedList';
 import {NewPostsPill} from '../../components/feed/NewPostsPill';
-import {SavedFeedBanner} from '../../components/feed/SavedFeedBanner';
 import {useFeed} from '../../hooks/feed/useFeed';
 
 export const FeedScreen = ({navigation}) => {
@@ -34,11 +33,11 @@ export const FeedScreen = ({navigation}) => {
           onPress={showNew}
         />
       </ScreenHeader>
-      {query.data && <SavedFeedBanner savedAt={savedAt} />}
       {/* A new list opens at its top; the old one would hold the reader's place. */}
       <FeedList
         key={revision}
         query={query}
+        savedAt={savedAt}
         resume={revision === firstRevision}
       />
       <FloatingButton

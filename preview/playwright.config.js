@@ -17,7 +17,7 @@ export default defineConfig({
   globalSetup: './tests/harness/buildPreview.js',
   forbidOnly: Boolean(process.env.CI),
   // Another try tells a busy machine from a fault; the report still names the test as flaky.
-  retries: process.env.CI ? 2 : 0,
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 60_000,
   expect: {timeout: 10_000},

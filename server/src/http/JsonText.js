@@ -11,7 +11,7 @@ function toText(value) {
   }
   return Array.isArray(value)
     ? `[${value.map(toText)}]`
-    : JSON.stringify(value);
+    : JSON.stringify(value ?? null);
 }
 
 /** An object as JSON. Its fields may be `JsonText`, or lists of it, which spares parsing them only to write them again. */

@@ -1,5 +1,6 @@
 import {sql} from '../../db/sql.js';
 import {takeHeavyTurn} from '../../http/heavyTurn.js';
+import {jsonObject} from '../../http/JsonText.js';
 import {timePageQuery} from '../../http/paging.js';
 import {newRideSchema} from '../../rules.js';
 import {requireOwnHorse} from '../horses/index.js';
@@ -21,20 +22,8 @@ async function sendRide(response, ride, {db, query}) {
   if (withPoints) {
     await takeHeavyTurn(response);
   }
-  const {pointsJson, ...lines} = await routeOf(db, ride.id, {withPoints});
-  const answer = {...ride, ...lines};
-  if (!pointsJson) {
-    return response.json(answer);
-  }
-  // The points go out as stored: parsing and rewriting them would double the work.
-  const parts = [
-    `${JSON.stringify(answer).slice(0, -1)},"points":`,
-    pointsJson,
-    '}',
-  ];
-  response
-    .type('json')
-    .send(Buffer.concat(parts.map(part => Buffer.from(part))));
+  const route = await routeOf(db, ride.id, {withPoints});
+  response.type('json').send(jsonObject({...ride, ...route}).text);
 }
 
 const routes = [

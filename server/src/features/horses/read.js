@@ -1,6 +1,6 @@
 // Every Horse that leaves the server is made here, so its private fields are
 // withheld in one place.
-import {raw, sql} from '../../db/sql.js';
+import {lookUp, sql} from '../../db/sql.js';
 import {forbidden, found} from '../../errors.js';
 import {personColumns} from '../accounts/person.js';
 import {mediaUrl} from '../media/photos.js';
@@ -47,11 +47,7 @@ function toHorse(row, owner, viewerId) {
   };
 }
 
-// `offset 0` keeps this a lookup; as a join, the planner may read the whole base.
-const entry = id =>
-  raw(
-    `lateral (select id, name, source, generated, sire_id, dam_id from pedigree_entries where id = ${id} offset 0)`,
-  );
+const entry = id => lookUp('pedigree_entries', `id = ${id}`);
 
 /**
  * The Horses `h` that meet `condition` and that the viewer may see. They are
@@ -69,7 +65,7 @@ async function selectHorses(db, viewerId, condition, order) {
     cross join ${entry('h.pedigree_id')} e
     left join ${entry('e.sire_id')} sire on true
     left join ${entry('e.dam_id')} dam on true
-    left join lateral (select width, height, colour from media where key = h.photo_key offset 0) m on true
+    left join ${lookUp('media', 'key = h.photo_key')} m on true
     where ${condition} and ${canSeeHorse(viewerId, 'h')}
     order by ${order}`);
   const ownerIds = [...new Set(rows.map(({ownerId}) => ownerId))];

@@ -1,6 +1,6 @@
 // What moderators read. Blocks and group membership do not apply here: a report
 // shows its one piece of content, and nothing around it.
-import {raw, sql} from '../../db/sql.js';
+import {lookUp, raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 import {PAGE_ROWS, olderThan, toPage} from '../../http/paging.js';
 import {personJson} from '../accounts/person.js';
@@ -26,10 +26,10 @@ const withContent = reports => sql`
       'link', p.external_link,
       'hidden', coalesce(p.hidden, c.hidden, profile.hidden, false)) as content
   from (${reports}) r
-  left join posts p on p.id = r.post_id
-  left join comments c on c.id = r.comment_id
-  left join users profile on profile.id = r.user_id
-  left join ai_messages m on m.id = r.ai_message_id
+  left join ${lookUp('posts', 'id = r.post_id')} p on true
+  left join ${lookUp('comments', 'id = r.comment_id')} c on true
+  left join ${lookUp('users', 'id = r.user_id')} profile on true
+  left join ${lookUp('ai_messages', 'id = r.ai_message_id')} m on true
   order by r.listed_at desc, r.id desc`;
 
 export const loadQueued = async (db, id) =>

@@ -109,6 +109,14 @@ export const SCREENS = [
     rounds: 1,
   },
   {
+    name: 'Profile',
+    view: 'unseen',
+    params: demo => ({userId: demo.accounts.centre.id}),
+    shows: 'Class: ',
+    rounds: 1,
+    local: true,
+  },
+  {
     name: 'ProfileHorses',
     from: 'Profile-other',
     params: trainer,

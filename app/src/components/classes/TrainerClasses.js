@@ -3,17 +3,15 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button, Card, ListRow} from '..';
-import {useClasses} from '../../hooks/classes/useClasses';
 import {formatDayAndTime} from '../../i18n';
 import {spacing} from '../../theme';
 import {isAhead} from './standing';
 
 /** A profile's next class, in one row so that the posts stay in sight. */
-export const TrainerClasses = ({trainerId}) => {
+export const TrainerClasses = ({trainerId, classes}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {items} = useClasses({trainerId});
-  const next = items.find(isAhead);
+  const next = classes.find(isAhead);
 
   if (!next) {
     return null;
@@ -27,7 +25,7 @@ export const TrainerClasses = ({trainerId}) => {
         subtitle={formatDayAndTime(next.startAt)}
         onPress={() => navigation.push('Class', {classId: next.id})}
         action={
-          items.length > 1 && (
+          classes.length > 1 && (
             <Button
               small
               variant="plain"

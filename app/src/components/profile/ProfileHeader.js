@@ -49,7 +49,9 @@ export const ProfileHeader = ({userId, isOwn, profile, onFilter}) => {
         expectedCount={user?.horseCount}
         isOwn={isOwn}
       />
-      {user && canTeach(user) && <TrainerClasses trainerId={userId} />}
+      {user && canTeach(user) && (
+        <TrainerClasses trainerId={userId} classes={profile.classes} />
+      )}
       {hasFilter ? (
         <PostFilter
           horses={horses}

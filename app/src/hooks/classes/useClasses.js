@@ -5,7 +5,7 @@ import {findListed, usePagedQuery} from '../usePagedQuery';
 import {classKeys} from './keys';
 
 /** Your own list, `upcoming` or `past`; or with `trainerId`, that trainer's upcoming classes. */
-export const useClasses = ({when, trainerId}) =>
+export const useClasses = ({when, trainerId, enabled}) =>
   usePagedQuery({
     ...(trainerId
       ? {
@@ -13,6 +13,7 @@ export const useClasses = ({when, trainerId}) =>
           path: `/users/${trainerId}/classes`,
         }
       : {queryKey: classKeys.list(when), path: '/classes', params: {when}}),
+    enabled,
     staleTime: 0,
   });
 

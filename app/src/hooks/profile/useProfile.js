@@ -1,7 +1,9 @@
+import {canTeach} from '@equestrian/rules';
 import {useFocusEffect} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import {useCallback, useState} from 'react';
 import {classKeys} from '../classes/keys';
+import {useClasses} from '../classes/useClasses';
 import {postKeys} from '../feed/keys';
 import {useUserPosts} from '../feed/usePosts';
 import {horseKeys} from '../horses/horseCache';
@@ -33,7 +35,7 @@ function useRefreshOnReturn(userId) {
   );
 }
 
-/** The three queries behind a profile, which start together, and its posts' filter. */
+/** The queries behind a profile, which start together, and its posts' filter. */
 export function useProfile(userId) {
   const queryClient = useQueryClient();
   const [chosenId, setChosenId] = useState();
@@ -42,6 +44,9 @@ export function useProfile(userId) {
   // A horse that has since been deleted filters nothing.
   const filterHorse = horses.data?.find(({id}) => id === chosenId);
   const posts = useUserPosts(userId, filterHorse?.id);
+  // Waiting to learn whether a stranger teaches would cost a second round.
+  const mayTeach = !user.data || canTeach(user.data);
+  const classes = useClasses({trainerId: userId, enabled: mayTeach});
   useRefreshOnReturn(userId);
 
   const refresh = () =>
@@ -53,6 +58,7 @@ export function useProfile(userId) {
   return {
     user,
     horses,
+    classes: classes.items,
     // The grid's Retry stands for the whole screen, so one failure is said once.
     posts: {...posts, refetch: refresh},
     partlyFailed: !posts.isError && [user, horses].some(hasFailed),

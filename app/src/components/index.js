@@ -42,6 +42,7 @@ export {Sheet} from './Sheet';
 export {ShortenedText} from './ShortenedText';
 export {Skeleton} from './Skeleton';
 export {Spinner} from './Spinner';
+export {SubmitButton} from './SubmitButton';
 export {Text} from './Text';
 export {TextTabs} from './TextTabs';
 export {Touchable} from './Touchable';

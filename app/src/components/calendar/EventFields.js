@@ -3,14 +3,7 @@ import {addWeeks} from 'date-fns/addWeeks';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {
-  Chip,
-  ChipRow,
-  DateTimeField,
-  FieldFrame,
-  FormField,
-  Segments,
-} from '..';
+import {Chip, ChipRow, FieldFrame, FormField, Segments} from '..';
 import {isBeforeToday, presetValues} from '../../hooks/calendar/useEventForm';
 import {useHorse} from '../../hooks/horses/useHorses';
 import {formatDay} from '../../i18n';
@@ -18,7 +11,8 @@ import {spacing} from '../../theme';
 import {CompanionsField} from './CompanionsField';
 import {NumberChoice} from './NumberChoice';
 import {PresetChips} from './PresetChips';
-import {durationText, kindName, repeatText} from './wording';
+import {DurationField, StartField} from './TimeFields';
+import {kindName, repeatText} from './wording';
 
 const USUAL_MINUTES = [15, 30, 45, 60, 90, 120];
 const USUAL_WEEKS = [null, 1, 6, 8, 12, 52];
@@ -28,10 +22,9 @@ export const EventFields = ({form: {control, setValue}, horseId, isNew}) => {
   const horse = useHorse(horseId).data;
   const mayRepeat = !horse || !isPastHorse(horse);
   const {field: kind} = useController({control, name: 'kind'});
-  const start = useController({control, name: 'startAt'});
   const {field: done} = useController({control, name: 'done'});
   const weeks = useWatch({control, name: 'repeatWeeks'});
-  const startAt = start.field.value;
+  const startAt = useWatch({control, name: 'startAt'});
 
   const applyPreset = preset => {
     const values = {
@@ -65,12 +58,7 @@ export const EventFields = ({form: {control, setValue}, horseId, isNew}) => {
         enterKeyHint="done"
       />
       <View style={styles.start}>
-        <DateTimeField
-          label={t('calendar.editor.when')}
-          value={startAt}
-          error={start.fieldState.error}
-          onChange={date => start.field.onChange(date.toISOString())}
-        />
+        <StartField control={control} />
         {isNew && isBeforeToday(startAt) && (
           <ChipRow wrap>
             <Chip
@@ -82,14 +70,7 @@ export const EventFields = ({form: {control, setValue}, horseId, isNew}) => {
           </ChipRow>
         )}
       </View>
-      <NumberChoice
-        control={control}
-        name="durationMin"
-        label={t('calendar.editor.duration')}
-        otherLabel={t('calendar.editor.minutes')}
-        values={USUAL_MINUTES}
-        titleOf={durationText}
-      />
+      <DurationField control={control} usualMinutes={USUAL_MINUTES} />
       {mayRepeat && (
         <NumberChoice
           control={control}

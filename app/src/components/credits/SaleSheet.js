@@ -2,16 +2,14 @@ import {PACK_SIZES} from '@equestrian/rules';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
-  Banner,
-  Button,
   FieldFrame,
   HandleField,
   Segments,
+  SubmitButton,
   Text,
   useToast,
 } from '..';
 import {useBuyer, useSaleForm} from '../../hooks/credits/useSelling';
-import {errorMessage} from '../../i18n';
 import {SheetFrame} from '../overlays/SheetFrame';
 import {creditsText} from './wording';
 
@@ -20,7 +18,7 @@ const SIZES = PACK_SIZES.map(value => ({value, label: String(value)}));
 export const SaleSheet = ({answer, sheet}) => {
   const {t} = useTranslation();
   const toast = useToast();
-  const {control, submit, isSubmitting, formError} = useSaleForm(sale => {
+  const form = useSaleForm(sale => {
     answer(sale);
     toast.show(
       t('credits.sales.done', {
@@ -29,30 +27,24 @@ export const SaleSheet = ({answer, sheet}) => {
       }),
     );
   });
-  const {field: size} = useController({control, name: 'credits'});
-  const buyer = useBuyer(useWatch({control, name: 'handle'}));
+  const {field: size} = useController({control: form.control, name: 'credits'});
+  const buyer = useBuyer(useWatch({control: form.control, name: 'handle'}));
 
   return (
     <SheetFrame
       {...sheet}
       title={t('credits.sales.record')}
       footer={
-        <>
-          {formError && (
-            <Banner tone="danger" message={errorMessage(formError)} />
-          )}
-          <Button
-            title={t('credits.sales.confirm', {
-              credits: creditsText(size.value),
-            })}
-            loading={isSubmitting}
-            onPress={submit}
-          />
-        </>
+        <SubmitButton
+          form={form}
+          title={t('credits.sales.confirm', {
+            credits: creditsText(size.value),
+          })}
+        />
       }>
       <Text tone="muted">{t('credits.sales.note')}</Text>
       <HandleField
-        control={control}
+        control={form.control}
         label={t('credits.sales.handle')}
         hint={
           buyer

@@ -1,42 +1,27 @@
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, HandleField, Text, useToast} from '..';
+import {HandleField, SubmitButton, Text, useToast} from '..';
 import {useInvitationForm} from '../../hooks/groups/useGroups';
-import {errorMessage} from '../../i18n';
 import {SheetFrame} from '../overlays/SheetFrame';
 
 export const InviteSheet = ({groupId, answer, sheet}) => {
   const {t} = useTranslation();
   const toast = useToast();
-  const {control, submit, isSubmitting, formError} = useInvitationForm(
-    groupId,
-    member => {
-      answer(member);
-      toast.show(t('groups.invite.done', {name: member.displayName}));
-    },
-  );
+  const form = useInvitationForm(groupId, member => {
+    answer(member);
+    toast.show(t('groups.invite.done', {name: member.displayName}));
+  });
 
   return (
     <SheetFrame
       {...sheet}
       title={t('groups.invite.title')}
-      footer={
-        <>
-          {formError && (
-            <Banner tone="danger" message={errorMessage(formError)} />
-          )}
-          <Button
-            title={t('groups.invite.confirm')}
-            loading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }>
+      footer={<SubmitButton form={form} title={t('groups.invite.confirm')} />}>
       <Text tone="muted">{t('groups.invite.note')}</Text>
       <HandleField
-        control={control}
+        control={form.control}
         label={t('groups.invite.handle')}
         enterKeyHint="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={form.submit}
       />
     </SheetFrame>
   );

@@ -2,48 +2,35 @@ import {REPORT_REASONS, TEXT_LIMITS, reportedKinds} from '@equestrian/rules';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
-  Banner,
-  Button,
   Chip,
   ChipRow,
   FieldFrame,
   FormField,
+  SubmitButton,
   Text,
   useToast,
 } from '..';
 import {useReportForm} from '../../hooks/moderation/useReportForm';
-import {errorMessage} from '../../i18n';
 import {SheetFrame} from '../overlays/SheetFrame';
 
 export const ReportSheet = ({target, answer, sheet}) => {
   const {t} = useTranslation();
   const toast = useToast();
   const [kind] = reportedKinds(target);
-  const {control, submit, isSubmitting, formError} = useReportForm(
-    target,
-    report => {
-      answer(report);
-      toast.show(t('moderation.report.sent'));
-    },
-  );
-  const {field, fieldState} = useController({control, name: 'reason'});
+  const form = useReportForm(target, report => {
+    answer(report);
+    toast.show(t('moderation.report.sent'));
+  });
+  const {field, fieldState} = useController({
+    control: form.control,
+    name: 'reason',
+  });
 
   return (
     <SheetFrame
       {...sheet}
       title={t(`moderation.report.title.${kind}`)}
-      footer={
-        <>
-          {formError && (
-            <Banner tone="danger" message={errorMessage(formError)} />
-          )}
-          <Button
-            title={t('moderation.report.send')}
-            loading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }>
+      footer={<SubmitButton form={form} title={t('moderation.report.send')} />}>
       <Text tone="muted">
         {t(
           kind === 'reply'
@@ -70,7 +57,7 @@ export const ReportSheet = ({target, answer, sheet}) => {
       </FieldFrame>
       <FormField
         multiline
-        control={control}
+        control={form.control}
         name="details"
         label={t('moderation.report.details')}
         aside={t('common.optional')}

@@ -11,9 +11,8 @@ import {
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, FormField, Sheet, useConfirmLeave} from '..';
+import {FormField, Sheet, SubmitButton, useConfirmLeave} from '..';
 import {useEntryForm} from '../../hooks/pedigree/useEntryChanges';
-import {errorMessage} from '../../i18n';
 import {
   BirthYearField,
   FieldPair,
@@ -59,16 +58,10 @@ export const AncestorSheet = ({entry, role, foal, onChoose, onClosed}) => {
   };
 
   const footer = typing && (
-    <>
-      {form.formError && (
-        <Banner tone="danger" message={errorMessage(form.formError)} />
-      )}
-      <Button
-        title={t(entry ? 'pedigree.entry.save' : `pedigree.add.${role}`)}
-        loading={form.isSubmitting}
-        onPress={form.submit}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      title={t(entry ? 'pedigree.entry.save' : `pedigree.add.${role}`)}
+    />
   );
 
   return (

@@ -1,32 +1,29 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Banner, Button, FieldFrame, FormScreen, Text} from '../../components';
+import {
+  Button,
+  FieldFrame,
+  FormScreen,
+  SubmitButton,
+  Text,
+} from '../../components';
 import {AccountTypeField} from '../../components/auth/AccountTypeField';
 import {Terms} from '../../components/auth/Terms';
 import {NameFields} from '../../components/profile/NameFields';
 import {useSession} from '../../contexts/SessionContext';
 import {useFirstLoginForm} from '../../hooks/auth/useFirstLogin';
-import {errorMessage} from '../../i18n';
 import {spacing} from '../../theme';
 
 export const FirstLoginScreen = () => {
   const {t} = useTranslation();
   const {signOut} = useSession();
-  const {control, setFocus, submit, isSubmitting, formError} =
-    useFirstLoginForm();
+  const form = useFirstLoginForm();
 
   return (
     <FormScreen
       footer={
         <View style={styles.footer}>
-          {formError && (
-            <Banner tone="danger" message={errorMessage(formError)} />
-          )}
-          <Button
-            title={t('auth.firstLogin.continue')}
-            loading={isSubmitting}
-            onPress={submit}
-          />
+          <SubmitButton form={form} title={t('auth.firstLogin.continue')} />
           <Text centred variant="caption" tone="muted">
             {t('auth.firstLogin.agreement')}
           </Text>
@@ -38,8 +35,8 @@ export const FirstLoginScreen = () => {
         </Text>
         <Text tone="muted">{t('auth.firstLogin.subtitle')}</Text>
       </View>
-      <NameFields control={control} setFocus={setFocus} />
-      <AccountTypeField control={control} />
+      <NameFields control={form.control} setFocus={form.setFocus} />
+      <AccountTypeField control={form.control} />
       <FieldFrame label={t('auth.firstLogin.terms')}>
         <Terms />
       </FieldFrame>

@@ -1,13 +1,7 @@
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {
-  DateTimeField,
-  EditorScreen,
-  FormField,
-  useLeaveGuard,
-} from '../../components';
+import {EditorScreen, FormField, useLeaveGuard} from '../../components';
 import {NumberChoice} from '../../components/calendar/NumberChoice';
-import {durationText} from '../../components/calendar/wording';
+import {DurationField, StartField} from '../../components/calendar/TimeFields';
 import {useClassForm} from '../../hooks/classes/useClassForm';
 import {useOwnPacks} from '../../hooks/credits/useSelling';
 
@@ -23,7 +17,6 @@ export const ClassEditorScreen = ({navigation}) => {
   });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const {control} = form;
-  const start = useController({control, name: 'startAt'});
   const hasNoPacks = useOwnPacks().data?.packs.length === 0;
 
   return (
@@ -46,20 +39,8 @@ export const ClassEditorScreen = ({navigation}) => {
         placeholder={t('classes.editor.locationExample')}
         enterKeyHint="done"
       />
-      <DateTimeField
-        label={t('calendar.editor.when')}
-        value={start.field.value}
-        error={start.fieldState.error}
-        onChange={date => start.field.onChange(date.toISOString())}
-      />
-      <NumberChoice
-        control={control}
-        name="durationMin"
-        label={t('calendar.editor.duration')}
-        otherLabel={t('calendar.editor.minutes')}
-        values={USUAL_MINUTES}
-        titleOf={durationText}
-      />
+      <StartField control={control} />
+      <DurationField control={control} usualMinutes={USUAL_MINUTES} />
       <NumberChoice
         control={control}
         name="capacity"

@@ -4,6 +4,7 @@ import {
   yearsAgo,
 } from '../../server/testing/advisers.js';
 import {
+  button,
   choosePhotos,
   expect,
   expectAccessible,
@@ -12,12 +13,11 @@ import {
   screenshot,
   setOffline,
   test,
+  topSheet,
   visibleText,
 } from './harness/index.js';
 
 const DISCLAIMER = 'Not a diagnosis; consult your vet';
-
-const button = (page, name) => page.getByRole('button', {name});
 
 async function newChat(page, adviser) {
   await openTab(page, 'AI');
@@ -90,7 +90,7 @@ test('Acceptance 5: a horse scored 3 gets light work, saved as the coach’s tra
   await button(page, 'Back').click();
   await screenshot(page, 'advisers');
   await button(page, /^Delete chat/).click();
-  await page.getByRole('button', {name: 'Delete', exact: true}).click();
+  await button(page, 'Delete').click();
   await expect(visibleText(page, 'No chats yet')).toBeVisible();
 });
 
@@ -119,7 +119,7 @@ test('Acceptance 6: the vet refuses a 12 MB image with its size message', async 
   await expectAccessible(page);
 
   await button(page, 'Report this reply').click();
-  await expect(page.getByRole('dialog').last()).toContainText('Report');
+  await expect(topSheet(page)).toContainText('Report');
 });
 
 test('Acceptance 7: no stallion that shares an ancestor is recommended unflagged', async ({

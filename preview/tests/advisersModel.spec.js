@@ -5,6 +5,7 @@ import {
   startMockModel,
 } from '../../server/testing/advisers.js';
 import {
+  button,
   expect,
   openTab,
   screenshot,
@@ -13,8 +14,6 @@ import {
 } from './harness/index.js';
 
 const test = testWithMock(startMockModel);
-
-const button = (page, name) => page.getByRole('button', {name});
 
 async function askCoach(page) {
   await openTab(page, 'AI');

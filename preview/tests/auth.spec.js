@@ -1,4 +1,5 @@
 import {
+  button,
   expect,
   expectAccessible,
   screenshot,
@@ -6,8 +7,6 @@ import {
   test,
   visibleText,
 } from './harness/index.js';
-
-const button = (page, name) => page.getByRole('button', {name, exact: true});
 
 test('a new account chooses a handle, and stays signed in with no signal', async ({
   server,

@@ -1,20 +1,18 @@
 import {horseWithCalendar} from '../../server/testing/calendar.js';
 import {
+  button,
   expect,
   expectAccessible,
+  inSheet,
   openTab,
   setOffline,
   test,
   visibleText,
 } from './harness/index.js';
 
-const button = (page, name) => page.getByRole('button', {name});
-const inSheet = (page, name) =>
-  button(page.getByRole('dialog').last(), name).last();
-
 async function openHorse(page, name) {
   await openTab(page, 'Horses');
-  await button(page, name).first().click();
+  await button(page, new RegExp(name)).first().click();
   await page.getByRole('tab', {name: 'Calendar'}).waitFor();
 }
 
@@ -98,12 +96,12 @@ test('one visit is moved, and the series is ended from another', async ({
   await button(page, /^Front shoes.*13 April/).click();
   await inSheet(page, 'Move to another day').click();
   await pickDate(page, 'Move to', '2027-04-15');
-  await inSheet(page, /^Move$/).click();
+  await inSheet(page, 'Move').click();
   await expect(button(page, /15 April.*Moved$/)).toBeVisible();
 
   await button(page, /^Front shoes.*25 May/).click();
   await inSheet(page, 'Delete event').click();
-  await button(page, 'Delete this and later ones').click();
+  await button(page, /^Delete this and later ones/).click();
   await expect(visibleText(page, 'Deleted')).toBeVisible();
   expect(await horse.agenda('2027-01-01', '2029-01-01')).toEqual([
     '03-02 09:00 Front shoes',
@@ -143,7 +141,7 @@ test('a large yard’s horses are found by name and read offline, private detail
   await expect(page.getByRole('heading', {name: 'Zéphyr'})).toBeVisible();
   await expectShoeings(page, ['2 March', '13 April']);
 
-  await button(page, /^More$/).click();
-  await button(page, 'Private details').click();
+  await button(page, 'More').click();
+  await button(page, /^Private details/).click();
   await expect(visibleText(page, '985141000123456')).toBeVisible();
 });

@@ -7,6 +7,7 @@ import {
 } from '../../server/testing/classes.js';
 import {startHyperswitch} from '../../server/testing/hyperswitch.js';
 import {
+  button,
   expect,
   openTab,
   screenshot,
@@ -16,11 +17,9 @@ import {
 
 const test = testWithMock(startHyperswitch);
 
-const button = (page, name) => page.getByRole('button', {name});
-
 async function openShop(page) {
   await openTab(page, 'Profile');
-  await button(page, /^Classes$/).click();
+  await button(page, 'Classes').click();
   await button(page, /^Gridwork/).click();
   await button(page, 'Buy credits to register').click();
 }
@@ -72,6 +71,6 @@ test('a checkout outlasts a restart and a declined card, and leads back to the c
   expect(await balanceOf(rider, trainer)).toBe(0);
 
   hyperswitch.settle(checkout);
-  await button(page, /^Register$/).click();
+  await button(page, 'Register').click();
   await expect(visibleText(page, 'You have 3 credits')).toBeVisible();
 });

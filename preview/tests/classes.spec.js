@@ -5,8 +5,11 @@ import {
   signUpTrainer,
 } from '../../server/testing/classes.js';
 import {
+  button,
   expect,
   expectAccessible,
+  expectText,
+  inSheet,
   openTab,
   pullToRefresh,
   screenshot,
@@ -14,11 +17,7 @@ import {
   visibleText,
 } from './harness/index.js';
 
-const button = (page, name) => page.getByRole('button', {name, exact: true});
 const field = (page, name) => page.getByRole('textbox', {name, exact: true});
-const inSheet = (page, name) => button(page.getByRole('dialog').last(), name);
-const shown = (page, text) =>
-  expect(visibleText(page, text).first()).toBeVisible();
 
 async function open(page, shortcut, row) {
   await openTab(page, 'Profile');
@@ -39,11 +38,11 @@ test('Acceptance 8: two credits take the only seat, and a second rider sees Full
   await announce(trainer, {capacity: 1, priceCredits: 2});
 
   const page = await open(await openApp(first), 'Classes', /^Gridwork/);
-  await shown(page, 'You have 2 credits');
+  await expectText(page, 'You have 2 credits');
   await expectAccessible(page);
   await button(page, 'Register').click();
   await expect(button(page, 'Cancel registration')).toBeVisible();
-  await shown(page, 'You have 0 credits');
+  await expectText(page, 'You have 0 credits');
   expect(await balanceOf(first, trainer)).toBe(0);
 
   const other = await open(
@@ -71,16 +70,16 @@ test('Acceptance 9: cancelling 48 hours before refunds, and 2 hours before does 
   }
 
   const page = await open(await openApp(rider), 'Classes', /^Later/);
-  await shown(page, 'You have 1 credit with');
+  await expectText(page, 'You have 1 credit with');
   await button(page, 'Cancel registration').click();
-  await shown(page, 'Your 2 credits will go back to your wallet.');
+  await expectText(page, 'Your 2 credits will go back to your wallet.');
   await inSheet(page, 'Give up seat').click();
-  await shown(page, 'You have 3 credits');
+  await expectText(page, 'You have 3 credits');
 
   await button(page, 'Back').click();
   await button(page, /^Soon/).click();
   await button(page, 'Cancel registration').click();
-  await shown(page, 'you won’t get your 2 credits back');
+  await expectText(page, 'you won’t get your 2 credits back');
   await screenshot(page, 'class-late-cancel');
   await inSheet(page, 'Cancel without refund').click();
   await expect(button(page, 'Register')).toBeVisible();
@@ -107,23 +106,23 @@ test('Acceptance 12: a centre creates a group and invites a handle, who sees its
   await button(page, 'Invite a member').click();
   await field(page, 'Handle').fill('nobody_at_all');
   await inSheet(page, 'Invite').click();
-  await shown(page, 'Nobody here is called @nobody_at_all.');
+  await expectText(page, 'Nobody here is called @nobody_at_all.');
   await screenshot(page, 'group-invite');
   await field(page, 'Handle').fill(rider.handle);
   await inSheet(page, 'Invite').click();
-  await shown(page, '2 members');
+  await expectText(page, '2 members');
 
   const member = await open(await openApp(rider), 'Groups', /^Liveries/);
-  await shown(member, 'The school is shut on Friday.');
+  await expectText(member, 'The school is shut on Friday.');
   await expect(button(member, 'Post news')).toBeHidden();
   await expectAccessible(member);
 
   await button(page, 'Remove Lena Marsh').click();
   await inSheet(page, 'Remove').click();
   await expect(button(page, 'Remove Lena Marsh')).toBeHidden();
-  await shown(page, '1 member');
+  await expectText(page, '1 member');
   await pullToRefresh(member);
-  await shown(member, 'This group is not available.');
+  await expectText(member, 'This group is not available.');
   await expect(visibleText(member, 'The school is shut')).toBeHidden();
 });
 
@@ -139,11 +138,11 @@ test('a trainer prices packs and announces a class, and a rider buys a pack on t
   await field(own, 'Currency').fill('gbp');
   await field(own, 'Price of 5 credits').fill('92.505');
   await button(own, 'Save').click();
-  await shown(own, 'Enter a price such as 45.00.');
+  await expectText(own, 'Enter a price such as 45.00.');
   await screenshot(own, 'pack-prices');
   await field(own, 'Price of 5 credits').fill('92.50');
   await button(own, 'Save').click();
-  await shown(own, '£92.50');
+  await expectText(own, '£92.50');
   await open(own, 'Classes', 'New class');
   await field(own, 'Title').fill('Polework');
   await field(own, 'Place').fill('Outdoor arena');
@@ -154,21 +153,21 @@ test('a trainer prices packs and announces a class, and a rider buys a pack on t
   await expectAccessible(own);
   await screenshot(own, 'class-editor');
   await button(own, 'Publish').click();
-  await shown(own, 'Nobody has registered');
+  await expectText(own, 'Nobody has registered');
 
   const page = await open(await openApp(rider), 'Classes', /^Polework/);
   await button(page, 'Buy credits to register').click();
-  await shown(page, 'You need 3 credits more');
+  await expectText(page, 'You need 3 credits more');
   await expectAccessible(page);
   await button(page, '5 credits for £92.50').click();
   await inSheet(page, 'Pay £92.50').click();
   await button(page, 'Register').click();
-  await shown(page, 'You have 2 credits');
+  await expectText(page, 'You have 2 credits');
 
   await button(own, 'Cancel class').click();
   await inSheet(own, 'Cancel and refund').click();
-  await shown(own, 'You have cancelled this class.');
+  await expectText(own, 'You have cancelled this class.');
   await pullToRefresh(page);
-  await shown(page, 'Your 3 credits are back in your wallet.');
+  await expectText(page, 'Your 3 credits are back in your wallet.');
   await screenshot(page, 'class-cancelled');
 });

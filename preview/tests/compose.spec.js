@@ -1,6 +1,7 @@
 import {insertPosts} from '../../server/testing/posts.js';
 import {scrollToPost} from './harness/feed.js';
 import {
+  button,
   choosePhotos,
   expect,
   expectAccessible,
@@ -14,7 +15,6 @@ import {
 const HOLD_MS = 400;
 const COLOURS = ['#8a5a2b', '#4f7942', '#b0b7bf', '#27408b', '#c19a6b', '#333'];
 
-const button = (page, name) => page.getByRole('button', {name, exact: true});
 const postsOf = account => account.all(`/users/${account.id}/posts`);
 
 /** Photos are told apart by their widths. */

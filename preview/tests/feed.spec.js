@@ -1,6 +1,7 @@
 import {sql} from '../../server/src/db/sql.js';
 import {insertPosts} from '../../server/testing/posts.js';
 import {
+  button,
   expect,
   expectAccessible,
   jpeg,
@@ -15,7 +16,6 @@ import {feedList, readToEnd, scrollToPost, shownPosts} from './harness/feed.js';
 
 const LAST_WEEK = new Date(Date.now() - 7 * 86_400_000).toISOString();
 
-const button = (page, name) => page.getByRole('button', {name});
 const cardOf = (page, text) =>
   page.getByRole('article').filter({has: page.getByText(text, {exact: true})});
 const countdown = (label, from, to = 1) =>

@@ -1,5 +1,6 @@
 import {insertBaseEntries} from '../../server/src/features/pedigree/import/store.js';
 import {
+  button,
   choosePhotos,
   expect,
   expectAccessible,
@@ -7,12 +8,10 @@ import {
   openTab,
   screenshot,
   test,
+  topSheet,
   visibleText,
 } from './harness/index.js';
 
-const button = (page, name) =>
-  page.getByRole('button', {name, exact: typeof name === 'string'});
-const topSheet = page => page.getByRole('dialog').last();
 const horsesOf = owner => owner.all(`/users/${owner.id}/horses`);
 
 async function startHorse(page, name, sex) {

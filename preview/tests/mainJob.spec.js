@@ -1,6 +1,7 @@
 import {startCommand} from '../../server/testing/command.js';
 import {createInstallation} from '../../server/testing/database.js';
 import {
+  button,
   choosePhotos,
   expect,
   jpeg,
@@ -8,9 +9,6 @@ import {
   test,
   visibleText,
 } from './harness/index.js';
-
-const button = (page, name) =>
-  page.getByRole('button', {name, exact: typeof name === 'string'});
 
 async function addHorse(page, name, sex) {
   await button(page, 'New horse').click();

@@ -1,5 +1,6 @@
 import {sql} from '../../server/src/db/sql.js';
 import {
+  button,
   expect,
   expectAccessible,
   jpeg,
@@ -11,9 +12,6 @@ import {
 
 const LONG_NAME =
   'Wolfeschlegelsteinhausen Équitation and Livery Yard of Kerry';
-
-const button = (page, name) =>
-  page.getByRole('button', {name, exact: true}).last();
 
 async function openProfile(page, {handle}) {
   await openTab(page, 'Profile');
@@ -85,7 +83,7 @@ test('500 horses and long names fit a small phone with the largest font', async 
     height: 640,
     fontScale: 2,
   });
-  const mounted = () => page.getByRole('button', {name: /^Mare \d/}).count();
+  const mounted = () => button(page, /^Mare \d/).count();
 
   await openProfile(page, stud);
   await expect(page.getByRole('heading', {name: 'Horses 500'})).toBeVisible();

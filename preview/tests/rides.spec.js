@@ -1,5 +1,6 @@
 import {latitudeAt, rideOf, trotNorth} from '../../server/testing/rides.js';
 import {
+  button,
   expect,
   expectAccessible,
   openTab,
@@ -8,8 +9,6 @@ import {
   test,
   visibleText,
 } from './harness/index.js';
-
-const button = (page, name) => page.getByRole('button', {name, exact: true});
 
 const moveTo = (page, metres) =>
   page
@@ -72,9 +71,7 @@ test.describe('in kilometres', () => {
 
     await page.unroute('**/rides*');
     await setOffline(page, false);
-    await expect(
-      page.getByRole('button', {name: /Conker.*0\.04\s*km/}),
-    ).toBeVisible();
+    await expect(button(page, /Conker.*0\.04\s*km/)).toBeVisible();
     await expect(visibleText(page, 'Waiting to sync')).toBeHidden();
     const rides = await rider.all(`/horses/${conker.id}/rides`);
     expect(rides.map(ride => Math.round(ride.distanceM))).toEqual([40]);
@@ -134,7 +131,7 @@ test.describe('in miles', () => {
     const page = await openApp(rider);
     await openTab(page, 'Ride');
 
-    await page.getByRole('button', {name: /No horse.*2\.00\s*mi/}).click();
+    await button(page, /No horse.*2\.00\s*mi/).click();
     await expect(page.getByRole('img', {name: /Route/})).toBeVisible();
     await expectAccessible(page);
     await button(page, 'Delete ride').click();

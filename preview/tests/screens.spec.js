@@ -2,12 +2,14 @@ import {startTestServer} from '../../server/testing/server.js';
 import {addDemo} from './harness/demo.js';
 import {drive} from './harness/driver.js';
 import {
-  test as base,
+  button,
   expect,
   expectAccessible,
+  expectText,
   expectWithinWidth,
   screenshot,
   setOffline,
+  test as base,
   visibleText,
 } from './harness/index.js';
 import {EMPTY_SCREENS, SCREENS} from './harness/screens.js';
@@ -60,9 +62,6 @@ const test = base.extend({
 
 test.describe.configure({timeout: LONG_MS});
 
-const expectText = (page, text) =>
-  expect(visibleText(page, text).first()).toBeVisible();
-
 async function inspect(page, name) {
   // Starting with the size that the page already has saves a layout.
   const isWide = page.viewportSize().width === PHONES[1].width;
@@ -98,7 +97,7 @@ test('signing in and the first login fit and are accessible', async ({
   const page = await openApp();
   await expectText(page, 'Try a demo account');
   await inspect(page, 'full-SignIn');
-  await page.getByRole('button', {name: 'Start a fresh account'}).click();
+  await button(page, 'Start a fresh account').click();
   await expectText(page, 'Account type');
   await inspect(page, 'full-FirstLogin');
 });
@@ -128,7 +127,7 @@ test('empty screens say what is missing', ({eachScreen}) =>
 
 test('failed screens offer Retry, which loads them', ({eachScreen}) =>
   eachScreen(LOADING, async (row, {page, forgetAll, open, answer}) => {
-    const retry = page.getByRole('button', {name: 'Retry'});
+    const retry = button(page, 'Retry');
     await page.route(
       url => !/^\/(health|media)/.test(url.pathname),
       route => route.fulfill({status: 503}),

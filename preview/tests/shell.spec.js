@@ -1,4 +1,5 @@
 import {
+  button,
   expect,
   expectAccessible,
   openTab,
@@ -16,7 +17,7 @@ test('a newcomer chooses a handle, visits the tabs and stays signed in', async (
   openApp,
 }) => {
   const page = await openApp();
-  const start = page.getByRole('button', {name: 'Start a fresh account'});
+  const start = button(page, 'Start a fresh account');
   await expect(start).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'sign-in');
@@ -27,7 +28,7 @@ test('a newcomer chooses a handle, visits the tabs and stays signed in', async (
   await page.getByRole('radio', {name: /^Trainer/}).click();
   await expectAccessible(page);
   await screenshot(page, 'first-login');
-  await page.getByRole('button', {name: 'Continue'}).click();
+  await button(page, 'Continue').click();
 
   for (const name of TABS) {
     await openTab(page, name);

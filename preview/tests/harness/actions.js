@@ -1,5 +1,13 @@
 const LONG_PULL = 400;
 
+/** The button in a page or locator with exactly this name, or one that matches a pattern. */
+export const button = (within, name) =>
+  within.getByRole('button', {name, exact: true});
+
+export const topSheet = page => page.getByRole('dialog').last();
+
+export const inSheet = (page, name) => button(topSheet(page), name).last();
+
 export const openTab = (page, name) =>
   page.getByRole('tab', {name, exact: true}).last().click();
 
@@ -21,11 +29,11 @@ export const pullToRefresh = page =>
       list.dispatchEvent(new WheelEvent('wheel', {deltaY: -distance}));
     }, LONG_PULL);
 
-/** Taps `button`, and gives the picker `files`: paths or `{name, mimeType, buffer}`. */
-export async function choosePhotos(page, button, files) {
+/** Taps `opener`, and gives the picker `files`: paths or `{name, mimeType, buffer}`. */
+export async function choosePhotos(page, opener, files) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    button.click(),
+    opener.click(),
   ]);
   await chooser.setFiles(files);
 }

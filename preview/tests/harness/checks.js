@@ -1,6 +1,7 @@
 import {join} from 'node:path';
 import {expect} from '@playwright/test';
 import axe from 'axe-core';
+import {visibleText} from './actions.js';
 
 const AXE_OPTIONS = {
   resultTypes: ['violations'],
@@ -14,6 +15,9 @@ const AXE_OPTIONS = {
 };
 
 const SHEET_SLIDE_MS = 300;
+
+export const expectText = (page, text) =>
+  expect(visibleText(page, text).first()).toBeVisible();
 
 /** Fails on whatever axe-core finds against WCAG 2.2 AA on the screen. */
 export async function expectAccessible(page) {

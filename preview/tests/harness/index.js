@@ -1,5 +1,6 @@
 import {test as base, expect} from '@playwright/test';
 import {startTestServer} from '../../../server/testing/server.js';
+import {button} from './actions.js';
 
 export {expect};
 export {jpeg} from '../../../server/testing/pictures.js';
@@ -30,7 +31,7 @@ export async function signInAs(page, {credential}) {
     },
     JSON.stringify({provider: 'local', credential}),
   );
-  await page.getByRole('button', {name: 'Sign in', exact: true}).click();
+  await button(page, 'Sign in').click();
   await page.getByRole('tab', {name: 'Feed'}).waitFor();
 }
 

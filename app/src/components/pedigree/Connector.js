@@ -19,6 +19,17 @@ export const Connector = ({parents: [sire, dam], fromAbove}) =>
     </View>
   );
 
+/** Indents a cell below its foal's bar. The line runs on to the `next` slot, if there is one. */
+export const Branch = ({lit, next, children}) => (
+  <View style={styles.branch}>
+    <View style={styles.margin}>
+      <Line left bottom lit={lit} style={[styles.drop, styles.hook]} />
+      {next && <Line left lit={next.lit} style={styles.onward} />}
+    </View>
+    <View style={styles.indented}>{children}</View>
+  </View>
+);
+
 const Line = ({left, top, bottom, lit, style}) => {
   const width = lit ? 2 : 1;
   const edges = {
@@ -42,6 +53,10 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.row,
   },
   short: {bottom: '75%'},
+  hook: {height: 26},
+  onward: {top: -2, bottom: 0, left: 5},
+  branch: {flexDirection: 'row'},
+  indented: {flex: 1},
   stem: {top: '50%', left: 0, width: 7, marginTop: -1},
   elbow: {top: '50%', height: '25%', left: 5, right: 0},
   upper: {top: '25%'},

@@ -1,55 +1,80 @@
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {spacing} from '../../theme';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useIsCramped} from '../horses/useIsCramped';
-import {Connector} from './Connector';
+import {Branch, Connector} from './Connector';
 import {
   GrandparentCell,
   GreatGrandparentCell,
   PairCell,
   ParentBar,
+  StackedBar,
 } from './TreeCells';
 
-// The columns' width on a roomy phone; any less, and ordinary names break mid-word.
-const SCROLLING_WIDTH = 358;
+// In points at the normal font size; any less, and ordinary names break mid-word.
+const NARROWEST_FOR_TWO_COLUMNS = 270;
 const ROW_HEIGHT = 50;
 
 /**
- * All 30 ancestors, sire above dam: each parent is a bar over three columns,
- * which scroll sideways when the text is too large for the screen.
+ * All 30 ancestors, sire above dam: each parent is a bar over three columns.
+ * Where those do not fit, the next generations become bars too.
  */
 export const PedigreeTree = ({slots, onPress}) => {
-  const {fontScale} = useWindowDimensions();
-  const scale = Math.min(2, Math.max(1, fontScale));
-  const scrolls = useIsCramped();
+  const {width, fontScale} = useWindowDimensions();
+  const isCramped = useIsCramped();
+  const height = 4 * ROW_HEIGHT * Math.min(2, Math.max(1, fontScale));
+  const barGenerations = width / fontScale < NARROWEST_FOR_TWO_COLUMNS ? 3 : 2;
 
-  return slots.map(slot => {
-    const columns = (
-      <Columns
-        parents={slot.parents}
+  return slots.map(slot =>
+    isCramped ? (
+      <Outline
+        key={slot.role}
+        slot={slot}
+        barGenerations={barGenerations}
         onPress={onPress}
-        style={{
-          height: 4 * ROW_HEIGHT * scale,
-          width: scrolls ? SCROLLING_WIDTH * scale : undefined,
-        }}
       />
-    );
-    return (
+    ) : (
       <View key={slot.role} style={styles.side}>
-        <ParentBar slot={slot} stacked={scrolls} onPress={onPress} />
-        {scrolls ? <Sideways>{columns}</Sideways> : columns}
+        <ParentBar slot={slot} onPress={onPress} />
+        <Columns parents={slot.parents} onPress={onPress} style={{height}} />
       </View>
-    );
-  });
+    ),
+  );
 };
 
-const Sideways = ({children}) => (
-  <ScrollView
-    horizontal
-    style={styles.bleed}
-    contentContainerStyle={styles.gutters}>
-    {children}
-  </ScrollView>
-);
+/** A bar with its parents indented below it. */
+const Outline = ({slot, barGenerations, onPress}) => {
+  const generation = slot.path.length;
+  if (generation > barGenerations) {
+    return <LastGenerations slot={slot} onPress={onPress} />;
+  }
+  const [sire, dam] = slot.parents;
+  return (
+    <View>
+      <View style={styles.bar}>
+        <StackedBar slot={slot} onPress={onPress} />
+      </View>
+      {sire.parents.length === 0 ? (
+        <Branch lit={sire.lit || dam.lit}>
+          <View style={styles.bar}>
+            <PairCell slots={slot.parents} onPress={onPress} />
+          </View>
+        </Branch>
+      ) : (
+        slot.parents.map(parent => (
+          <Branch
+            key={parent.role}
+            lit={parent.lit}
+            next={parent === sire && dam}>
+            <Outline
+              slot={parent}
+              barGenerations={barGenerations}
+              onPress={onPress}
+            />
+          </Branch>
+        ))
+      )}
+    </View>
+  );
+};
 
 const Columns = ({parents, onPress, style}) => (
   <View style={[styles.row, style]}>
@@ -63,7 +88,12 @@ const Columns = ({parents, onPress, style}) => (
           <Connector parents={grandparent.parents} />
           <View style={styles.fill}>
             {grandparent.parents.map(slot => (
-              <LastGenerations key={slot.role} slot={slot} onPress={onPress} />
+              <LastGenerations
+                key={slot.role}
+                slot={slot}
+                onPress={onPress}
+                style={styles.fill}
+              />
             ))}
           </View>
         </View>
@@ -72,8 +102,8 @@ const Columns = ({parents, onPress, style}) => (
   </View>
 );
 
-const LastGenerations = ({slot, onPress}) => (
-  <View style={[styles.row, styles.fill]}>
+const LastGenerations = ({slot, onPress, style}) => (
+  <View style={[styles.row, style]}>
     <View style={styles.third}>
       <GreatGrandparentCell slot={slot} onPress={onPress} />
     </View>
@@ -86,8 +116,7 @@ const LastGenerations = ({slot, onPress}) => (
 
 const styles = StyleSheet.create({
   side: {gap: 2},
-  bleed: {marginHorizontal: -spacing.gutter},
-  gutters: {paddingHorizontal: spacing.gutter},
+  bar: {paddingVertical: 2},
   row: {flexDirection: 'row'},
   fill: {flex: 1},
   second: {width: '27%', justifyContent: 'center'},

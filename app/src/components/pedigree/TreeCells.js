@@ -22,36 +22,59 @@ function fillOf({entry, crossing, count}) {
 const quietTone = ({crossing, count}) =>
   crossing ? 'inverse' : count ? 'long' : 'muted';
 
-/** The sire or the dam, across the whole tree. `stacked` gives each part a line. */
-export const ParentBar = ({slot, stacked, onPress}) => {
+/** The sire or the dam, across the whole tree. The breed has the room that the name leaves. */
+export const ParentBar = ({slot, onPress}) => {
   const {name = '', breed, birthYear} = slot.entry ?? {};
-  const facts = joinFacts([
-    (stacked || (name.length <= LONG_NAME && !slot.count)) && breed,
-    birthYear,
-  ]);
+  const hasBreed = Boolean(breed) && name.length <= LONG_NAME && !slot.count;
+  const quiet = {variant: 'caption', tone: quietTone(slot), numberOfLines: 1};
   return (
     <Cell
       slots={[slot]}
       onPress={onPress}
-      style={[fillOf(slot), styles.bar, !stacked && styles.oneLine]}>
+      style={[fillOf(slot), styles.bar, styles.oneLine]}>
       <Text variant="overline" tone={quietTone(slot)}>
         {placeName(slot.path)}
       </Text>
       <Name
         slot={slot}
         variant="bodyStrong"
-        lines={stacked ? 3 : 1}
-        style={styles.barName}
+        lines={1}
+        style={[styles.shrink, !hasBreed && styles.grow]}
       />
-      {facts !== '' && (
+      <View style={[styles.facts, hasBreed && styles.rest]}>
+        {hasBreed && (
+          <Text {...quiet} style={styles.shrink}>
+            {breed}
+          </Text>
+        )}
+        {Boolean(birthYear) && (
+          <Text {...quiet}>{hasBreed ? `· ${birthYear}` : birthYear}</Text>
+        )}
+      </View>
+    </Cell>
+  );
+};
+
+/** A bar for a narrow screen, with a line for the name alone. */
+export const StackedBar = ({slot, onPress}) => {
+  const isParent = slot.path.length === 1;
+  const facts = joinFacts([
+    isParent && slot.entry?.breed,
+    slot.entry?.birthYear,
+  ]);
+  return (
+    <Cell slots={[slot]} onPress={onPress} style={[fillOf(slot), styles.bar]}>
+      <View style={styles.caption}>
         <Text
-          variant="caption"
-          tone={quietTone(slot)}
-          numberOfLines={stacked ? 2 : 1}
-          style={!stacked && styles.barFacts}>
+          variant={isParent ? 'overline' : 'caption'}
+          tone={quietTone(slot)}>
+          {placeName(slot.path)}
+        </Text>
+        <Text variant="caption" tone={quietTone(slot)} style={styles.shrink}>
           {facts}
         </Text>
-      )}
+      </View>
+      <Name slot={slot} variant={isParent ? 'bodyStrong' : 'chip'} lines={3} />
     </Cell>
   );
 };
@@ -156,10 +179,17 @@ const styles = StyleSheet.create({
   crossing: {backgroundColor: colors.brand},
   repeat: {backgroundColor: colors.brandDisc},
   bare: {backgroundColor: colors.page},
-  bar: {paddingVertical: spacing.sm, paddingHorizontal: 10},
+  bar: {paddingVertical: 6, paddingHorizontal: 10},
   oneLine: {flexDirection: 'row', alignItems: 'center', gap: 10},
-  barName: {flexGrow: 1, flexShrink: 1},
-  barFacts: {maxWidth: '42%'},
+  facts: {flexDirection: 'row', justifyContent: 'flex-end', gap: 3},
+  rest: {flex: 1},
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 10,
+  },
+  shrink: {flexShrink: 1},
   padded: {paddingLeft: 7, paddingRight: spacing.xs},
   tall: {minHeight: '84%'},
   grow: {flexGrow: 1},

@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     borderRadius: radii.pill,
   },
-  input: {minHeight: sizes.touch},
+  input: {flexBasis: 0, minHeight: sizes.touch},
 });

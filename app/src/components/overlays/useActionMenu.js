@@ -46,6 +46,7 @@ const ActionMenu = ({title, actions, answer, sheet}) => {
             subtitle={action.hint}
             icon={action.icon}
             tone={action.destructive ? 'danger' : 'main'}
+            style={styles.row}
             divided={index > 0}
             chevron={false}
             onPress={() => answer(action)}
@@ -57,5 +58,6 @@ const ActionMenu = ({title, actions, answer, sheet}) => {
 };
 
 const styles = StyleSheet.create({
-  rows: {marginHorizontal: -spacing.md},
+  rows: {marginLeft: -spacing.lg},
+  row: {paddingRight: 0},
 });

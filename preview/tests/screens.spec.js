@@ -1,3 +1,5 @@
+import {readdirSync} from 'node:fs';
+import {basename} from 'node:path';
 import {startTestServer} from '../../server/testing/server.js';
 import {addDemo} from './harness/demo.js';
 import {drive} from './harness/driver.js';
@@ -7,12 +9,16 @@ import {
   expectAccessible,
   expectText,
   expectWithinWidth,
+  openTab,
   screenshot,
   setOffline,
   test as base,
+  topSheet,
   visibleText,
 } from './harness/index.js';
+import {rideTo, startRide} from './harness/rides.js';
 import {EMPTY_SCREENS, SCREENS} from './harness/screens.js';
+import {SHEETS} from './harness/sheets.js';
 
 const PHONES = [
   {width: 320, height: 640},
@@ -21,6 +27,8 @@ const PHONES = [
 const LONG_MS = 600_000;
 
 const idOf = ({name, view}) => (view ? `${name}-${view}` : name);
+const rowOf = id =>
+  [...SCREENS, ...EMPTY_SCREENS].find(row => idOf(row) === id);
 const LOADING = SCREENS.filter(row => !row.local);
 
 const test = base.extend({
@@ -73,11 +81,25 @@ async function inspect(page, name) {
   }
 }
 
+async function follow(steps, page) {
+  for (const step of steps ?? []) {
+    await step(page);
+  }
+}
+
+async function closeSheets(page) {
+  await expect(async () => {
+    await page.keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toHaveCount(0, {timeout: 500});
+  }).toPass({timeout: 10_000});
+}
+
 async function expectLoaded(row, {page, answer}) {
   const rounds = await answer();
   expect(rounds.length, JSON.stringify(rounds)).toBeLessThanOrEqual(
     row.rounds ?? 2,
   );
+  await follow(row.steps, page);
   await expect(page.getByRole('progressbar', {name: 'Loading'})).toHaveCount(0);
   if (row.shows) {
     await expectText(page, row.shows);
@@ -91,12 +113,31 @@ test('the table lists every screen', ({eachScreen}) =>
     );
   }));
 
+test('the tables list every sheet', () => {
+  const sheets = readdirSync(new URL('../../app/src', import.meta.url), {
+    recursive: true,
+  })
+    .map(path => basename(path, '.js'))
+    .filter(name => /^\w+Sheet$/.test(name));
+  // These two are opened by the tests of signing in and of a ride.
+  const listed = [
+    'DemoAccountsSheet',
+    'FinishRideSheet',
+    ...SHEETS.flatMap(row => row.sheet ?? []),
+  ];
+  expect(new Set(listed)).toEqual(new Set(sheets));
+});
+
 test('signing in and the first login fit and are accessible', async ({
   openApp,
 }) => {
   const page = await openApp();
   await expectText(page, 'Try a demo account');
   await inspect(page, 'full-SignIn');
+  await button(page, 'Try a demo account').click();
+  await expectText(topSheet(page), 'Lena Marsh');
+  await inspect(page, 'sheet-demo-accounts');
+  await closeSheets(page);
   await button(page, 'Start a fresh account').click();
   await expectText(page, 'Account type');
   await inspect(page, 'full-FirstLogin');
@@ -107,7 +148,7 @@ test('full screens show at once what their list knew, and load in two rounds', (
 }) =>
   eachScreen(SCREENS, async (row, phone) => {
     if (row.from) {
-      await phone.open(SCREENS.find(each => idOf(each) === row.from));
+      await phone.open(rowOf(row.from));
       await phone.answer();
     }
     await phone.open(row);
@@ -117,6 +158,52 @@ test('full screens show at once what their list knew, and load in two rounds', (
     await expectLoaded(row, phone);
     await inspect(phone.page, `full-${idOf(row)}`);
   }));
+
+test('sheets, menus and questions fit and are accessible', ({eachScreen}) =>
+  eachScreen(
+    SHEETS.map(sheet => ({...rowOf(sheet.on), view: sheet.view, sheet})),
+    async ({sheet, ...row}, phone) => {
+      const {page} = phone;
+      await phone.open(row);
+      await expectLoaded(row, phone);
+      try {
+        await follow(sheet.steps, page);
+        await expectText(topSheet(page), sheet.shows);
+        await inspect(page, `sheet-${sheet.view}`);
+      } finally {
+        await setOffline(page, false);
+        await closeSheets(page);
+        await follow(sheet.leave, page);
+      }
+    },
+  ));
+
+test('a ride fits and is accessible at every stage', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(server.demo.accounts.rider);
+  const after = async (name, shows, view) => {
+    await button(page, name).last().click();
+    await expectText(page, shows);
+    await inspect(page, `ride-${view}`);
+  };
+
+  await page.context().grantPermissions([]);
+  await openTab(page, 'Ride');
+  await after('Start', 'Location is off', 'denied');
+  await startRide(page);
+  await rideTo(page, 20, '0.02');
+  await inspect(page, 'ride-recording');
+  await setOffline(page);
+  await after('Pause', 'Paused', 'paused');
+  await after('Stop', 'Who did you ride?', 'finish');
+  await after('Discard', 'Discard this ride?', 'discard');
+  await button(page, 'Keep it').click();
+  await button(page, 'Save').click();
+  await visibleText(page, 'Waiting to sync').scrollIntoViewIfNeeded();
+  await inspect(page, 'ride-queued');
+});
 
 test('empty screens say what is missing', ({eachScreen}) =>
   eachScreen(EMPTY_SCREENS, async (row, phone) => {

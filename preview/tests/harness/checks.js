@@ -14,6 +14,10 @@ const AXE_OPTIONS = {
   },
 };
 
+// react-native-web takes the role from a sheet that another covers, and leaves
+// `aria-modal`. The sheet in front is rendered beside it, so it is still checked.
+const AXE_SCOPE = {exclude: '[aria-modal]:not([role])'};
+
 const SHEET_SLIDE_MS = 300;
 
 export const expectText = (page, text) =>
@@ -25,12 +29,15 @@ export async function expectAccessible(page) {
     await page.evaluate(axe.source);
   }
   const violations = () =>
-    page.evaluate(async options => {
-      const results = await window.axe.run(options);
-      return results.violations.flatMap(({id, nodes}) =>
-        nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
-      );
-    }, AXE_OPTIONS);
+    page.evaluate(
+      async ([scope, options]) => {
+        const results = await window.axe.run(scope, options);
+        return results.violations.flatMap(({id, nodes}) =>
+          nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
+        );
+      },
+      [AXE_SCOPE, AXE_OPTIONS],
+    );
   // Polled, since colours are wrong while something fades in.
   await expect.poll(violations).toEqual([]);
 }

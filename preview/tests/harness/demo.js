@@ -48,6 +48,12 @@ export async function addDemo(server) {
   await rider.put(`/users/${blocked.id}/block`);
   await rider.post('/reports', {postId: post.id, reason: 'spam'});
 
+  // More horses than chips show.
+  const yard = await server.signUp({displayName: 'Busy Yard'});
+  for (let number = 1; number <= 9; number += 1) {
+    await yard.post('/horses', {name: `Pony ${number}`, sex: 'gelding'});
+  }
+
   // Accounts and records with nothing in them.
   const newRider = await server.signUp({displayName: 'Robin New'});
   const newCentre = await server.signUp({
@@ -61,7 +67,7 @@ export async function addDemo(server) {
   };
 
   return {
-    accounts: {rider, centre, moderator, newRider, newCentre},
+    accounts: {rider, centre, moderator, yard, newRider, newCentre},
     trainer,
     horse,
     bred,

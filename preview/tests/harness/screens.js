@@ -1,3 +1,5 @@
+import {searchFor, tap} from './steps.js';
+
 const horse = demo => ({horseId: demo.horse.id});
 const mare = demo => ({horseId: demo.mare.id});
 const bareHorse = demo => ({horseId: demo.bare.horse.id});
@@ -11,6 +13,7 @@ const group = demo => ({groupId: demo.group.id});
  * - `shows`: a text that proves the content is there.
  * - `as`: the account, by default the demo's rider. `params` takes the demo.
  * - `from`: the row that leads here; what `shows` must then precede any answer.
+ * - `steps`: what to do once it has loaded, to reach this view.
  * - `local`: has no failed or offline state, or none that another row lacks.
  * - `saved`: stays in view when the signal goes, under a banner.
  * - `rounds`: the most rounds of requests, by default two.
@@ -30,7 +33,21 @@ export const SCREENS = [
     local: true,
   },
   {name: 'Compose', shows: 'Sterling', local: true},
+  {
+    name: 'Compose',
+    view: 'yard',
+    as: 'yard',
+    shows: 'All 9 horses',
+    local: true,
+  },
   {name: 'Search', shows: 'Kwame Boateng'},
+  {
+    name: 'Search',
+    view: 'horses',
+    steps: [tap('Horses', 'radio'), searchFor('juni')],
+    shows: 'Juniper',
+    local: true,
+  },
 
   {name: 'Horses', tab: 'HorsesTab', shows: 'Sterling', saved: true},
   {name: 'ReorderHorses', from: 'Horses', shows: 'Sterling', local: true},
@@ -170,6 +187,15 @@ export const SCREENS = [
     shows: 'Post news',
     local: true,
   },
+  {
+    name: 'Group',
+    view: 'members',
+    as: 'centre',
+    params: group,
+    steps: [tap('Members', 'tab')],
+    shows: 'Priya Nair',
+    local: true,
+  },
   {name: 'GroupEditor', as: 'centre', shows: 'Description', local: true},
 ];
 
@@ -182,7 +208,31 @@ export const EMPTY_SCREENS = [
   {name: 'Ride', tab: 'RideTab', shows: 'No rides yet'},
   {name: 'Advisers', tab: 'AdvisersTab', shows: 'No chats yet'},
   {name: 'Profile', tab: 'ProfileTab', shows: 'No posts yet', rounds: 1},
-  {name: 'HorseEditor', shows: 'New horse'},
+  {
+    name: 'Search',
+    view: 'nobody',
+    steps: [searchFor('zzz')],
+    shows: 'Nobody matches',
+  },
+  {
+    name: 'Search',
+    view: 'untyped',
+    steps: [tap('Horses', 'radio')],
+    shows: 'Find a horse',
+  },
+  {
+    name: 'Search',
+    view: 'no-horse',
+    steps: [tap('Horses', 'radio'), searchFor('zzz')],
+    shows: 'No horse matches',
+  },
+  {
+    name: 'Reports',
+    as: 'moderator',
+    steps: [tap('Resolved', 'radio')],
+    shows: 'Nothing resolved yet',
+  },
+  {name: 'HorseEditor', view: 'new', shows: 'New horse'},
   {name: 'Chat', params: () => ({adviser: 'vet'}), shows: 'You could ask'},
   {
     name: 'Follows',

@@ -311,11 +311,11 @@ test('search covers everyone’s horses, but only your own typed entries', async
     new Set(['Quillon Mine', 'Ardbeg Star']),
   );
 
-  await importText(server, 'name,sire,dam\nQuillon Studbook,,');
+  await importText(server, 'name,sire,dam\nQuillon Prince,,');
   const inBase = await user.get('/pedigree?q=quillon&source=base');
   assert.deepEqual(
     inBase.items.map(({name}) => name),
-    ['Quillon Studbook'],
+    ['Quillon Prince'],
   );
 });
 

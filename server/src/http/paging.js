@@ -54,7 +54,7 @@ export const idPageQuery = z.object({cursor: cursorOf(idSchema)});
 const LARGEST_ID = '9223372036854775807';
 
 /** SQL: the rows past an id cursor, in a list that runs newest first. */
-export const idBelow = ([id] = [LARGEST_ID], column) =>
+export const idBelow = ([id = LARGEST_ID] = [], column) =>
   sql`${raw(column)} < ${id}`;
 
 export const encodeCursor = values =>

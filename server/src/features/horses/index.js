@@ -12,14 +12,10 @@ import {
   reorderHorses,
   updateHorse,
 } from './horses.js';
-import {
-  horseSearchQuery,
-  listRelatives,
-  rankedPageQuery,
-  searchHorses,
-} from './lists.js';
+import {familyQuery, listRelatives} from './family.js';
 import {loadHorsesOf, requireVisibleHorse} from './read.js';
 import {familySchema, horseSchema} from './schemas.js';
+import {horseSearchQuery, searchHorses} from './search.js';
 
 export {requireOwnHorse, requireVisibleHorse} from './read.js';
 
@@ -75,7 +71,7 @@ const routes = [
     method: 'GET',
     path: '/horses/:id/relatives',
     summary: 'A horse’s relatives that have a profile, closest first',
-    query: rankedPageQuery,
+    query: familyQuery,
     response: familySchema,
     handle: ({db, viewer, params, query}) =>
       listRelatives(db, viewer.id, params.id, query),

@@ -27,11 +27,11 @@ export const entrySearchQuery = z.object({
 });
 
 /** A range of the name index, which unlike `like` also serves a prepared statement. */
-export const startsWith = (column, prefix) =>
+const startsWith = (column, prefix) =>
   sql`(${column} >= ${prefix} and ${column} < ${prefix} || chr(1114111))`;
 
 /** Folded text holds no `%` or `_`, so it is safe in a pattern. */
-export const hasLaterWord = (column, prefix) =>
+const hasLaterWord = (column, prefix) =>
   sql`${column} like '% ' || ${prefix} || '%'`;
 
 /**

@@ -1,6 +1,7 @@
 import {z} from 'zod';
-import {cursorOf, pageOf, timePageQuery} from '../../http/paging.js';
-import {TEXT_LIMITS, idSchema, text, wholeNumber} from '../../rules.js';
+import {pageOf, timePageQuery} from '../../http/paging.js';
+import {searchCursor} from '../../http/searchByRank.js';
+import {TEXT_LIMITS, text} from '../../rules.js';
 import {personSchema} from '../accounts/schemas.js';
 import {listBlocked, listFollowers, listFollowing} from './lists.js';
 import {
@@ -26,11 +27,9 @@ const routes = [
       'Search people by name or handle; without a query, the newest accounts',
     query: z.object({
       q: text(TEXT_LIMITS.name).optional(),
-      cursor: cursorOf(wholeNumber(0, 4), idSchema),
+      cursor: searchCursor,
     }),
-    response: pageOf(
-      listedPerson.extend({rank: z.int().describe('Lower is a closer match')}),
-    ),
+    response: pageOf(listedPerson),
     handle: ({db, viewer, query}) => searchPeople(db, viewer.id, query),
   },
   {

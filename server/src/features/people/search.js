@@ -1,5 +1,5 @@
-import {join, plannedAnew, sql} from '../../db/sql.js';
-import {PAGE_ROWS, PAGE_SIZE, idBelow, toPage} from '../../http/paging.js';
+import {join, sql} from '../../db/sql.js';
+import {searchByRank} from '../../http/searchByRank.js';
 import {foldForSearch, handleSchema} from '../../rules.js';
 import {canSeeUser} from '../visibility/policy.js';
 import {rowColumns} from './lists.js';
@@ -33,35 +33,16 @@ function matchesFor(typed) {
   ];
 }
 
-// Common text is found soonest by reading back from the newest account, and rare text through an index.
-const newestWhere = (db, viewerId, conditions) =>
-  db.all(
-    plannedAnew(sql`
-      select ${rowColumns(viewerId)} from (
-        select * from users where ${join(conditions, ' and ')} and ${canSeeUser(viewerId, 'users')}
-        order by id desc limit ${PAGE_ROWS}) u
-      order by u.id desc`),
+/** The best matches of name or handle first; with nothing typed, the newest other accounts. */
+export async function searchPeople(db, viewerId, {q, cursor}) {
+  const {ids, nextCursor} = await searchByRank(
+    db,
+    sql`select id from users u where ${canSeeUser(viewerId, 'u')}`,
+    q ? matchesFor(q) : [sql`id <> ${viewerId}`],
+    cursor,
   );
-
-/**
- * The best matches of name or handle first; with nothing typed, the newest other
- * accounts. It stops at the rank that fills the page, so it never sorts every match.
- */
-export async function searchPeople(db, viewerId, {q, cursor = [0]}) {
-  const matches = q ? matchesFor(q) : [sql`id <> ${viewerId}`];
-  const [firstRank, lastId] = cursor;
-  const rows = [];
-  for (
-    let rank = firstRank;
-    rank < matches.length && rows.length <= PAGE_SIZE;
-    rank += 1
-  ) {
-    const found = await newestWhere(db, viewerId, [
-      matches[rank],
-      ...matches.slice(0, rank).map(better => sql`not ${better}`),
-      idBelow(rank === firstRank && lastId ? [lastId] : undefined, 'id'),
-    ]);
-    rows.push(...found.map(row => ({...row, rank})));
-  }
-  return toPage(rows, row => [row.rank, row.id]);
+  const items = await db.all(sql`
+    select ${rowColumns(viewerId)} from users u where u.id = any(${ids}::bigint[])
+    order by array_position(${ids}::bigint[], u.id)`);
+  return {items, nextCursor};
 }

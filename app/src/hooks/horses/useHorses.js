@@ -10,8 +10,10 @@ export function useUserHorses(userId) {
   const {user} = useSession();
   return useQuery({
     queryKey: horseKeys.ofUser(userId),
-    queryFn: async ({signal}) =>
-      (await api.get(`/users/${userId}/horses`, {signal})).items,
+    async queryFn({signal}) {
+      const {items, owner} = await api.get(`/users/${userId}/horses`, {signal});
+      return items.map(horse => ({...horse, owner}));
+    },
     meta: {persist: userId === user.id},
   });
 }

@@ -257,8 +257,11 @@ test('a profile holds 500 horses, however requests race', async () => {
     answers.map(({status}) => status).sort(),
     [201, 201, 429, 429, 429, 429],
   );
-  const {items, nextCursor} = await owner.get(`/users/${owner.id}/horses`);
-  assert.deepEqual([items.length, nextCursor], [500, null]);
+  const list = await owner.get(`/users/${owner.id}/horses`);
+  assert.deepEqual(
+    [list.items.length, list.nextCursor, list.owner.handle],
+    [500, null, owner.handle],
+  );
 });
 
 test('family is named as breeders name it, closest first', async () => {

@@ -4,7 +4,6 @@ import {
   horseOrderSchema,
   newHorseSchema,
 } from '../../rules.js';
-import {requireVisibleUser} from '../visibility/policy.js';
 import {
   createHorse,
   deleteHorse,
@@ -13,8 +12,8 @@ import {
   updateHorse,
 } from './horses.js';
 import {familyQuery, listRelatives} from './family.js';
-import {loadHorsesOf, requireVisibleHorse} from './read.js';
-import {familySchema, horseSchema} from './schemas.js';
+import {listHorsesOf, requireVisibleHorse} from './read.js';
+import {familySchema, horseSchema, ownedHorsesSchema} from './schemas.js';
 import {horseSearchQuery, searchHorses} from './search.js';
 
 export {requireOwnHorse, requireVisibleHorse} from './read.js';
@@ -80,15 +79,8 @@ const routes = [
     method: 'GET',
     path: '/users/:id/horses',
     summary: 'All of an account’s horses in one page, in its owner’s order',
-    response: pageOf(horseSchema),
-    async handle({db, viewer, params}) {
-      const items = await loadHorsesOf(db, viewer.id, params.id);
-      // A visible horse has a visible owner.
-      if (items.length === 0) {
-        await requireVisibleUser(db, viewer.id, params.id);
-      }
-      return {items, nextCursor: null};
-    },
+    response: ownedHorsesSchema,
+    handle: ({db, viewer, params}) => listHorsesOf(db, viewer.id, params.id),
   },
 ];
 

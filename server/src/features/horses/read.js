@@ -4,16 +4,15 @@ import {lookUp, sql} from '../../db/sql.js';
 import {forbidden, found} from '../../errors.js';
 import {personColumns} from '../accounts/person.js';
 import {mediaUrl} from '../media/photos.js';
-import {canSeeHorse} from '../visibility/policy.js';
+import {canSeeHorse, canSeeUser} from '../visibility/policy.js';
 
 const entryOf = (id, name, generated) => id && {id, name, generated};
 
-function toHorse(row, owner, viewerId) {
+function toHorse(row, viewerId) {
   const photoUrl = mediaUrl(row.photoKey);
   return {
     id: row.id,
     ownerId: row.ownerId,
-    owner,
     name: row.name,
     registeredName: row.registeredName,
     breed: row.breed,
@@ -50,8 +49,8 @@ function toHorse(row, owner, viewerId) {
 const entry = id => lookUp('pedigree_entries', `id = ${id}`);
 
 /**
- * The Horses `h` that meet `condition` and that the viewer may see. They are
- * assembled here: for 500 of them, the database takes half as long again.
+ * The Horses `h` that meet `condition` and that the viewer may see, without
+ * their `owner`. Sorted before the joins, the rows stream out as they are made.
  */
 async function selectHorses(db, viewerId, condition, order) {
   const rows = await db.all(sql`
@@ -61,37 +60,48 @@ async function selectHorses(db, viewerId, condition, order) {
       h.pedigree_id, case when e.source = 'base' then e.name end as base_name, e.generated,
       e.sire_id, sire.name as sire_name, sire.generated as sire_generated,
       e.dam_id, dam.name as dam_name, dam.generated as dam_generated
-    from horses h
+    from (select * from horses h where ${condition} and ${canSeeHorse(viewerId, 'h')} order by ${order}) h
     cross join ${entry('h.pedigree_id')} e
     left join ${entry('e.sire_id')} sire on true
     left join ${entry('e.dam_id')} dam on true
     left join ${lookUp('media', 'key = h.photo_key')} m on true
-    where ${condition} and ${canSeeHorse(viewerId, 'h')}
     order by ${order}`);
-  const ownerIds = [...new Set(rows.map(({ownerId}) => ownerId))];
-  const owners = await db.all(
-    sql`select ${personColumns('u')} from users u where id = any(${ownerIds}::bigint[])`,
-  );
-  const ownerOf = new Map(owners.map(owner => [owner.id, owner]));
-  return rows.map(row => toHorse(row, ownerOf.get(row.ownerId), viewerId));
+  return rows.map(row => toHorse(row, viewerId));
 }
 
 /** Those of these horses that the viewer may see, in the order given. */
-export const loadHorses = (db, viewerId, ids) =>
-  selectHorses(
+export async function loadHorses(db, viewerId, ids) {
+  const horses = await selectHorses(
     db,
     viewerId,
     sql`h.id = any(${ids}::bigint[])`,
     sql`array_position(${ids}::bigint[], h.id)`,
   );
-
-export const loadHorsesOf = (db, viewerId, ownerId) =>
-  selectHorses(
-    db,
-    viewerId,
-    sql`h.owner_id = ${ownerId}`,
-    sql`h.position, h.id`,
+  const owners = await db.all(
+    sql`select ${personColumns('u')} from users u where id = any(${horses.map(({ownerId}) => ownerId)}::bigint[])`,
   );
+  return horses.map(horse => ({
+    ...horse,
+    owner: owners.find(({id}) => id === horse.ownerId),
+  }));
+}
+
+/** All of an account's horses, with their owner given once. */
+export async function listHorsesOf(db, viewerId, ownerId) {
+  const owner = await db.one(
+    sql`select ${personColumns('u')} from users u where id = ${ownerId} and ${canSeeUser(viewerId, 'u')}`,
+  );
+  return {
+    owner: found(owner, 'profile'),
+    items: await selectHorses(
+      db,
+      viewerId,
+      sql`h.owner_id = ${ownerId}`,
+      sql`h.position, h.id`,
+    ),
+    nextCursor: null,
+  };
+}
 
 /** The Horse as the viewer sees it, or 404. */
 export const requireVisibleHorse = async (db, viewerId, horseId) =>

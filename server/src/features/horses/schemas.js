@@ -48,3 +48,7 @@ export const horseSchema = z
 export const familySchema = pageOf(
   horseSchema.extend({relation: z.enum(RELATIONS)}),
 ).extend({total: z.int()});
+
+export const ownedHorsesSchema = pageOf(horseSchema.omit({owner: true})).extend(
+  {owner: personSchema},
+);

@@ -104,6 +104,22 @@ test('it stops when the shell that npm ran it in is ended', async t => {
   assert.match(await text(shell.stdout), /"msg":"stopping"/);
 });
 
+test('settings meant for another PostgreSQL do not reach the embedded one', async t => {
+  const {start} = await embeddedInstallation(t);
+  const server = await start(BARE, {
+    PGDATABASE: 'mine',
+    PGUSER: 'me',
+    PGOPTIONS: '-c default_transaction_read_only=on',
+    PGSSLMODE: 'require',
+    PGSSLNEGOTIATION: 'direct',
+    PGREPLICATION: 'database',
+    PGCLIENTENCODING: 'LATIN1',
+    PGBINARY: '1',
+  });
+  const rider = await signUp(server.url, {displayName: 'Sóley 馬'});
+  assert.equal((await rider.get('/users/me')).displayName, 'Sóley 馬');
+});
+
 test('--memory leaves nothing behind', async t => {
   const {env, start} = await embeddedInstallation(t);
   const scratch = mkdtempSync(join(env.DATA_DIR, 'scratch-'));

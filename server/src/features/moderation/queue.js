@@ -17,6 +17,11 @@ const photos = sql`
   select coalesce(json_agg(${photoJson('pp.media_key')} order by pp.position), '[]')
   from post_photos pp where pp.post_id = p.id`;
 
+// A deleted post's comments, and the reports of them, wait a while to be swept up.
+const standingReports = sql`
+  select * from reports where (comment_id is null
+    or (select post_id from comments where id = comment_id) not in (select id from deleted_posts))`;
+
 const withContent = reports => sql`
   select ${reportColumns}, r.listed_at, ${person('r.reporter_id')} as reporter,
     json_build_object(
@@ -34,7 +39,7 @@ const withContent = reports => sql`
 
 export const loadQueued = async (db, id) =>
   found(
-    await db.one(withContent(sql`select * from reports where id = ${id}`)),
+    await db.one(withContent(sql`${standingReports} and id = ${id}`)),
     'report',
   );
 
@@ -42,7 +47,7 @@ export async function listQueue(db, {status, cursor}) {
   const isPastCursor = olderThan(cursor, 'listed_at, id');
   const rows = await db.all(
     withContent(sql`
-      select * from reports where status = ${status} and ${isPastCursor}
+      ${standingReports} and status = ${status} and ${isPastCursor}
       order by listed_at desc, id desc limit ${PAGE_ROWS}`),
   );
   return toPage(rows, row => [row.listedAt, row.id]);

@@ -24,12 +24,19 @@ function readOption(name, value, limit) {
 
 function printSummary(
   studbook,
-  {added, updated, unchanged, absent, ...counts},
+  {added, updated, unchanged, absent, captions, ...counts},
 ) {
   console.log(
     `Imported "${studbook}": ${format(added)} added, ${format(updated)} updated, ${format(unchanged)} unchanged.`,
   );
+  const skipped = captions
+    .slice(0, EXAMPLES)
+    .map(({row, text}) => `row ${row} "${text.slice(0, 60)}"`);
   const notes = [
+    [
+      `Rows skipped as titles or totals (such as ${skipped.join(', ')})`,
+      captions.length,
+    ],
     ['Repeated rows merged', counts.repeats],
     ['Parents added without a row of their own', counts.parentsWithoutRow],
     [

@@ -121,6 +121,16 @@ test('a padded title or footer is no horse, and a founder with only a name is on
   ]);
 });
 
+test('--skip-header replaces a header whose first heading is empty, and no horse', async () => {
+  assert.deepEqual(
+    await imported(',Far,Mor\nOld Tom,,\nPip,Rebel,Ann', {
+      columns: 'name,sire,dam',
+      skipHeader: true,
+    }),
+    ['Ann mare', 'Old Tom', 'Pip by Rebel out of Ann', 'Rebel stallion'],
+  );
+});
+
 test('a parent without a row is added when it has a name, and --breed fills gaps', async () => {
   assert.deepEqual(
     await imported('name,sire,dam,breed\nPip,Rebel,,Cob', {breed: 'Fell'}),
@@ -250,6 +260,12 @@ test('the command ends with a summary, or with a reason and a failure', async t 
     [0, 'Imported "book.txt": 3 added, 0 updated, 0 unchanged.\n'],
   );
   assert.match(stderr, /Rows read: 3/);
+
+  await writeFile(file, `${BY_ID},Total,,,1998,`);
+  assert.match(
+    (await runCommand(['import-pedigree', file], env)).stdout,
+    /Rows skipped as titles or totals \(such as row 5 "Total"\): 1/,
+  );
 });
 
 // Public studbooks and their published values, which are not ours to distribute.

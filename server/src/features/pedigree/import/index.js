@@ -22,7 +22,11 @@ export async function importStudbook(
   {studbook, breed, onProgress},
 ) {
   const problems = createProblems();
-  const {records, repeats} = await readRecords(table, problems, onProgress);
+  const {records, repeats, captions} = await readRecords(
+    table,
+    problems,
+    onProgress,
+  );
 
   const summary = await database.transaction(async db => {
     await lock(db, `studbook ${studbook}`);
@@ -49,6 +53,7 @@ export async function importStudbook(
         horses.filter(horse => horse.stored && horse.row).length -
         updated.filter(({row}) => row).length,
       repeats,
+      captions,
       parentsWithoutRow: added.filter(({row}) => !row).length,
       absent,
       clearedLinks:

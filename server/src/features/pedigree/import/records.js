@@ -1,5 +1,5 @@
 // From a table's rows to one record for each horse.
-import {watchEnds} from './captions.js';
+import {isCaption, watchEnds} from './captions.js';
 import {keyOf, readSex, readText, readYear} from './cells.js';
 import {refusal} from './problems.js';
 
@@ -78,7 +78,10 @@ function merge(first, repeat, fields, conflicts) {
   }
 }
 
-/** Gives `records`, by the key of their id or else their name, and how many rows were `repeats`. */
+/**
+ * Gives `records`, by the key of their id or else their name, how many rows
+ * were `repeats`, and the rows that were skipped as `captions`.
+ */
 export async function readRecords(table, problems, onProgress) {
   const {columns, width, rows} = table;
   const fields = Object.entries(columns);
@@ -86,10 +89,15 @@ export async function readRecords(table, problems, onProgress) {
   const records = new Map();
   const conflicts = new Map();
   const ends = watchEnds(table, keyField);
+  const captions = [];
   let count = 0;
   let repeats = 0;
 
   for await (const each of rows) {
+    if (isCaption(each)) {
+      captions.push({row: each.row, text: each.cells.find(Boolean)});
+      continue;
+    }
     count += 1;
     if (count > MAX_ROWS) {
       throw refusal(
@@ -140,5 +148,5 @@ export async function readRecords(table, problems, onProgress) {
           : ''),
     );
   }
-  return {records, repeats};
+  return {records, repeats, captions};
 }

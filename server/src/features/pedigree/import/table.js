@@ -2,7 +2,6 @@
 import {createReadStream} from 'node:fs';
 import {pipeline} from 'node:stream';
 import {CsvError, parse} from 'csv-parse';
-import {isCaption} from './captions.js';
 import {tidy} from './cells.js';
 import {
   findColumns,
@@ -67,6 +66,10 @@ async function* readRows(file, delimiter, options) {
 const isComment = ({cells}) => COMMENT.test(cells[0]);
 const filledCells = ({cells}) => cells.filter(Boolean).length;
 
+// R and pandas leave the heading of their first column empty.
+const isFullRow = row =>
+  filledCells(row) >= FEWEST_COLUMNS || Boolean(row.cells[1] && row.cells[2]);
+
 const best = (candidates, score) =>
   candidates.reduce((leader, next) =>
     score(next) > score(leader) ? next : leader,
@@ -108,7 +111,7 @@ function findLayout(rows, {columns, skipHeader}) {
       `--columns names ${headings.length} columns, and the file has fewer.`,
     );
   }
-  const top = table.find(row => filledCells(row) >= FEWEST_COLUMNS) ?? table[0];
+  const top = table.find(isFullRow) ?? table[0];
   const hasPlainHeader =
     missingColumns(findColumns(header.cells)).length === 0 && header === top;
   const replaced = (skipHeader || hasPlainHeader) && top;
@@ -162,12 +165,7 @@ export async function openTable(file, options) {
       const isHeader = header?.every(
         (cell, position) => cell === each.cells[position],
       );
-      if (
-        each.row >= firstRow &&
-        !isComment(each) &&
-        !isCaption(each) &&
-        !isHeader
-      ) {
+      if (each.row >= firstRow && !isComment(each) && !isHeader) {
         yield each;
       }
     }

@@ -78,7 +78,7 @@ export const serveRoute = (route, services) => async (request, response) => {
       route.body &&
       parse(
         route.body,
-        await (route.readBody ?? standardJsonBody)(request, response),
+        await (route.readBody ?? standardJsonBody)(request, response, services),
       ),
   };
   const result = await (isWrite

@@ -31,7 +31,7 @@ function explain(error) {
 }
 
 /** A route's `readBody` for one image, kept in a temporary file until the answer is sent. */
-export async function receiveUpload(request, response) {
+export async function receiveUpload(request, response, {inBackground}) {
   refuseDeclaredOver(
     request,
     MAX_IMAGE_BYTES + FORM_OVERHEAD_BYTES,
@@ -45,9 +45,7 @@ export async function receiveUpload(request, response) {
   }
   // Read here, so that the decoders of other formats never see an upload.
   const start = await buffer(createReadStream(file.path, {end: 7})).finally(
-    () => {
-      answered.then(() => rm(file.path, {force: true}));
-    },
+    () => inBackground(answered.then(() => rm(file.path, {force: true}))),
   );
   if (!JPEG_OR_PNG.test(start.toString('hex'))) {
     throw wrongFileType('Use a JPEG or PNG image.', {field});

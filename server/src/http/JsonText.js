@@ -3,6 +3,11 @@ export class JsonText {
   constructor(text) {
     this.text = text;
   }
+
+  send(response) {
+    response.setHeader('Content-Type', 'application/json; charset=utf-8');
+    response.end(this.text);
+  }
 }
 
 function toText(value) {

@@ -89,8 +89,7 @@ export const serveRoute = (route, services) => async (request, response) => {
   if (route.send) {
     await route.send(response, result, context);
   } else if (result instanceof JsonText) {
-    response.setHeader('Content-Type', 'application/json; charset=utf-8');
-    response.end(result.text);
+    result.send(response);
   } else if (route.response) {
     response.json(result);
   } else {

@@ -29,3 +29,9 @@ export const personJson = user =>
 export const visiblePersonJson = (viewerId, column) => sql`
   (select ${personJson('seen')} from users seen
     where seen.id = ${raw(column)} and ${canSeeUser(viewerId, 'seen')})`;
+
+/** The Person with this id, if the viewer can see that account. */
+export const findVisiblePerson = (db, viewerId, userId) =>
+  db.one(
+    sql`select ${personColumns('u')} from users u where id = ${userId} and ${canSeeUser(viewerId, 'u')}`,
+  );

@@ -1,8 +1,6 @@
 // An answer kept under an Idempotency-Key can outlive another account that it
 // shows, so that account's name and picture are looked up at each repeat.
-import {sql} from '../../db/sql.js';
-import {canSeeUser} from '../visibility/policy.js';
-import {personColumns} from './person.js';
+import {findVisiblePerson} from './person.js';
 
 function peopleIn(value) {
   if (!value || typeof value !== 'object') {
@@ -28,12 +26,7 @@ export function withoutOthersNames(answer, viewerId) {
 /** Fills in those whom the viewer can still see. */
 export async function restoreOthersNames(db, answer, viewerId) {
   for (const person of othersIn(answer, viewerId)) {
-    Object.assign(
-      person,
-      await db.one(sql`
-        select ${personColumns('u')} from users u
-        where u.id = ${person.id} and ${canSeeUser(viewerId, 'u')}`),
-    );
+    Object.assign(person, await findVisiblePerson(db, viewerId, person.id));
   }
   return answer;
 }

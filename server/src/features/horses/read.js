@@ -2,9 +2,9 @@
 // withheld in one place.
 import {lookUp, sql} from '../../db/sql.js';
 import {forbidden, found} from '../../errors.js';
-import {personColumns} from '../accounts/person.js';
+import {findVisiblePerson, personColumns} from '../accounts/person.js';
 import {mediaUrl} from '../media/photos.js';
-import {canSeeHorse, canSeeUser} from '../visibility/policy.js';
+import {canSeeHorse} from '../visibility/policy.js';
 
 const entryOf = (id, name, generated) => id && {id, name, generated};
 
@@ -88,11 +88,8 @@ export async function loadHorses(db, viewerId, ids) {
 
 /** All of an account's horses, with their owner given once. */
 export async function listHorsesOf(db, viewerId, ownerId) {
-  const owner = await db.one(
-    sql`select ${personColumns('u')} from users u where id = ${ownerId} and ${canSeeUser(viewerId, 'u')}`,
-  );
   return {
-    owner: found(owner, 'profile'),
+    owner: found(await findVisiblePerson(db, viewerId, ownerId), 'profile'),
     items: await selectHorses(
       db,
       viewerId,

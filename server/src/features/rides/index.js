@@ -23,7 +23,7 @@ async function sendRide(response, ride, {db, query}) {
     await takeHeavyTurn(response);
   }
   const route = await routeOf(db, ride.id, {withPoints});
-  response.type('json').send(jsonObject({...ride, ...route}).text);
+  jsonObject({...ride, ...route}).send(response);
 }
 
 const routes = [

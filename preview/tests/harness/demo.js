@@ -22,22 +22,11 @@ export async function addDemo(server) {
       demoAccount(server, key),
     ),
   );
-  const named = name => each => each.name === name;
-  const horse = await first(
-    rider,
-    `/users/${rider.id}/horses`,
-    named('Sterling'),
-  );
-  const bred = await first(
-    rider,
-    `/users/${rider.id}/horses`,
-    named('Bracken'),
-  );
-  const mare = await first(
-    rider,
-    `/users/${trainer.id}/horses`,
-    named('Juniper'),
-  );
+  const horseOf = (owner, name) =>
+    first(rider, `/users/${owner.id}/horses`, each => each.name === name);
+  const horse = await horseOf(rider, 'Sterling');
+  const bred = await horseOf(rider, 'Bracken');
+  const mare = await horseOf(trainer, 'Juniper');
   const post = await first(
     rider,
     '/feed',

@@ -93,14 +93,18 @@ test('a pack sold in person meanwhile leads back to the class, ready to register
   await waitFor(() => expect(currentRoute().name).toBe('Class'));
 });
 
-test('a trainer records a sale in person', async () => {
-  const {trainer, rider} = await yard({credits: 0});
+async function beginSale(trainer, rider) {
   await renderScreen(trainer, 'CreditSales');
   await press('Record a sale');
   fireEvent.changeText(
     (await screen.findAllByLabelText('Rider’s handle')).at(-1),
     rider.handle,
   );
+}
+
+test('a trainer records a sale in person', async () => {
+  const {trainer, rider} = await yard({credits: 0});
+  await beginSale(trainer, rider);
   await screen.findByText('These credits go to Lena.');
   await press('20', 'radio');
   await press('Add 20 credits');
@@ -110,12 +114,7 @@ test('a trainer records a sale in person', async () => {
 
 test('a sale changed after a lost answer is not recorded twice unawares', async () => {
   const {trainer, rider} = await yard({credits: 0});
-  await renderScreen(trainer, 'CreditSales');
-  await press('Record a sale');
-  fireEvent.changeText(
-    (await screen.findAllByLabelText('Rider’s handle')).at(-1),
-    rider.handle,
-  );
+  await beginSale(trainer, rider);
   network.loseAnswer('POST /credit-sales');
   await press('Add 5 credits');
   await screen.findByText(new NetworkError().message);

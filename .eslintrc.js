@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const onlyOnNode = 'Hermes, the phone’s JavaScript engine, lacks this.';
 
 const missingGlobals = [
@@ -48,6 +50,38 @@ const mayNotImport = (workspaces, ...otherPatterns) => ({
 
 const nodeModules = {group: ['node:*'], message: onlyOnNode};
 const tests = ['**/*.test.js'];
+
+/** The folders of `app/src/`, lowest first. Each imports only those before it. */
+const APP_LAYERS = [
+  ['theme', 'assets'],
+  ['i18n'],
+  ['api'],
+  ['storage'],
+  ['cache'],
+  ['logic'],
+  ['contexts'],
+  ['components/base'],
+  ['hooks'],
+  ['components'],
+  ['screens'],
+  ['navigation'],
+];
+
+const inApp = folder => path.join(__dirname, 'app/src', folder);
+const layerZones = APP_LAYERS.slice(0, -1).flatMap((layer, index) =>
+  APP_LAYERS.slice(index + 1)
+    .flat()
+    .map(higher => ({
+      target: layer.map(inApp),
+      from: inApp(higher),
+      except:
+        higher === 'components' &&
+        ['components/base', 'hooks'].includes(layer[0])
+          ? ['./base']
+          : [],
+      message: 'The app’s layers point one way: see docs/app.md.',
+    })),
+);
 
 module.exports = {
   root: true,
@@ -123,6 +157,12 @@ module.exports = {
         group: ['react-dom', 'react-native-web', '**/rules/src/**'],
         message: 'The app has no web branch, and takes rules by package name.',
       }),
+    },
+    {
+      files: ['app/src/**'],
+      excludedFiles: tests,
+      plugins: ['import'],
+      rules: {'import/no-restricted-paths': ['error', {zones: layerZones}]},
     },
     {
       files: ['server/**'],

@@ -4,7 +4,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import {ErrorBoundary, OverlayHost} from './src/components';
+import {ErrorBoundary, OverlayHost} from './src/components/base';
 import {SessionProvider} from './src/contexts/SessionContext';
 import {RootNavigator} from './src/navigation/RootNavigator';
 

@@ -5,8 +5,10 @@ const NEEDS_COMPILING = [
   '@shopify/flash-list',
   '@d11',
   'lucide-react-native',
+  'p-limit',
   'standard-navigation',
   'uuid',
+  'yocto-queue',
 ];
 
 module.exports = {

@@ -11,7 +11,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {writeSignIn} from '../src/api/keychain';
 import {sessionStore, signIn, signOut} from '../src/api/session';
-import {useOverlays} from '../src/components/overlays/store';
+import {useOverlays} from '../src/components/base/overlays/store';
 import {createSession} from './accounts';
 
 // Longer than the delay with which the query cache is written.
@@ -53,7 +53,7 @@ export async function renderScreen(account, name, params) {
 
 /** Renders one element as `account`, among the app's providers. */
 export async function renderSignedIn(account, element) {
-  const {OverlayHost} = require('../src/components');
+  const {OverlayHost} = require('../src/components/base');
   const {
     SessionProvider,
     useSession,

@@ -37,3 +37,6 @@ export const isRefusal = error =>
   error.code !== undefined &&
   error.status < 500 &&
   !WORTH_REPEATING.includes(error.status);
+
+/** The server says that this is deleted, or not for this reader. */
+export const isGone = error => error?.status === 403 || error?.status === 404;

@@ -1,10 +1,10 @@
+import pLimit from 'p-limit';
 import * as Keychain from 'react-native-keychain';
-import {createTurns} from '../utils/createTurns';
 import {API_URL} from './address';
 
 // One entry for each server, so a token never reaches another.
 const service = `equestrian.v1.${API_URL}`;
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 // A keychain that fails costs a sign-in at the next start, and nothing now.
 const tolerantly = task => inTurn(task).catch(() => null);

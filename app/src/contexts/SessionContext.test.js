@@ -14,7 +14,7 @@ import {
   switchAccount,
 } from '../../testing';
 import {api} from '../api';
-import {useOnline} from '../hooks/useOnline';
+import {useOnline} from '../api/useOnline';
 import {useSession} from './SessionContext';
 
 const useProbe = () => ({

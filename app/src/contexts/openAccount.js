@@ -1,7 +1,7 @@
 import {apiFor} from '../api/client';
 import {createQueryClient} from '../api/queryClient';
-import {createOutbox} from '../outbox/createOutbox';
-import {outboxKinds} from '../outbox/kinds';
+import {createOutbox} from '../logic/outbox/createOutbox';
+import {outboxKinds} from '../logic/outbox/kinds';
 import {accountStorage} from '../storage/accountStorage';
 import {persistQueries} from '../storage/persistQueries';
 

@@ -2,8 +2,8 @@ import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
-import {useActionMenu, useToast} from '../components';
-import {pickPhotos} from '../photos/pickPhotos';
+import {useActionMenu, useToast} from '../components/base';
+import {pickPhotos} from '../logic/photos/pickPhotos';
 
 /**
  * `pickPhotos` for a screen: asks for library or camera unless `source` is

@@ -1,6 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {Screen} from '../components';
+import {Screen} from '../components/base';
 import {useSession} from '../contexts/SessionContext';
 import {colors} from '../theme';
 import {SignedInTabs} from './SignedInTabs';

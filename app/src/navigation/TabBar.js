@@ -2,7 +2,7 @@ import {BlurView} from '@react-native-community/blur';
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
-import {Avatar, Text, Touchable} from '../components';
+import {Avatar, Text, Touchable} from '../components/base';
 import {useSession} from '../contexts/SessionContext';
 import {colors, sizes, spacing} from '../theme';
 import {hidesTabBar} from './routes';

@@ -1,5 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {BottomEdgeContext} from '../components/clearance';
+import {BottomEdgeContext} from '../components/base/clearance';
 import {hidesTabBar, routes} from './routes';
 
 const Stack = createNativeStackNavigator();

@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {API_URL} from '../api/address';
-import {createTurns} from '../utils/createTurns';
 import {accountFiles} from './accountFiles';
 
 const FORMAT = 'v1';
@@ -13,7 +13,7 @@ const SPLIT_VALUE = /^parts:(\d+)$/;
 // Before Android 12, a call that names over 999 keys fails.
 const KEYS_A_CALL = 500;
 
-const inTurn = createTurns();
+const inTurn = pLimit(1);
 
 const inBatches = (keys, call) =>
   Promise.all(

@@ -2,7 +2,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Plus from 'lucide-react-native/icons/plus';
 import {Trans, useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, SectionTitle, Segments, Text, Touchable} from '..';
+import {Icon, SectionTitle, Segments, Text, Touchable} from '../base';
 import {SparklesIcon} from '../../assets/icons';
 import {useSession} from '../../contexts/SessionContext';
 import {colors, radii, shadows, spacing} from '../../theme';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Photo, Text} from '..';
+import {Photo, Text} from '../base';
 import {colors, radii, spacing} from '../../theme';
 
 /** A message's picture and words, or an adviser's `children`. */

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {Card, Icon, Text} from '..';
+import {Card, Icon, Text} from '../base';
 import {colors, radii, shadows, spacing} from '../../theme';
 
 export const ChatCard = ({icon, overline, title, children}) => (

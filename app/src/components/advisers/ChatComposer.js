@@ -18,7 +18,7 @@ import {
   Photo,
   Text,
   useLeaveGuard,
-} from '..';
+} from '../base';
 import {usePhotoPicker} from '../../hooks/usePhotoPicker';
 import {translateMessage} from '../../i18n';
 import {radii} from '../../theme';

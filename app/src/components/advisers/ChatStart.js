@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Chip, ChipRow, FieldFrame, QueryState, ScrollArea, Text} from '..';
+import {Chip, ChipRow, FieldFrame, QueryState, ScrollArea, Text} from '../base';
 import {spacing} from '../../theme';
 import {HorseChip} from '../horses/HorseChip';
 import {IdeaChips} from './IdeaChips';

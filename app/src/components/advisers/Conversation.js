@@ -1,6 +1,6 @@
 import {useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ScrollArea} from '..';
+import {ScrollArea} from '../base';
 import {spacing} from '../../theme';
 import {Bubble} from './Bubble';
 import {Reply} from './Reply';

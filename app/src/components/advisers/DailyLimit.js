@@ -1,7 +1,7 @@
 import {DAILY_LIMIT_REACHED, dailyLimitResetsAt} from '@equestrian/rules';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '..';
+import {Banner} from '../base';
 import {formatTime, translateMessage} from '../../i18n';
 
 export const DailyLimit = () => {

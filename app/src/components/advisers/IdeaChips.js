@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Chip, ChipRow} from '..';
+import {Chip, ChipRow} from '../base';
 
 /** Questions to start from. */
 export const IdeaChips = ({adviser, onPress, wrap}) => {

@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Badge, Banner, Button, Divider, FieldFrame, Text} from '..';
+import {Badge, Banner, Button, Divider, FieldFrame, Text} from '../base';
 import {useSavePlan} from '../../hooks/advisers/useMessageActions';
 import {formatDayAndTime} from '../../i18n';
 import {spacing} from '../../theme';

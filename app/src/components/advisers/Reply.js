@@ -1,8 +1,8 @@
 import Flag from 'lucide-react-native/icons/flag';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {IconButton, Text} from '..';
-import {useReport} from '../../hooks/moderation/useReport';
+import {IconButton, Text} from '../base';
+import {useReport} from '../moderation/useReport';
 import {translateMessage} from '../../i18n';
 import {Bubble} from './Bubble';
 import {PlanCard} from './PlanCard';

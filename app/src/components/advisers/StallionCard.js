@@ -3,7 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Badge, Banner, Button, Figure, Text} from '..';
+import {Badge, Banner, Button, Figure, Text} from '../base';
 import {HorseIcon} from '../../assets/icons';
 import {formatNumber, translateMessage} from '../../i18n';
 import {spacing} from '../../theme';

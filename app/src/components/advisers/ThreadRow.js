@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Divider, IconButton, ListRow, useConfirm, useToast} from '..';
+import {Divider, IconButton, ListRow, useConfirm, useToast} from '../base';
 import {useDeleteThread} from '../../hooks/advisers/useThreads';
 import {formatAgo} from '../../i18n';
 

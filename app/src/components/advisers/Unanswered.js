@@ -1,7 +1,7 @@
 import {REPLY_SECONDS} from '@equestrian/rules';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Spinner} from '..';
+import {Banner, Spinner} from '../base';
 import {useAskAgain} from '../../hooks/advisers/useMessageActions';
 import {errorMessage} from '../../i18n';
 import {Bubble} from './Bubble';

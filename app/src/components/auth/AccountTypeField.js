@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {FieldFrame, Icon, Text, Touchable, fieldStyles} from '..';
+import {FieldFrame, Icon, Text, Touchable, fieldStyles} from '../base';
 import {colors, spacing} from '../../theme';
 
 /** Rider, trainer or centre as radio cards, bound to a form's `type`. */

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {QueryState, Text} from '..';
+import {QueryState, Text} from '../base';
 import {useTerms} from '../../hooks/auth/useFirstLogin';
 import {spacing} from '../../theme';
 

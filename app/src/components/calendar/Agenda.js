@@ -2,7 +2,7 @@ import {isPastHorse} from '@equestrian/rules';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, EmptyState, FloatingButton, PagedList} from '..';
+import {Button, EmptyState, FloatingButton, PagedList} from '../base';
 import {spacing} from '../../theme';
 import {AgendaItem, agendaListProps} from './AgendaItem';
 import {PresetChips} from './PresetChips';

@@ -1,7 +1,7 @@
 import {isSameDay} from 'date-fns/isSameDay';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from '..';
+import {Text} from '../base';
 import {occurrenceKey} from '../../hooks/calendar/agenda';
 import {useCompanions} from '../../hooks/calendar/useCompanions';
 import {useToday} from '../../hooks/calendar/useToday';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {FieldFrame, Segments} from '..';
+import {FieldFrame, Segments} from '../base';
 
 /** Whether a change to a shared visit reaches its other horses. */
 export const AllHorsesChoice = ({companions, value, onChange}) => {

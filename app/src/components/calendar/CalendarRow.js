@@ -2,11 +2,11 @@ import {isSameDay} from 'date-fns/isSameDay';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Icon, Text, Touchable} from '..';
+import {Icon, Text, Touchable} from '../base';
 import {useToday} from '../../hooks/calendar/useToday';
 import {formatDateWith, formatDay} from '../../i18n';
 import {colors, radii, sizes, spacing} from '../../theme';
-import {useSurface} from '../surface';
+import {useSurface} from '../base/surface';
 import {ColorBar} from './ColorBar';
 
 const MAX_DATE_SCALE = 1.25;

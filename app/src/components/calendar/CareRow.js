@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text} from '..';
+import {Text} from '../base';
 import {useToday} from '../../hooks/calendar/useToday';
 import {formatDay} from '../../i18n';
 import {colors, radii, spacing} from '../../theme';

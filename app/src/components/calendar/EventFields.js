@@ -3,7 +3,7 @@ import {addWeeks} from 'date-fns/addWeeks';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Chip, ChipRow, FieldFrame, FormField, Segments} from '..';
+import {Chip, ChipRow, FieldFrame, FormField, Segments} from '../base';
 import {isBeforeToday, presetValues} from '../../hooks/calendar/useEventForm';
 import {useHorse} from '../../hooks/horses/useHorses';
 import {formatDay} from '../../i18n';

@@ -7,7 +7,7 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Button, IconButton, Text, useActionMenu} from '..';
+import {Button, IconButton, Text, useActionMenu} from '../base';
 import {maxFontScale, spacing, textStyles} from '../../theme';
 import {horseFacts, joinFacts, statusWord} from '../horses/horseFacts';
 import {PrivateDetailsSheet} from './PrivateDetailsSheet';

@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {ChipRow, IconButton} from '..';
+import {ChipRow, IconButton} from '../base';
 import {useOwnHorses} from '../../hooks/horses/useHorses';
 import {spacing} from '../../theme';
 import {HorseChip} from '../horses/HorseChip';

@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {OfflineBanner, ScrollArea, TextTabs} from '..';
+import {OfflineBanner, ScrollArea, TextTabs} from '../base';
 import {useAgenda} from '../../hooks/calendar/useAgenda';
 import {useCalendar} from '../../hooks/calendar/useCalendar';
 import {spacing} from '../../theme';

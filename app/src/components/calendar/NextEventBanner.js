@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {DarkPanel, Figure, Text} from '..';
+import {DarkPanel, Figure, Text} from '../base';
 import {useToday} from '../../hooks/calendar/useToday';
 import {formatDayAndTime, formatNumber} from '../../i18n';
 import {spacing} from '../../theme';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow, Field, FieldFrame} from '..';
+import {Chip, ChipRow, Field, FieldFrame} from '../base';
 
 const toNumber = text => (/^\d{1,9}$/.test(text) ? Number(text) : text);
 

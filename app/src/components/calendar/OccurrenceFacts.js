@@ -10,7 +10,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from '..';
+import {Icon, Text} from '../base';
 import {formatDay, formatDayAndTime, formatTime} from '../../i18n';
 import {colors, radii, spacing} from '../../theme';
 import {joinFacts} from '../horses/horseFacts';

@@ -11,7 +11,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, IconButton, ListRow, Sheet, useConfirmLeave} from '..';
+import {Button, IconButton, ListRow, Sheet, useConfirmLeave} from '../base';
 import {findOccurrence} from '../../hooks/calendar/agenda';
 import {useCompanions} from '../../hooks/calendar/useCompanions';
 import {useOccurrenceActions} from '../../hooks/calendar/useOccurrenceActions';

@@ -4,7 +4,7 @@ import {isSameDay} from 'date-fns/isSameDay';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Banner, Button, Chip, ChipRow, DateTimeField, FormField} from '..';
+import {Banner, Button, Chip, ChipRow, DateTimeField, FormField} from '../base';
 import {useToday} from '../../hooks/calendar/useToday';
 import {useApiForm} from '../../hooks/useApiForm';
 import {errorMessage} from '../../i18n';

@@ -1,6 +1,6 @@
 import {EVENT_PRESETS} from '@equestrian/rules';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow} from '..';
+import {Chip, ChipRow} from '../base';
 
 export const PresetChips = ({onChoose, ...rowProps}) => {
   const {t} = useTranslation();

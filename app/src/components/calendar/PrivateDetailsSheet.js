@@ -1,7 +1,7 @@
 import {CONDITION_LABELS} from '@equestrian/rules';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Overline, Sheet, Text} from '..';
+import {Button, Overline, Sheet, Text} from '../base';
 import {translateMessage} from '../../i18n';
 
 export const PrivateDetailsSheet = ({horse, visible, onEdit, onClose}) => {

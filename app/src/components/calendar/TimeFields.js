@@ -1,6 +1,6 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {DateTimeField} from '..';
+import {DateTimeField} from '../base';
 import {NumberChoice} from './NumberChoice';
 import {durationText} from './wording';
 

@@ -11,7 +11,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Button, Icon, IconButton, Text, Touchable} from '..';
+import {Button, Icon, IconButton, Text, Touchable} from '../base';
 import {occurrencesIn} from '../../hooks/calendar/agenda';
 import {weekOf} from '../../hooks/calendar/useAgenda';
 import {useToday} from '../../hooks/calendar/useToday';

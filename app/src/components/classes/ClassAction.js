@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Button} from '..';
+import {Button} from '../base';
 import {
   useCancelClass,
   useCancelRegistration,

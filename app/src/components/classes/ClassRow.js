@@ -3,11 +3,11 @@ import {isSameDay} from 'date-fns/isSameDay';
 import {isSameMonth} from 'date-fns/isSameMonth';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Text} from '..';
+import {Text} from '../base';
 import {formatMonth, formatTime} from '../../i18n';
 import {colors, spacing} from '../../theme';
 import {CalendarRow} from '../calendar/CalendarRow';
-import {creditsText} from '../credits/wording';
+import {creditsText} from '../../logic/credits/wording';
 import {joinFacts} from '../horses/horseFacts';
 import {standingOf} from './standing';
 

@@ -16,7 +16,7 @@ import {
   ListRow,
   OfflineBanner,
   Text,
-} from '..';
+} from '../base';
 import {
   formatDay,
   formatDayAndTime,
@@ -24,7 +24,7 @@ import {
   formatTime,
 } from '../../i18n';
 import {spacing} from '../../theme';
-import {creditsText, creditsUnit} from '../credits/wording';
+import {creditsText, creditsUnit} from '../../logic/credits/wording';
 import {personLine} from '../profile/personLine';
 import {isAhead, standingOf} from './standing';
 

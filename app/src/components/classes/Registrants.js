@@ -1,12 +1,12 @@
 import {takesAttendance} from '@equestrian/rules';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Chip, EmptyState, SectionTitle, Text} from '..';
+import {Chip, EmptyState, SectionTitle, Text} from '../base';
 import {useMarkAttendance} from '../../hooks/classes/useClassActions';
 import {useRegistrations} from '../../hooks/classes/useClasses';
 import {useMinute} from '../../hooks/feed/useMinute';
 import {spacing} from '../../theme';
-import {nameOf} from '../credits/wording';
+import {nameOf} from '../../logic/credits/wording';
 import {PeopleList} from '../profile/PeopleList';
 import {PersonRow} from '../profile/PersonRow';
 

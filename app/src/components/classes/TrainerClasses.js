@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, Card, ListRow} from '..';
+import {Button, Card, ListRow} from '../base';
 import {formatDayAndTime} from '../../i18n';
 import {spacing} from '../../theme';
 import {isAhead} from './standing';

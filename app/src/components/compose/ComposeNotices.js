@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Banner, OfflineBanner} from '..';
+import {Banner, OfflineBanner} from '../base';
 import {errorMessage} from '../../i18n';
 
 export const ComposeNotices = ({editing, refusal, composer}) => {

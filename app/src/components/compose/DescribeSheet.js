@@ -1,7 +1,7 @@
 import {POST_LIMITS} from '@equestrian/rules';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Button, Field, Sheet} from '..';
+import {Button, Field, Sheet} from '../base';
 import {radii} from '../../theme';
 import {DraftPhoto} from './DraftPhoto';
 

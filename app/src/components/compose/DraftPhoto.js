@@ -1,4 +1,4 @@
-import {Photo} from '..';
+import {Photo} from '../base';
 import {useSession} from '../../contexts/SessionContext';
 
 /** A draft's photo: from the phone if it is there, or else from the server. */

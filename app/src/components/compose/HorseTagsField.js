@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow, FieldFrame, QueryState} from '..';
+import {Chip, ChipRow, FieldFrame, QueryState} from '../base';
 import {useOwnHorses} from '../../hooks/horses/useHorses';
 import {HorseChip} from '../horses/HorseChip';
 import {HorseFinderSheet} from '../horses/HorseFinderSheet';

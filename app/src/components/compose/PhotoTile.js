@@ -5,7 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
-import {Icon, Text, Touchable, useActionMenu} from '..';
+import {Icon, Text, Touchable, useActionMenu} from '../base';
 import {colors, radii, sizes, spacing} from '../../theme';
 import {DraftPhoto} from './DraftPhoto';
 import {HOLD_MS} from './ReorderGrid';

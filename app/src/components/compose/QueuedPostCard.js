@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Button, Card, Icon, Text} from '..';
-import {useOnline} from '../../hooks/useOnline';
+import {Button, Card, Icon, Text} from '../base';
+import {useOnline} from '../../api/useOnline';
 import {errorMessage} from '../../i18n';
 import {radii, spacing} from '../../theme';
 import {DraftPhoto} from './DraftPhoto';

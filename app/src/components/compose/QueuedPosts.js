@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useConfirm} from '..';
+import {useConfirm} from '../base';
 import {useQueuedPosts} from '../../hooks/compose/useQueuedPosts';
 import {spacing} from '../../theme';
 import {QueuedPostCard} from './QueuedPostCard';

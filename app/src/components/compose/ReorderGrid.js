@@ -1,8 +1,8 @@
 import {useEffect, useRef, useState} from 'react';
 import {Animated, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
-import {haptics} from '..';
-import {moved} from '../../compose/drafts';
+import {haptics} from '../base';
+import {moved} from '../../logic/compose/drafts';
 import {spacing} from '../../theme';
 
 export const HOLD_MS = 250;

@@ -2,9 +2,9 @@ import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
-import {Icon, Text, Touchable} from '..';
+import {Icon, Text, Touchable} from '../base';
 import {colors, radii, shadows, spacing} from '../../theme';
-import {useBottomClearance} from '../clearance';
+import {useBottomClearance} from '../base/clearance';
 import {STATUS_LOOKS} from './statusLooks';
 
 const SHOWN_MS = 10000;

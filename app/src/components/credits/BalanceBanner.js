@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {DarkPanel, Figure, Text} from '..';
+import {DarkPanel, Figure, Text} from '../base';
 import {formatNumber} from '../../i18n';
 import {spacing} from '../../theme';
-import {creditsText, creditsUnit, nameOf} from './wording';
+import {creditsText, creditsUnit, nameOf} from '../../logic/credits/wording';
 
 // With less room than this, the balance goes beneath.
 const MIN_NAME_WIDTH = 130;

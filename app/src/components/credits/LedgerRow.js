@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {Divider, ListRow, Text} from '..';
+import {Divider, ListRow, Text} from '../base';
 import {formatDay, formatNumber} from '../../i18n';
 import {joinFacts} from '../horses/horseFacts';
 

@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
-import {Banner, SectionTitle, Text} from '..';
+import {Banner, SectionTitle, Text} from '../base';
 import {usePurchase} from '../../hooks/credits/usePurchase';
 import {PackTiles} from './PackTiles';
-import {priceText} from './wording';
+import {priceText} from '../../logic/credits/wording';
 
 /** A trainer's packs, and how the latest purchase stands. */
 export const PackShop = ({wallet}) => {

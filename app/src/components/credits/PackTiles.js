@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card, Text} from '..';
+import {Card, Text} from '../base';
 import {spacing} from '../../theme';
-import {creditsText, creditsUnit, priceText} from './wording';
+import {creditsText, creditsUnit, priceText} from '../../logic/credits/wording';
 
 /** Without `onChoose`, a price list. */
 export const PackTiles = ({packs, currency, disabled, onChoose}) => {

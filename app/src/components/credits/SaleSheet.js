@@ -8,10 +8,10 @@ import {
   SubmitButton,
   Text,
   useToast,
-} from '..';
+} from '../base';
 import {useBuyer, useSaleForm} from '../../hooks/credits/useSelling';
-import {SheetFrame} from '../overlays/SheetFrame';
-import {creditsText} from './wording';
+import {SheetFrame} from '../base/overlays/SheetFrame';
+import {creditsText} from '../../logic/credits/wording';
 
 const SIZES = PACK_SIZES.map(value => ({value, label: String(value)}));
 

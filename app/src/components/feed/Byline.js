@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Avatar, IconButton, Text, Touchable} from '..';
+import {Avatar, IconButton, Text, Touchable} from '../base';
 import {useMinute} from '../../hooks/feed/useMinute';
 import {formatAgo} from '../../i18n';
 import {spacing} from '../../theme';

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text} from '..';
+import {Icon, Text} from '../base';
 import {colors, radii, spacing} from '../../theme';
 
 export const CaughtUpLine = () => {

@@ -1,7 +1,7 @@
 import {TEXT_LIMITS} from '@equestrian/rules';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {InputBar, useLeaveGuard} from '..';
+import {InputBar, useLeaveGuard} from '../base';
 
 export const CommentBar = ({form, inputRef}) => {
   const {t} = useTranslation();

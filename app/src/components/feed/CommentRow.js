@@ -2,9 +2,9 @@ import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text, useActionMenu, useConfirm, useToast} from '..';
+import {Text, useActionMenu, useConfirm, useToast} from '../base';
 import {useSession} from '../../contexts/SessionContext';
-import {useReport} from '../../hooks/moderation/useReport';
+import {useReport} from '../moderation/useReport';
 import {colors, radii, spacing} from '../../theme';
 import {Byline} from './Byline';
 

@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {EmptyState} from '..';
+import {EmptyState} from '../base';
 import {RiderIcon} from '../../assets/icons';
 import {CAUGHT_UP} from '../../hooks/feed/timeline';
 import {AT_TOP, useReadingPosition} from '../../hooks/feed/useReadingPosition';

@@ -2,7 +2,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Link from 'lucide-react-native/icons/link';
 import {useTranslation} from 'react-i18next';
 import {Linking, StyleSheet, View} from 'react-native';
-import {Icon, Text, Touchable, useToast} from '..';
+import {Icon, Text, Touchable, useToast} from '../base';
 import {colors, radii, spacing} from '../../theme';
 
 /** The domain is never shortened: its end is the part that says where a link leads. */

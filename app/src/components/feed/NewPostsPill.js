@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Icon, Text, Touchable} from '..';
+import {Icon, Text, Touchable} from '../base';
 import {colors, radii, shadows, spacing} from '../../theme';
 
 /** It sits in the header and never outgrows it, so it covers and moves nothing. */

@@ -14,7 +14,7 @@ import {
 } from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Badge, IconButton, Photo, Text} from '..';
+import {Badge, IconButton, Photo, Text} from '../base';
 import {colors, radii, spacing} from '../../theme';
 import {photoLabel} from './photoLabel';
 import {useViewerGestures} from './useViewerGestures';

@@ -5,7 +5,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, View} from 'react-native';
 import Share from 'react-native-share';
-import {Icon, IconButton, Text, Touchable, useToast} from '..';
+import {Icon, IconButton, Text, Touchable, useToast} from '../base';
 import {absoluteUrl} from '../../api';
 import {useLike} from '../../hooks/feed/useLike';
 import {formatCount} from '../../i18n';

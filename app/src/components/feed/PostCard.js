@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Card} from '..';
-import {usePostMenu} from '../../hooks/feed/usePostMenu';
+import {Card} from '../base';
+import {usePostMenu} from './usePostMenu';
 import {spacing} from '../../theme';
 import {Byline} from './Byline';
 import {HorseTags} from './HorseTags';

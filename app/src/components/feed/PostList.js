@@ -1,4 +1,4 @@
-import {PagedList} from '..';
+import {PagedList} from '../base';
 import {PostCard} from './PostCard';
 import {PostSkeleton} from './PostSkeleton';
 

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Badge, Photo, Touchable} from '..';
+import {Badge, Photo, Touchable} from '../base';
 import {radii, spacing} from '../../theme';
 import {photoLabel} from './photoLabel';
 

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {Card, Skeleton} from '..';
+import {Card, Skeleton} from '../base';
 import {radii, spacing} from '../../theme';
 
 export const PostSkeleton = ({withPhoto}) => (

@@ -3,7 +3,7 @@ import {useRecyclingState} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Excerpt, Text, Touchable} from '..';
+import {Excerpt, Text, Touchable} from '../base';
 import {spacing} from '../../theme';
 
 /** A tap on a shortened text shows the rest in place; on a whole one, it opens the post. */

@@ -1,7 +1,7 @@
 import {isToday} from 'date-fns/isToday';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {OfflineBanner} from '..';
+import {OfflineBanner} from '../base';
 import {formatDayAndTime, formatTime} from '../../i18n';
 import {spacing} from '../../theme';
 

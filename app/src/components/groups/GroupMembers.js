@@ -1,8 +1,8 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useTranslation} from 'react-i18next';
-import {Badge, Button, FloatingButton} from '..';
+import {Badge, Button, FloatingButton} from '../base';
 import {useMembers, useRemoveMember} from '../../hooks/groups/useGroups';
-import {showDialog} from '../overlays/store';
+import {showDialog} from '../base/overlays/store';
 import {PeopleList} from '../profile/PeopleList';
 import {PersonRow} from '../profile/PersonRow';
 import {InviteSheet} from './InviteSheet';

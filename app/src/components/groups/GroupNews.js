@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, FloatingButton} from '..';
+import {EmptyState, FloatingButton} from '../base';
 import {useGroupPosts} from '../../hooks/feed/usePosts';
 import {QueuedPosts} from '../compose/QueuedPosts';
 import {PostList} from '../feed/PostList';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {HandleField, SubmitButton, Text, useToast} from '..';
+import {HandleField, SubmitButton, Text, useToast} from '../base';
 import {useInvitationForm} from '../../hooks/groups/useGroups';
-import {SheetFrame} from '../overlays/SheetFrame';
+import {SheetFrame} from '../base/overlays/SheetFrame';
 
 export const InviteSheet = ({groupId, answer, sheet}) => {
   const {t} = useTranslation();

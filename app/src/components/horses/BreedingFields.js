@@ -1,6 +1,6 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {FormField} from '../FormField';
+import {FormField} from '../base/FormField';
 import {ParentFields} from '../pedigree/AncestorSheet';
 import {BaseEntrySheet} from '../pedigree/BaseEntrySheet';
 import {EntryField} from '../pedigree/EntryField';

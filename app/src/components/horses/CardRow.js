@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {colors, radii} from '../../theme';
-import {SurfaceContext} from '../surface';
+import {SurfaceContext} from '../base/surface';
 
 /** One slice of a card whose rows are separate items of a recycling list. */
 export const CardRow = ({first, last, children}) => (

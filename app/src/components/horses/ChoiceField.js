@@ -2,7 +2,7 @@ import {useImperativeHandle, useRef} from 'react';
 import {useController} from 'react-hook-form';
 import {View} from 'react-native';
 import {spacing} from '../../theme';
-import {FieldFrame} from '../FieldFrame';
+import {FieldFrame} from '../base/FieldFrame';
 
 /**
  * A FieldFrame round `children(field, error)`, for what is chosen rather than

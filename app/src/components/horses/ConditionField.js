@@ -2,7 +2,7 @@ import {CONDITION_LABELS} from '@equestrian/rules';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {FieldFrame, Text, Touchable} from '..';
+import {FieldFrame, Text, Touchable} from '../base';
 import {translateMessage} from '../../i18n';
 import {colors, radii, spacing} from '../../theme';
 

@@ -1,6 +1,6 @@
 import {isPastHorse, PAST_STATUSES} from '@equestrian/rules';
 import {useTranslation} from 'react-i18next';
-import {Button, useConfirm, useToast} from '..';
+import {Button, useConfirm, useToast} from '../base';
 import {useDeleteHorse} from '../../hooks/horses/useHorseChanges';
 
 // In large text, a longer name in the title would leave the message no room.

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {Photo, SectionTitle, Text, Touchable} from '..';
+import {Photo, SectionTitle, Text, Touchable} from '../base';
 import {colors, radii, spacing} from '../../theme';
 import {relationWord} from './horseFacts';
 import {useHorseTileWidth} from './HorseTile';

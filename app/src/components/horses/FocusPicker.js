@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {colors, radii, shadows} from '../../theme';
-import {Photo} from '../Photo';
+import {Photo} from '../base/Photo';
 
 const HEIGHT = 200;
 const RING = 52;

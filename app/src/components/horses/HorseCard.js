@@ -1,7 +1,7 @@
 import {formatHeight} from '@equestrian/rules';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
-import {Badge, Card, Icon, Text} from '..';
+import {Badge, Card, Icon, Text} from '../base';
 import {spacing} from '../../theme';
 import {CareRow} from '../calendar/CareRow';
 import {horseBreeding} from '../pedigree/wording';

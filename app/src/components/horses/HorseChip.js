@@ -1,5 +1,5 @@
 import {radii} from '../../theme';
-import {Chip} from '../Chip';
+import {Chip} from '../base/Chip';
 import {HorsePhoto} from './HorsePhoto';
 
 /** A Chip with the horse's picture. It needs only `name` and `photo`. */

@@ -10,7 +10,7 @@ import {
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Divider, FieldFrame, FormField, Segments, Text} from '..';
+import {Divider, FieldFrame, FormField, Segments, Text} from '../base';
 import {spacing} from '../../theme';
 import {BreedingFields} from './BreedingFields';
 import {ConditionField} from './ConditionField';

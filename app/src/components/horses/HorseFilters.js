@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Chip, ChipRow, SearchField} from '..';
+import {Chip, ChipRow, SearchField} from '../base';
 import {spacing} from '../../theme';
 
 /** The search field and chips over a long list; `list` is `useHorseList`'s. */

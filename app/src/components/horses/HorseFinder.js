@@ -12,7 +12,7 @@ import {
   SearchField,
   SectionTitle,
   useBottomClearance,
-} from '..';
+} from '../base';
 import {useMatchingHorses} from '../../hooks/horses/useMatchingHorses';
 import {spacing} from '../../theme';
 import {HorseRow} from './HorseRow';

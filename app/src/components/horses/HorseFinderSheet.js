@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Button, Sheet} from '..';
+import {Button, Sheet} from '../base';
 import {spacing} from '../../theme';
 import {HorseFinder} from './HorseFinder';
 

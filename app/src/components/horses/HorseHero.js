@@ -2,7 +2,7 @@ import {formatHands, horseAge} from '@equestrian/rules';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Badge, DarkPanel, Figure, Icon, Photo, Skeleton, Text} from '..';
+import {Badge, DarkPanel, Figure, Icon, Photo, Skeleton, Text} from '../base';
 import {HorseIcon} from '../../assets/icons';
 import {colors, radii, spacing} from '../../theme';
 import {Sentence} from '../pedigree/Sentence';

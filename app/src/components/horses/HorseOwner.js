@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSession} from '../../contexts/SessionContext';
 import {spacing} from '../../theme';
-import {Banner} from '../Banner';
+import {Banner} from '../base/Banner';
 import {FollowButton} from '../profile/FollowButton';
 import {PersonRow} from '../profile/PersonRow';
 import {useIsCramped} from './useIsCramped';

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {BackButton, ScreenHeader} from '..';
+import {BackButton, ScreenHeader} from '../base';
 import {colors, spacing} from '../../theme';
 import {ShareHorseButton} from './ShareHorseButton';
 

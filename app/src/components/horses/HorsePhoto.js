@@ -1,5 +1,5 @@
 import {radii} from '../../theme';
-import {Photo} from '../Photo';
+import {Photo} from '../base/Photo';
 
 /** A horse's square picture, or its initial. */
 export const HorsePhoto = ({horse, size, radius = radii.photo}) => (

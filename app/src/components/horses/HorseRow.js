@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {radii, spacing} from '../../theme';
-import {Badge} from '../Badge';
-import {ListRow} from '../ListRow';
+import {Badge} from '../base/Badge';
+import {ListRow} from '../base/ListRow';
 import {horseFacts, joinFacts, statusWord} from './horseFacts';
 import {HorsePhoto} from './HorsePhoto';
 import {useIsCramped} from './useIsCramped';

@@ -1,9 +1,9 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../../theme';
-import {Badge} from '../Badge';
-import {Card} from '../Card';
-import {Photo} from '../Photo';
-import {Text} from '../Text';
+import {Badge} from '../base/Badge';
+import {Card} from '../base/Card';
+import {Photo} from '../base/Photo';
+import {Text} from '../base/Text';
 import {horseFacts, joinFacts, statusWord} from './horseFacts';
 
 const WIDTH = 156;

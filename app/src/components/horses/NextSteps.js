@@ -4,7 +4,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Network from 'lucide-react-native/icons/network';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Card, ListRow, Overline} from '..';
+import {Card, ListRow, Overline} from '../base';
 import {spacing} from '../../theme';
 
 /** What a rider's only horse still lacks. `due` is null when no care is planned. */

@@ -1,7 +1,7 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, Card, Icon, Photo, Text} from '..';
+import {Button, Card, Icon, Photo, Text} from '../base';
 import {usePhotoPicker} from '../../hooks/usePhotoPicker';
 import {radii, spacing} from '../../theme';
 import {ChoiceField} from './ChoiceField';

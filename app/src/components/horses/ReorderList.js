@@ -8,7 +8,7 @@ import {memo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {Icon, Text, Touchable, useActionMenu} from '..';
+import {Icon, Text, Touchable, useActionMenu} from '../base';
 import {colors, radii, shadows, spacing} from '../../theme';
 import {horseFacts} from './horseFacts';
 import {HorsePhoto} from './HorsePhoto';

@@ -1,7 +1,7 @@
 import ShareIcon from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
 import Share from 'react-native-share';
-import {IconButton, useToast} from '..';
+import {IconButton, useToast} from '../base';
 import {absoluteUrl} from '../../api';
 import {horseBreeding} from '../pedigree/wording';
 import {horseFacts} from './horseFacts';

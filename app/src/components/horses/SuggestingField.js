@@ -1,9 +1,9 @@
 import {useController} from 'react-hook-form';
 import {View} from 'react-native';
 import {spacing} from '../../theme';
-import {Chip} from '../Chip';
-import {ChipRow} from '../ChipRow';
-import {FormField} from '../FormField';
+import {Chip} from '../base/Chip';
+import {ChipRow} from '../base/ChipRow';
+import {FormField} from '../base/FormField';
 
 /** Free text, with `suggest(text)` as chips beneath until one has been taken. */
 export const SuggestingField = ({control, name, suggest, ...props}) => {

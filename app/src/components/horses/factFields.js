@@ -4,8 +4,8 @@ import {Children} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../../theme';
-import {FormField} from '../FormField';
-import {Segments} from '../Segments';
+import {FormField} from '../base/FormField';
+import {Segments} from '../base/Segments';
 import {ChoiceField} from './ChoiceField';
 
 const NARROWEST_FIELD = 130;

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {Animated} from 'react-native';
 import {usePanGesture} from 'react-native-gesture-handler';
-import {haptics} from '../haptics';
+import {haptics} from '../base/haptics';
 
 // Points a second: the list scrolls faster the further a row is pushed into its edge.
 const SCROLL_SPEED = 900;

@@ -2,7 +2,7 @@ import {REPORT_REASONS, reportedKinds} from '@equestrian/rules';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Badge, Button, Card, Overline, Text} from '..';
+import {Badge, Button, Card, Overline, Text} from '../base';
 import {useResolveReport} from '../../hooks/moderation/useReports';
 import {formatAgo} from '../../i18n';
 import {spacing} from '../../theme';

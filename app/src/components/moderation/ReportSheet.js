@@ -9,9 +9,9 @@ import {
   SubmitButton,
   Text,
   useToast,
-} from '..';
+} from '../base';
 import {useReportForm} from '../../hooks/moderation/useReportForm';
-import {SheetFrame} from '../overlays/SheetFrame';
+import {SheetFrame} from '../base/overlays/SheetFrame';
 
 export const ReportSheet = ({target, answer, sheet}) => {
   const {t} = useTranslation();

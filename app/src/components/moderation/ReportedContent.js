@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Photo, Text} from '..';
+import {Photo, Text} from '../base';
 import {colors, radii, spacing} from '../../theme';
 import {PersonRow} from '../profile/PersonRow';
 

@@ -11,7 +11,7 @@ import {
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FormField, Sheet, SubmitButton, useConfirmLeave} from '..';
+import {FormField, Sheet, SubmitButton, useConfirmLeave} from '../base';
 import {useEntryForm} from '../../hooks/pedigree/useEntryChanges';
 import {
   BirthYearField,

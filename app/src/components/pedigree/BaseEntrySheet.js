@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Sheet} from '../Sheet';
+import {Sheet} from '../base/Sheet';
 import {EntrySearch} from './EntrySearch';
 
 /** Finds a horse's own entry in the pedigree base. It opens when mounted. */

@@ -2,7 +2,7 @@ import {sexTerm} from '@equestrian/rules';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Badge, Card, Text} from '..';
+import {Badge, Card, Text} from '../base';
 import {useHorse} from '../../hooks/horses/useHorses';
 import {spacing} from '../../theme';
 import {joinFacts} from '../horses/horseFacts';

@@ -5,7 +5,7 @@ import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
-import {fieldStyles, Icon, Text, Touchable, useActionMenu} from '..';
+import {fieldStyles, Icon, Text, Touchable, useActionMenu} from '../base';
 import {useEntry} from '../../hooks/pedigree/usePedigree';
 import {spacing} from '../../theme';
 import {ChoiceField} from '../horses/ChoiceField';

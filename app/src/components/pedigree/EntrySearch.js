@@ -9,7 +9,7 @@ import {
   PagedList,
   SearchField,
   Touchable,
-} from '..';
+} from '../base';
 import {useEntrySearch} from '../../hooks/pedigree/usePedigree';
 import {errorMessage} from '../../i18n';
 import {spacing} from '../../theme';

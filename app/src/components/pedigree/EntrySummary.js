@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
-import {Badge} from '../Badge';
-import {Text} from '../Text';
+import {Badge} from '../base/Badge';
+import {Text} from '../base/Text';
 import {breedingLine, entryFacts, sourceName} from './wording';
 
 /** What tells an entry from its namesakes. It may be known by name alone. */

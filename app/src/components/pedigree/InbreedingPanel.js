@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatNumber} from '../../i18n';
 import {spacing} from '../../theme';
-import {DarkPanel} from '../DarkPanel';
-import {Figure} from '../Figure';
-import {Icon} from '../Icon';
-import {Sheet} from '../Sheet';
-import {Text} from '../Text';
+import {DarkPanel} from '../base/DarkPanel';
+import {Figure} from '../base/Figure';
+import {Icon} from '../base/Icon';
+import {Sheet} from '../base/Sheet';
+import {Text} from '../base/Text';
 import {Sentence} from './Sentence';
 import {crossings} from './treeSlots';
 

@@ -4,7 +4,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Banner, Button, QueryState, Skeleton, Text, useActionMenu} from '..';
+import {
+  Banner,
+  Button,
+  QueryState,
+  Skeleton,
+  Text,
+  useActionMenu,
+} from '../base';
 import {SparklesIcon} from '../../assets/icons';
 import {useSetParent} from '../../hooks/pedigree/useEntryChanges';
 import {usePedigree} from '../../hooks/pedigree/usePedigree';

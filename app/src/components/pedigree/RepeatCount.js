@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../../theme';
-import {Text} from '../Text';
+import {Text} from '../base/Text';
 
 /** "×2", for an ancestor that fills several slots. */
 export const RepeatCount = ({count}) => {

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, sizes, spacing} from '../../theme';
 import {joinFacts} from '../horses/horseFacts';
-import {Icon} from '../Icon';
-import {Text} from '../Text';
-import {Touchable} from '../Touchable';
+import {Icon} from '../base/Icon';
+import {Text} from '../base/Text';
+import {Touchable} from '../base/Touchable';
 import {RepeatCount} from './RepeatCount';
 import {placeName, slotLabel} from './wording';
 

@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Avatar, Button, FieldFrame} from '..';
+import {Avatar, Button, FieldFrame} from '../base';
 import {usePhotoPicker} from '../../hooks/usePhotoPicker';
 import {spacing} from '../../theme';
 

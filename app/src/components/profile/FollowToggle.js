@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Button} from '..';
+import {Button} from '../base';
 import {useFollow} from '../../hooks/profile/useFollow';
 
 /** Follow or Following, for a `person` whose record says which. */

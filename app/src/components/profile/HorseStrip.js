@@ -2,7 +2,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
-import {Card, Icon, Text} from '..';
+import {Card, Icon, Text} from '../base';
 import {spacing} from '../../theme';
 import {HorseTile, useHorseTileWidth} from '../horses/HorseTile';
 

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {FormField, HandleField} from '..';
+import {FormField, HandleField} from '../base';
 
 /** A form's `displayName` and `handle`. */
 export const NameFields = ({control, setFocus}) => {

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '..';
+import {EmptyState} from '../base';
 
 /** An empty grid, perhaps only of one `horse`'s posts. */
 export const NoPosts = ({user, horse, isOwn}) => {

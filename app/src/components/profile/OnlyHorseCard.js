@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
-import {Card, Icon, Photo, Text} from '..';
+import {Card, Icon, Photo, Text} from '../base';
 import {spacing} from '../../theme';
 import {horseFacts, joinFacts, statusWord} from '../horses/horseFacts';
 import {HorsePhoto} from '../horses/HorsePhoto';

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card, Icon, Text, useLargeText} from '..';
+import {Card, Icon, Text, useLargeText} from '../base';
 import {colors, radii, spacing} from '../../theme';
 import {HorsePhoto} from '../horses/HorsePhoto';
 

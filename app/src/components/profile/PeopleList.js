@@ -1,4 +1,4 @@
-import {PagedList} from '..';
+import {PagedList} from '../base';
 import {PersonRow} from './PersonRow';
 
 const renderPerson = ({item}) => <PersonRow person={item} />;

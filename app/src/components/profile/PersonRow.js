@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
-import {Avatar, Divider, Text, Touchable, useLargeText} from '..';
+import {Avatar, Divider, Text, Touchable, useLargeText} from '../base';
 import {useSession} from '../../contexts/SessionContext';
 import {spacing} from '../../theme';
 import {FollowToggle} from './FollowToggle';

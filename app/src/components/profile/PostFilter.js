@@ -2,7 +2,7 @@ import {isPastHorse} from '@equestrian/rules';
 import Search from 'lucide-react-native/icons/search';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow} from '..';
+import {Chip, ChipRow} from '../base';
 import {HorseChip} from '../horses/HorseChip';
 import {HorseFinderSheet} from '../horses/HorseFinderSheet';
 import {HORSES_IN_VIEW} from './HorseStrip';

@@ -3,7 +3,7 @@ import Link from 'lucide-react-native/icons/link';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Badge, Card, Icon, Photo, Skeleton, Text, Touchable} from '..';
+import {Badge, Card, Icon, Photo, Skeleton, Text, Touchable} from '../base';
 import {formatDate} from '../../i18n';
 import {radii, spacing, textStyles} from '../../theme';
 

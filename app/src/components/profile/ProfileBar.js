@@ -5,8 +5,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import {useTranslation} from 'react-i18next';
-import {IconButton, ScreenHeader, Text, useActionMenu} from '..';
-import {useReport} from '../../hooks/moderation/useReport';
+import {IconButton, ScreenHeader, Text, useActionMenu} from '../base';
+import {useReport} from '../moderation/useReport';
 import {useBlock} from '../../hooks/profile/useBlock';
 
 /** The fixed bar above a profile. It takes over the name once that has scrolled away. */

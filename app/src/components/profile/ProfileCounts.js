@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button, Skeleton, Text, Touchable} from '..';
+import {Button, Skeleton, Text, Touchable} from '../base';
 import {formatCount} from '../../i18n';
 import {radii, sizes, spacing} from '../../theme';
 import {FollowToggle} from './FollowToggle';

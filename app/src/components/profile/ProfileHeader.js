@@ -2,7 +2,7 @@ import {canTeach} from '@equestrian/rules';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Banner, OfflineBanner, SectionTitle} from '..';
+import {Banner, OfflineBanner, SectionTitle} from '../base';
 import {spacing} from '../../theme';
 import {TrainerClasses} from '../classes/TrainerClasses';
 import {PostFilter} from './PostFilter';

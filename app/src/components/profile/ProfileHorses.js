@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card, Icon, LoadingState, SectionTitle, Skeleton, Text} from '..';
+import {Card, Icon, LoadingState, SectionTitle, Skeleton, Text} from '../base';
 import {HorseIcon} from '../../assets/icons';
 import {useOpenHorse} from '../../hooks/profile/useOpenHorse';
 import {colors, radii, spacing} from '../../theme';

@@ -1,6 +1,6 @@
 import {countCharacters} from '@equestrian/rules';
 import {StyleSheet, View} from 'react-native';
-import {Avatar, ShortenedText, Skeleton, Text, useLargeText} from '..';
+import {Avatar, ShortenedText, Skeleton, Text, useLargeText} from '../base';
 import {radii, spacing} from '../../theme';
 import {personLine} from './personLine';
 

@@ -4,7 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Button} from '..';
+import {Button} from '../base';
 import {spacing} from '../../theme';
 
 const ICONS = {Classes: CalendarDays, Wallets: Wallet, Groups: Users};

@@ -2,7 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {EmptyState, Overline, PagedList} from '..';
+import {EmptyState, Overline, PagedList} from '../base';
 import {useOpenHorse} from '../../hooks/profile/useOpenHorse';
 import {useHorseSearch, usePeopleSearch} from '../../hooks/profile/useSearch';
 import {spacing} from '../../theme';

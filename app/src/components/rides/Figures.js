@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
-import {Figure} from '../index';
+import {Figure} from '../base/index';
 
 // Least widths: a longer figure takes more, and wraps only if it must.
 const COLUMN_WIDTHS = {2: '45%', 3: '24%'};

@@ -7,7 +7,7 @@ import {
   distanceFigure,
   timeFigure,
   averageSpeedFigure,
-} from '../../rides/format';
+} from '../../logic/rides/format';
 import {HorseChip} from '../horses/HorseChip';
 import {
   Banner,
@@ -18,7 +18,7 @@ import {
   haptics,
   Sheet,
   useToast,
-} from '../index';
+} from '../base/index';
 import {Figures} from './Figures';
 import {useConfirmDiscard} from './useConfirmDiscard';
 

@@ -8,9 +8,13 @@ import {useTranslation} from 'react-i18next';
 import {Linking, StyleSheet, View} from 'react-native';
 import {RiderIcon} from '../../assets/icons';
 import {useRecorder} from '../../hooks/rides/useRecorder';
-import {distanceFigure, speedFigure, timeFigure} from '../../rides/format';
+import {
+  distanceFigure,
+  speedFigure,
+  timeFigure,
+} from '../../logic/rides/format';
 import {spacing} from '../../theme';
-import {Badge, Button, EmptyState, Figure, haptics, Text} from '../index';
+import {Badge, Button, EmptyState, Figure, haptics, Text} from '../base/index';
 import {Figures} from './Figures';
 import {FinishRideSheet} from './FinishRideSheet';
 import {RideCard} from './RideCard';

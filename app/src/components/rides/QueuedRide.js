@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useOutbox} from '../../hooks/useOutbox';
 import {errorMessage} from '../../i18n';
 import {spacing} from '../../theme';
-import {Badge, Button, Card, Text} from '../index';
+import {Badge, Button, Card, Text} from '../base/index';
 import {RideSummary} from './RideSummary';
 import {useConfirmDiscard} from './useConfirmDiscard';
 

@@ -1,6 +1,6 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {colors, radii, spacing} from '../../theme';
-import {DarkPanel} from '../index';
+import {DarkPanel} from '../base/index';
 
 const MAP_SHARE_OF_SCREEN = 0.3;
 

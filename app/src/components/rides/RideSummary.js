@@ -7,9 +7,9 @@ import {
   averageSpeedFigure,
   distanceFigure,
   timeFigure,
-} from '../../rides/format';
+} from '../../logic/rides/format';
 import {colors, radii, spacing} from '../../theme';
-import {Icon, Text} from '../index';
+import {Icon, Text} from '../base/index';
 import {Figures} from './Figures';
 import {PlainTrace} from './PlainTrace';
 

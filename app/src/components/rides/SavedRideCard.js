@@ -8,8 +8,8 @@ import {
   averageSpeedFigure,
   distanceFigure,
   timeFigure,
-} from '../../rides/format';
-import {EmptyState, Text} from '../index';
+} from '../../logic/rides/format';
+import {EmptyState, Text} from '../base/index';
 import {Figures} from './Figures';
 import {RideCard} from './RideCard';
 import {RideMap} from './RideMap';

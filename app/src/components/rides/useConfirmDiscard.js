@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useConfirm} from '../index';
+import {useConfirm} from '../base/index';
 
 /** Asks before a ride that exists only on this phone is thrown away. */
 export function useConfirmDiscard() {

@@ -1,7 +1,12 @@
 import {changeOccurrence, shiftAfter} from '@equestrian/rules';
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {haptics, useActionMenu, useConfirm, useToast} from '../../components';
+import {
+  haptics,
+  useActionMenu,
+  useConfirm,
+  useToast,
+} from '../../components/base';
 import {formatDay} from '../../i18n';
 import {findEvent, offsetsOf} from './agenda';
 import {useEventWrites} from './useEventWrites';

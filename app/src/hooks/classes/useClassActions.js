@@ -2,7 +2,7 @@ import {isRefundable} from '@equestrian/rules';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
-import {useConfirm, useToast} from '../../components';
+import {useConfirm, useToast} from '../../components/base';
 import {refreshClassesAndCredits} from '../credits/keys';
 import {authorFollowed} from '../feed/postCache';
 import {userKeys} from '../profile/keys';

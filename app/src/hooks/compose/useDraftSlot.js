@@ -6,7 +6,7 @@ import {
   draftName,
   draftOfPost,
   removeDraft,
-} from '../../compose/drafts';
+} from '../../logic/compose/drafts';
 import {useSession} from '../../contexts/SessionContext';
 
 /**

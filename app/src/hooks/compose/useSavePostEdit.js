@@ -1,7 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import {api} from '../../api';
-import {sendPost} from '../../compose/sendPost';
+import {sendPost} from '../../logic/compose/sendPost';
 import {useSession} from '../../contexts/SessionContext';
 import {postEdited} from '../feed/postCache';
 

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {v4 as uuid} from 'uuid';
 import {api} from '../../api';
-import {useConfirm, useToast} from '../../components';
-import {creditsText, priceText} from '../../components/credits/wording';
+import {useConfirm, useToast} from '../../components/base';
+import {creditsText, priceText} from '../../logic/credits/wording';
 import {creditKeys, refreshClassesAndCredits} from './keys';
 
 const POLL_MS = 4000;

@@ -6,7 +6,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import {useEffect, useMemo, useRef} from 'react';
-import {useOnline} from '../useOnline';
+import {useOnline} from '../../api/useOnline';
 import {postKeys} from './keys';
 import {rewrite} from './postCache';
 import {readOlderPosts, refreshFeed} from './readFeed';

@@ -1,6 +1,6 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
-import {haptics, useToast} from '../../components';
+import {haptics, useToast} from '../../components/base';
 import {useOptimisticToggle} from '../useOptimisticToggle';
 import {changePost, postRemoved} from './postCache';
 

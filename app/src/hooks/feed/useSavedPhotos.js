@@ -1,7 +1,7 @@
 import FastImage from '@d11/react-native-fast-image';
 import {useEffect, useRef} from 'react';
-import {photoSource} from '../../components/Photo';
-import {useOnline} from '../useOnline';
+import {photoSource} from '../../components/base/Photo';
+import {useOnline} from '../../api/useOnline';
 import {SAVED_POSTS} from './timeline';
 
 const sourcesOf = ({author, photos, horses}) => [

@@ -2,7 +2,7 @@ import {invitationSchema, newGroupSchema} from '@equestrian/rules';
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
-import {useConfirm, useToast} from '../../components';
+import {useConfirm, useToast} from '../../components/base';
 import {useSession} from '../../contexts/SessionContext';
 import {postKeys} from '../feed/keys';
 import {useApiForm} from '../useApiForm';

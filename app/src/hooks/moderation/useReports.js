@@ -1,7 +1,7 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
-import {useToast} from '../../components';
+import {useToast} from '../../components/base';
 import {usePagedQuery} from '../usePagedQuery';
 
 export const useReports = status =>

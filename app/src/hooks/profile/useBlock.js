@@ -2,9 +2,9 @@
 // so making or lifting one refreshes everything that is loaded.
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
+import {isGone} from '../../api/errors';
 import {api} from '../../api';
-import {useConfirm, useToast} from '../../components';
-import {isGone} from '../../components/ErrorState';
+import {useConfirm, useToast} from '../../components/base';
 import {authorBlocked} from '../feed/postCache';
 
 /** `start` asks, then blocks. */

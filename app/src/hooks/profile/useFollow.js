@@ -1,6 +1,6 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
-import {haptics, useToast} from '../../components';
+import {haptics, useToast} from '../../components/base';
 import {useSession} from '../../contexts/SessionContext';
 import {classKeys} from '../classes/keys';
 import {authorFollowed, authorUnfollowed} from '../feed/postCache';

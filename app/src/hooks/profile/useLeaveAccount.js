@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
-import {useConfirm, useToast} from '../../components';
+import {useConfirm, useToast} from '../../components/base';
 import {useSession} from '../../contexts/SessionContext';
 import {useUnspentCredits} from '../credits/useUnspentCredits';
 

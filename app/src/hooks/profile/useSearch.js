@@ -1,5 +1,5 @@
 import {horseKeys} from '../horses/horseCache';
-import {useOnline} from '../useOnline';
+import {useOnline} from '../../api/useOnline';
 import {usePagedQuery} from '../usePagedQuery';
 import {peopleKeys} from './keys';
 

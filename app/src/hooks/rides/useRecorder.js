@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {useStore} from 'zustand';
 import {sessionStore} from '../../api/session';
 import {useSession} from '../../contexts/SessionContext';
-import {createRecorder} from '../../rides/createRecorder';
-import * as location from '../../rides/location';
+import {createRecorder} from '../../logic/rides/createRecorder';
+import * as location from '../../logic/rides/location';
 
 // Held outside React: Android can destroy every screen in the middle of a ride.
 let recorder = null;

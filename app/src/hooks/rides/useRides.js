@@ -7,7 +7,7 @@ import {
   removeFromRideLists,
   rideKey,
   rideListKey,
-} from '../../rides/rideCache';
+} from '../../logic/rides/rideCache';
 import {usePagedQuery} from '../usePagedQuery';
 
 const firstPage = ({pages, pageParams}) => ({

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, PagedList, Screen} from '../../components';
+import {EmptyState, PagedList, Screen} from '../../components/base';
 import {AdviserWelcome} from '../../components/advisers/AdviserWelcome';
 import {ThreadRow} from '../../components/advisers/ThreadRow';
 import {useThreads} from '../../hooks/advisers/useThreads';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {QueryState, Screen, ScreenHeader} from '../../components';
+import {QueryState, Screen, ScreenHeader} from '../../components/base';
 import {ChatComposer} from '../../components/advisers/ChatComposer';
 import {ChatStart} from '../../components/advisers/ChatStart';
 import {Conversation} from '../../components/advisers/Conversation';

@@ -6,7 +6,7 @@ import {
   FormScreen,
   SubmitButton,
   Text,
-} from '../../components';
+} from '../../components/base';
 import {AccountTypeField} from '../../components/auth/AccountTypeField';
 import {Terms} from '../../components/auth/Terms';
 import {NameFields} from '../../components/profile/NameFields';

@@ -2,7 +2,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {HorseIcon} from '../../assets/icons';
-import {Banner, Button, Icon, Screen, ScrollArea, Text} from '../../components';
+import {
+  Banner,
+  Button,
+  Icon,
+  Screen,
+  ScrollArea,
+  Text,
+} from '../../components/base';
 import {DemoAccountsSheet} from '../../components/auth/DemoAccountsSheet';
 import {useSignIn} from '../../hooks/auth/useSignIn';
 import {errorMessage} from '../../i18n';

@@ -1,6 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, EditorScreen, useLeaveGuard, useToast} from '../../components';
+import {
+  Banner,
+  EditorScreen,
+  useLeaveGuard,
+  useToast,
+} from '../../components/base';
 import {AllHorsesChoice} from '../../components/calendar/AllHorsesChoice';
 import {EventFields} from '../../components/calendar/EventFields';
 import {useCalendar} from '../../hooks/calendar/useCalendar';

@@ -1,4 +1,4 @@
-import {QueryState, Screen, ScreenHeader} from '../../components';
+import {QueryState, Screen, ScreenHeader} from '../../components/base';
 import {HorseSwitcher} from '../../components/calendar/HorseSwitcher';
 import {HorseTabs} from '../../components/calendar/HorseTabs';
 import {useHorse} from '../../hooks/horses/useHorses';

@@ -10,7 +10,7 @@ import {
   PagedList,
   Screen,
   ScreenHeader,
-} from '../../components';
+} from '../../components/base';
 import {
   AgendaItem,
   agendaListProps,

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {EditorScreen, FormField, useLeaveGuard} from '../../components';
+import {EditorScreen, FormField, useLeaveGuard} from '../../components/base';
 import {NumberChoice} from '../../components/calendar/NumberChoice';
 import {DurationField, StartField} from '../../components/calendar/TimeFields';
 import {useClassForm} from '../../hooks/classes/useClassForm';

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
+import {isGone} from '../../api/errors';
 import {
   QueryState,
   Screen,
   ScreenHeader,
   ScrollArea,
   usePullToRefresh,
-} from '../../components';
-import {isGone} from '../../components/ErrorState';
+} from '../../components/base';
 import {ClassAction} from '../../components/classes/ClassAction';
 import {ClassSummary} from '../../components/classes/ClassSummary';
 import {Registrants} from '../../components/classes/Registrants';

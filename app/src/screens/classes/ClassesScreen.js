@@ -11,7 +11,7 @@ import {
   Screen,
   ScreenHeader,
   TextTabs,
-} from '../../components';
+} from '../../components/base';
 import {ClassRow} from '../../components/classes/ClassRow';
 import {useSession} from '../../contexts/SessionContext';
 import {useClasses} from '../../hooks/classes/useClasses';

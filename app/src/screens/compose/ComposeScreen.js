@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {FormScreen, ModalHeader, QueryState} from '../../components';
+import {FormScreen, ModalHeader, QueryState} from '../../components/base';
 import {ComposeForm} from '../../components/compose/ComposeForm';
 import {useDraftSlot} from '../../hooks/compose/useDraftSlot';
 

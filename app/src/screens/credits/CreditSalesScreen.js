@@ -9,12 +9,12 @@ import {
   ScreenHeader,
   SectionTitle,
   Text,
-} from '../../components';
+} from '../../components/base';
 import {LedgerRow} from '../../components/credits/LedgerRow';
 import {PackTiles} from '../../components/credits/PackTiles';
 import {SaleSheet} from '../../components/credits/SaleSheet';
-import {nameOf, paymentText} from '../../components/credits/wording';
-import {showDialog} from '../../components/overlays/store';
+import {nameOf, paymentText} from '../../logic/credits/wording';
+import {showDialog} from '../../components/base/overlays/store';
 import {useOwnPacks, useSales} from '../../hooks/credits/useSelling';
 import {spacing} from '../../theme';
 

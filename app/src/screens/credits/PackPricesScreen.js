@@ -1,7 +1,7 @@
 import {PACK_SIZES} from '@equestrian/rules';
 import {useTranslation} from 'react-i18next';
-import {EditorScreen, FormField, useLeaveGuard} from '../../components';
-import {creditsText} from '../../components/credits/wording';
+import {EditorScreen, FormField, useLeaveGuard} from '../../components/base';
+import {creditsText} from '../../logic/credits/wording';
 import {useOwnPacks, usePricesForm} from '../../hooks/credits/useSelling';
 
 /** Opened once the present prices have loaded. */

@@ -11,11 +11,11 @@ import {
   Screen,
   ScreenHeader,
   SectionTitle,
-} from '../../components';
+} from '../../components/base';
 import {BalanceBanner} from '../../components/credits/BalanceBanner';
 import {LedgerRow} from '../../components/credits/LedgerRow';
 import {PackShop} from '../../components/credits/PackShop';
-import {creditsText, paymentText} from '../../components/credits/wording';
+import {creditsText, paymentText} from '../../logic/credits/wording';
 import {useWallet} from '../../hooks/credits/useWallets';
 import {spacing} from '../../theme';
 

@@ -10,7 +10,7 @@ import {
   PagedList,
   Screen,
   ScreenHeader,
-} from '../../components';
+} from '../../components/base';
 import {BalanceBanner} from '../../components/credits/BalanceBanner';
 import {useSession} from '../../contexts/SessionContext';
 import {useWallets} from '../../hooks/credits/useWallets';

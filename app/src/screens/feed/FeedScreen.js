@@ -6,7 +6,7 @@ import {
   IconButton,
   Screen,
   ScreenHeader,
-} from '../../components';
+} from '../../components/base';
 import {FeedList} from '../../components/feed/FeedList';
 import {NewPostsPill} from '../../components/feed/NewPostsPill';
 import {useFeed} from '../../hooks/feed/useFeed';

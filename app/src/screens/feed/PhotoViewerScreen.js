@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {Screen} from '../../components';
+import {Screen} from '../../components/base';
 import {PhotoViewer} from '../../components/feed/PhotoViewer';
 import {usePost} from '../../hooks/feed/usePosts';
 

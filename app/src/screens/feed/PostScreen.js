@@ -1,6 +1,7 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {isGone} from '../../api/errors';
 import {
   EmptyState,
   PagedList,
@@ -8,8 +9,7 @@ import {
   Screen,
   ScreenHeader,
   SectionTitle,
-} from '../../components';
-import {isGone} from '../../components/ErrorState';
+} from '../../components/base';
 import {CommentBar} from '../../components/feed/CommentBar';
 import {CommentRow} from '../../components/feed/CommentRow';
 import {PostCard} from '../../components/feed/PostCard';

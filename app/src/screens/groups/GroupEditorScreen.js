@@ -1,6 +1,6 @@
 import {TEXT_LIMITS} from '@equestrian/rules';
 import {useTranslation} from 'react-i18next';
-import {EditorScreen, FormField, useLeaveGuard} from '../../components';
+import {EditorScreen, FormField, useLeaveGuard} from '../../components/base';
 import {useGroupForm} from '../../hooks/groups/useGroups';
 
 export const GroupEditorScreen = ({navigation}) => {

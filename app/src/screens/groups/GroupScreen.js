@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {isGone} from '../../api/errors';
 import {
   Button,
   OfflineBanner,
@@ -9,8 +10,7 @@ import {
   ScreenHeader,
   Text,
   TextTabs,
-} from '../../components';
-import {isGone} from '../../components/ErrorState';
+} from '../../components/base';
 import {GroupMembers} from '../../components/groups/GroupMembers';
 import {GroupNews} from '../../components/groups/GroupNews';
 import {groupLine} from '../../components/groups/groupLine';

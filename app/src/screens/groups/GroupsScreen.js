@@ -11,7 +11,7 @@ import {
   PagedList,
   Screen,
   ScreenHeader,
-} from '../../components';
+} from '../../components/base';
 import {groupLine} from '../../components/groups/groupLine';
 import {useSession} from '../../contexts/SessionContext';
 import {useGroups} from '../../hooks/groups/useGroups';

@@ -7,7 +7,7 @@ import {
   PagedList,
   Screen,
   ScreenHeader,
-} from '../../components';
+} from '../../components/base';
 import {CardRow} from '../../components/horses/CardRow';
 import {joinFacts, relationWord} from '../../components/horses/horseFacts';
 import {HorseRow} from '../../components/horses/HorseRow';

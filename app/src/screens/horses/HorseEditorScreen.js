@@ -12,7 +12,7 @@ import {
   ScrollArea,
   useLeaveGuard,
   useToast,
-} from '../../components';
+} from '../../components/base';
 import {DeleteHorseButton} from '../../components/horses/DeleteHorseButton';
 import {HorseFields} from '../../components/horses/HorseFields';
 import {useHorseForm} from '../../hooks/horses/useHorseForm';

@@ -2,6 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {isGone} from '../../api/errors';
 import {
   EmptyState,
   OfflineBanner,
@@ -11,8 +12,7 @@ import {
   ScrollArea,
   SectionTitle,
   ShortenedText,
-} from '../../components';
-import {isGone} from '../../components/ErrorState';
+} from '../../components/base';
 import {PostList} from '../../components/feed/PostList';
 import {FamilyStrip} from '../../components/horses/FamilyStrip';
 import {HorseHero} from '../../components/horses/HorseHero';

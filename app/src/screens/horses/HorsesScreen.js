@@ -14,7 +14,7 @@ import {
   ScreenHeader,
   SectionTitle,
   Skeleton,
-} from '../../components';
+} from '../../components/base';
 import {CardRow} from '../../components/horses/CardRow';
 import {HorseCard} from '../../components/horses/HorseCard';
 import {HorseFilters} from '../../components/horses/HorseFilters';

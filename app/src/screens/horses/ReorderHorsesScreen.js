@@ -9,7 +9,7 @@ import {
   Screen,
   Text,
   useLeaveGuard,
-} from '../../components';
+} from '../../components/base';
 import {ReorderList} from '../../components/horses/ReorderList';
 import {inOrder} from '../../hooks/horses/horseCache';
 import {useReorderHorses} from '../../hooks/horses/useHorseChanges';

@@ -9,7 +9,7 @@ import {
   Screen,
   ScreenHeader,
   Segments,
-} from '../../components';
+} from '../../components/base';
 import {ReportCard} from '../../components/moderation/ReportCard';
 import {useReports} from '../../hooks/moderation/useReports';
 import {spacing} from '../../theme';

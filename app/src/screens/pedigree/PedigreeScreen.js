@@ -10,7 +10,7 @@ import {
   useConfirm,
   usePullToRefresh,
   useToast,
-} from '../../components';
+} from '../../components/base';
 import {AncestorSheet} from '../../components/pedigree/AncestorSheet';
 import {EntryCard} from '../../components/pedigree/EntryCard';
 import {PedigreePanel} from '../../components/pedigree/PedigreePanel';

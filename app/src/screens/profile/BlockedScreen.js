@@ -1,6 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState, Screen, ScreenHeader} from '../../components';
+import {Button, EmptyState, Screen, ScreenHeader} from '../../components/base';
 import {PeopleList} from '../../components/profile/PeopleList';
 import {PersonRow} from '../../components/profile/PersonRow';
 import {useUnblock} from '../../hooks/profile/useBlock';

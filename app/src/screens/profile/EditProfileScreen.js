@@ -1,6 +1,6 @@
 import {TEXT_LIMITS} from '@equestrian/rules';
 import {useTranslation} from 'react-i18next';
-import {EditorScreen, FormField, useLeaveGuard} from '../../components';
+import {EditorScreen, FormField, useLeaveGuard} from '../../components/base';
 import {AccountTypeField} from '../../components/auth/AccountTypeField';
 import {AvatarField} from '../../components/profile/AvatarField';
 import {NameFields} from '../../components/profile/NameFields';

@@ -1,7 +1,12 @@
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {EmptyState, Screen, ScreenHeader, Segments} from '../../components';
+import {
+  EmptyState,
+  Screen,
+  ScreenHeader,
+  Segments,
+} from '../../components/base';
 import {PeopleList} from '../../components/profile/PeopleList';
 import {useSession} from '../../contexts/SessionContext';
 import {useFollowList} from '../../hooks/profile/usePeople';

@@ -1,7 +1,7 @@
 import {isPastHorse} from '@equestrian/rules';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {QueryState, Screen, ScreenHeader} from '../../components';
+import {QueryState, Screen, ScreenHeader} from '../../components/base';
 import {HorseFinder} from '../../components/horses/HorseFinder';
 import {useUserHorses} from '../../hooks/horses/useHorses';
 import {useOpenHorse} from '../../hooks/profile/useOpenHorse';

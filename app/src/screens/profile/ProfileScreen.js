@@ -1,7 +1,7 @@
 import {useNavigationState} from '@react-navigation/native';
 import {useRef, useState} from 'react';
-import {PagedList, QueryState, Screen} from '../../components';
-import {isGone} from '../../components/ErrorState';
+import {isGone} from '../../api/errors';
+import {PagedList, QueryState, Screen} from '../../components/base';
 import {NoPosts} from '../../components/profile/NoPosts';
 import {
   GRID_COLUMNS,

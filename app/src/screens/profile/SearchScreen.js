@@ -9,7 +9,7 @@ import {
   ScreenHeader,
   SearchField,
   Segments,
-} from '../../components';
+} from '../../components/base';
 import {
   HorseResults,
   PeopleResults,

@@ -14,7 +14,7 @@ import {
   ScreenHeader,
   ScrollArea,
   Spinner,
-} from '../../components';
+} from '../../components/base';
 import {personLine} from '../../components/profile/personLine';
 import {useSession} from '../../contexts/SessionContext';
 import {

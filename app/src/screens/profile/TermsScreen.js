@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Screen, ScreenHeader, ScrollArea} from '../../components';
+import {Screen, ScreenHeader, ScrollArea} from '../../components/base';
 import {Terms} from '../../components/auth/Terms';
 
 export const TermsScreen = () => {

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Screen, ScreenHeader, SectionTitle} from '../../components';
+import {Screen, ScreenHeader, SectionTitle} from '../../components/base';
 import {LiveRideCard} from '../../components/rides/LiveRideCard';
 import {RideList} from '../../components/rides/RideList';
 

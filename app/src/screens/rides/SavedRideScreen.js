@@ -8,7 +8,7 @@ import {
   Text,
   useConfirm,
   useToast,
-} from '../../components';
+} from '../../components/base';
 import {SavedRideCard} from '../../components/rides/SavedRideCard';
 import {useDeleteRide, useRide} from '../../hooks/rides/useRides';
 

@@ -1,0 +1,34 @@
+import {StyleSheet, View} from 'react-native';
+import {colors, radii} from '../../theme';
+import {Initial} from './Initial';
+import {Photo} from './Photo';
+
+/** A person's picture, or their initial on blue. `uri` previews a local one. */
+export const Avatar = ({person, uri, size = 40, style}) => (
+  <View aria-hidden style={[styles.circle, {width: size, height: size}, style]}>
+    {person?.avatarUrl || uri ? (
+      <Photo
+        photo={{url: person?.avatarUrl}}
+        uri={uri}
+        name={person?.displayName}
+        style={StyleSheet.absoluteFill}
+      />
+    ) : (
+      <Initial
+        name={person?.displayName ?? ''}
+        boxSize={size}
+        color={colors.onDark}
+      />
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.brand,
+  },
+});

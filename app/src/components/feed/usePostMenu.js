@@ -1,0 +1,69 @@
+import {useNavigation} from '@react-navigation/native';
+import {useQueryClient} from '@tanstack/react-query';
+import Flag from 'lucide-react-native/icons/flag';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import {useTranslation} from 'react-i18next';
+import {useActionMenu, useConfirm, useToast} from '../base';
+import {useSession} from '../../contexts/SessionContext';
+import {useReport} from '../moderation/useReport';
+import {deleteRecord} from '../../hooks/feed/deleteRecord';
+import {postRemoved} from '../../hooks/feed/postCache';
+
+/** Returns the function that offers Edit and Delete on your own post, and Report on another's. */
+export function usePostMenu({id, authorId}, onDeleted) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const isOwn = useSession().user.id === authorId;
+  const showMenu = useActionMenu();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const report = useReport();
+
+  const remove = async () => {
+    const confirmed = await confirm({
+      title: t('feed.post.deleteTitle'),
+      message: t('feed.post.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (!confirmed) {
+      return;
+    }
+    try {
+      await deleteRecord(`/posts/${id}`);
+    } catch (error) {
+      toast.error(error);
+      return;
+    }
+    postRemoved(queryClient, id);
+    toast.show(t('feed.post.deleted'));
+    onDeleted?.();
+  };
+
+  return () =>
+    showMenu({
+      actions: isOwn
+        ? [
+            {
+              label: t('feed.post.edit'),
+              icon: Pencil,
+              onPress: () => navigation.push('Compose', {postId: id}),
+            },
+            {
+              label: t('feed.post.delete'),
+              icon: Trash,
+              destructive: true,
+              onPress: remove,
+            },
+          ]
+        : [
+            {
+              label: t('feed.post.report'),
+              icon: Flag,
+              onPress: () => report({postId: id}),
+            },
+          ],
+    });
+}

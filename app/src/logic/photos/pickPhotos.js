@@ -1,0 +1,63 @@
+import {IMAGE_TOO_LARGE, MAX_IMAGE_BYTES} from '@equestrian/rules';
+import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {i18n} from '../../i18n';
+
+// 'compatible' makes iOS hand over JPEG in place of HEIC; Android always does.
+const ANY_IMAGE = {mediaType: 'photo', assetRepresentationMode: 'compatible'};
+const PHOTO = {...ANY_IMAGE, maxWidth: 2048, maxHeight: 2048, quality: 0.8};
+// A vet needs every pixel.
+const XRAY = {...ANY_IMAGE, quality: 1};
+
+/** `message` is fit to show. `denied` means that Settings can put it right. */
+class PickError extends Error {
+  constructor(message, {denied = false} = {}) {
+    super(message);
+    this.name = 'PickError';
+    this.denied = denied;
+  }
+}
+
+function explain(errorCode, source) {
+  if (errorCode === 'permission') {
+    return new PickError(i18n.t(`photos.denied.${source}`), {denied: true});
+  }
+  return new PickError(
+    i18n.t(
+      errorCode === 'camera_unavailable' ? 'photos.noCamera' : 'photos.failed',
+    ),
+  );
+}
+
+/**
+ * Opens the 'library' or the 'camera'. Resolves to at most `limit` files
+ * `{uri, name, type, width, height}` ready for `uploadImage`, or to none if the
+ * user backs out. `purpose: 'xray'` leaves them unresized. Throws `PickError`.
+ */
+export async function pickPhotos({
+  source = 'library',
+  limit = 1,
+  purpose,
+} = {}) {
+  const launch = source === 'camera' ? launchCamera : launchImageLibrary;
+  const {assets = [], errorCode} = await launch({
+    ...(purpose === 'xray' ? XRAY : PHOTO),
+    selectionLimit: limit,
+  });
+  if (errorCode) {
+    throw explain(errorCode, source);
+  }
+  // Before Android 13 the picker ignores the limit.
+  const picked = assets.slice(0, limit);
+  if (picked.some(asset => asset.fileSize > MAX_IMAGE_BYTES)) {
+    throw new PickError(IMAGE_TOO_LARGE);
+  }
+  // The picker misnames types (image/jpg, and image/heic after converting).
+  return picked.map(({uri, type, width, height}) => ({
+    uri,
+    width,
+    height,
+    ...(type === 'image/png'
+      ? {type, name: 'photo.png'}
+      : {type: 'image/jpeg', name: 'photo.jpg'}),
+  }));
+}

@@ -10,7 +10,7 @@ import {
 } from '../../rules.js';
 import {listOccurrences} from '../calendar/reading.js';
 import {offsetAt} from '../calendar/zones.js';
-import {requireVisibleHorse} from '../horses/read.js';
+import {loadHorse} from '../horses/read.js';
 import {loadPedigree} from '../pedigree/pedigrees.js';
 import {planTime, workLimitOf} from './plans.js';
 import {rankStallions} from './stallions.js';
@@ -125,7 +125,7 @@ async function lineageBrief(db, {adviser, userId, pedigreeId}, horse) {
 /** The brief of `adapters/advisers`, with the full cards of any `stallions`. */
 export async function briefFor(db, question) {
   const {adviser, userId, horseId, pedigreeId, clock} = question;
-  const horse = horseId && (await requireVisibleHorse(db, userId, horseId));
+  const horse = horseId && (await loadHorse(db, userId, horseId));
   const load = ['coach', 'vet'].includes(adviser) ? careBrief : lineageBrief;
   const about = horse || pedigreeId ? await load(db, question, horse) : {};
   return {

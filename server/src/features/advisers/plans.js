@@ -3,7 +3,8 @@ import {sql} from '../../db/sql.js';
 import {conflict} from '../../errors.js';
 import {horseAge, fitPlan, isWithin, workLimit} from '../../rules.js';
 import {addCoachEvents} from '../calendar/events.js';
-import {requireOwnHorse} from '../horses/read.js';
+import {loadHorse} from '../horses/read.js';
+import {requireOwnHorse} from '../visibility/horses.js';
 import {loadMessage, lockMessage} from './messages.js';
 
 const SESSION_HOUR = 10;
@@ -35,7 +36,8 @@ export async function savePlan(db, userId, id) {
     throw conflict('This message holds no plan.');
   }
   if (!saved) {
-    const limit = workLimitOf(await requireOwnHorse(db, userId, horseId));
+    await requireOwnHorse(db, userId, horseId, {hold: 'use'});
+    const limit = workLimitOf(await loadHorse(db, userId, horseId));
     const ahead = advice.proposedEvents.filter(
       ({startAt}) => new Date(startAt) > Date.now(),
     );

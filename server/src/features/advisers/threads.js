@@ -1,8 +1,8 @@
 import {columnsAndValues, empty, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 import {PAGE_ROWS, toPage} from '../../http/paging.js';
-import {requireOwnHorse, requireVisibleHorse} from '../horses/read.js';
 import {requireVisibleEntry} from '../pedigree/pedigrees.js';
+import {requireOwnHorse, requireVisibleHorse} from '../visibility/horses.js';
 import {canSeeEntry, canSeeHorse} from '../visibility/policy.js';
 import {listMessages} from './messages.js';
 
@@ -46,7 +46,7 @@ export async function createThread(db, userId, {adviser, horseId, pedigreeId}) {
   if (horseId) {
     const requireHorse =
       adviser === 'pedigree' ? requireVisibleHorse : requireOwnHorse;
-    await requireHorse(db, userId, horseId);
+    await requireHorse(db, userId, horseId, {hold: 'use'});
   } else if (pedigreeId) {
     await requireVisibleEntry(db, userId, pedigreeId);
   }

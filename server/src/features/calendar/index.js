@@ -6,7 +6,7 @@ import {
   occurrenceChangesSchema,
   shiftSchema,
 } from '../../rules.js';
-import {requireOwnHorse} from '../horses/read.js';
+import {requireKeptHorse} from '../visibility/horses.js';
 import {
   addEvent,
   deleteEvent,
@@ -34,7 +34,7 @@ const routes = [
     query: rangeQuery,
     response: listOf(occurrenceSchema),
     async handle({db, viewer, params, query}) {
-      await requireOwnHorse(db, viewer.id, params.id);
+      await requireKeptHorse(db, viewer.id, params.id);
       return {items: await listOccurrences(db, params.id, query)};
     },
   },
@@ -46,7 +46,7 @@ const routes = [
     body: newEventSchema,
     response: occurrenceSchema,
     async handle({db, viewer, params, body}) {
-      await requireOwnHorse(db, viewer.id, params.id);
+      await requireKeptHorse(db, viewer.id, params.id);
       return addEvent(db, viewer.id, params.id, body);
     },
   },

@@ -2,6 +2,7 @@ import {isoTime, sql} from '../../db/sql.js';
 import {invalid} from '../../errors.js';
 import {JsonText, jsonObject} from '../../http/JsonText.js';
 import {CALENDAR_LIMITS, inTimeOrder, occurrencesBetween} from '../../rules.js';
+import {keepsHorse} from '../visibility/horses.js';
 import {eventsJson, loadEvents} from './store.js';
 import {offsetAt, zonesFrom} from './zones.js';
 
@@ -35,7 +36,7 @@ export async function listCalendars(db, ownerId, horseIds) {
         select time_zone, extract(year from min(start_at) at time zone 'UTC') as year from horse_events
         where horse_id = c.horse_id and repeat_weeks is not null group by time_zone) zones) as first_years
     from calendars c join horses h on h.id = c.horse_id
-    where h.owner_id = ${ownerId} and c.horse_id = any(${horseIds}::bigint[])
+    where ${keepsHorse(ownerId, 'h')} and c.horse_id = any(${horseIds}::bigint[])
     order by c.horse_id`);
   const items = [];
   for (const {events, firstYears, ...calendar} of calendars) {
@@ -61,7 +62,7 @@ export async function listCare(db, ownerId) {
         where e.horse_id = c.horse_id and e.due_at is not null and c.stopped_at is null
         order by e.due_at, e.id limit 1) as due
       from horses h join calendars c on c.horse_id = h.id
-      where h.owner_id = ${ownerId}
+      where ${keepsHorse(ownerId, 'h')}
       order by c.horse_id) item`);
   return jsonObject({items: new JsonText(items)});
 }

@@ -1,6 +1,7 @@
 import {isoTime, sql} from '../../db/sql.js';
 import {conflict} from '../../errors.js';
 import {CALENDAR_LIMITS, dueOccurrence, eventSpan} from '../../rules.js';
+import {keepsHorse} from '../visibility/horses.js';
 import {offsetAt} from './zones.js';
 
 const OTHER_HORSES = sql`
@@ -35,8 +36,8 @@ export const lockCalendars = (db, ownerId, horseIds) =>
     update calendars set revision = revision + 1
     where horse_id in (
       select horse_id from calendars join horses h on h.id = horse_id
-      where h.owner_id = ${ownerId} and horse_id = any(${horseIds}::bigint[])
-      order by horse_id for no key update of calendars)
+      where ${keepsHorse(ownerId, 'h')} and horse_id = any(${horseIds}::bigint[])
+      order by horse_id for key share of h for no key update of calendars)
     returning horse_id, stopped_at`);
 
 async function checkRoom(db, events) {

@@ -3,7 +3,7 @@ import {sql} from '../../db/sql.js';
 import {PAGE_ROWS, cursorOf, toPage} from '../../http/paging.js';
 import {RELATIONS, idSchema} from '../../rules.js';
 import {canSeeHorse} from '../visibility/policy.js';
-import {loadHorses, requireVisibleHorse} from './read.js';
+import {loadHorse, loadHorses} from './read.js';
 
 export const familyQuery = z.object({
   cursor: cursorOf(z.int().min(0).max(RELATIONS.length), idSchema),
@@ -37,7 +37,7 @@ export async function listRelatives(
   horseId,
   {cursor = [0, '0']},
 ) {
-  const horse = await requireVisibleHorse(db, viewerId, horseId);
+  const horse = await loadHorse(db, viewerId, horseId);
   const rows = await db.all(sql`
     select * from (select *, count(*) over ()::int as total from (${relativesOf(viewerId, horse)}) relatives) counted
     where (rank, id) > (${cursor[0]}::int, ${cursor[1]}::bigint)

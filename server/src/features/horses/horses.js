@@ -4,8 +4,9 @@ import {MAX_HORSES, foldForSearch} from '../../rules.js';
 import {attachPicture, mediaUrl} from '../media/photos.js';
 import {lockRecordsOf, releaseEntry} from '../pedigree/entries.js';
 import {lockParentage} from '../pedigree/links.js';
+import {ownsHorse, requireOwnHorse} from '../visibility/horses.js';
 import {applyToEntry, chooseEntry} from './entry.js';
-import {requireOwnHorse} from './read.js';
+import {loadHorse} from './read.js';
 
 const CENTRE = 0.5;
 
@@ -44,12 +45,17 @@ export async function createHorse(db, ownerId, fields) {
   const {id} = await db.one(
     sql`insert into horses ${columnsAndValues({...(await columnsFor(db, ownerId, fields)), ownerId, position, pedigreeId})} returning id`,
   );
-  return requireOwnHorse(db, ownerId, id);
+  return loadHorse(db, ownerId, id);
+}
+
+async function holdOwnHorse(db, ownerId, id) {
+  await lockRecordsOf(db, ownerId);
+  await requireOwnHorse(db, ownerId, id, {hold: 'change'});
+  return loadHorse(db, ownerId, id);
 }
 
 export async function updateHorse(db, ownerId, id, changes) {
-  await lockRecordsOf(db, ownerId);
-  const before = await requireOwnHorse(db, ownerId, id);
+  const before = await holdOwnHorse(db, ownerId, id);
   const pedigreeId = await applyToEntry(db, before, changes);
   await updateRow(db, 'horses', id, {
     ...(await columnsFor(db, ownerId, changes, before)),
@@ -58,7 +64,7 @@ export async function updateHorse(db, ownerId, id, changes) {
   if (pedigreeId !== before.pedigreeId) {
     await releaseEntry(db, before.pedigreeId);
   }
-  return requireOwnHorse(db, ownerId, id);
+  return loadHorse(db, ownerId, id);
 }
 
 /** Carries an edit of a horse's own entry over to the horse, if the entry has one. */
@@ -82,8 +88,7 @@ export async function followEntry(db, entryId, {name, sex, breed, birthYear}) {
 
 /** Its events, tags and threads go by their own foreign keys. */
 export async function deleteHorse(db, ownerId, id) {
-  await lockRecordsOf(db, ownerId);
-  const {pedigreeId} = await requireOwnHorse(db, ownerId, id);
+  const {pedigreeId} = await holdOwnHorse(db, ownerId, id);
   await lockParentage(db);
   await db.run(sql`delete from horses where id = ${id}`);
   await releaseEntry(db, pedigreeId);
@@ -93,7 +98,7 @@ export async function deleteHorse(db, ownerId, id) {
 export async function reorderHorses(db, ownerId, horseIds) {
   await lockRecordsOf(db, ownerId);
   const horses = await db.all(
-    sql`select id from horses where owner_id = ${ownerId} order by position, id`,
+    sql`select id from horses h where ${ownsHorse(ownerId, 'h')} order by position, id`,
   );
   const order = [...new Set([...horseIds, ...horses.map(({id}) => id)])];
   if (order.length > horses.length) {

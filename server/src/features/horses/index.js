@@ -12,11 +12,9 @@ import {
   updateHorse,
 } from './horses.js';
 import {familyQuery, listRelatives} from './family.js';
-import {listHorsesOf, requireVisibleHorse} from './read.js';
+import {listHorsesOf, loadHorse} from './read.js';
 import {familySchema, horseSchema, ownedHorsesSchema} from './schemas.js';
 import {horseSearchQuery, searchHorses} from './search.js';
-
-export {requireOwnHorse, requireVisibleHorse} from './read.js';
 
 const routes = [
   {
@@ -48,8 +46,7 @@ const routes = [
     path: '/horses/:id',
     summary: 'A horse',
     response: horseSchema,
-    handle: ({db, viewer, params}) =>
-      requireVisibleHorse(db, viewer.id, params.id),
+    handle: ({db, viewer, params}) => loadHorse(db, viewer.id, params.id),
   },
   {
     method: 'PATCH',

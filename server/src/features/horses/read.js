@@ -1,14 +1,15 @@
 // Every Horse that leaves the server is made here, so its private fields are
 // withheld in one place.
 import {lookUp, sql} from '../../db/sql.js';
-import {forbidden, found} from '../../errors.js';
+import {found} from '../../errors.js';
 import {findVisiblePerson, personColumns} from '../accounts/person.js';
 import {mediaUrl} from '../media/photos.js';
+import {horseRights} from '../visibility/horses.js';
 import {canSeeHorse} from '../visibility/policy.js';
 
 const entryOf = (id, name, generated) => id && {id, name, generated};
 
-function toHorse(row, viewerId) {
+function toHorse(row) {
   const photoUrl = mediaUrl(row.photoKey);
   return {
     id: row.id,
@@ -38,7 +39,9 @@ function toHorse(row, viewerId) {
     damId: row.damId,
     sire: entryOf(row.sireId, row.sireName, row.sireGenerated),
     dam: entryOf(row.damId, row.damName, row.damGenerated),
-    ...(row.ownerId === viewerId && {
+    canEdit: row.canEdit,
+    canKeep: row.canKeep,
+    ...(row.canEdit && {
       conditionScore: row.conditionScore,
       passportNumber: row.passportNumber,
       microchipNumber: row.microchipNumber,
@@ -59,14 +62,14 @@ async function selectHorses(db, viewerId, condition, order) {
       h.photo_key, h.photo_focus_x, h.photo_focus_y, m.width, m.height, m.colour as photo_colour,
       h.pedigree_id, case when e.source = 'base' then e.name end as base_name, e.generated,
       e.sire_id, sire.name as sire_name, sire.generated as sire_generated,
-      e.dam_id, dam.name as dam_name, dam.generated as dam_generated
+      e.dam_id, dam.name as dam_name, dam.generated as dam_generated, ${horseRights(viewerId, 'h')}
     from (select * from horses h where ${condition} and ${canSeeHorse(viewerId, 'h')} order by ${order}) h
     cross join ${entry('h.pedigree_id')} e
     left join ${entry('e.sire_id')} sire on true
     left join ${entry('e.dam_id')} dam on true
     left join ${lookUp('media', 'key = h.photo_key')} m on true
     order by ${order}`);
-  return rows.map(row => toHorse(row, viewerId));
+  return rows.map(toHorse);
 }
 
 /** Those of these horses that the viewer may see, in the order given. */
@@ -101,14 +104,5 @@ export async function listHorsesOf(db, viewerId, ownerId) {
 }
 
 /** The Horse as the viewer sees it, or 404. */
-export const requireVisibleHorse = async (db, viewerId, horseId) =>
+export const loadHorse = async (db, viewerId, horseId) =>
   found((await loadHorses(db, viewerId, [horseId]))[0], 'horse');
-
-/** The Horse with its private fields; 403 for another's, 404 for one that the viewer cannot see. */
-export async function requireOwnHorse(db, viewerId, horseId) {
-  const horse = await requireVisibleHorse(db, viewerId, horseId);
-  if (horse.ownerId !== viewerId) {
-    throw forbidden('Only the horse’s owner can do this.');
-  }
-  return horse;
-}

@@ -39,6 +39,10 @@ export const horseSchema = z
     damId: z.string().nullable(),
     sire: parentSchema.nullable(),
     dam: parentSchema.nullable(),
+    canEdit: z.boolean().describe('Whether you may edit, delete and tag it'),
+    canKeep: z
+      .boolean()
+      .describe('Whether you may use its calendar and save rides to it'),
     conditionScore: forOwner(z.int()),
     passportNumber: forOwner(z.string()),
     microchipNumber: forOwner(z.string()),

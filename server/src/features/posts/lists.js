@@ -1,8 +1,8 @@
 import {sql} from '../../db/sql.js';
 import {PAGE_ROWS, olderThan} from '../../http/paging.js';
 import {found} from '../../errors.js';
+import {requireVisibleHorse} from '../visibility/horses.js';
 import {
-  canSeeHorse,
   canSeePost,
   isMember,
   isPublicPost,
@@ -35,12 +35,7 @@ export async function listUserPosts(db, viewerId, userId, {horseId, cursor}) {
 }
 
 export async function listHorsePosts(db, viewerId, horseId, {cursor}) {
-  const {ownerId} = found(
-    await db.one(
-      sql`select owner_id from horses h where id = ${horseId} and ${canSeeHorse(viewerId, 'h')}`,
-    ),
-    'horse',
-  );
+  const {ownerId} = await requireVisibleHorse(db, viewerId, horseId);
   return pageOfPosts(db, viewerId, newestWithHorse(horseId, ownerId, cursor));
 }
 

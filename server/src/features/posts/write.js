@@ -3,6 +3,7 @@ import {bulk, columnsAndValues, sql, updateRow} from '../../db/sql.js';
 import {forbidden, found, invalid} from '../../errors.js';
 import {EMPTY_POST, hasContent, readLink} from '../../rules.js';
 import {attachPicture} from '../media/photos.js';
+import {ownsHorse} from '../visibility/horses.js';
 import {loadPost, requireVisiblePost} from './read.js';
 
 const columnsOf = ({text, externalLink}) => ({
@@ -34,7 +35,7 @@ async function addTags(db, authorId, postId, horseIds = []) {
       insert into post_horses (post_id, created_at, horse_id, position)
       select p.id, p.created_at, h.id, array_position(${horseIds}::bigint[], h.id)
       from posts p, horses h
-      where p.id = ${postId} and h.id = any (${horseIds}::bigint[]) and h.owner_id = ${authorId}
+      where p.id = ${postId} and h.id = any (${horseIds}::bigint[]) and ${ownsHorse(authorId, 'h')}
       for key share of h`));
   if (tagged < horseIds.length) {
     throw forbidden(

@@ -3,7 +3,7 @@ import {takeHeavyTurn} from '../../http/heavyTurn.js';
 import {jsonObject} from '../../http/JsonText.js';
 import {timePageQuery} from '../../http/paging.js';
 import {newRideSchema} from '../../rules.js';
-import {requireOwnHorse} from '../horses/index.js';
+import {requireKeptHorse} from '../visibility/horses.js';
 import {readRideBody} from './readRideBody.js';
 import {
   createRide,
@@ -59,7 +59,7 @@ const routes = [
     query: timePageQuery,
     response: ridePageSchema,
     async handle({db, viewer, params, query}) {
-      await requireOwnHorse(db, viewer.id, params.id);
+      await requireKeptHorse(db, viewer.id, params.id);
       return listRides(db, {userId: viewer.id, horseId: params.id, ...query});
     },
   },

@@ -14,7 +14,7 @@ import {
   sampleTrace,
   writePoint,
 } from '../../rules.js';
-import {canSeeHorse} from '../visibility/policy.js';
+import {findHorseRights} from '../visibility/horses.js';
 
 const gzip = promisify(zlib.gzip);
 const gunzip = promisify(zlib.gunzip);
@@ -40,10 +40,8 @@ export async function digestPoints(sentPoints) {
 
 /** A ride may wait on the phone for days, so a horse that has gone is no error. */
 async function linkableHorseId(db, userId, horseId) {
-  const horse = await db.one(sql`
-    select id, owner_id from horses h
-    where id = ${horseId} and ${canSeeHorse(userId, 'h')} for key share`);
-  if (horse && horse.ownerId !== userId) {
+  const [horse] = await findHorseRights(db, userId, [horseId], {hold: 'use'});
+  if (horse && !horse.canKeep) {
     throw forbidden('You can only save a ride to your own horse.', {
       field: 'horseId',
     });

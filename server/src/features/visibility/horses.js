@@ -1,0 +1,45 @@
+// Who may do what with a horse. Seeing it is in `policy.js`; each right here
+// is a condition on the horse's row. Arguments after the viewer are SQL names.
+import {empty, raw, sql} from '../../db/sql.js';
+import {forbidden, found} from '../../errors.js';
+import {canSeeHorse} from './policy.js';
+
+/** Edit, delete, tag and reorder it, read its private fields, and ask about its health. */
+export const ownsHorse = (viewerId, horse) =>
+  sql`${raw(horse)}.owner_id = ${viewerId}`;
+
+/** Look after it: read and write its calendar, and save rides to it. */
+export const keepsHorse = ownsHorse;
+
+/** What a Horse tells the viewer of their rights. */
+export const horseRights = (viewerId, horse) => sql`
+  ${ownsHorse(viewerId, horse)} as can_edit, ${keepsHorse(viewerId, horse)} as can_keep`;
+
+// A write that relies on a right holds the row for `use`, so that the horse
+// stays as it was found. One that alters the horse holds it for `change`.
+const HOLDS = {use: sql`for key share`, change: sql`for update`};
+
+/** `{id, ownerId, canEdit, canKeep}` of those of these horses that the viewer may see. */
+export const findHorseRights = (db, viewerId, horseIds, {hold} = {}) =>
+  db.all(sql`
+    select id, owner_id, ${horseRights(viewerId, 'h')} from horses h
+    where id = any(${horseIds}::bigint[]) and ${canSeeHorse(viewerId, 'h')}
+    order by id ${HOLDS[hold] ?? empty}`);
+
+/** The viewer's rights to one horse, or 404. */
+export const requireVisibleHorse = async (db, viewerId, horseId, options) =>
+  found((await findHorseRights(db, viewerId, [horseId], options))[0], 'horse');
+
+const requireRight = right => async (db, viewerId, horseId, options) => {
+  const horse = await requireVisibleHorse(db, viewerId, horseId, options);
+  if (!horse[right]) {
+    throw forbidden('Only the horse’s owner can do this.');
+  }
+  return horse;
+};
+
+/** As `requireVisibleHorse`, and 403 unless `ownsHorse`. */
+export const requireOwnHorse = requireRight('canEdit');
+
+/** As `requireVisibleHorse`, and 403 unless `keepsHorse`. */
+export const requireKeptHorse = requireRight('canKeep');

@@ -1,10 +1,6 @@
 import {createHash} from 'node:crypto';
 import {raw, sql} from '../db/sql.js';
-import {conflict, invalid} from '../errors.js';
-import {
-  restoreOthersNames,
-  withoutOthersNames,
-} from '../features/accounts/storedAnswers.js';
+import {conflict, found, invalid} from '../errors.js';
 
 const MAX_KEY_LENGTH = 200;
 
@@ -12,15 +8,17 @@ const rowOf = ({identityId, key}) =>
   sql`identity_id = ${identityId} and key = ${key}`;
 
 /** What tells a repeat of this request from a new one; nothing if it has no key. */
-export function attemptOf({headers, path}, route, {viewer, body = null}) {
+export function attemptOf({headers, path}, route, context) {
+  const {viewer, body = null} = context;
   const key = route.creates && headers['idempotency-key'];
   return (
     key && {
       identityId: viewer.identityId,
-      userId: viewer.id,
       key,
       path,
-      keyLastsWith: route.keyLastsWith,
+      keyLastsWith: route.keyLastsWith ?? null,
+      idOf: route.idOf ?? (record => record.id),
+      read: (db, id) => route.creates({...context, db}, id),
       bodyHash:
         headers['idempotency-match'] === 'body'
           ? createHash('sha256').update(JSON.stringify(body)).digest('base64')
@@ -29,10 +27,10 @@ export function attemptOf({headers, path}, route, {viewer, body = null}) {
   );
 }
 
-/** The `{response}` that this key has already had, if any. */
+/** What this key has already made, as it is now: 404 once that is gone. Nothing for a new key. */
 export async function findFirstResult(db, attempt) {
   const first = await db.one(
-    sql`select path, body_hash, response from idempotency_keys where ${rowOf(attempt)}`,
+    sql`select path, body_hash, record_id from idempotency_keys where ${rowOf(attempt)}`,
   );
   if (!first) {
     return undefined;
@@ -50,9 +48,7 @@ export async function findFirstResult(db, attempt) {
       {code: 'earlier_try_stands'},
     );
   }
-  return {
-    response: await restoreOthersNames(db, first.response, attempt.userId),
-  };
+  return found(await attempt.read(db, first.recordId), 'record');
 }
 
 /**
@@ -60,14 +56,7 @@ export async function findFirstResult(db, attempt) {
  * that arrives meanwhile waits on its row and then gets the first result.
  */
 export async function createOnce(db, attempt, create) {
-  const {
-    identityId,
-    userId,
-    key,
-    path,
-    bodyHash,
-    keyLastsWith = null,
-  } = attempt;
+  const {identityId, key, path, bodyHash, keyLastsWith, idOf} = attempt;
   if (key.length > MAX_KEY_LENGTH) {
     throw invalid(
       'Idempotency-Key',
@@ -79,15 +68,13 @@ export async function createOnce(db, attempt, create) {
     values (${identityId}, ${key}, ${path}, ${bodyHash})
     on conflict do nothing`);
   if (!isFirst) {
-    return (await findFirstResult(db, attempt)).response;
+    return findFirstResult(db, attempt);
   }
-  const response = await create();
+  const record = await create();
   await db.run(sql`
-    update idempotency_keys
-    set response = ${JSON.stringify(withoutOthersNames(response, userId))}::text::json,
-      record_table = ${keyLastsWith}, record_id = ${keyLastsWith && response.id}
+    update idempotency_keys set record_table = ${keyLastsWith}, record_id = ${idOf(record)}
     where ${rowOf(attempt)}`);
-  return response;
+  return record;
 }
 
 export async function forgetOldKeys({db}) {
@@ -100,7 +87,7 @@ export async function forgetOldKeys({db}) {
   );
   for (const {recordTable} of tables.filter(row => row.recordTable)) {
     await db.run(sql`
-      delete from idempotency_keys where ${isOld} and record_table = ${recordTable}
-        and not exists (select from ${raw(recordTable)} where id = record_id)`);
+      delete from idempotency_keys where ${isOld} and case when record_table = ${recordTable}
+        then not exists (select from ${raw(recordTable)} where id = record_id::bigint) end`);
   }
 }

@@ -22,7 +22,7 @@ const IDEMPOTENCY_KEY = {
   name: 'Idempotency-Key',
   in: 'header',
   description:
-    'A repeat with the same key gets the first result and creates nothing.',
+    'A repeat with the same key creates nothing. It gets the record that the first made, as it is now, or 404 once that is deleted.',
   schema: {type: 'string'},
 };
 

@@ -43,7 +43,7 @@ async function write(route, context, request) {
   const first =
     attempt && route.prepare && (await findFirstResult(services.db, attempt));
   if (first) {
-    return first.response;
+    return first;
   }
   const prepared = await route.prepare?.(context);
   return services.db.transaction(async db => {

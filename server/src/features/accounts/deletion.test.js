@@ -99,31 +99,30 @@ test('of several deletions at once, one succeeds and the rest find no account', 
   );
 });
 
-test('an answer stored under another account’s key neither keeps nor repeats its name', async () => {
+test('another account’s idempotency key neither keeps nor repeats its name', async () => {
   const centre = await server.signUp({type: 'centre'});
   const rider = await server.signUp({displayName: 'Leavermark'});
   const group = await centre.post('/groups', {name: 'Liveries'});
   const {handle} = rider;
-  const send = async () => [
-    await centre.post(
+  const addMember = () =>
+    centre.post(
       `/groups/${group.id}/members`,
       {handle},
       {'idempotency-key': 'member'},
-    ),
-    await centre.post(
+    );
+  const sell = () =>
+    centre.post(
       '/credit-sales',
       {handle, credits: 5},
       {'idempotency-key': 'sale'},
-    ),
-  ];
+    );
+  const send = async () => [await addMember(), await sell()];
   const [member, sale] = await send();
   assert.equal(member.displayName, 'Leavermark');
   assert.deepEqual(await send(), [member, sale]);
 
   await rider.delete('/users/me');
   assert.deepEqual(await tablesHolding('Leavermark'), []);
-  assert.deepEqual(await send(), [
-    {...member, displayName: ''},
-    {...sale, buyer: {...sale.buyer, displayName: ''}},
-  ]);
+  await assert.rejects(addMember(), /404/);
+  assert.deepEqual(await sell(), {...sale, buyer: null});
 });

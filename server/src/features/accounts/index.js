@@ -8,7 +8,7 @@ const routes = [
     path: '/users',
     summary: 'Create your profile, on first login',
     access: 'identity',
-    creates: true,
+    creates: ({db}, id) => loadUser(db, id, id),
     body: newAccountSchema,
     response: userSchema,
     handle: ({db, viewer, body}) => createUser(db, viewer.identityId, body),

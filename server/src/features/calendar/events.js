@@ -51,15 +51,21 @@ const newEvent = (horseId, {done, timeZone, ...fields}) =>
     done,
   );
 
-/** Saves the events, and answers with an occurrence of the first: by default its first. */
-async function saveAndAnswer(db, events, scheduledAt) {
-  const [id] = await saveEvents(db, events);
+/** An occurrence of the event: by default its first. */
+export async function findOccurrence(db, id, scheduledAt) {
   const [event] = await loadEventsById(db, [id]);
   return (
-    occurrenceAt(event, scheduledAt ?? event.startAt, offsetAt) ??
-    // All that is left of a series ended at its start is what was done.
-    occurrenceAt(event, event.exceptions[0].scheduledAt, offsetAt)
+    event &&
+    (occurrenceAt(event, scheduledAt ?? event.startAt, offsetAt) ??
+      // All that is left of a series ended at its start is what was done.
+      occurrenceAt(event, event.exceptions[0].scheduledAt, offsetAt))
   );
+}
+
+/** Saves the events, and answers with an occurrence of the first. */
+async function saveAndAnswer(db, events, scheduledAt) {
+  const [id] = await saveEvents(db, events);
+  return findOccurrence(db, id, scheduledAt);
 }
 
 export async function addEvent(db, ownerId, horseId, body) {

@@ -9,6 +9,7 @@ import {
 import {requireKeptHorse} from '../visibility/horses.js';
 import {
   addEvent,
+  findOccurrence,
   deleteEvent,
   shiftSeries,
   updateEvent,
@@ -42,7 +43,7 @@ const routes = [
     method: 'POST',
     path: '/horses/:id/events',
     summary: 'Add an event, for one horse or several',
-    creates: true,
+    creates: ({db}, id) => findOccurrence(db, id),
     body: newEventSchema,
     response: occurrenceSchema,
     async handle({db, viewer, params, body}) {

@@ -12,7 +12,7 @@ const selectRegistrations = viewerId => sql`
     ${IS_REFUNDED} as refunded, ${visiblePersonJson(viewerId, 'r.user_id')} as "user"
   from registrations r`;
 
-const loadRegistration = (db, viewerId, id) =>
+export const loadRegistration = (db, viewerId, id) =>
   db.one(sql`${selectRegistrations(viewerId)} where r.id = ${id}`);
 
 const holdsSeat = ({registration}) =>

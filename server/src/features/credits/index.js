@@ -7,6 +7,7 @@ import {
 import {
   listSales,
   loadPacks,
+  loadSale,
   pricePacks,
   recordSale,
   removePacks,
@@ -15,6 +16,7 @@ import {
   RETURN_PATH,
   checkOpenPurchases,
   checkPurchase,
+  loadPurchase,
   recordPurchase,
   startPayment,
 } from './purchases.js';
@@ -52,7 +54,7 @@ const routes = [
     method: 'POST',
     path: '/credit-sales',
     summary: 'Record a pack sold in person; for trainers and centres',
-    creates: true,
+    creates: ({db, viewer}, id) => loadSale(db, viewer.id, id),
     body: newSaleSchema,
     response: saleSchema,
     handle: ({db, viewer, body}) => recordSale(db, viewer, body),
@@ -86,7 +88,7 @@ const routes = [
     method: 'POST',
     path: '/wallets/:trainerId/purchases',
     summary: 'Buy a pack by card',
-    creates: true,
+    creates: ({db}, id) => loadPurchase(db, id),
     body: newPurchaseSchema,
     response: purchaseSchema,
     prepare: ({services, viewer, params, body}) =>

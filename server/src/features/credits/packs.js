@@ -65,6 +65,11 @@ export async function recordSale(db, viewer, {handle, credits}) {
   return {...entry, buyer};
 }
 
+export const loadSale = (db, trainerId, id) =>
+  db.one(sql`
+    select ${ENTRY_COLUMNS}, ${visiblePersonJson(trainerId, 'w.user_id')} as buyer
+    from credit_txns t join wallets w on w.id = t.wallet_id where t.id = ${id}`);
+
 export async function listSales(db, viewer, cursor) {
   requireSeller(viewer);
   const rows = await db.all(sql`

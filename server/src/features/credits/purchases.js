@@ -17,7 +17,7 @@ const CHECKS_AT_ONCE = 10;
 const COLUMNS = sql`id, trainer_id, credits, price_minor, currency, status, created_at,
   case when status = 'pending' then checkout_url end as checkout_url`;
 
-const loadPurchase = (db, id) =>
+export const loadPurchase = (db, id) =>
   db.one(sql`select ${COLUMNS} from purchases where id = ${id}`);
 
 /** Only the latest counts: offering an older checkout again would invite paying twice. */

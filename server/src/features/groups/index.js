@@ -5,6 +5,7 @@ import {personSchema} from '../accounts/schemas.js';
 import {closeGroupsOf, createGroup, listGroups, loadGroup} from './groups.js';
 import {
   addMember,
+  findMember,
   listMembers,
   removeMember,
   separateMembers,
@@ -36,7 +37,7 @@ const routes = [
     method: 'POST',
     path: '/groups',
     summary: 'Create a group; for centres',
-    creates: true,
+    creates: ({db, viewer}, id) => loadGroup(db, viewer.id, id),
     body: newGroupSchema,
     response: groupSchema,
     handle: ({db, viewer, body}) => createGroup(db, viewer, body),
@@ -69,7 +70,8 @@ const routes = [
     method: 'POST',
     path: '/groups/:id/members',
     summary: 'Invite by handle, which adds the member at once; for the admin',
-    creates: true,
+    creates: ({db, viewer, params}, id) =>
+      findMember(db, viewer.id, params.id, id),
     body: invitationSchema,
     response: memberSchema,
     handle: ({db, viewer, params, body}) =>

@@ -23,6 +23,12 @@ export async function listMembers(db, viewerId, groupId, cursor = START) {
   return toPage(rows, row => [row.joinedAt, row.userId]);
 }
 
+export const findMember = (db, viewerId, groupId, userId) =>
+  db.one(sql`
+    select ${personColumns('u')}, m.group_id, m.user_id, m.role, m.joined_at
+    from group_members m join users u on u.id = m.user_id
+    where m.group_id = ${groupId} and m.user_id = ${userId} and ${notBlocked(viewerId, 'm.user_id')}`);
+
 export async function addMember(db, viewerId, groupId, handle) {
   if ((await requireRole(db, viewerId, groupId)) !== 'admin') {
     throw forbidden('Only the group’s admin can invite members.');

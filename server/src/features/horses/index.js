@@ -21,7 +21,7 @@ const routes = [
     method: 'POST',
     path: '/horses',
     summary: 'Add a horse to your profile',
-    creates: true,
+    creates: ({db, viewer}, id) => loadHorse(db, viewer.id, id),
     body: newHorseSchema,
     response: horseSchema,
     handle: ({db, viewer, body}) => createHorse(db, viewer.id, body),

@@ -4,7 +4,7 @@ import {sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 import {oneOf} from '../../rules.js';
 import {requireVisiblePicture} from '../visibility/pictures.js';
-import {photoSchema} from './photos.js';
+import {findPhoto, keyIn, photoSchema} from './photos.js';
 import {receiveUpload} from './receiveUpload.js';
 import {SIZES} from './resize.js';
 import {
@@ -27,7 +27,8 @@ const routes = [
     path: '/media',
     summary:
       'Upload a JPEG or PNG of up to 10 MB. It is removed after two days unless something uses it.',
-    creates: true,
+    creates: ({db}, key) => findPhoto(db, key),
+    idOf: ({url}) => keyIn(url),
     query: z.object({purpose: oneOf(['photo', 'xray']).default('photo')}),
     bodyType: 'multipart/form-data',
     readBody: receiveUpload,

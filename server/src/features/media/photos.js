@@ -25,6 +25,8 @@ export const photoSchema = z
 
 export const mediaUrl = key => key && PREFIX + key;
 
+export const keyIn = url => KEY_IN_URL.exec(url)?.[1];
+
 /** SQL for the address of the key in `column`; null for null. */
 export const mediaUrlOf = column => raw(`('${PREFIX}' || ${column})`);
 
@@ -35,6 +37,13 @@ export const photoJson = (column, extra) =>
       'url', '${PREFIX}' || m.key, 'width', m.width, 'height', m.height, 'colour', m.colour
       ${extra ? `, ${extra}` : ''})
     from media m where m.key = ${column})`);
+
+export const findPhoto = async (db, key) =>
+  (
+    await db.one(
+      sql`select ${photoJson('upload.key')} as photo from (select ${key}::uuid as key) upload`,
+    )
+  ).photo;
 
 /**
  * The key of one of the owner's own uploads, now kept for as long as a row
@@ -49,7 +58,7 @@ export async function attachPicture(
   if (url === null || url === undefined) {
     return url;
   }
-  const key = KEY_IN_URL.exec(url)?.[1];
+  const key = keyIn(url);
   const isOwn =
     key &&
     (await db.run(sql`

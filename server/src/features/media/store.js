@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {columnsAndValues, sql} from '../../db/sql.js';
-import {mediaUrl} from './photos.js';
+import {findPhoto} from './photos.js';
 import {SIZES, resizePicture} from './resize.js';
 
 const TRASH_BATCH = 50;
@@ -24,12 +24,12 @@ export async function storePicture({db, storage}, source, purpose = 'photo') {
 }
 
 export async function recordPicture(db, ownerId, picture) {
-  const {key, width, height, colour} = picture;
+  const {key} = picture;
   await db.run(
     sql`insert into media ${columnsAndValues({...picture, ownerId})}`,
   );
   await db.run(sql`delete from media_trash where key = ${key}`);
-  return {url: mediaUrl(key), width, height, colour};
+  return findPhoto(db, key);
 }
 
 /** Postponing a batch claims it: other servers skip it, and a failure is retried later. */

@@ -9,7 +9,12 @@ import {
 import {personSchema} from '../accounts/schemas.js';
 import {photoSchema} from '../media/photos.js';
 import {listQueue} from './queue.js';
-import {fileReport, forgetAccount, resolveReport} from './reports.js';
+import {
+  fileReport,
+  findReport,
+  forgetAccount,
+  resolveReport,
+} from './reports.js';
 
 const reportSchema = z
   .object({
@@ -50,7 +55,7 @@ const routes = [
     method: 'POST',
     path: '/reports',
     summary: 'Report a post, comment, profile or adviser’s reply',
-    creates: true,
+    creates: ({db}, id) => findReport(db, id),
     body: newReportSchema,
     response: reportSchema,
     handle: ({db, viewer, body}) => fileReport(db, viewer.id, body),

@@ -26,6 +26,9 @@ export async function fileReport(db, viewerId, report) {
     returning ${reportColumns}`);
 }
 
+export const findReport = (db, id) =>
+  db.one(sql`select ${reportColumns} from reports r where id = ${id}`);
+
 /** One decision settles every open report about the same thing. */
 export async function resolveReport(db, reportId, {hide}) {
   const {id, column, hiddenIn} = targetOf(await loadQueued(db, reportId));

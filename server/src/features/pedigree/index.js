@@ -44,7 +44,7 @@ const routes = [
     method: 'POST',
     path: '/pedigree',
     summary: 'Type an ancestor',
-    creates: true,
+    creates: ({db, viewer}, id) => loadEntry(db, viewer.id, id),
     body: newEntrySchema,
     response: entrySchema,
     handle: async ({db, viewer, body}) =>

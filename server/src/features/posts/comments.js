@@ -30,6 +30,11 @@ export async function addComment(db, viewerId, postId, {text}) {
     returning ${commentColumns}`);
 }
 
+export const findComment = (db, viewerId, id) =>
+  db.one(sql`
+    select ${commentColumns} from comments c join posts p on p.id = c.post_id
+    where c.id = ${id} and ${canSeeComment(viewerId, 'c')} and ${canSeePost(viewerId, 'p')}`);
+
 export async function deleteComment(db, viewerId, id) {
   const {isAllowed} = found(
     await db.one(sql`

@@ -6,7 +6,12 @@ import {
   newPostSchema,
   postChangesSchema,
 } from '../../rules.js';
-import {addComment, deleteComment, listComments} from './comments.js';
+import {
+  addComment,
+  deleteComment,
+  findComment,
+  listComments,
+} from './comments.js';
 import {listGroupPosts, listHorsePosts, listUserPosts} from './lists.js';
 import {loadPost} from './read.js';
 import {commentSchema, likeSchema, postSchema} from './schemas.js';
@@ -24,7 +29,7 @@ const routes = [
     method: 'POST',
     path: '/posts',
     summary: 'Publish a post, or a group’s news',
-    creates: true,
+    creates: ({db, viewer}, id) => loadPost(db, viewer.id, id),
     keyLastsWith: 'posts',
     body: newPostSchema,
     response: postSchema,
@@ -79,7 +84,7 @@ const routes = [
     method: 'POST',
     path: '/posts/:id/comments',
     summary: 'Comment on a post',
-    creates: true,
+    creates: ({db, viewer}, id) => findComment(db, viewer.id, id),
     body: newCommentSchema,
     response: commentSchema,
     handle: ({db, viewer, params, body}) =>

@@ -15,8 +15,6 @@ import {
 } from './rides.js';
 import {ridePageSchema, rideQuery, rideSchema} from './schemas.js';
 
-// The route joins the answer here, so the Idempotency-Key keeps no copy that
-// would outlive the ride.
 async function sendRide(response, ride, {db, query}) {
   const withPoints = query.points === 'all';
   if (withPoints) {
@@ -32,7 +30,7 @@ const routes = [
     path: '/rides',
     summary:
       'Save a ride of up to 16 MB and 100,000 points. If its horse is gone it is saved without one.',
-    creates: true,
+    creates: ({db, viewer}, id) => getRide(db, viewer.id, id),
     keyLastsWith: 'rides',
     query: rideQuery,
     readBody: readRideBody,

@@ -65,7 +65,7 @@ export const getRide = async (db, userId, rideId) =>
     'ride',
   );
 
-/** Where a ride went. Empty once it is deleted, which a repeated POST can find. */
+/** Where a ride went. Empty if it was deleted a moment ago. */
 export async function routeOf(db, rideId, {withPoints}) {
   const {
     outline = [],

@@ -3,7 +3,7 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import {createContext, useContext, useEffect, useMemo, useState} from 'react';
 import {useStore} from 'zustand';
 import {watchConnectivity} from '../api/connectivity';
-import {createQueryClient} from '../api/queryClient';
+import {createQueryClient} from '../cache/queryClient';
 import {
   endSession,
   restoreSession,

@@ -1,5 +1,5 @@
 import {apiFor} from '../api/client';
-import {createQueryClient} from '../api/queryClient';
+import {createQueryClient} from '../cache/queryClient';
 import {createOutbox} from '../logic/outbox/createOutbox';
 import {outboxKinds} from '../logic/outbox/kinds';
 import {accountStorage} from '../storage/accountStorage';

@@ -1,10 +1,13 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {api} from '../api';
+import {pagesOf, recordsIn} from '../cache/shapes';
+import {useRefreshOnReturn} from './useRefreshOnReturn';
 
 /**
  * An infinite query over a route that answers `{items, nextCursor}`. Takes
- * `path`, `params` and any query option; adds the flat `items`.
+ * `path`, `params` and any query option; adds the flat `items`, and the
+ * `firstPage` for whatever else the route answers.
  */
 export function usePagedQuery({path, params, ...options}) {
   const query = useInfiniteQuery({
@@ -14,17 +17,9 @@ export function usePagedQuery({path, params, ...options}) {
     getNextPageParam: page => page.nextCursor,
     ...options,
   });
-  const items = useMemo(
-    () => query.data?.pages.flatMap(page => page.items) ?? [],
-    [query.data],
-  );
-  return {...query, items};
+  const items = useMemo(() => recordsIn(query.data), [query.data]);
+  const [firstPage, secondPage] = pagesOf(query.data);
+  // Reloading costs a request for each page, which only a list that is never fresh is worth.
+  useRefreshOnReturn(query, !secondPage || options.staleTime === 0);
+  return {...query, items, firstPage};
 }
-
-/** A record as a loaded list under `queryKey` has it, for its own screen to start from. */
-export const findListed = (queryClient, queryKey, matches) =>
-  queryClient
-    .getQueriesData({queryKey})
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap(page => page.items)
-    .find(matches);

@@ -1,6 +1,8 @@
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
-import {dehydrate} from '@tanstack/react-query';
-import {persistQueryClientRestore} from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 
 const PREFIX = 'query:';
 // Room for 500 horses with a calendar each; the longest unrefreshed go first.
@@ -8,31 +10,6 @@ const MAX_QUERIES = 1500;
 const THROTTLE_MS = 50;
 
 const unchanged = value => value;
-
-/** Only the data is stored, so a failed refresh leaves it as good as it was. */
-function snapshot(queryClient, query) {
-  const [dehydrated] = dehydrate(queryClient, {
-    shouldDehydrateQuery: candidate => candidate === query,
-    shouldDehydrateMutation: () => false,
-    serializeData: query.meta.trim,
-  }).queries;
-  const state = {
-    ...dehydrated.state,
-    status: 'success',
-    error: null,
-    fetchStatus: 'idle',
-    fetchMeta: null,
-    fetchFailureCount: 0,
-    fetchFailureReason: null,
-    isInvalidated: true,
-  };
-  const queries = [{...dehydrated, state, meta: {persist: true}}];
-  return {
-    buster: '',
-    timestamp: Date.now(),
-    clientState: {mutations: [], queries},
-  };
-}
 
 async function restore(queryClient, cache) {
   const stored = (await cache.entries(PREFIX)).sort(
@@ -52,6 +29,7 @@ async function restore(queryClient, cache) {
       }),
     ),
   );
+  await queryClient.invalidateQueries({refetchType: 'none'});
 }
 
 /**
@@ -94,18 +72,30 @@ export async function persistQueries(queryClient, cache) {
       query.setOptions({...query.options, gcTime: Infinity});
     }
     savedData.set(query, query.state.data);
-    persisters.get(query).persistClient(snapshot(queryClient, query));
+    persistQueryClientSave({
+      queryClient,
+      persister: persisters.get(query),
+      dehydrateOptions: {
+        shouldDehydrateQuery: candidate => candidate === query,
+        shouldDehydrateMutation: () => false,
+        serializeData: query.meta.trim,
+      },
+    });
   };
 
   const unsubscribe = queryCache.subscribe(({type, query}) => {
-    const {data} = query.state;
+    const {data, status} = query.state;
     const isLive =
       type !== 'removed' && queryCache.get(query.queryHash) === query;
     if (!isLive || data === undefined) {
       if (savedData.has(query)) {
         forget(query);
       }
-    } else if (query.meta?.persist && data !== savedData.get(query)) {
+    } else if (
+      query.meta?.persist &&
+      status === 'success' &&
+      data !== savedData.get(query)
+    ) {
       save(query);
     }
   });

@@ -1,8 +1,7 @@
-import {QueryObserver} from '@tanstack/react-query';
+import {QueryClient, QueryObserver} from '@tanstack/react-query';
 import {waitFor} from '@testing-library/react-native';
 import {Dirs} from 'react-native-file-access';
 import {photoOnPhone, storedValues} from '../../testing';
-import {createQueryClient} from '../api/queryClient';
 import {accountStorage} from './accountStorage';
 import {persistQueries} from './persistQueries';
 
@@ -64,7 +63,7 @@ describe('saved queries', () => {
   const persist = {persist: true};
 
   async function open() {
-    const client = createQueryClient();
+    const client = new QueryClient({defaultOptions: {queries: {retry: false}}});
     await persistQueries(client, cache);
     return client;
   }

@@ -8,7 +8,7 @@ import {useActionMenu, useConfirm, useToast} from '../base';
 import {useSession} from '../../contexts/SessionContext';
 import {useReport} from '../moderation/useReport';
 import {deleteRecord} from '../../hooks/feed/deleteRecord';
-import {postRemoved} from '../../hooks/feed/postCache';
+import {postRemoved} from '../../cache/posts';
 
 /** Returns the function that offers Edit and Delete on your own post, and Report on another's. */
 export function usePostMenu({id, authorId}, onDeleted) {

@@ -1,6 +1,7 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
-import {findListed, usePagedQuery} from '../usePagedQuery';
+import {recordsUnder} from '../../cache/records';
+import {usePagedQuery} from '../usePagedQuery';
 
 export const THREAD_LISTS = ['advisers', 'threads'];
 
@@ -15,7 +16,7 @@ export const useThreads = adviser =>
 
 /** A chat as its list has it: everything but the messages. */
 export const useListedThread = threadId =>
-  findListed(useQueryClient(), THREAD_LISTS, ({id}) => id === threadId);
+  recordsUnder(useQueryClient(), THREAD_LISTS).find(({id}) => id === threadId);
 
 export function useDeleteThread() {
   const queryClient = useQueryClient();

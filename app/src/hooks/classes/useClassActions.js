@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
 import {useConfirm, useToast} from '../../components/base';
 import {refreshClassesAndCredits} from '../credits/keys';
-import {authorFollowed} from '../feed/postCache';
-import {userKeys} from '../profile/keys';
+import {authorFollowed} from '../../cache/posts';
+import {peopleKeys} from '../../cache/people';
 
 /** Never optimistic: it is pending until the screen shows what the server holds. */
 function useClassWrite(options) {
@@ -31,7 +31,7 @@ export function useRegister({id, trainerId, following}) {
       if (!following) {
         await api.put(`/users/${trainerId}/follow`);
         authorFollowed(queryClient);
-        queryClient.invalidateQueries({queryKey: userKeys.all});
+        queryClient.invalidateQueries({queryKey: peopleKeys.profiles});
       }
       return api.post(`/classes/${id}/register`);
     },

@@ -3,7 +3,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {addDays} from 'date-fns/addDays';
 import {api} from '../../api';
 import {useApiForm} from '../useApiForm';
-import {classKeys} from './keys';
+import {classKeys} from '../../cache/classes';
 
 const tomorrowAtTen = () =>
   new Date(addDays(Date.now(), 1).setHours(10, 0, 0, 0)).toISOString();

@@ -1,8 +1,7 @@
 // Other people take seats, so nothing here counts as fresh.
-import {useQuery, useQueryClient} from '@tanstack/react-query';
-import {api} from '../../api';
-import {findListed, usePagedQuery} from '../usePagedQuery';
-import {classKeys} from './keys';
+import {classKeys, registrationKeys} from '../../cache/classes';
+import {usePagedQuery} from '../usePagedQuery';
+import {useRecordQuery} from '../useRecordQuery';
 
 /** Your own list, `upcoming` or `past`; or with `trainerId`, that trainer's upcoming classes. */
 export const useClasses = ({when, trainerId, enabled}) =>
@@ -17,20 +16,16 @@ export const useClasses = ({when, trainerId, enabled}) =>
     staleTime: 0,
   });
 
-export function useClass(classId) {
-  const queryClient = useQueryClient();
-  return useQuery({
+export const useClass = classId =>
+  useRecordQuery({
     queryKey: classKeys.one(classId),
-    queryFn: ({signal}) => api.get(`/classes/${classId}`, {signal}),
-    initialData: () =>
-      findListed(queryClient, classKeys.all, ({id}) => id === classId),
+    path: `/classes/${classId}`,
     staleTime: 0,
   });
-}
 
 export const useRegistrations = classId =>
   usePagedQuery({
-    queryKey: classKeys.registrations(classId),
+    queryKey: registrationKeys.ofClass(classId),
     path: `/classes/${classId}/registrations`,
     staleTime: 0,
   });

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {api} from '../../api';
 import {sendPost} from '../../logic/compose/sendPost';
 import {useSession} from '../../contexts/SessionContext';
-import {postEdited} from '../feed/postCache';
+import {postEdited} from '../../cache/posts';
 
 /** `save(draft, onUploaded)` uploads any new photos, then changes the post. */
 export function useSavePostEdit(postId) {

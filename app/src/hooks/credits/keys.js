@@ -1,4 +1,5 @@
-import {classKeys} from '../classes/keys';
+import {classKeys, registrationKeys} from '../../cache/classes';
+import {refresh} from '../../cache/records';
 
 export const creditKeys = {
   all: ['credits'],
@@ -12,8 +13,4 @@ export const creditKeys = {
 
 /** Classes show a balance and wallets show classes, so they change together. */
 export const refreshClassesAndCredits = queryClient =>
-  Promise.all(
-    [classKeys.all, creditKeys.all].map(queryKey =>
-      queryClient.invalidateQueries({queryKey}),
-    ),
-  );
+  refresh(queryClient, classKeys.all, registrationKeys.all, creditKeys.all);

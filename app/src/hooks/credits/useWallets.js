@@ -2,8 +2,9 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {api} from '../../api';
-import {classKeys} from '../classes/keys';
-import {findListed, usePagedQuery} from '../usePagedQuery';
+import {classKeys} from '../../cache/classes';
+import {recordsUnder} from '../../cache/records';
+import {usePagedQuery} from '../usePagedQuery';
 import {creditKeys} from './keys';
 
 export const useWallets = () =>
@@ -25,7 +26,7 @@ export function useWallet(trainerId) {
     },
     staleTime: 0,
   });
-  const wallet = history.data?.pages[0];
+  const wallet = history.firstPage;
 
   // The screens behind this one show the balance too, and a sale in person tells them nothing.
   const queryClient = useQueryClient();
@@ -37,9 +38,7 @@ export function useWallet(trainerId) {
     }
   }, [balance, queryClient]);
 
-  const listed = findListed(
-    queryClient,
-    creditKeys.wallets,
+  const listed = recordsUnder(queryClient, creditKeys.wallets).find(
     each => each.trainerId === trainerId,
   );
   return {history, wallet, listed};

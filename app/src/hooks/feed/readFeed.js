@@ -1,7 +1,7 @@
 import {cursorAfter, isOlder} from '@equestrian/rules';
 import {api} from '../../api';
-import {postKeys} from './keys';
-import {readPosts, rewrite} from './postCache';
+import {postKeys} from '../../cache/posts';
+import {rewrite, withLaterChanges} from '../../cache/records';
 import {
   canRevealWhole,
   EMPTY_FEED,
@@ -19,7 +19,7 @@ const MOST_COUNTED = 100;
 const queryKey = postKeys.feed;
 
 const readPage = (queryClient, after, signal) =>
-  readPosts(queryClient, queryKey, async () => {
+  withLaterChanges({client: queryClient, queryKey}, async () => {
     const {items, nextCursor} = await api.get('/feed', {
       params: {cursor: after && cursorAfter(after)},
       signal,

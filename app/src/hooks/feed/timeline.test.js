@@ -2,8 +2,8 @@ import {isOlder} from '@equestrian/rules';
 import {QueryClient} from '@tanstack/react-query';
 import fc from 'fast-check';
 import {api} from '../../api';
-import {postKeys} from './keys';
-import {rewrite} from './postCache';
+import {postKeys} from '../../cache/posts';
+import {rewrite} from '../../cache/records';
 import {readOlderPosts, refreshFeed} from './readFeed';
 import {
   CAUGHT_UP,

@@ -2,11 +2,10 @@ import {newCommentSchema} from '@equestrian/rules';
 import {useQueryClient} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 import {api} from '../../api';
+import {changePost, commentKeys, findPost, postKeys} from '../../cache/posts';
 import {useApiForm} from '../useApiForm';
 import {usePagedQuery} from '../usePagedQuery';
 import {deleteRecord} from './deleteRecord';
-import {commentKeys, postKeys} from './keys';
-import {changePost, findPost} from './postCache';
 
 function countComment(queryClient, postId, step) {
   const before = findPost(queryClient, postId)?.commentCount;

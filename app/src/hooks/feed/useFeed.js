@@ -7,8 +7,8 @@ import {
 } from '@tanstack/react-query';
 import {useEffect, useMemo, useRef} from 'react';
 import {useOnline} from '../../api/useOnline';
-import {postKeys} from './keys';
-import {rewrite} from './postCache';
+import {postKeys} from '../../cache/posts';
+import {rewrite} from '../../cache/records';
 import {readOlderPosts, refreshFeed} from './readFeed';
 import {
   beginVisit,

@@ -2,7 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
 import {haptics, useToast} from '../../components/base';
 import {useOptimisticToggle} from '../useOptimisticToggle';
-import {changePost, postRemoved} from './postCache';
+import {changePost, postRemoved} from '../../cache/posts';
 
 const withLike = liked => post =>
   post.liked === liked

@@ -1,33 +1,25 @@
-import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
+import {changePost, postKeys} from '../../cache/posts';
+import {withLaterChanges} from '../../cache/records';
 import {usePagedQuery} from '../usePagedQuery';
-import {postKeys} from './keys';
-import {changePost, findPost, readPosts} from './postCache';
-
-const usePostList = options =>
-  usePagedQuery({
-    // This wraps the whole fetch, which writes back the pages that it began with.
-    persister: (fetchPages, {client, queryKey}) =>
-      readPosts(client, queryKey, fetchPages),
-    networkMode: 'online',
-    ...options,
-  });
+import {useRecordQuery} from '../useRecordQuery';
 
 export const useUserPosts = (userId, horseId) =>
-  usePostList({
+  usePagedQuery({
     queryKey: postKeys.user(userId, horseId ?? undefined),
     path: `/users/${userId}/posts`,
     params: {horseId},
   });
 
 export const useHorsePosts = horseId =>
-  usePostList({
+  usePagedQuery({
     queryKey: postKeys.horse(horseId),
     path: `/horses/${horseId}/posts`,
   });
 
 export const useGroupPosts = groupId =>
-  usePostList({
+  usePagedQuery({
     queryKey: postKeys.group(groupId),
     path: `/groups/${groupId}/posts`,
   });
@@ -36,12 +28,12 @@ export const useGroupPosts = groupId =>
 export function usePost(postId, options) {
   const queryClient = useQueryClient();
 
-  return useQuery({
+  return useRecordQuery({
     queryKey: postKeys.one(postId),
-    queryFn: async ({queryKey, signal}) => {
+    queryFn: async context => {
       try {
-        const post = await readPosts(queryClient, queryKey, () =>
-          api.get(`/posts/${postId}`, {signal}),
+        const post = await withLaterChanges(context, () =>
+          api.get(`/posts/${postId}`, {signal: context.signal}),
         );
         changePost(queryClient, postId, () => post);
         return post;
@@ -52,9 +44,6 @@ export function usePost(postId, options) {
         throw error;
       }
     },
-    enabled: Boolean(postId),
-    initialData: () => (postId ? findPost(queryClient, postId) : undefined),
-    initialDataUpdatedAt: 0,
     staleTime: 0,
     ...options,
   });

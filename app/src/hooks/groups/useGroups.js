@@ -1,41 +1,33 @@
 import {invitationSchema, newGroupSchema} from '@equestrian/rules';
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
+import {
+  groupKeys,
+  groupLeft,
+  memberKeys,
+  refreshGroups,
+} from '../../cache/groups';
 import {useConfirm, useToast} from '../../components/base';
 import {useSession} from '../../contexts/SessionContext';
-import {postKeys} from '../feed/keys';
 import {useApiForm} from '../useApiForm';
-import {findListed, usePagedQuery} from '../usePagedQuery';
-
-const groupKeys = {
-  all: ['groups'],
-  list: ['groups', 'list'],
-  one: groupId => ['groups', 'one', groupId],
-  members: groupId => ['groups', 'members', groupId],
-};
-
-const refreshGroups = queryClient =>
-  queryClient.invalidateQueries({queryKey: groupKeys.all});
+import {usePagedQuery} from '../usePagedQuery';
+import {useRecordQuery} from '../useRecordQuery';
 
 // The centre adds and removes members at any time, so a membership is never fresh.
 export const useGroups = () =>
   usePagedQuery({queryKey: groupKeys.list, path: '/groups', staleTime: 0});
 
-export function useGroup(groupId) {
-  const queryClient = useQueryClient();
-  return useQuery({
+export const useGroup = groupId =>
+  useRecordQuery({
     queryKey: groupKeys.one(groupId),
-    queryFn: ({signal}) => api.get(`/groups/${groupId}`, {signal}),
-    initialData: () =>
-      findListed(queryClient, groupKeys.list, ({id}) => id === groupId),
+    path: `/groups/${groupId}`,
     staleTime: 0,
   });
-}
 
 export const useMembers = groupId =>
   usePagedQuery({
-    queryKey: groupKeys.members(groupId),
+    queryKey: memberKeys.ofGroup(groupId),
     path: `/groups/${groupId}/members`,
   });
 
@@ -110,7 +102,6 @@ export function useLeaveGroup({id, name}, onLeft) {
   };
   return useEndMembership(id, useSession().user.id, question, () => {
     onLeft();
-    queryClient.removeQueries({queryKey: postKeys.group(id)});
-    queryClient.invalidateQueries({queryKey: groupKeys.list});
+    groupLeft(queryClient, id);
   });
 }

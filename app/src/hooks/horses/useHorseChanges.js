@@ -1,25 +1,20 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
+import {changeHorsesOf, horseKeys, inOrder} from '../../cache/horses';
+import {peopleKeys} from '../../cache/people';
+import {refresh, refreshWhereShown, removeRecord} from '../../cache/records';
 import {useSession} from '../../contexts/SessionContext';
 import {calendarKeys} from '../calendar/keys';
 import {deleteRecord} from '../feed/deleteRecord';
-import {refreshPosts} from '../feed/postCache';
-import {pedigreeKeys} from '../pedigree/usePedigree';
-import {userKeys} from '../profile/keys';
-import {changeHorsesOf, horseKeys, inOrder} from './horseCache';
 
-/** A horse is named or counted on profiles, and in pedigrees, posts, rides and chats. */
-function refreshWhereShown(queryClient, horse) {
-  [
-    horseKeys.all,
-    pedigreeKeys.all,
+function refreshHorse(queryClient, {id, ownerId}) {
+  refreshWhereShown(queryClient, 'horses');
+  refresh(
+    queryClient,
     calendarKeys.care,
-    calendarKeys.horse(horse.id),
-    userKeys.one(horse.ownerId),
-    ['rides'],
-    ['advisers'],
-  ].forEach(queryKey => queryClient.invalidateQueries({queryKey}));
-  refreshPosts(queryClient);
+    calendarKeys.horse(id),
+    peopleKeys.one(ownerId),
+  );
 }
 
 export function horseSaved(queryClient, horse) {
@@ -29,7 +24,7 @@ export function horseSaved(queryClient, horse) {
       ? horses.map(other => (other.id === horse.id ? horse : other))
       : [...horses, horse],
   );
-  refreshWhereShown(queryClient, horse);
+  refreshHorse(queryClient, horse);
 }
 
 /** `onDeleted` closes the horse's screens before its data is taken from them. */
@@ -39,10 +34,8 @@ export function useDeleteHorse({onDeleted, onError}) {
     mutationFn: horse => deleteRecord(`/horses/${horse.id}`),
     onSuccess(_answer, horse) {
       onDeleted();
-      changeHorsesOf(queryClient, horse.ownerId, horses =>
-        horses.filter(({id}) => id !== horse.id),
-      );
-      refreshWhereShown(queryClient, horse);
+      removeRecord(queryClient, 'horses', horse.id);
+      refreshHorse(queryClient, horse);
     },
     onError,
   });

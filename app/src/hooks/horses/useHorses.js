@@ -1,14 +1,17 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {api} from '../../api';
+import {horseKeys} from '../../cache/horses';
+import {findShown} from '../../cache/records';
 import {useSession} from '../../contexts/SessionContext';
 import {usePagedQuery} from '../usePagedQuery';
-import {horseKeys, listedHorse, taggedHorse} from './horseCache';
+import {useRecordQuery} from '../useRecordQuery';
+import {useRefreshOnReturn} from '../useRefreshOnReturn';
 
 /** `data` is all of an account's horses, past ones too, in its owner's order. */
 export function useUserHorses(userId) {
   const {user} = useSession();
-  return useQuery({
+  const query = useQuery({
     queryKey: horseKeys.ofUser(userId),
     async queryFn({signal}) {
       const {items, owner} = await api.get(`/users/${userId}/horses`, {signal});
@@ -16,29 +19,25 @@ export function useUserHorses(userId) {
     },
     meta: {persist: userId === user.id},
   });
+  useRefreshOnReturn(query);
+  return query;
 }
 
 /** Your own horses, which are kept on the phone. */
 export const useOwnHorses = () => useUserHorses(useSession().user.id);
 
 /** One horse. It starts as a list last had it, so your own open offline too. */
-export function useHorse(horseId) {
-  const queryClient = useQueryClient();
-  return useQuery({
+export const useHorse = horseId =>
+  useRecordQuery({
     queryKey: horseKeys.one(horseId),
-    queryFn: ({signal}) => api.get(`/horses/${horseId}`, {signal}),
-    enabled: Boolean(horseId),
-    initialData: () =>
-      horseId ? listedHorse(queryClient, horseId) : undefined,
-    initialDataUpdatedAt: 0,
+    path: `/horses/${horseId}`,
   });
-}
 
 /** The name and photo that a post's tag gave, to show while the horse loads. */
 export function useHorseTag(horseId) {
   const queryClient = useQueryClient();
   return useMemo(
-    () => taggedHorse(queryClient, horseId),
+    () => findShown(queryClient, 'horses', horseId),
     [queryClient, horseId],
   );
 }
@@ -49,5 +48,5 @@ export function useFamily(horseId) {
     queryKey: horseKeys.family(horseId),
     path: `/horses/${horseId}/relatives`,
   });
-  return {...query, total: query.data?.pages[0].total};
+  return {...query, total: query.firstPage?.total};
 }

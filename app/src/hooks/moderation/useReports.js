@@ -1,6 +1,7 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
+import {refreshWhereShown} from '../../cache/records';
 import {useToast} from '../../components/base';
 import {usePagedQuery} from '../usePagedQuery';
 
@@ -24,7 +25,7 @@ export function useResolveReport(reportId) {
     onError: error => toast.error(error),
     // The content may be on any open screen, or have been deleted meanwhile.
     onSettled: () => {
-      queryClient.invalidateQueries();
+      refreshWhereShown(queryClient, 'people', 'horses');
     },
   });
 }

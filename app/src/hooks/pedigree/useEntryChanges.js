@@ -1,7 +1,7 @@
 import {isBornBefore, newEntrySchema, parentProblem} from '@equestrian/rules';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
-import {horseKeys} from '../horses/horseCache';
+import {horseKeys} from '../../cache/horses';
 import {useApiForm} from '../useApiForm';
 import {useRecordSaver} from '../useRecordSaver';
 import {pedigreeKeys} from './usePedigree';

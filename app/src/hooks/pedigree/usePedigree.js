@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import {api} from '../../api';
 import {useSession} from '../../contexts/SessionContext';
-import {horseKeys} from '../horses/horseCache';
+import {horseKeys} from '../../cache/horses';
 import {useDebounced} from '../useDebounced';
 import {usePagedQuery} from '../usePagedQuery';
 

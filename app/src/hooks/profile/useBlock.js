@@ -1,11 +1,10 @@
-// A block reaches posts, horses, families, classes and every list of people,
-// so making or lifting one refreshes everything that is loaded.
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {isGone} from '../../api/errors';
 import {api} from '../../api';
+import {authorBlocked} from '../../cache/posts';
+import {refreshWhereShown} from '../../cache/records';
 import {useConfirm, useToast} from '../../components/base';
-import {authorBlocked} from '../feed/postCache';
 
 /** `start` asks, then blocks. */
 export function useBlock({id, displayName: name}, onBlocked) {
@@ -17,7 +16,7 @@ export function useBlock({id, displayName: name}, onBlocked) {
     mutationFn: () => api.put(`/users/${id}/block`),
     onSuccess: () => {
       authorBlocked(queryClient, id);
-      queryClient.invalidateQueries();
+      refreshWhereShown(queryClient, 'people', 'horses');
       toast.show(t('profile.block.done', {name}));
     },
     onError: error => toast.error(error),
@@ -48,7 +47,7 @@ export function useUnblock({id, displayName: name}) {
     onSuccess: () => {
       toast.show(t('profile.blocked.done', {name}));
       queryClient.resetQueries({predicate: ({state}) => isGone(state.error)});
-      queryClient.invalidateQueries();
+      refreshWhereShown(queryClient, 'people', 'horses');
     },
     onError: error => toast.error(error),
   });

@@ -1,11 +1,12 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
+import {classKeys} from '../../cache/classes';
+import {peopleKeys} from '../../cache/people';
+import {authorFollowed, authorUnfollowed} from '../../cache/posts';
+import {changeRecord, refresh} from '../../cache/records';
 import {haptics, useToast} from '../../components/base';
 import {useSession} from '../../contexts/SessionContext';
-import {classKeys} from '../classes/keys';
-import {authorFollowed, authorUnfollowed} from '../feed/postCache';
 import {useOptimisticToggle} from '../useOptimisticToggle';
-import {peopleKeys, userKeys} from './keys';
 
 function withFollowing(person, following) {
   if (person.following === following) {
@@ -21,23 +22,6 @@ function withFollowing(person, following) {
   };
 }
 
-function showFollowing(queryClient, userId, following) {
-  const update = person =>
-    person?.id === userId ? withFollowing(person, following) : person;
-  queryClient.setQueryData(userKeys.one(userId), update);
-  queryClient.setQueriesData(
-    {queryKey: peopleKeys.all},
-    list =>
-      list && {
-        ...list,
-        pages: list.pages.map(page => ({
-          ...page,
-          items: page.items.map(update),
-        })),
-      },
-  );
-}
-
 /** Returns the function that follows or unfollows `person`, everywhere at once. */
 export function useFollow({id, following}) {
   const queryClient = useQueryClient();
@@ -47,16 +31,22 @@ export function useFollow({id, following}) {
   const toggle = useOptimisticToggle({
     key: `follow:${id}`,
     value: following,
-    show: on => showFollowing(queryClient, id, on),
+    show: on =>
+      changeRecord(queryClient, 'people', id, person =>
+        withFollowing(person, on),
+      ),
     send: on => api[on ? 'put' : 'delete'](`/users/${id}/follow`),
     onSettled: on => {
       (on ? authorFollowed : authorUnfollowed)(queryClient, id);
-      queryClient.invalidateQueries({queryKey: userKeys.one(id)});
-      queryClient.invalidateQueries({queryKey: userKeys.one(viewerId)});
-      queryClient.invalidateQueries({queryKey: classKeys.all});
+      refresh(
+        queryClient,
+        peopleKeys.one(id),
+        peopleKeys.one(viewerId),
+        classKeys.all,
+      );
       // An open list keeps its rows, so that a slip of the thumb can be undone.
       queryClient.invalidateQueries({
-        queryKey: peopleKeys.all,
+        queryKey: peopleKeys.lists,
         refetchType: 'none',
       });
     },

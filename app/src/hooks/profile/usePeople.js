@@ -1,5 +1,5 @@
 import {usePagedQuery} from '../usePagedQuery';
-import {peopleKeys} from './keys';
+import {peopleKeys} from '../../cache/people';
 
 /** `list` is 'followers' or 'following'. */
 export const useFollowList = (userId, list) =>

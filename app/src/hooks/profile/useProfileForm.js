@@ -3,9 +3,10 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useRef} from 'react';
 import {z} from 'zod';
 import {api, uploadImage} from '../../api';
+import {peopleKeys} from '../../cache/people';
+import {refreshWhereShown} from '../../cache/records';
 import {useSession} from '../../contexts/SessionContext';
 import {useApiForm} from '../useApiForm';
-import {userKeys} from './keys';
 
 // `avatarFile` is a picture chosen on the phone, which is uploaded on saving.
 const schema = profileChangesSchema.extend({avatarFile: z.any()});
@@ -36,10 +37,9 @@ export function useProfileForm(user, onSaved) {
     defaultValues: {...saved, avatarFile: null},
     send,
     onSuccess: async changed => {
-      queryClient.setQueryData(userKeys.one(changed.id), changed);
+      queryClient.setQueryData(peopleKeys.one(changed.id), changed);
       await updateUser(changed);
-      // Posts, comments, horses and lists each hold a copy of the name and avatar.
-      queryClient.invalidateQueries();
+      refreshWhereShown(queryClient, 'people');
       onSaved();
     },
   });

@@ -1,7 +1,8 @@
-import {horseKeys} from '../horses/horseCache';
 import {useOnline} from '../../api/useOnline';
+import {horseKeys} from '../../cache/horses';
+import {peopleKeys} from '../../cache/people';
+import {recordsIn} from '../../cache/shapes';
 import {usePagedQuery} from '../usePagedQuery';
-import {peopleKeys} from './keys';
 
 function useSearch(path, queryKey, q) {
   const online = useOnline();
@@ -11,7 +12,7 @@ function useSearch(path, queryKey, q) {
     params: {q},
     // The last results stay while the next load, but never pass for an answer.
     placeholderData: previous =>
-      online && previous?.pages[0].items.length > 0 ? previous : undefined,
+      online && recordsIn(previous).length > 0 ? previous : undefined,
   });
 }
 
@@ -19,5 +20,4 @@ function useSearch(path, queryKey, q) {
 export const usePeopleSearch = q =>
   useSearch('/users', peopleKeys.search(q), q);
 
-export const useHorseSearch = q =>
-  useSearch('/horses', [...horseKeys.all, 'search', q], q);
+export const useHorseSearch = q => useSearch('/horses', horseKeys.search(q), q);

@@ -11,7 +11,7 @@ import {
   useLeaveGuard,
 } from '../../components/base';
 import {ReorderList} from '../../components/horses/ReorderList';
-import {inOrder} from '../../hooks/horses/horseCache';
+import {inOrder} from '../../cache/horses';
 import {useReorderHorses} from '../../hooks/horses/useHorseChanges';
 import {useOwnHorses} from '../../hooks/horses/useHorses';
 import {errorMessage, locale} from '../../i18n';

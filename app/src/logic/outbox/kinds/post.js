@@ -1,7 +1,6 @@
 import {removeDraft} from '../../compose/drafts';
 import {sendPost} from '../../compose/sendPost';
-// eslint-disable-next-line import/no-restricted-paths
-import {postPublished} from '../../../hooks/feed/postCache';
+import {postPublished} from '../../../cache/posts';
 
 export const postKind = {
   send: (draft, context) =>

@@ -1,5 +1,5 @@
 import {writePoint} from '@equestrian/rules';
-import {addToRideLists} from '../../rides/rideCache';
+import {rideSaved} from '../../../cache/rides';
 import {readPoints, removePoints} from '../../rides/storedPoints';
 
 // Eight hours of points are 3 MB, which takes minutes on a weak signal.
@@ -20,6 +20,6 @@ export const rideKind = {
       },
     );
   },
-  onSent: (ride, {queryClient}) => addToRideLists(queryClient, ride),
+  onSent: (ride, {queryClient}) => rideSaved(queryClient, ride),
   cleanUp: (_summary, {id, storage}) => removePoints(storage, id),
 };

@@ -3,5 +3,9 @@ export const classKeys = {
   list: when => ['classes', 'list', when],
   byTrainer: trainerId => ['classes', 'trainer', trainerId],
   one: classId => ['classes', 'one', classId],
-  registrations: classId => ['classes', 'registrations', classId],
+};
+
+export const registrationKeys = {
+  all: ['registrations'],
+  ofClass: classId => ['registrations', classId],
 };

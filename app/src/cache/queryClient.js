@@ -1,5 +1,6 @@
 import {QueryClient} from '@tanstack/react-query';
-import {ApiError, NetworkError} from './errors';
+import {ApiError, NetworkError} from '../api/errors';
+import {withLaterChanges} from './records';
 
 const isPassingFault = error =>
   (error instanceof NetworkError && !error.timedOut) ||
@@ -16,6 +17,10 @@ export const createQueryClient = () =>
         staleTime: 30000,
         retry: (failures, error) => failures < 1 && isPassingFault(error),
         retryDelay: 400,
+        // The one hook round a whole fetch, all its pages included.
+        persister: (read, context) =>
+          withLaterChanges(context, () => read(context)),
+        networkMode: 'online',
       },
       mutations: {networkMode: 'always'},
     },

@@ -1,5 +1,6 @@
 export * from './common/fields.js';
 export * from './common/images.js';
+export * from './common/search.js';
 export * from './common/text.js';
 export * from './accounts/index.js';
 export * from './advisers/index.js';

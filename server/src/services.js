@@ -4,6 +4,7 @@ import {openPayments} from './adapters/payments/index.js';
 import {openStorage} from './adapters/storage/index.js';
 import {openDatabase} from './db/index.js';
 import {claimDatabase} from './db/installation.js';
+import {tidyStoredText} from './db/tidyStoredText.js';
 import {createViewerLoader} from './features/auth/access.js';
 import {createTokens} from './features/auth/tokens.js';
 import {createLog} from './log.js';
@@ -22,6 +23,7 @@ export async function openServices(settings) {
 
   try {
     const {localTokenSecret} = await claimDatabase(db, settings.mode);
+    await tidyStoredText(db);
     return {
       settings,
       log,

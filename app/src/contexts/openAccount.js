@@ -2,12 +2,14 @@ import {apiFor} from '../api/client';
 import {createQueryClient} from '../cache/queryClient';
 import {createOutbox} from '../logic/outbox/createOutbox';
 import {outboxKinds} from '../logic/outbox/kinds';
-import {accountStorage} from '../storage/accountStorage';
+import {accountStorage, dropOutdatedCache} from '../storage/accountStorage';
 import {persistQueries} from '../storage/persistQueries';
 
 /** Everything that belongs to one signed-in account, read from the phone. */
 export async function openAccount(session, user) {
   const storage = accountStorage(user);
+  // An unreadable cache is no reason not to open.
+  await dropOutdatedCache(storage).catch(() => {});
   const queryClient = createQueryClient();
   const stopPersisting = await persistQueries(queryClient, storage.cache);
   const outbox = await createOutbox({

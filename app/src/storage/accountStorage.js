@@ -3,7 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {API_URL} from '../api/address';
 import {accountFiles} from './accountFiles';
 
-const FORMAT = 'v1';
+// Unsent work lies under this name, so changing it needs a migration.
+const KEPT_FORMAT = 'v1';
+// Raise this whenever a cached shape changes. The server has all of it.
+const CACHE_FORMAT = 2;
 
 // Android cannot read back a value over 2 MB. A part is at most 750 KB.
 const PART_LENGTH = 250000;
@@ -118,7 +121,8 @@ const createArea = area => ({
  * Names one account on one server. A server that starts afresh numbers its
  * accounts from 1 again, so the id alone is not enough.
  */
-const accountKey = user => [FORMAT, API_URL, user.id, user.createdAt].join('|');
+const accountKey = user =>
+  [KEPT_FORMAT, API_URL, user.id, user.createdAt].join('|');
 
 /**
  * What the phone stores for one account. `cache` holds copies of the server's
@@ -130,3 +134,11 @@ export const accountStorage = user => ({
   kept: createArea(`${accountKey(user)}|kept|`),
   files: accountFiles(accountKey(user)),
 });
+
+/** Empties a cache that another release wrote. */
+export async function dropOutdatedCache({cache}) {
+  if ((await cache.get('format')) !== CACHE_FORMAT) {
+    await cache.clear();
+    await cache.set('format', CACHE_FORMAT);
+  }
+}

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {mediaUrlSchema, oneOf} from '../common/fields.js';
-import {TEXT_LIMITS, requiredText, text} from '../common/text.js';
+import {TEXT_LIMITS, requiredLine, text} from '../common/text.js';
 
 export const ACCOUNT_TYPES = ['rider', 'trainer', 'centre'];
 
@@ -13,7 +13,7 @@ export const handleSchema = z
   .regex(/^[a-z0-9_]{3,20}$/, HANDLE_RULE);
 
 export const newAccountSchema = z.object({
-  displayName: requiredText(TEXT_LIMITS.name, 'Enter your name.'),
+  displayName: requiredLine(TEXT_LIMITS.name, 'Enter your name.'),
   handle: handleSchema,
   type: oneOf(ACCOUNT_TYPES, 'Choose rider, trainer or centre.'),
 });

@@ -1,6 +1,6 @@
 // Plans and stallion cards are built by code. These catch a model's prose when
 // it contradicts them. They read English, and err towards dropping a sentence.
-import {foldForSearch} from '../common/text.js';
+import {foldForSearch} from '../common/search.js';
 import {suggestBreeds} from '../horses/breeds.js';
 
 // A list's "1." ends no sentence.

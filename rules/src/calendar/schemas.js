@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {idSchema, instantSchema, oneOf, wholeNumber} from '../common/fields.js';
-import {requiredText, text} from '../common/text.js';
+import {requiredLine, text} from '../common/text.js';
 
 export const EVENT_KINDS = ['training', 'vet', 'farrier'];
 
@@ -36,7 +36,7 @@ const notes = text(CALENDAR_LIMITS.notes)
 
 const eventFields = z.object({
   kind: oneOf(EVENT_KINDS),
-  title: requiredText(CALENDAR_LIMITS.title, 'Give the event a title.'),
+  title: requiredLine(CALENDAR_LIMITS.title, 'Give the event a title.'),
   startAt: instantSchema,
   durationMin: wholeNumber(1, CALENDAR_LIMITS.durationMin),
   notes,

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {instantSchema, wholeNumber} from '../common/fields.js';
-import {requiredText} from '../common/text.js';
+import {requiredLine} from '../common/text.js';
 
 const HOUR_MS = 3_600_000;
 
@@ -32,13 +32,13 @@ export function classStatus({cancelled, startAt, seatsLeft}, now = Date.now()) {
 }
 
 export const newClassSchema = z.object({
-  title: requiredText(100, 'Give the class a title.'),
+  title: requiredLine(100, 'Give the class a title.'),
   startAt: instantSchema.refine(
     value => new Date(value) > Date.now(),
     'Choose a time in the future.',
   ),
   durationMin: wholeNumber(1, 24 * 60),
-  location: requiredText(200, 'Say where the class is.'),
+  location: requiredLine(200, 'Say where the class is.'),
   capacity: wholeNumber(1, 1000),
   priceCredits: wholeNumber(0, 1000).default(0),
 });

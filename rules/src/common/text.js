@@ -41,47 +41,53 @@ export function fitsLimit(text, limit) {
   );
 }
 
-/** Trimmed text, which may be empty, as it is when nothing in it can be seen. */
-export const text = (limit, error = 'Enter text.') =>
-  z
-    .string({error})
-    .trim()
-    .refine(
-      value => !UNSTORABLE.test(value),
-      'Remove the unreadable character.',
-    )
-    .overwrite(value => (VISIBLE.test(value) ? value : ''))
-    .refine(
-      value => fitsLimit(value, limit),
-      `Use at most ${limit.toLocaleString('en')} characters.`,
-    );
+const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 
-export const requiredText = (limit, error) => text(limit, error).min(1, error);
+// These reach past the text that holds them, into the sentence around it.
+const DIRECTION_CONTROLS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
-/** Text that may be left out; blank becomes null. */
-export const optionalText = limit =>
-  text(limit)
-    .transform(value => value || null)
-    .nullish();
-
-const LETTERS_WITHOUT_ACCENT = {
-  æ: 'ae',
-  ð: 'd',
-  đ: 'd',
-  ı: 'i',
-  ł: 'l',
-  œ: 'oe',
-  ø: 'o',
-  ß: 'ss',
-  þ: 'th',
-};
-
-/** The form in which names are searched: no case, accents or punctuation. */
-export const foldForSearch = name =>
-  name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'’‘`ʼ.]/g, '')
-    .replace(/[æðđıłœøßþ]/g, letter => LETTERS_WITHOUT_ACCENT[letter])
-    .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
+/** One line, which cannot turn the words that follow it. */
+export const tidyLine = value =>
+  value
+    .replace(DIRECTION_CONTROLS, '')
+    .replace(/[\s\p{Cc}]+/gu, gap => (/^\p{Zs}$/u.test(gap) ? gap : ' '))
     .trim();
+
+/** At most one blank line in a row, and none at either end. */
+export const tidyParagraphs = value =>
+  value
+    .split(LINE_BREAK)
+    .map(each => (VISIBLE.test(each) ? each : ''))
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+
+function textSchemas(tidy) {
+  const plain = (limit, error = 'Enter text.') =>
+    z
+      .string({error})
+      .refine(
+        value => !UNSTORABLE.test(value),
+        'Remove the unreadable character.',
+      )
+      .overwrite(value => (VISIBLE.test(value) ? tidy(value) : ''))
+      .refine(
+        value => fitsLimit(value, limit),
+        `Use at most ${limit.toLocaleString('en')} characters.`,
+      );
+  const required = (limit, error) => plain(limit, error).min(1, error);
+  const optional = limit =>
+    plain(limit)
+      .transform(value => value || null)
+      .nullish();
+  return [plain, required, optional];
+}
+
+/**
+ * Tidied text, which is empty when nothing in it can be seen. The optional
+ * kind may be left out, and blank becomes null.
+ */
+export const [text, requiredText, optionalText] = textSchemas(tidyParagraphs);
+
+/** The same for names and titles. */
+export const [line, requiredLine, optionalLine] = textSchemas(tidyLine);

@@ -3,7 +3,7 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import {
   countCharacters,
-  foldForSearch,
+  line,
   optionalText,
   requiredText,
   text,
@@ -71,8 +71,22 @@ test('counting agrees with the platform segmenter', () => {
   );
 });
 
-test('search ignores case, accents and apostrophes', () => {
-  assert.equal(foldForSearch('  Sadler’s  WELLS '), 'sadlers wells');
-  assert.equal(foldForSearch('Sóley-Þruma'), 'soley thruma');
-  assert.equal(foldForSearch('100%_'), '100');
+test('a name is one line, and cannot turn the words after it', () => {
+  for (const [typed, stored] of [
+    ['Tess\u202e', 'Tess'],
+    ['\u2067Tess\u200f ', 'Tess'],
+    ['Tess\r\n\n of\u2028the\tMoor', 'Tess of the Moor'],
+    ['山田\u3000花子', '山田\u3000花子'],
+    ['می\u200cروم 👩‍👩‍👧', 'می\u200cروم 👩‍👩‍👧'],
+  ]) {
+    assert.equal(line(60).parse(typed), stored);
+  }
+});
+
+test('a run of blank lines becomes one', () => {
+  assert.equal(text(20).parse(`a${'\n'.repeat(300)}b`), 'a\n\nb');
+  assert.equal(
+    text(20).parse('\u200b\na\r\n  b\n \n\u2800\u2029\u200b\nc'),
+    'a\n  b\n\nc',
+  );
 });

@@ -7,7 +7,12 @@ import {
   oneOf,
   wholeNumber,
 } from '../common/fields.js';
-import {TEXT_LIMITS, optionalText, requiredText} from '../common/text.js';
+import {
+  TEXT_LIMITS,
+  optionalLine,
+  optionalText,
+  requiredLine,
+} from '../common/text.js';
 import {HORSE_STATUSES, SEXES} from './facts.js';
 import {HEIGHT_RANGE_CM, parseHeight} from './height.js';
 
@@ -79,12 +84,12 @@ const focusSchema = z
   .optional();
 
 export const newHorseSchema = z.object({
-  name: requiredText(TEXT_LIMITS.name, 'Enter the horse’s name.'),
+  name: requiredLine(TEXT_LIMITS.name, 'Enter the horse’s name.'),
   sex: oneOf(SEXES, 'Choose mare, stallion or gelding.'),
-  registeredName: optionalText(TEXT_LIMITS.name),
-  breed: optionalText(TEXT_LIMITS.name),
+  registeredName: optionalLine(TEXT_LIMITS.name),
+  breed: optionalLine(TEXT_LIMITS.name),
   birthYear: birthYearSchema,
-  colour: optionalText(TEXT_LIMITS.name),
+  colour: optionalLine(TEXT_LIMITS.name),
   heightCm: typedAs(
     readHeight,
     wholeNumber(HEIGHT_RANGE_CM.min, HEIGHT_RANGE_CM.max),

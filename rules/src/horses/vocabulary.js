@@ -1,4 +1,4 @@
-import {foldForSearch} from '../common/text.js';
+import {foldForSearch} from '../common/search.js';
 
 const MAX_SUGGESTIONS = 6;
 

@@ -1,4 +1,4 @@
-import {TEXT_LIMITS, optionalText} from '../common/text.js';
+import {TEXT_LIMITS, optionalLine} from '../common/text.js';
 import {newHorseSchema} from '../horses/schemas.js';
 
 export const MAX_TYPED_ENTRIES = 20_000;
@@ -12,6 +12,6 @@ export const newEntrySchema = newHorseSchema
     sireId: true,
     damId: true,
   })
-  .extend({country: optionalText(TEXT_LIMITS.name)});
+  .extend({country: optionalLine(TEXT_LIMITS.name)});
 
 export const entryChangesSchema = newEntrySchema.partial();

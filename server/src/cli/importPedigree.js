@@ -2,7 +2,7 @@ import {basename} from 'node:path';
 import {importStudbook} from '../features/pedigree/import/index.js';
 import {refusal} from '../features/pedigree/import/problems.js';
 import {openTable} from '../features/pedigree/import/table.js';
-import {TEXT_LIMITS, optionalText} from '../rules.js';
+import {TEXT_LIMITS, optionalLine} from '../rules.js';
 import {withDatabase} from './withDatabase.js';
 
 const MAX_SOURCE_LENGTH = 255;
@@ -15,7 +15,7 @@ const onProgress = (stage, count) =>
   console.error(`${stage}: ${format(count)}`);
 
 function readOption(name, value, limit) {
-  const {data, error} = optionalText(limit).safeParse(value);
+  const {data, error} = optionalLine(limit).safeParse(value);
   if (error) {
     throw refusal(`--${name}: ${error.issues[0].message}`);
   }

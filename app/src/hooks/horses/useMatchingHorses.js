@@ -1,9 +1,13 @@
-import {foldForSearch, sexTerm} from '@equestrian/rules';
+import {
+  foldForSearch,
+  hasEveryWord,
+  readSearch,
+  sexTerm,
+} from '@equestrian/rules';
 import {useMemo} from 'react';
 import {i18n} from '../../i18n';
 
 const searchTextOf = horse =>
-  ' ' +
   foldForSearch(
     [
       horse.name,
@@ -17,7 +21,7 @@ const searchTextOf = horse =>
     ].join(' '),
   );
 
-/** Those of `horses` in whose names, facts or parents every typed word begins a word. */
+/** Those of `horses` whose names, facts or parents hold every typed word. */
 export function useMatchingHorses(horses, typed) {
   const isSearching = typed !== '';
   const texts = useMemo(
@@ -25,11 +29,9 @@ export function useMatchingHorses(horses, typed) {
     [isSearching, horses],
   );
   return useMemo(() => {
-    const words = foldForSearch(typed).split(' ');
+    const {words} = readSearch(typed);
     return texts
-      ? horses.filter((_, index) =>
-          words.every(word => texts[index].includes(` ${word}`)),
-        )
+      ? horses.filter((_, index) => hasEveryWord(texts[index], words))
       : horses;
   }, [horses, texts, typed]);
 }

@@ -1,6 +1,6 @@
 import {columnsAndValues, sql, updateRow} from '../../db/sql.js';
 import {conflict, found} from '../../errors.js';
-import {foldForSearch} from '../../rules.js';
+import {searchName} from '../../rules.js';
 import {attachPicture} from '../media/photos.js';
 import {isFollowing} from '../people/relations.js';
 import {canSeeUser, isPublicPost, notBlocked} from '../visibility/policy.js';
@@ -45,7 +45,7 @@ export async function createUser(db, identityId, fields) {
   }
   const {id} = await db
     .one(
-      sql`insert into users ${columnsAndValues({...fields, searchName: foldForSearch(fields.displayName)})} returning id`,
+      sql`insert into users ${columnsAndValues({...fields, searchName: searchName(fields.displayName)})} returning id`,
     )
     .catch(explainTakenHandle);
   await db.run(
@@ -57,7 +57,7 @@ export async function createUser(db, identityId, fields) {
 export async function updateUser(db, id, {avatarUrl, ...fields}) {
   await updateRow(db, 'users', id, {
     ...fields,
-    searchName: fields.displayName && foldForSearch(fields.displayName),
+    searchName: fields.displayName && searchName(fields.displayName),
     avatarKey: await attachPicture(db, id, avatarUrl, {field: 'avatarUrl'}),
   }).catch(explainTakenHandle);
   return loadUser(db, id, id);

@@ -1,6 +1,6 @@
 import {columnsAndValues, sql, updateRow} from '../../db/sql.js';
 import {invalid, overLimit} from '../../errors.js';
-import {MAX_HORSES, foldForSearch} from '../../rules.js';
+import {MAX_HORSES, searchName} from '../../rules.js';
 import {attachPicture, mediaUrl} from '../media/photos.js';
 import {lockRecordsOf, releaseEntry} from '../pedigree/entries.js';
 import {lockParentage} from '../pedigree/links.js';
@@ -11,7 +11,7 @@ import {loadHorse} from './read.js';
 const CENTRE = 0.5;
 
 const searchNameOf = ({name, registeredName}) =>
-  foldForSearch(`${name} ${registeredName ?? ''}`);
+  searchName(name, registeredName);
 
 /** The columns of `horses` for these fields. Parents are stored with its entry. */
 async function columnsFor(db, ownerId, fields, before = {}) {

@@ -1,7 +1,8 @@
 import {z} from 'zod';
+import {hasEveryWord} from '../../db/hasEveryWord.js';
 import {sql} from '../../db/sql.js';
 import {searchByRank, searchCursor} from '../../http/searchByRank.js';
-import {foldForSearch} from '../../rules.js';
+import {readSearch} from '../../rules.js';
 import {searchTextSchema} from '../pedigree/search.js';
 import {canSeeHorse} from '../visibility/policy.js';
 import {loadHorses} from './read.js';
@@ -12,19 +13,20 @@ export const horseSearchQuery = z.object({
 });
 
 /** Best first. Folding leaves no wildcard in `name`. */
-const matchesFor = name => [
+const matchesFor = ({phrase: name, words}) => [
   sql`search_name = ${name} or search_name like ${`${name} %`}`,
   sql`search_name like ${`${name}%`}`,
   sql`search_name like ${`% ${name}%`}`,
+  hasEveryWord('search_name', words),
 ];
 
-/** Horses with a word of their name or registered name that starts with `q`. */
+/** Horses whose name or registered name matches `q`. */
 export async function searchHorses(db, viewerId, {q, cursor}) {
-  const name = foldForSearch(q);
+  const search = readSearch(q);
   const {ids, nextCursor} = await searchByRank(
     db,
     sql`select id from horses h where ${canSeeHorse(viewerId, 'h')}`,
-    name ? matchesFor(name) : [],
+    search.phrase ? matchesFor(search) : [],
     cursor,
   );
   return {items: await loadHorses(db, viewerId, ids), nextCursor};

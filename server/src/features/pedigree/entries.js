@@ -1,7 +1,7 @@
 // Writing users' entries: those they type, and those that mirror their horses.
 import {columnsAndValues, lock, sql, updateRow} from '../../db/sql.js';
 import {found, overLimit} from '../../errors.js';
-import {MAX_TYPED_ENTRIES, foldForSearch} from '../../rules.js';
+import {MAX_TYPED_ENTRIES, searchName} from '../../rules.js';
 import {checkParents, lockParentage, settleOffspring} from './links.js';
 
 const LINK_FACTS = ['sex', 'birthYear', 'sireId', 'damId'];
@@ -21,7 +21,7 @@ export async function insertEntry(db, creatorId, fields) {
     await checkParents(db, creatorId, fields);
   }
   const {id} = await db.one(
-    sql`insert into pedigree_entries ${columnsAndValues({...fields, searchName: foldForSearch(fields.name), source: 'user', creatorId})} returning id`,
+    sql`insert into pedigree_entries ${columnsAndValues({...fields, searchName: searchName(fields.name), source: 'user', creatorId})} returning id`,
   );
   return id;
 }
@@ -71,7 +71,7 @@ export async function updateEntry(db, entry, changes) {
     name,
     breed,
     country,
-    searchName: name && foldForSearch(name),
+    searchName: name && searchName(name),
   });
 }
 

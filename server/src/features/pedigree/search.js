@@ -1,16 +1,19 @@
 import {z} from 'zod';
-import {empty, sql} from '../../db/sql.js';
+import {hasEveryWord} from '../../db/hasEveryWord.js';
+import {empty, plannedAnew, sql} from '../../db/sql.js';
 import {PAGE_SIZE, cursorOf, encodeCursor} from '../../http/paging.js';
-import {SEXES, foldForSearch, oneOf, text} from '../../rules.js';
+import {SEXES, line, oneOf, readSearch} from '../../rules.js';
 import {canSeeHorse} from '../visibility/policy.js';
 import {loadEntries} from './pedigrees.js';
 
 const MAX_MATCHES = 200;
 const MIN_LENGTH_FOR_TYPOS = 4;
+// Corrections grow with the square of the length, so longer text is cut for them.
+const MAX_LENGTH_FOR_TYPOS = 30;
 const MIN_LENGTH_FOR_THIRDS = 8;
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz ';
 
-export const searchTextSchema = text(100, 'Type part of a name.').default('');
+export const searchTextSchema = line(100, 'Type part of a name.').default('');
 
 export const entrySearchQuery = z.object({
   q: searchTextSchema,
@@ -82,6 +85,14 @@ const matchesInLaterWord = (typed, isWanted) => sql`
   from (select * from pedigree_entries e where ${hasLaterWord(NAME, typed)} offset 0) e
   where ${isWanted} limit ${MAX_MATCHES}`;
 
+const matchesEveryWord = (viewerId, words, isWanted) => sql`
+  (select id, 2 as closeness from pedigree_entries e
+    where ${hasEveryWord('e.search_name', words)} and ${isWanted} limit ${MAX_MATCHES})
+  union all
+  (select e.id, 2 from horses h join pedigree_entries e on e.id = h.pedigree_id
+    where ${hasEveryWord('h.search_name', words)} and ${canSeeHorse(viewerId, 'h')} and ${isWanted}
+    limit ${MAX_MATCHES})`;
+
 // Trigrams miss a typo in a short name; trying each correction in the index misses none.
 const matchesWithTypo = (typed, isWanted) => sql`
   select id, case when ${NAME} = spelling then 3 else 4 end as closeness
@@ -116,16 +127,13 @@ function matchesWithLaterTypo(typed, isWanted) {
       where ${fitsAny('%')} and ${isWanted} limit 50) e`;
 }
 
-async function rank(db, viewerId, matches) {
-  const rows = await db.all(sql`
+const ranked = (viewerId, matches) => sql`
     select e.id
     from (select id, min(closeness) as closeness from (${matches}) found group by id) best
     join pedigree_entries e using (id)
     order by closeness, coalesce(birth_year, sire_id, dam_id) is null,
       creator_id is distinct from ${viewerId}, coalesce(sire_id, dam_id) is null, ${NAME}, id
-    limit ${MAX_MATCHES}`);
-  return rows.map(({id}) => id);
-}
+    limit ${MAX_MATCHES}`;
 
 /** The best matches among the base, the network's horses and the viewer's typed entries. */
 export async function searchEntries(
@@ -133,7 +141,7 @@ export async function searchEntries(
   viewerId,
   {q, sex, source, cursor: [start] = [0]},
 ) {
-  const typed = foldForSearch(q);
+  const {phrase: typed, words} = readSearch(q);
   const sexes = sex === 'male' ? ['stallion', 'gelding'] : [sex];
   const isWanted = sql`
     (e.source = 'base' or e.creator_id = ${viewerId} or exists (
@@ -141,27 +149,31 @@ export async function searchEntries(
     ${sex ? sql`and e.sex = any(${sexes}::text[])` : empty}
     ${source ? sql`and e.source = ${source}` : empty}`;
 
+  const opening = [...typed].slice(0, MAX_LENGTH_FOR_TYPOS).join('');
+  const best = matches => ranked(viewerId, matches);
+  const stages = [
+    typed && (() => best(matchesAsTyped(viewerId, typed, isWanted))),
+    typed.length > 1 && (() => best(matchesInLaterWord(typed, isWanted))),
+    typed &&
+      (() => plannedAnew(best(matchesEveryWord(viewerId, words, isWanted)))),
+    ...(typed.length < MIN_LENGTH_FOR_TYPOS
+      ? []
+      : [matchesWithTypo, matchesWithLaterTypo].map(
+          matches => () => best(matches(opening, isWanted)),
+        )),
+  ].filter(Boolean);
+
   const end = start + PAGE_SIZE;
-  const ids = new Set();
-  const add = async matches =>
-    (await rank(db, viewerId, matches)).forEach(id => ids.add(id));
-  const allowsTypos = typed.length >= MIN_LENGTH_FOR_TYPOS;
-  if (typed) {
-    await add(matchesAsTyped(viewerId, typed, isWanted));
-  }
-  if (ids.size <= end && typed.length > 1) {
-    await add(matchesInLaterWord(typed, isWanted));
-  }
-  if (ids.size <= end && allowsTypos) {
-    await add(matchesWithTypo(typed, isWanted));
-  }
-  if (ids.size <= end && allowsTypos) {
-    await add(matchesWithLaterTypo(typed, isWanted));
+  const found = new Set();
+  for (const statement of stages) {
+    if (found.size <= end) {
+      (await db.all(statement())).forEach(({id}) => found.add(id));
+    }
   }
 
-  const best = [...ids].slice(0, MAX_MATCHES);
+  const ids = [...found].slice(0, MAX_MATCHES);
   return {
-    items: await loadEntries(db, viewerId, best.slice(start, end)),
-    nextCursor: best.length > end ? encodeCursor([end]) : null,
+    items: await loadEntries(db, viewerId, ids.slice(start, end)),
+    nextCursor: ids.length > end ? encodeCursor([end]) : null,
   };
 }

@@ -1,26 +1,14 @@
-import {join, sql} from '../../db/sql.js';
+import {hasEveryWord} from '../../db/hasEveryWord.js';
+import {sql} from '../../db/sql.js';
 import {searchByRank} from '../../http/searchByRank.js';
-import {foldForSearch, handleSchema} from '../../rules.js';
+import {handleSchema, readSearch} from '../../rules.js';
 import {canSeeUser} from '../visibility/policy.js';
 import {rowColumns} from './lists.js';
-
-// One or two Latin letters occur inside half of all names, so they must start a
-// word. As few of another script make no trigram, and are looked up one by one.
-function hasWord(word) {
-  if (/^[a-z\d]{1,2}$/.test(word)) {
-    return sql`search_words like ${`% ${word}%`}`;
-  }
-  const characters = [...word];
-  const isInside = sql`search_words like ${`%${word}%`}`;
-  return characters.length > 2
-    ? isInside
-    : sql`${isInside} and string_to_array(search_words, null) @> ${characters}::text[]`;
-}
 
 /** The ways to match, best first. Folding leaves no wildcard in what was typed. */
 function matchesFor(typed) {
   const handle = sql`handle = ${handleSchema.safeParse(typed).data ?? ''}`;
-  const name = foldForSearch(typed);
+  const {phrase: name, words} = readSearch(typed);
   if (!name) {
     return [handle];
   }
@@ -29,7 +17,7 @@ function matchesFor(typed) {
     sql`search_name = ${name}`,
     sql`search_name like ${`${name}%`}`,
     sql`search_words like ${`% ${name}%`}`,
-    join(name.split(' ').map(hasWord), ' and '),
+    hasEveryWord('search_words', words),
   ];
 }
 

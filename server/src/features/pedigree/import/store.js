@@ -1,5 +1,5 @@
 import {raw, sql} from '../../../db/sql.js';
-import {PARENT_ROLES, foldForSearch} from '../../../rules.js';
+import {PARENT_ROLES, searchName} from '../../../rules.js';
 import {lockParentage} from '../links.js';
 
 const BATCH_SIZE = 10_000;
@@ -29,7 +29,7 @@ function tableOf(horses) {
     id: horse.id,
     key: horse.key,
     name: horse.name,
-    search_name: foldForSearch(horse.name),
+    search_name: searchName(horse.name),
     sex: horse.sex,
     breed: horse.breed,
     birth_year: horse.birthYear,

@@ -1,13 +1,16 @@
-import {mkdir, readFile, rm, writeFile} from 'node:fs/promises';
+import {readFile, rm, writeFile} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
+import {makeFolder, syncFolder} from '../../disk.js';
 
 export function fileStorage(root) {
   // Spread over 256 folders, so that none grows too large to list.
   const pathOf = name => join(root, name.slice(0, 2), name);
   return {
     async put(name, bytes) {
-      await mkdir(dirname(pathOf(name)), {recursive: true, mode: 0o700});
+      const folder = dirname(pathOf(name));
+      await makeFolder(folder);
       await writeFile(pathOf(name), bytes, {flush: true});
+      await syncFolder(folder);
     },
     get: name =>
       readFile(pathOf(name)).catch(error =>

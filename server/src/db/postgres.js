@@ -7,6 +7,20 @@ import {inTransaction, runStatement} from './statements.js';
 // stayed taken, shutting down or starting.
 const OUTAGE = /^(08|25006|53|55P03|57)/;
 
+// Set after connecting, since PgBouncer refuses them as start-up parameters.
+const SESSION_SETTINGS = `
+  -- Compiling a plan takes longer than any of our queries takes to run.
+  set jit = off;
+  -- Writes stuck behind an import would otherwise take the whole pool.
+  set lock_timeout = '10s';
+  -- The driver reads no other style of date.
+  set datestyle = 'ISO';
+  -- A statement that follows a lock must see what the lock's last holder wrote.
+  set default_transaction_isolation = 'read committed';
+  -- Hosted databases often keep extensions in a schema of their own.
+  select set_config('search_path', current_setting('search_path') || ', ' || extnamespace::regnamespace, false)
+  from pg_extension where extname = 'pg_trgm'`;
+
 const isOutage = error =>
   !(error instanceof pg.DatabaseError) || OUTAGE.test(error.code);
 
@@ -19,19 +33,19 @@ export function openPostgres(connectionString, log) {
     connectionString,
     connectionTimeoutMillis: 5000,
     keepAlive: true,
-    // Compiling a plan takes longer than any of our queries takes to run.
-    options: '-c jit=off',
-    // Writes stuck behind an import would otherwise take the whole pool.
-    lock_timeout: 10_000,
   };
-  const pool = new pg.Pool({...options, idleTimeoutMillis: 300_000});
   const noteLostConnection = error =>
     log.warn({err: error}, 'database connection lost');
   const connections = new Set();
-  pool.on('connect', client => {
-    connections.add(client);
-    client.on('error', noteLostConnection);
-    client.once('end', () => connections.delete(client));
+  const pool = new pg.Pool({
+    ...options,
+    idleTimeoutMillis: 300_000,
+    onConnect(client) {
+      connections.add(client);
+      client.on('error', noteLostConnection);
+      client.once('end', () => connections.delete(client));
+      return client.query(SESSION_SETTINGS);
+    },
   });
   // The client's own listener, above, has already logged it.
   pool.on('error', () => {});

@@ -30,8 +30,8 @@ export async function openServices(settings) {
       db,
       tokens: await createTokens(settings.TOKEN_SECRET ?? localTokenSecret),
       viewers: createViewerLoader(db),
-      identityProviders: openIdentityProviders(settings),
-      storage: await openStorage(settings),
+      identityProviders: openIdentityProviders(settings, log),
+      storage: await openStorage(settings, log),
       adviser: await openAdviser(settings),
       payments: await openPayments(settings),
       /** Lets work outlive its request: a failure is logged, and shutdown waits for it. */

@@ -1,19 +1,27 @@
-import {createHash, randomUUID} from 'node:crypto';
+import {createHash, generateKeyPairSync, randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {createServer} from 'node:http';
-import {SignJWT, exportJWK, generateKeyPair} from 'jose';
+import {SignJWT} from 'jose';
 import Provider from 'oidc-provider';
 
 const CLIENT_ID = 'equestrian-app';
 const REDIRECT = 'org.example.equestrian:/signed-in';
 const TEN_MINUTES = 600;
 
+/** Those that the provider has keys for. */
+export const ALGORITHMS = ['RS256', 'RS512', 'PS384', 'ES512', 'EdDSA'];
+
 /** A real OpenID Connect provider on loopback, which lets in whoever is named. */
 export async function startOidcProvider() {
   const http = createServer();
   await once(http.listen(0, '127.0.0.1'), 'listening');
   const issuer = `http://127.0.0.1:${http.address().port}`;
-  const {privateKey} = await generateKeyPair('RS256', {extractable: true});
+  const keys = {
+    rsa: generateKeyPairSync('rsa', {modulusLength: 2048}).privateKey,
+    ec: generateKeyPairSync('ec', {namedCurve: 'P-521'}).privateKey,
+    ed: generateKeyPairSync('ed25519').privateKey,
+  };
+  const keyFor = alg => ({ES512: keys.ec, EdDSA: keys.ed})[alg] ?? keys.rsa;
   const provider = new Provider(issuer, {
     clients: [
       {
@@ -23,7 +31,7 @@ export async function startOidcProvider() {
         redirect_uris: [REDIRECT],
       },
     ],
-    jwks: {keys: [{...(await exportJWK(privateKey)), kid: 'only'}]},
+    jwks: {keys: Object.values(keys).map(key => key.export({format: 'jwk'}))},
     cookies: {keys: [randomUUID()]},
     findAccount: (_context, sub) => ({accountId: sub, claims: () => ({sub})}),
     ttl: Object.fromEntries(
@@ -93,7 +101,7 @@ export async function startOidcProvider() {
     },
     idTokenFor,
     /** A token with claims that a correct provider would not issue. */
-    sign: (claims, key = privateKey) =>
+    sign: (claims, {alg = 'RS256', key = keyFor(alg)} = {}) =>
       new SignJWT({
         iss: issuer,
         aud: CLIENT_ID,
@@ -101,7 +109,7 @@ export async function startOidcProvider() {
         exp: Date.now() / 1000 + TEN_MINUTES,
         ...claims,
       })
-        .setProtectedHeader({alg: 'RS256', kid: 'only'})
+        .setProtectedHeader({alg})
         .sign(key),
     setDown: down => (isDown = down),
     stop: () => http.close().closeAllConnections(),

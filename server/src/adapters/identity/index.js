@@ -12,7 +12,7 @@ const standInProvider = {
 };
 
 /** Providers by name. `verify(credential)` gives `{issuer, subject, nonce?}` or throws. */
-export const openIdentityProviders = settings => ({
+export const openIdentityProviders = (settings, log) => ({
   local: settings.mode === 'local' ? standInProvider : undefined,
-  oidc: settings.OIDC_ISSUER ? oidcProvider(settings) : undefined,
+  oidc: settings.OIDC_ISSUER ? oidcProvider(settings, log) : undefined,
 });

@@ -11,20 +11,20 @@ function memoryStorage() {
   };
 }
 
-async function choose(settings) {
+async function choose(settings, log) {
   if (settings.inMemory) {
     return memoryStorage();
   }
   if (settings.S3_ENDPOINT) {
-    const {s3Storage} = await import('./s3.js');
-    return s3Storage(settings);
+    const {openS3} = await import('./s3.js');
+    return openS3(settings, log);
   }
   return fileStorage(join(settings.DATA_DIR, 'media'));
 }
 
 /** Where pictures are kept. `get` gives undefined for a missing name; any failure is a 503. */
-export async function openStorage(settings) {
-  const storage = await choose(settings);
+export async function openStorage(settings, log) {
+  const storage = await choose(settings, log);
   const fail = error => {
     throw unavailable('Picture storage', error);
   };

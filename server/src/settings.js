@@ -69,9 +69,10 @@ const schemaFor = mode =>
         ),
       TRUSTED_PROXIES: z
         .string()
+        .transform(value => (/^\d{1,2}$/.test(value) ? Number(value) : value))
         .refine(
           isProxyList,
-          'must list addresses or subnets, such as 10.0.0.0/8,loopback',
+          'must list addresses or subnets, such as 10.0.0.0/8,loopback, or count the proxies',
         ),
       OIDC_ISSUER: secureAddress,
       OIDC_CLIENT_ID: z.string(),
@@ -140,6 +141,7 @@ export function readSettings(mode, env = process.env) {
     mode,
     PORT: 4780,
     HOST: mode === 'serve' ? '0.0.0.0' : '127.0.0.1',
+    TRUSTED_PROXIES: 'loopback',
     LOG_LEVEL: 'info',
     S3_REGION: 'us-east-1',
     AI_TIMEOUT_SECONDS: 55,

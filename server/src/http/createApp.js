@@ -5,6 +5,7 @@ import {forbidden, notFound} from '../errors.js';
 import {routes} from '../features/index.js';
 import {PACKAGE_ROOT} from '../settings.js';
 import {localRefusal} from './localOnly.js';
+import {trustProxies} from './proxies.js';
 import {sendError} from './sendError.js';
 import {serveRoute} from './serveRoute.js';
 
@@ -46,7 +47,7 @@ export function createApp(services, {preview}) {
   const {settings, log} = services;
   const app = express();
   app.disable('etag').disable('x-powered-by');
-  app.set('trust proxy', settings.TRUSTED_PROXIES ?? false);
+  trustProxies(app, services);
 
   app.use(logRequests(log));
   app.use(

@@ -1,0 +1,28 @@
+const WITH_PORT = /^(?:([\d.]+):\d+|\[(.+)\](?::\d+)?)$/;
+
+// Some gateways forward `address:port`, which would make each connection a new caller.
+const withoutPorts = addresses =>
+  addresses
+    .split(',')
+    .map(address => address.trim().replace(WITH_PORT, '$1$2'))
+    .join();
+
+/** Makes `request.ip` the caller's address, as the trusted proxies report it. */
+export function trustProxies(app, {settings, log}) {
+  let hasWarned = settings.mode === 'local';
+  app.set('trust proxy', settings.TRUSTED_PROXIES);
+  app.use((request, _response, next) => {
+    const {headers, socket} = request;
+    if (headers['x-forwarded-for']) {
+      headers['x-forwarded-for'] = withoutPorts(headers['x-forwarded-for']);
+      if (!hasWarned && request.ips.length === 0) {
+        hasWarned = true;
+        log.warn(
+          {proxy: socket.remoteAddress},
+          'a request was forwarded by a proxy that is not in TRUSTED_PROXIES: all its callers share one sign-in limit',
+        );
+      }
+    }
+    next();
+  });
+}

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {raw, sql} from '../db/sql.js';
-import {idSchema, instantSchema} from '../rules.js';
+import {idSchema} from '../rules.js';
 
 export const PAGE_SIZE = 20;
 
@@ -43,9 +43,12 @@ export function cursorOf(...schemas) {
     });
 }
 
+// Wider than the years that a caller may give, which an offset can carry a stored time past.
+const storedInstant = z.iso.datetime().regex(/^[12]/);
+
 /** The query of a list ordered by `(createdAt, id)`. */
 export const timePageQuery = z.object({
-  cursor: cursorOf(instantSchema, idSchema),
+  cursor: cursorOf(storedInstant, idSchema),
 });
 
 /** The query of a list ordered by id alone. */

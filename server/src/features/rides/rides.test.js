@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
+import {signUp} from '../../../testing/client.js';
 import {assertRefused} from '../../../testing/expect.js';
 import {rideOf, trotNorth} from '../../../testing/rides.js';
 import {startTestServer} from '../../../testing/server.js';
@@ -116,6 +117,16 @@ test('lists page newest first, with the totals of every page', async () => {
     days.map((_, index) => 22 - index),
   );
   assert.equal((await rider.all('/rides')).length, 23);
+});
+
+test('lists page through times that an offset carries past 2199 or before 1900', async () => {
+  for (const time of ['2199-12-31T23:00:00-05:00', '1900-01-01T01:00:00+05:00']) {
+    const rider = await signUp(server.url);
+    for (let count = 0; count < 21; count += 1) {
+      await rider.post('/rides', {startedAt: time, endedAt: time, points: []});
+    }
+    assert.equal((await rider.all('/rides')).length, 21);
+  }
 });
 
 test('only its owner sees or deletes a ride', async () => {

@@ -36,6 +36,19 @@ const IDEMPOTENCY_MATCH = {
 
 const SECURITY = {anyone: [], optional: [{}, {bearer: []}]};
 
+const capitalised = word => word[0].toUpperCase() + word.slice(1);
+
+/** `GET /posts/:id/comments` is `getPostsByIdComments`. */
+const operationIdOf = ({method, path}) =>
+  method.toLowerCase() +
+  path.replaceAll(':', 'by/').match(/[a-z\d]+/gi).map(capitalised).join('');
+
+// A JSON body that is left out is read as `{}`.
+const needsBody = ({body, bodyType}) =>
+  Boolean(bodyType) || !body.safeParse({}).success;
+
+const REFUSAL = {$ref: '#/components/responses/Refusal'};
+
 /** The OpenAPI description of the routes, from their zod schemas. */
 export function describeApi(routes) {
   const schemas = {};
@@ -82,17 +95,19 @@ export function describeApi(routes) {
     const path = route.path.replace(/:(\w+)/g, '{$1}');
     paths[path] ??= {};
     paths[path][route.method.toLowerCase()] = {
+      operationId: operationIdOf(route),
       summary: route.summary,
       security: SECURITY[route.access],
       parameters: parameters(route),
-      requestBody: route.body && {content: content(route.body, route.bodyType)},
+      requestBody: route.body && {required: needsBody(route), content: content(route.body, route.bodyType)},
       responses: {
         [successStatus(route)]: {
           description: 'Success',
           content:
             route.response && content(route.response, route.responseType),
         },
-        default: {$ref: '#/components/responses/Refusal'},
+        '4XX': REFUSAL,
+ default: REFUSAL,
       },
     };
   }
@@ -104,6 +119,17 @@ export function describeApi(routes) {
   return {
     openapi: '3.1.0',
     info: {title: 'Equestrian Social Network', version: '1'},
+    servers: [
+      {
+        url: '{publicUrl}',
+        variables: {
+          publicUrl: {
+            default: 'http://127.0.0.1:4780',
+            description: 'The service’s PUBLIC_URL. The default is that of `equestrian local`.',
+          },
+        },
+      },
+    ],
     security: [{bearer: []}],
     paths,
     components: {

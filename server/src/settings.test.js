@@ -52,7 +52,11 @@ test('serve names every setting that is weak or malformed', () => {
 test('loopback is the trusted proxy unless others are named or counted', () => {
   const trusted = TRUSTED_PROXIES =>
     readSettings('serve', {...COMPLETE, TRUSTED_PROXIES}).TRUSTED_PROXIES;
-  assert.deepEqual([undefined, '10.0.0.0/8', '1'].map(trusted), ['loopback', '10.0.0.0/8', 1]);
+  assert.deepEqual([undefined, '10.0.0.0/8', '1'].map(trusted), [
+    'loopback',
+    '10.0.0.0/8',
+    1,
+  ]);
 });
 
 test('half of a service’s settings is refused, never filled in with a default host', () => {

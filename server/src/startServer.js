@@ -1,9 +1,9 @@
 import {once} from 'node:events';
-import {createServer} from 'node:http';
 import {startChores} from './chores.js';
 import {SetupError} from './errors.js';
 import {features} from './features/index.js';
 import {createApp} from './http/createApp.js';
+import {createHttpServer} from './http/createHttpServer.js';
 import {openServices} from './services.js';
 import {serveSockets} from './sockets.js';
 
@@ -40,11 +40,7 @@ export async function startServer(
   {preview = false, beforeListening} = {},
 ) {
   const services = {...(await openServices(settings)), features};
-  // Longer than a load balancer keeps an idle connection, so that it closes first.
-  const server = createServer(
-    {keepAliveTimeout: 65_000},
-    createApp(services, {preview}),
-  );
+  const server = createHttpServer(createApp(services, {preview}));
   const stops = [];
 
   async function stop() {

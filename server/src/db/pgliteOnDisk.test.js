@@ -11,7 +11,8 @@ test('a commit syncs the log before it returns, and a checkpoint the table', asy
   t.after(() => db.close().then(remove));
   const run = text => db.query({text});
   const inodeOf = path => fs.statSync(join(env.DATA_DIR, 'database', path)).ino;
-  const fileOf = async expression => (await run(`select ${expression}`)).rows[0][0];
+  const fileOf = async expression =>
+    (await run(`select ${expression}`)).rows[0][0];
   await run('create table notes (n int)');
 
   const synced = [];
@@ -23,6 +24,7 @@ test('a commit syncs the log before it returns, and a checkpoint the table', asy
     assert.ok(synced.includes(inodeOf(`pg_wal/${log}`)));
   }
   await run('checkpoint');
-  assert.ok(synced.includes(inodeOf(await fileOf("pg_relation_filepath('notes')"))));
+  assert.ok(
+    synced.includes(inodeOf(await fileOf("pg_relation_filepath('notes')"))),
+  );
 });
-

@@ -1,3 +1,5 @@
+import {sendBytes} from './sendBytes.js';
+
 /** A handler's answer that is JSON already, and is sent as it stands. */
 export class JsonText {
   constructor(text) {
@@ -6,7 +8,7 @@ export class JsonText {
 
   send(response) {
     response.setHeader('Content-Type', 'application/json; charset=utf-8');
-    response.end(this.text);
+    return sendBytes(response, this.text);
   }
 }
 

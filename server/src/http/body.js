@@ -1,11 +1,8 @@
-import {randomUUID} from 'node:crypto';
-import {readFile, rm, writeFile} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
 import {promisify} from 'node:util';
 import express from 'express';
-import {AppError, invalid, tooLarge, unavailable} from '../errors.js';
+import {AppError, invalid, tooLarge} from '../errors.js';
 import {takeHeavyTurn} from './heavyTurn.js';
+import {spoolBody} from './spool.js';
 
 const STANDARD_BYTES = 256 * 1024;
 
@@ -61,8 +58,7 @@ async function* chunksUpTo(request, maxBytes, message) {
 
 /**
  * A route's `readBody` for megabytes of JSON. The body waits on disk for its
- * turn, so neither many callers nor slow ones fill memory. `inspect` sees the
- * bytes before they are parsed, and may throw an AppError.
+ * turn. `inspect` sees the bytes before they are parsed, and may throw an AppError.
  */
 export const largeJsonBody =
   ({maxBytes, limitName, inspect}) =>
@@ -73,21 +69,16 @@ export const largeJsonBody =
     const message = largerThan(limitName);
     refuseDeclaredOver(request, maxBytes, message);
     refuseOtherTypes(request);
-    const path = join(tmpdir(), `equestrian-${randomUUID()}`);
     try {
-      await writeFile(path, chunksUpTo(request, maxBytes, message), {
-        mode: 0o600,
-      });
+      const body = await spoolBody(
+        response,
+        chunksUpTo(request, maxBytes, message),
+      );
       await takeHeavyTurn(response);
-      const bytes = await readFile(path);
+      const bytes = await body.read();
       inspect(bytes);
       return JSON.parse(bytes);
     } catch (error) {
-      if (error instanceof AppError) {
-        throw error;
-      }
-      throw error.syscall ? unavailable('Storage', error) : notJson();
-    } finally {
-      await rm(path, {force: true});
+      throw error instanceof AppError ? error : notJson();
     }
   };

@@ -41,7 +41,11 @@ const capitalised = word => word[0].toUpperCase() + word.slice(1);
 /** `GET /posts/:id/comments` is `getPostsByIdComments`. */
 const operationIdOf = ({method, path}) =>
   method.toLowerCase() +
-  path.replaceAll(':', 'by/').match(/[a-z\d]+/gi).map(capitalised).join('');
+  path
+    .replaceAll(':', 'by/')
+    .match(/[a-z\d]+/gi)
+    .map(capitalised)
+    .join('');
 
 // A JSON body that is left out is read as `{}`.
 const needsBody = ({body, bodyType}) =>
@@ -99,7 +103,10 @@ export function describeApi(routes) {
       summary: route.summary,
       security: SECURITY[route.access],
       parameters: parameters(route),
-      requestBody: route.body && {required: needsBody(route), content: content(route.body, route.bodyType)},
+      requestBody: route.body && {
+        required: needsBody(route),
+        content: content(route.body, route.bodyType),
+      },
       responses: {
         [successStatus(route)]: {
           description: 'Success',
@@ -107,7 +114,7 @@ export function describeApi(routes) {
             route.response && content(route.response, route.responseType),
         },
         '4XX': REFUSAL,
- default: REFUSAL,
+        default: REFUSAL,
       },
     };
   }
@@ -125,7 +132,8 @@ export function describeApi(routes) {
         variables: {
           publicUrl: {
             default: 'http://127.0.0.1:4780',
-            description: 'The service’s PUBLIC_URL. The default is that of `equestrian local`.',
+            description:
+              'The service’s PUBLIC_URL. The default is that of `equestrian local`.',
           },
         },
       },

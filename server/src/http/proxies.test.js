@@ -15,7 +15,8 @@ async function behind(t, TRUSTED_PROXIES) {
   t.after(() => server.close().closeAllConnections());
   await once(server, 'listening');
   const client = createClient(`http://127.0.0.1:${server.address().port}`);
-  const callerOf = forwarded => client.get('/', undefined, {'x-forwarded-for': forwarded});
+  const callerOf = forwarded =>
+    client.get('/', undefined, {'x-forwarded-for': forwarded});
   return {callerOf, warnings: () => warn.mock.callCount()};
 }
 

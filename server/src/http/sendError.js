@@ -46,6 +46,7 @@ export const sendError = log => (thrown, request, response, _next) => {
     JSON.stringify({error: {code, message, field, path}}),
   );
   response.status(STATUS[kind]).type('json').set('Content-Length', body.length);
+  response.set('Cache-Control', 'no-store');
   if (retryAfter) {
     response.set('Retry-After', retryAfter);
   }

@@ -53,8 +53,7 @@ async function write(route, context, request) {
   });
 }
 
-/** Turns a route declaration (see docs/architecture.md) into an Express handler. */
-export const serveRoute = (route, services) => async (request, response) => {
+async function answer(route, services, request, response) {
   const {db} = services;
   const viewer = await authorise(
     services,
@@ -89,10 +88,18 @@ export const serveRoute = (route, services) => async (request, response) => {
   if (route.send) {
     await route.send(response, result, context);
   } else if (result instanceof JsonText) {
-    result.send(response);
+    await result.send(response);
   } else if (route.response) {
-    response.json(result);
+    await new JsonText(JSON.stringify(result ?? null)).send(response);
   } else {
     response.end();
   }
+}
+
+/** Turns a route declaration (see docs/architecture.md) into an Express handler. */
+export const serveRoute = (route, services) => (request, response) => {
+  const handling = answer(route, services, request, response);
+  // What the request holds is let go then, however slowly its answer is read.
+  response.locals.handled = handling.catch(() => {});
+  return handling;
 };

@@ -16,7 +16,9 @@ async function discoverKeys(issuer) {
     },
   );
   if (!response.ok) {
-    throw new Error(`${response.url} answered ${response.status}. Check OIDC_ISSUER.`);
+    throw new Error(
+      `${response.url} answered ${response.status}. Check OIDC_ISSUER.`,
+    );
   }
   const discovered = await response.json();
   if (discovered.issuer !== issuer) {
@@ -38,7 +40,10 @@ function reasonFor(error) {
 }
 
 /** Verifies an ID token. The caller checks that its nonce is one of ours. */
-export function oidcProvider({OIDC_ISSUER: issuer, OIDC_CLIENT_ID: audience}, log) {
+export function oidcProvider(
+  {OIDC_ISSUER: issuer, OIDC_CLIENT_ID: audience},
+  log,
+) {
   let keys;
 
   async function keyFor(header, token) {
@@ -67,7 +72,9 @@ export function oidcProvider({OIDC_ISSUER: issuer, OIDC_CLIENT_ID: audience}, lo
         requiredClaims: ['exp', 'sub', 'nonce'],
         clockTolerance: CLOCK_SKEW_SECONDS,
       }).catch(error => {
-        throw error instanceof errors.JOSEError ? refused(reasonFor(error)) : error;
+        throw error instanceof errors.JOSEError
+          ? refused(reasonFor(error))
+          : error;
       });
       if ((payload.azp ?? audience) !== audience) {
         throw refused(`the token is for another client: ${payload.azp}`);

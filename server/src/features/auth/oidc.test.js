@@ -78,7 +78,10 @@ test('issuer, audience, expiry, nonce and signature are each checked', async () 
   }
   await assertRefused(
     signIn(
-      await provider.sign({nonce}, {key: (await generateKeyPair('RS256')).privateKey}),
+      await provider.sign(
+        {nonce},
+        {key: (await generateKeyPair('RS256')).privateKey},
+      ),
     ),
     401,
   );
@@ -104,9 +107,14 @@ test('every kind of public key is taken', async () => {
 
 test('the log says why a token was refused', async t => {
   const warn = t.mock.method(server.services.log, 'warn');
-  const withSecret = new SignJWT({}).setProtectedHeader({alg: 'HS256'}).sign(Buffer.alloc(32));
+  const withSecret = new SignJWT({})
+    .setProtectedHeader({alg: 'HS256'})
+    .sign(Buffer.alloc(32));
   for (const [idToken, reason] of [
-    [provider.sign({nonce: '', iss: 'https://other.example'}), /"iss".*other\.example/],
+    [
+      provider.sign({nonce: '', iss: 'https://other.example'}),
+      /"iss".*other\.example/,
+    ],
     [provider.sign({nonce: '', nbf: 4e9}), /"nbf".*4000000000/],
     [withSecret, /must be signed with one of RS256/],
   ]) {
@@ -117,7 +125,10 @@ test('the log says why a token was refused', async t => {
 
 test('an issuer that the provider spells otherwise is named in the error', async () => {
   const {OIDC_ISSUER} = provider.env;
-  const {verify} = oidcProvider({...provider.env, OIDC_ISSUER: `${OIDC_ISSUER}/`});
+  const {verify} = oidcProvider({
+    ...provider.env,
+    OIDC_ISSUER: `${OIDC_ISSUER}/`,
+  });
   await assert.rejects(verify(await provider.sign({})), ({kind, cause}) => {
     assert.equal(kind, 'unavailable');
     return cause.message.endsWith(`calls itself ${OIDC_ISSUER}.`);

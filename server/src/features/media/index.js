@@ -2,11 +2,13 @@ import {z} from 'zod';
 import {STORED_BYTES, requireRoom, spend} from '../../allowances.js';
 import {sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
+import {sendBytes} from '../../http/sendBytes.js';
 import {oneOf} from '../../rules.js';
+import {turnsForEach} from '../../turns.js';
 import {requireVisiblePicture} from '../visibility/pictures.js';
 import {findPhoto, keyIn, photoSchema} from './photos.js';
 import {receiveUpload} from './receiveUpload.js';
-import {SIZES} from './resize.js';
+import {PICTURES_AT_ONCE, SIZES} from './resize.js';
 import {
   emptyTrash,
   fileName,
@@ -18,6 +20,8 @@ import {
 // Phones keep a public picture for good. Shared caches ask each time, so that
 // a hidden or deleted one stops being served.
 const KEEP_ON_PHONE = 'public, max-age=31536000, s-maxage=0, immutable';
+
+const inOwnTurn = turnsForEach(PICTURES_AT_ONCE);
 
 const binary = z.unknown().meta({type: 'string', format: 'binary'});
 
@@ -36,7 +40,9 @@ const routes = [
     response: photoSchema,
     async prepare({services, viewer, query, body: {file}}) {
       await requireRoom(services.db, STORED_BYTES, viewer.id, file.size);
-      return storePicture(services, file.path, query.purpose);
+      return inOwnTurn(viewer.id, () =>
+        storePicture(services, file.read, query.purpose),
+      );
     },
     async handle({db, viewer, body: {file}, prepared}) {
       await spend(db, STORED_BYTES, viewer.id, file.size);
@@ -60,10 +66,12 @@ const routes = [
       ),
     }),
     send: (response, {isPublic, bytes}) =>
-      response
-        .type('jpeg')
-        .set('Cache-Control', isPublic ? KEEP_ON_PHONE : 'private, no-store')
-        .send(bytes),
+      sendBytes(
+        response
+          .type('jpeg')
+          .set('Cache-Control', isPublic ? KEEP_ON_PHONE : 'private, no-store'),
+        bytes,
+      ),
   },
 ];
 

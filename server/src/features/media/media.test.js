@@ -5,7 +5,7 @@ import {after, test} from 'node:test';
 import sharp from 'sharp';
 import {formWith} from '../../../testing/client.js';
 import {assertRefused, eventually} from '../../../testing/expect.js';
-import {blankPicture, jpeg} from '../../../testing/pictures.js';
+import {blankPicture, jpeg, noisyPicture} from '../../../testing/pictures.js';
 import {startTestServer} from '../../../testing/server.js';
 import {sql} from '../../db/sql.js';
 import {MAX_IMAGE_BYTES} from '../../rules.js';
@@ -84,6 +84,25 @@ test('the bytes decide the type', async () => {
     400,
     {field: 'file'},
   );
+});
+
+test('a JPEG that lacks only its end marker is taken, and one that lacks more is not', async () => {
+  for (const progressive of [false, true]) {
+    const whole = await noisyPicture(200).jpeg({progressive}).toBuffer();
+    assert.equal((await tryUpload(whole.subarray(0, -2))).status, 201);
+    await assertRefused(tryUpload(whole.subarray(0, -200)), 400, {
+      message: /damaged/,
+    });
+  }
+});
+
+test('a picture of megabytes is served whole', async () => {
+  const {url} = await (
+    await server.signUp()
+  ).upload(await noisyPicture(1500).jpeg().toBuffer());
+  const bytes = await anonymous.get(url);
+  assert.ok(bytes.length > 1024 * 1024);
+  assert.equal((await sharp(bytes).raw().toBuffer()).length, 1500 * 1500 * 3);
 });
 
 test('an image too large to decode is refused on its header', async () => {

@@ -5,15 +5,19 @@ import {invalid, tooLarge} from '../../errors.js';
 /** The longest side of each size. None is cropped: the app chooses what to show. */
 export const SIZES = {full: 2048, feed: 1200, grid: 540};
 
+export const PICTURES_AT_ONCE = 3;
+
 const MAX_PIXELS = 100_000_000;
 const MAX_DECODED_BYTES = 300_000_000;
 const HEAVY_DECODED_BYTES = 40_000_000;
 
 // Interlaced files decode whole, so memory is bounded by how many run at once.
-const ordinaryTurn = pLimit(3);
+const ordinaryTurn = pLimit(PICTURES_AT_ONCE);
 const heavyTurn = pLimit(1);
 
 sharp.cache(false);
+
+const JPEG_END = Buffer.from('ffd9', 'hex');
 
 const field = 'file';
 
@@ -21,12 +25,19 @@ function damaged() {
   throw invalid(field, 'This image is damaged or incomplete. Choose another.');
 }
 
-const open = source =>
-  sharp(source, {autoOrient: true, failOn: 'error', limitInputPixels: false});
+const open = (source, failOn = 'error') =>
+  sharp(source, {autoOrient: true, failOn, limitInputPixels: false});
 
 async function inspect(source) {
-  const {width, height, channels, depth, isProgressive, chromaSubsampling} =
-    await open(source).metadata().catch(damaged);
+  const {
+    format,
+    width,
+    height,
+    channels,
+    depth,
+    isProgressive,
+    chromaSubsampling,
+  } = await open(source).metadata().catch(damaged);
   const isDeep = depth === 'ushort';
   // A progressive JPEG is held as 16-bit samples; subsampling halves them.
   const isWide = isProgressive && chromaSubsampling?.startsWith('4:4:4');
@@ -43,7 +54,11 @@ async function inspect(source) {
       {field},
     );
   }
-  return {isDeep, decodedBytes};
+  return {
+    isDeep,
+    isJpeg: format === 'jpeg',
+    isHeavy: decodedBytes > HEAVY_DECODED_BYTES,
+  };
 }
 
 const within = side => ({
@@ -53,16 +68,24 @@ const within = side => ({
   withoutEnlargement: true,
 });
 
-async function render(source, {isXray, isDeep}) {
-  const upright = open(source)
+function decode(image, {isXray, isDeep}) {
+  const upright = image
     .resize(within(SIZES.full))
     .flatten({background: '#fff'});
   // An X-ray often fills 12 of its 16 bits, and would come out nearly black.
   const decoded =
     isXray && isDeep ? upright.normalise({lower: 0, upper: 100}) : upright;
-  const {data, info} = await decoded
-    .raw()
-    .toBuffer({resolveWithObject: true})
+  return decoded.raw().toBuffer({resolveWithObject: true});
+}
+
+// Some cameras leave out the marker. A file that lacks more draws a warning, and is refused.
+const decodeWithEndMarker = (source, facts) =>
+  decode(open(Buffer.concat([source, JPEG_END]), 'warning'), facts);
+
+async function render(source, facts) {
+  const {isXray, isJpeg} = facts;
+  const {data, info} = await decode(open(source), facts)
+    .catch(() => (isJpeg ? decodeWithEndMarker(source, facts) : damaged()))
     .catch(damaged);
   const {width, height, channels} = info;
 
@@ -82,10 +105,16 @@ async function render(source, {isXray, isDeep}) {
   return {width, height, colour: `#${average.toString('hex')}`, files};
 }
 
-/** A JPEG or PNG (path or bytes) as upright JPEGs without metadata: `files` is `[size, bytes][]`. */
-export async function resizePicture(source, purpose) {
-  const {isDeep, decodedBytes} = await inspect(source);
-  const takeTurn =
-    decodedBytes > HEAVY_DECODED_BYTES ? heavyTurn : ordinaryTurn;
-  return takeTurn(() => render(source, {isXray: purpose === 'xray', isDeep}));
+/**
+ * A JPEG or PNG as upright JPEGs without metadata: `files` is `[size, bytes][]`.
+ * `read` gives its bytes, which are held only during a turn.
+ */
+export async function resizePicture(read, purpose) {
+  let facts;
+  const ordinary = await ordinaryTurn(async () => {
+    const source = await read();
+    facts = {...(await inspect(source)), isXray: purpose === 'xray'};
+    return facts.isHeavy ? undefined : render(source, facts);
+  });
+  return ordinary ?? heavyTurn(async () => render(await read(), facts));
 }

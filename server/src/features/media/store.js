@@ -11,8 +11,8 @@ export const fileName = (key, size) => `${key}-${size}.jpg`;
  * Resizes and stores a picture, outside any transaction. Its key starts in the
  * trash, so the files are swept up unless `recordPicture` follows.
  */
-export async function storePicture({db, storage}, source, purpose = 'photo') {
-  const {files, ...facts} = await resizePicture(source, purpose);
+export async function storePicture({db, storage}, read, purpose = 'photo') {
+  const {files, ...facts} = await resizePicture(read, purpose);
   const key = randomUUID();
   await db.run(
     sql`insert into media_trash (key, due_at) values (${key}, now() + interval '1 hour')`,

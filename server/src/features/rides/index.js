@@ -21,7 +21,7 @@ async function sendRide(response, ride, {db, query}) {
     await takeHeavyTurn(response);
   }
   const route = await routeOf(db, ride.id, {withPoints});
-  jsonObject({...ride, ...route}).send(response);
+  await jsonObject({...ride, ...route}).send(response);
 }
 
 const routes = [

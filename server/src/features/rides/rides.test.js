@@ -120,7 +120,10 @@ test('lists page newest first, with the totals of every page', async () => {
 });
 
 test('lists page through times that an offset carries past 2199 or before 1900', async () => {
-  for (const time of ['2199-12-31T23:00:00-05:00', '1900-01-01T01:00:00+05:00']) {
+  for (const time of [
+    '2199-12-31T23:00:00-05:00',
+    '1900-01-01T01:00:00+05:00',
+  ]) {
     const rider = await signUp(server.url);
     for (let count = 0; count < 21; count += 1) {
       await rider.post('/rides', {startedAt: time, endedAt: time, points: []});

@@ -1,4 +1,4 @@
-import {changeQuery, findRecord, refresh, removeRecord} from './records';
+import {changeQuery, changeRecord, findRecord, refresh, removeRecord} from './records';
 import {withFirst} from './shapes';
 
 export const rideKeys = {
@@ -20,6 +20,15 @@ export function rideSaved(queryClient, ride) {
       withFirst(rides, summary),
     );
   }
+  refresh(queryClient, rideKeys.lists);
+}
+
+export function rideMoved(queryClient, {id, horseId, horseName}) {
+  changeRecord(queryClient, 'rides', id, (ride, [, shape, listed]) =>
+    shape === 'list' && !['all', horseId].includes(listed)
+      ? null
+      : {...ride, horseId, horseName},
+  );
   refresh(queryClient, rideKeys.lists);
 }
 

@@ -168,6 +168,13 @@ export const SHEETS = [
     shows: 'Handle',
   },
   {
+    view: 'ride-horse',
+    sheet: 'RideHorseSheet',
+    on: 'SavedRide',
+    steps: [tap('Change horse')],
+    shows: 'Who did you ride?',
+  },
+  {
     view: 'delete-account',
     on: 'Settings',
     steps: [tap(/^Delete account/)],

@@ -3,6 +3,9 @@ const MAX_ACCURACY_M = 30;
 const MAX_SPEED_MPS = 70 / 3.6;
 const HALT_SPEED_MPS = 0.5;
 const HALT_RADIUS_M = 10;
+const GOOD_ACCURACY_M = 5;
+// One fix in three lies outside its stated accuracy, and a halt has thousands.
+const WANDER_PER_METRE = 5;
 
 // Points here are `{lat, lng, t, speed?, accuracy?, segment}`, with `t` in milliseconds.
 
@@ -21,6 +24,11 @@ export const metresBetween = (from, to) => {
 export const isAccurate = ({accuracy = 0}) =>
   accuracy >= 0 && accuracy <= MAX_ACCURACY_M;
 
+const haltRadius = (...fixes) => {
+  const worst = Math.max(GOOD_ACCURACY_M, ...fixes.map(fix => fix.accuracy ?? 0));
+  return HALT_RADIUS_M + WANDER_PER_METRE * (worst - GOOD_ACCURACY_M);
+};
+
 /**
  * Whether a fix is only the position wandering at a halt. A low speed alone
  * does not tell: some phones report 0, or nothing, when they don't know it.
@@ -28,11 +36,11 @@ export const isAccurate = ({accuracy = 0}) =>
 export const isHaltJitter = (lastStored, fix) =>
   lastStored?.segment === fix.segment &&
   (fix.speed ?? 0) < HALT_SPEED_MPS &&
-  metresBetween(lastStored, fix) <= HALT_RADIUS_M;
+  metresBetween(lastStored, fix) <= haltRadius(lastStored, fix);
 
 export const NO_PROGRESS = {distanceM: 0, movingSec: 0};
 
-/** The totals after one more step. Pauses and jumps over 70 km/h add nothing. */
+/** The totals after one more step. A pause, or a jump over 70 km/h, gives `totals` itself. */
 export const addStep = (totals, from, to) => {
   if (!from || from.segment !== to.segment) {
     return totals;

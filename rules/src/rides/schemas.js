@@ -103,6 +103,10 @@ export const newRideSchema = z
   })
   .transform(readRide);
 
+export const rideChangesSchema = z.object({
+  horseId: idSchema.nullable().describe('One of your horses, or null for none.'),
+});
+
 /** The form in which a point travels. */
 export const writePoint = point => ({
   ...point,

@@ -1,25 +1,53 @@
 import polyline from '@mapbox/polyline';
+import {NO_PROGRESS, addStep, metresBetween} from './distance.js';
 
 /** Points enough for a map, and for a thumbnail in a list. */
 export const TRACE_POINTS = 1500;
 export const OUTLINE_POINTS = 80;
 
+/** The ends of the steps that count, each with the distance measured up to it. */
+function measuredPoints(points) {
+  if (points.length === 1) {
+    return [{point: points[0], distanceM: 0}];
+  }
+  const measured = [];
+  let totals = NO_PROGRESS;
+  points.forEach((point, index) => {
+    const from = points[index - 1];
+    const next = addStep(totals, from, point);
+    if (next !== totals) {
+      if (measured.at(-1)?.point !== from) {
+        measured.push({point: from, distanceM: totals.distanceM});
+      }
+      measured.push({point, distanceM: next.distanceM});
+      totals = next;
+    }
+  });
+  return measured;
+}
+
+// A stroke that stands for many steps may pass over a few that were left out.
+const isMostlyMeasured = (from, to) =>
+  from.point.segment === to.point.segment &&
+  to.distanceM - from.distanceM >= metresBetween(from.point, to.point) / 2;
+
 /**
- * A ride's lines for drawing: one list of `[lat, lng]` a segment, from at most
- * `limit` evenly spread points. Its cost does not grow with the ride.
+ * A ride's lines for drawing, each a list of `[lat, lng]`, from at most `limit`
+ * evenly spread points. What the distance leaves out is not drawn.
  */
 export const sampleTrace = (points, limit) => {
-  const count = Math.min(points.length, limit);
-  const stride = count > 1 ? (points.length - 1) / (count - 1) : 0;
+  const measured = measuredPoints(points);
+  const count = Math.min(measured.length, limit);
+  const stride = count > 1 ? (measured.length - 1) / (count - 1) : 0;
   const lines = [];
   let previous;
   for (let index = 0; index < count; index += 1) {
-    const point = points[Math.round(index * stride)];
-    if (!previous || previous.segment !== point.segment) {
+    const current = measured[Math.round(index * stride)];
+    if (!previous || !isMostlyMeasured(previous, current)) {
       lines.push([]);
     }
-    lines.at(-1).push([point.lat, point.lng]);
-    previous = point;
+    lines.at(-1).push([current.point.lat, current.point.lng]);
+    previous = current;
   }
   return lines;
 };

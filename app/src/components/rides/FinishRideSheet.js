@@ -1,25 +1,19 @@
-import {isPastHorse} from '@equestrian/rules';
 import {useMutation} from '@tanstack/react-query';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useOwnHorses} from '../../hooks/horses/useHorses';
+import {useHorseChoice} from '../../hooks/rides/useHorseChoice';
 import {
   distanceFigure,
   timeFigure,
   averageSpeedFigure,
 } from '../../logic/rides/format';
-import {HorseChip} from '../horses/HorseChip';
 import {
-  Banner,
   Button,
-  Chip,
-  ChipRow,
-  FieldFrame,
   haptics,
   Sheet,
   useToast,
 } from '../base/index';
 import {Figures} from './Figures';
+import {HorseChoice} from './HorseChoice';
 import {useConfirmDiscard} from './useConfirmDiscard';
 
 /** Saves the stopped ride to a horse, or discards it. Closing leaves it paused. */
@@ -27,14 +21,7 @@ export const FinishRideSheet = ({visible, recorder, onClose}) => {
   const {t} = useTranslation();
   const toast = useToast();
   const confirmDiscard = useConfirmDiscard();
-  const ownHorses = useOwnHorses();
-  const horses = (ownHorses.data ?? []).filter(horse => !isPastHorse(horse));
-  const [chosenId, setChosenId] = useState();
-  // Until the rider chooses, the first horse is the likeliest.
-  const chosen =
-    chosenId === undefined
-      ? horses[0]
-      : horses.find(horse => horse.id === chosenId);
+  const choice = useHorseChoice(recorder.horseId);
 
   const finish = useMutation({
     mutationFn: action => action(),
@@ -42,7 +29,7 @@ export const FinishRideSheet = ({visible, recorder, onClose}) => {
     onError: () => toast.error(t('rides.finish.failed')),
   });
   const save = async () => {
-    await recorder.save(chosen);
+    await recorder.save(choice.chosen);
     haptics.success();
     toast.show(t('rides.finish.saved'));
   };
@@ -78,32 +65,7 @@ export const FinishRideSheet = ({visible, recorder, onClose}) => {
           averageSpeed: averageSpeedFigure(recorder.totals),
         }}
       />
-      <FieldFrame label={t('rides.finish.horse')}>
-        <ChipRow wrap role="radiogroup" aria-label={t('rides.finish.horse')}>
-          {horses.map(horse => (
-            <HorseChip
-              key={horse.id}
-              horse={horse}
-              selected={horse === chosen}
-              onPress={() => setChosenId(horse.id)}
-            />
-          ))}
-          <Chip
-            title={t('rides.finish.noHorse')}
-            selected={!chosen}
-            onPress={() => setChosenId(null)}
-          />
-        </ChipRow>
-      </FieldFrame>
-      {!ownHorses.data && (
-        <Banner
-          message={t('rides.finish.horsesMissing')}
-          action={{
-            title: t('common.retry'),
-            onPress: () => ownHorses.refetch(),
-          }}
-        />
-      )}
+      <HorseChoice choice={choice} onChoose={recorder.chooseHorse} />
     </Sheet>
   );
 };

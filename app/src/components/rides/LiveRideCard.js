@@ -1,9 +1,10 @@
+import {useIsFocused} from '@react-navigation/native';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Route from 'lucide-react-native/icons/route';
 import Square from 'lucide-react-native/icons/square';
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking, StyleSheet, View} from 'react-native';
 import {RiderIcon} from '../../assets/icons';
@@ -23,7 +24,7 @@ import {RideMap} from './RideMap';
 /** The ride in progress, with its controls. */
 export const LiveRideCard = () => {
   const {t} = useTranslation();
-  const recorder = useRecorder();
+  const recorder = useRecorder({live: useIsFocused()});
   const [finishing, setFinishing] = useState(false);
   const {status, problem, hasFix} = recorder;
   const recording = status === 'recording';
@@ -103,9 +104,9 @@ const LiveFigures = ({recorder: {status, elapsedMs, totals, speed}}) => {
   );
 };
 
-const LiveMap = ({recorder: {problem, pointCount, trace}, underWay}) => {
+const LiveMap = ({recorder: {problem, trace}, underWay}) => {
   const {t} = useTranslation();
-  const lines = useMemo(() => (pointCount ? trace() : []), [pointCount, trace]);
+  const lines = trace();
 
   if (problem === 'denied') {
     return (

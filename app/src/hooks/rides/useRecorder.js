@@ -1,5 +1,5 @@
-import {useState} from 'react';
-import {useStore} from 'zustand';
+import {useCallback, useState, useSyncExternalStore} from 'react';
+import {AppState} from 'react-native';
 import {sessionStore} from '../../api/session';
 import {useSession} from '../../contexts/SessionContext';
 import {createRecorder} from '../../logic/rides/createRecorder';
@@ -23,18 +23,30 @@ function recorderFor({storage, outbox}) {
   return recorder;
 }
 
-/** The signed-in account's ride in progress: the recorder's state and actions. */
-export function useRecorder() {
+function subscribeInForeground(state, onChange) {
+  const tell = () => AppState.currentState !== 'background' && onChange();
+  const appState = AppState.addEventListener('change', tell);
+  const unsubscribe = state.subscribe(tell);
+  return () => {
+    appState.remove();
+    unsubscribe();
+  };
+}
+
+/**
+ * The signed-in account's ride in progress: the recorder's state and actions.
+ * A change renders the caller only while it is `live` and the app is in view.
+ */
+export function useRecorder({live = true} = {}) {
   const session = useSession();
-  const [{state, start, pause, save, discard, trace}] = useState(() =>
-    recorderFor(session),
+  const [{state, restore, save, ...actions}] = useState(() => recorderFor(session));
+  const subscribe = useCallback(
+    onChange => (live ? subscribeInForeground(state, onChange) : () => {}),
+    [live, state],
   );
   return {
-    ...useStore(state),
-    start,
-    pause,
-    discard,
-    trace,
+    ...useSyncExternalStore(subscribe, state.getState),
+    ...actions,
     save: horse => save(session.outbox, horse),
   };
 }

@@ -1,6 +1,6 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
-import {listedRide, rideDeleted, rideKeys} from '../../cache/rides';
+import {listedRide, rideDeleted, rideKeys, rideMoved} from '../../cache/rides';
 import {onlyFirstPage} from '../../cache/shapes';
 import {usePagedQuery} from '../usePagedQuery';
 import {useRecordQuery} from '../useRecordQuery';
@@ -24,6 +24,15 @@ export function useRide(rideId) {
     path: `/rides/${rideId}`,
     params: {points: 'none'},
     initialData: () => listedRide(queryClient, rideId),
+  });
+}
+
+export function useChangeRideHorse(ride) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: horseId =>
+      api.patch(`/rides/${ride.id}`, {horseId}, {params: {points: 'none'}}),
+    onSuccess: moved => rideMoved(queryClient, moved),
   });
 }
 

@@ -24,6 +24,10 @@ const FIX_LIFE_MS = 10000;
 // A refusal this soon is the answer to the system's question, not a lost ride.
 const PROMPT_MS = 60000;
 
+// Less growth than this moves the end of the drawn route by about a pixel.
+const REDRAW_GROWTH = 1 / 300;
+
+const NOT_DRAWN = {count: 0, lines: []};
 const IDLE = {
   status: 'idle',
   elapsedMs: 0,
@@ -32,12 +36,14 @@ const IDLE = {
   speed: 0,
   hasFix: false,
   problem: null,
+  horseId: undefined,
 };
 
 /**
  * Records one account's ride, and keeps it on the phone as it goes. In `state`,
  * `status` is 'loading', 'idle', 'recording' or 'paused', and `problem` is
- * 'denied', 'switchedOff', 'foregroundOnly', 'storage' or 'full'.
+ * 'denied', 'switchedOff', 'foregroundOnly', 'storage' or 'full'. `horseId` is
+ * undefined until a horse, or none, is chosen.
  */
 export function createRecorder({storage, location}) {
   const state = createStore(() => ({...IDLE, status: 'loading'}));
@@ -47,6 +53,7 @@ export function createRecorder({storage, location}) {
   let points = [];
   let storedCount = 0;
   let storedRide = null;
+  let drawn = NOT_DRAWN;
   // While recording: when it began, its latest fix, and how to end it.
   let run = null;
 
@@ -65,7 +72,7 @@ export function createRecorder({storage, location}) {
         storedRide?.segment === current.segment &&
         current.elapsedMs - storedRide.elapsedMs < CLOCK_STORED_EVERY_MS;
       if (!isRecent) {
-        await storage.kept.set(RIDE_KEY, current);
+        await storage.kept.set(RIDE_KEY, {...current, horseId: getState().horseId});
         storedRide = current;
       }
     });
@@ -113,10 +120,11 @@ export function createRecorder({storage, location}) {
   }
 
   function onFix(fix) {
-    // A watch may open with the last known position, from before a pause.
-    const isLeftOver = run.isNew && fix.t < run.startedAt - FIX_LIFE_MS;
+    // A watch may open with positions from before it. Later, an old time only
+    // means that the phone's clock is ahead of the satellites'.
+    const isOpening = run.isNew || Date.now() - run.startedAt < FIX_LIFE_MS;
+    const isLeftOver = isOpening && fix.t < run.startedAt;
     run.isNew = false;
-    solve('switchedOff');
     if (isLeftOver || !isAccurate(fix) || fix.t < points.at(-1)?.t) {
       return;
     }
@@ -158,7 +166,7 @@ export function createRecorder({storage, location}) {
     run.unwatch = location.watchLocation({
       onFix,
       onDenied,
-      onSwitchedOff: () => setState({problem: 'switchedOff'}),
+      onSwitched: on => on ? solve('switchedOff') : setState({problem: 'switchedOff'}),
       onForegroundOnly: () => setState({problem: 'foregroundOnly'}),
     });
   }
@@ -181,6 +189,7 @@ export function createRecorder({storage, location}) {
       points = [];
       storedCount = 0;
       storedRide = null;
+      drawn = NOT_DRAWN;
       setState(IDLE);
     });
 
@@ -222,7 +231,17 @@ export function createRecorder({storage, location}) {
       elapsedMs: ride.elapsedMs,
       totals: measureRide(points),
       pointCount: points.length,
+      horseId: ride.horseId,
     });
+  }
+
+  /** The route's lines: the same ones until it has visibly grown. */
+  function trace() {
+    const unseen = run ? drawn.count * REDRAW_GROWTH : 0;
+    if (points.length - drawn.count > unseen) {
+      drawn = {count: points.length, lines: sampleTrace(points, TRACE_POINTS)};
+    }
+    return drawn.lines;
   }
 
   return {
@@ -234,6 +253,10 @@ export function createRecorder({storage, location}) {
     pause,
     save,
     discard,
-    trace: () => sampleTrace(points, TRACE_POINTS),
+    trace,
+    chooseHorse(horseId) {
+      setState({horseId});
+      checkpoint();
+    },
   };
 }

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
@@ -9,6 +10,7 @@ import {
   useConfirm,
   useToast,
 } from '../../components/base';
+import {RideHorseSheet} from '../../components/rides/RideHorseSheet';
 import {SavedRideCard} from '../../components/rides/SavedRideCard';
 import {useDeleteRide, useRide} from '../../hooks/rides/useRides';
 
@@ -18,6 +20,7 @@ export const SavedRideScreen = ({navigation, route}) => {
   const toast = useToast();
   const query = useRide(route.params.rideId);
   const deletion = useDeleteRide();
+  const [changingHorse, setChangingHorse] = useState(false);
 
   const onDelete = async () => {
     const confirmed = await confirm({
@@ -44,12 +47,14 @@ export const SavedRideScreen = ({navigation, route}) => {
             <Text centred variant="small" tone="muted">
               {t('rides.saved.private')}
             </Text>
+            <Button variant="quiet" title={t('rides.saved.changeHorse')} onPress={() => setChangingHorse(true)} />
             <Button
               variant="danger"
               title={t('rides.delete.action')}
               loading={deletion.isPending}
               onPress={onDelete}
             />
+            <RideHorseSheet visible={changingHorse} ride={ride} onClose={() => setChangingHorse(false)} />
           </ScrollArea>
         )}
       </QueryState>

@@ -2,10 +2,11 @@ import {sql} from '../../db/sql.js';
 import {takeHeavyTurn} from '../../http/heavyTurn.js';
 import {jsonObject} from '../../http/JsonText.js';
 import {timePageQuery} from '../../http/paging.js';
-import {newRideSchema} from '../../rules.js';
+import {newRideSchema, rideChangesSchema} from '../../rules.js';
 import {requireKeptHorse} from '../visibility/horses.js';
 import {readRideBody} from './readRideBody.js';
 import {
+  changeRideHorse,
   createRide,
   deleteRide,
   digestPoints,
@@ -68,6 +69,17 @@ const routes = [
     query: rideQuery,
     response: rideSchema,
     handle: ({db, viewer, params}) => getRide(db, viewer.id, params.id),
+    send: sendRide,
+  },
+  {
+    method: 'PATCH',
+    path: '/rides/:id',
+    summary: 'Move one of your rides to another of your horses, or to none',
+    query: rideQuery,
+    body: rideChangesSchema,
+    response: rideSchema,
+    handle: ({db, viewer, params, body}) =>
+      changeRideHorse(db, viewer.id, params.id, body.horseId),
     send: sendRide,
   },
   {

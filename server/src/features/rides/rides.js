@@ -14,14 +14,16 @@ import {
   sampleTrace,
   writePoint,
 } from '../../rules.js';
-import {findHorseRights} from '../visibility/horses.js';
+import {findHorseRights, requireKeptHorse} from '../visibility/horses.js';
 
 const gzip = promisify(zlib.gzip);
 const gunzip = promisify(zlib.gunzip);
 
+// Moving time is by the satellites' clock, and may not pass the phone's.
 const FIGURES = sql`
   id, user_id, horse_id, (select name from horses where id = horse_id) as horse_name,
-  started_at, ended_at, duration_sec, moving_sec, distance_m`;
+  started_at, ended_at, duration_sec, distance_m,
+  least(moving_sec, duration_sec) as moving_sec`;
 
 /** The columns that follow from a ride's points, and their size as JSON. */
 export async function digestPoints(sentPoints) {
@@ -98,6 +100,15 @@ export async function listRides(db, {userId, horseId, cursor}) {
       coalesce(sum(duration_sec), 0) as duration_sec
     from rides where ${own}`);
   return {...toPage(rows, ride => [ride.startedAt, ride.id]), totals};
+}
+
+export async function changeRideHorse(db, userId, rideId, horseId) {
+  await getRide(db, userId, rideId);
+  if (horseId) {
+    await requireKeptHorse(db, userId, horseId, {hold: 'use'});
+  }
+  await db.run(sql`update rides set horse_id = ${horseId} where id = ${rideId}`);
+  return getRide(db, userId, rideId);
 }
 
 export async function deleteRide(db, userId, rideId) {

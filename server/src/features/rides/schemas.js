@@ -4,7 +4,7 @@ import {idSchema, instantSchema, oneOf, ridePointSchema} from '../../rules.js';
 
 const polylines = z
   .array(z.string())
-  .describe('Encoded polylines, one for each stretch between pauses.');
+  .describe('Encoded polylines, one for each stretch between pauses and jumps.');
 
 const rideSummarySchema = z
   .object({

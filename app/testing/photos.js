@@ -1,12 +1,12 @@
+import {randomUUID} from 'node:crypto';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {jpeg} from '../../server/testing/pictures';
-import {uniqueName} from './accounts';
 import {files} from './mocks/fileAccess';
 
 /** A picture in the phone's temporary folder, as the picker describes it. */
 export async function photoOnPhone({bytes, ...picture} = {}) {
   const {width = 64, height = 48} = picture;
-  const path = `/tmp/${uniqueName('photo')}.jpg`;
+  const path = `/tmp/${randomUUID().toUpperCase()}.jpg`;
   files.set(path, bytes ?? (await jpeg({...picture, width, height})));
   const fileSize = files.get(path).length;
   return {uri: `file://${path}`, type: 'image/jpg', fileSize, width, height};

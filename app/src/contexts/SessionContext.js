@@ -11,6 +11,7 @@ import {
   signOut,
   updateUser,
 } from '../api/session';
+import {removePickedFiles} from '../logic/photos/pickedFiles';
 import {openAccount} from './openAccount';
 
 const SessionContext = createContext(null);
@@ -89,7 +90,7 @@ function useOpenAccount(session) {
         opened.close();
         if (signedOut) {
           opened.storage.cache.clear();
-          // On iOS these hold X-rays and group photos too.
+          removePickedFiles();
           FastImage.clearMemoryCache();
           FastImage.clearDiskCache();
         }

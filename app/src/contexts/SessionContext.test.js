@@ -64,6 +64,7 @@ test('signing out drops the cache, and keeps unsent work for that account alone'
   const {rider, app} = await openApp();
   const other = await createAccount();
   await app.current.storage.kept.set('note', 'Unsent');
+  await photoOnPhone();
   network.delayAnswer('GET /users/me');
 
   await switchAccount(other);
@@ -73,6 +74,7 @@ test('signing out drops the cache, and keeps unsent work for that account alone'
   expect(await app.current.storage.kept.get('note')).toBeNull();
   expect([...storedValues.values()].join()).not.toContain(rider.handle);
   expect(FastImage.clearDiskCache).toHaveBeenCalled();
+  expect(files.size).toBe(0);
 
   await switchAccount(rider);
   expect(await app.current.storage.kept.get('note')).toBe('Unsent');
@@ -87,7 +89,5 @@ test('a deleted account leaves nothing on the phone', async () => {
 
   await waitFor(() => expect(storedValues.size).toBe(0));
   expect(keychainEntries.size).toBe(0);
-  expect([...files.keys()].filter(path => !path.startsWith('/tmp'))).toEqual(
-    [],
-  );
+  await waitFor(() => expect([...files.keys()]).toEqual([]));
 });

@@ -1,15 +1,20 @@
 import FastImage from '@d11/react-native-fast-image';
 import {onlineManager} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {absoluteUrl, authHeaders} from '../../api';
 import {colors} from '../../theme';
 import {coverFrame} from './coverFrame';
 import {Initial} from './Initial';
 
+// In the web mode, Android stores nothing. It is also the default on iOS, where
+// it asks the server again each time and drops the picture when that fails.
+const KEPT = 'immutable';
+const NOT_KEPT = 'web';
+
 export function photoSource(photo, size, authorised) {
   if (photo?.uri) {
-    return {uri: photo.uri};
+    return {uri: photo.uri, cache: NOT_KEPT};
   }
   if (!photo?.url) {
     return null;
@@ -17,10 +22,9 @@ export function photoSource(photo, size, authorised) {
   const uri = absoluteUrl(
     size === 'full' ? photo.url : `${photo.url}?size=${size}`,
   );
-  // The web cache mode asks the server each time, and Android then stores nothing.
   return authorised
-    ? {uri, headers: authHeaders(uri), cache: FastImage.cacheControl.web}
-    : {uri};
+    ? {uri, headers: authHeaders(uri), cache: NOT_KEPT}
+    : {uri, cache: KEPT};
 }
 
 /**
@@ -70,11 +74,14 @@ export const Photo = ({
         },
         style,
       ]}>
-      {showsImage && (
+      {/* Android crops to the view's first size, so a focus waits for its frame. */}
+      {showsImage && (box || !hasFocus) && (
         <FastImage
           // A recycled row must not show its last photo while the next loads.
-          key={source.uri}
+          key={`${source.uri} ${hasFocus}`}
           source={source}
+          // On iOS only React Native's own Image keeps a picture off the disk.
+          fallback={Platform.OS === 'ios' && source.cache === NOT_KEPT}
           resizeMode={fit}
           onLoad={onLoad}
           onError={() => setFailedAttempt(attempt)}

@@ -18,6 +18,7 @@ import {Badge, IconButton, Photo, Text} from '../base';
 import {colors, radii, spacing} from '../../theme';
 import {photoLabel} from './photoLabel';
 import {useViewerGestures} from './useViewerGestures';
+import {everyPixel} from './zoom';
 
 /** A post's photos, full screen. Whatever a gesture does, a button does too. */
 export const PhotoViewer = ({post, firstIndex, onClose}) => {
@@ -109,17 +110,17 @@ export const PhotoViewer = ({post, firstIndex, onClose}) => {
 
 // The feed's copy is already on the phone; the full size then covers it.
 const Page = ({post, index, isCurrent}) => {
+  const frame = useWindowDimensions();
   const shared = {
     photo: post.photos[index],
     fit: 'contain',
     authorised: Boolean(post.groupId),
-    style: StyleSheet.absoluteFill,
   };
   return (
     <>
-      <Photo size="feed" {...shared} />
+      <Photo size="feed" style={StyleSheet.absoluteFill} {...shared} />
       {isCurrent && (
-        <Photo size="full" label={photoLabel(post, index)} {...shared} />
+        <Photo size="full" label={photoLabel(post, index)} style={everyPixel(shared.photo, frame)} {...shared} />
       )}
     </>
   );

@@ -31,3 +31,20 @@ export function zoomBy(view, factor, point, sizes) {
     sizes,
   );
 }
+
+/**
+ * A style that fills the frame with a view large enough for all of a photo's
+ * pixels, shrunk to fit. Android decodes no more than the view's own size.
+ */
+export function everyPixel(photo, {width, height, scale}) {
+  const times = Math.max(1, photo.width / (width * scale), photo.height / (height * scale));
+  const overhang = `${(1 - times) * 50}%`;
+  return {
+    position: 'absolute',
+    top: overhang,
+    left: overhang,
+    width: `${times * 100}%`,
+    height: `${times * 100}%`,
+    transform: [{scale: 1 / times}],
+  };
+}

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {AT_REST, moveBy, zoomBy} from './zoom';
+import {AT_REST, everyPixel, moveBy, zoomBy} from './zoom';
 
 const frame = {width: 400, height: 800};
 
@@ -43,4 +43,15 @@ test('no run of pinches and drags loses the photo, and zooming out centres it', 
     }),
     {seed: 4},
   );
+});
+
+test('the full-size view has room for every pixel, and is shrunk to the frame', () => {
+  const phone = {width: 400, height: 800, scale: 2};
+
+  expect(everyPixel({width: 1600, height: 1200}, phone)).toMatchObject({
+    left: '-50%',
+    width: '200%',
+    transform: [{scale: 0.5}],
+  });
+  expect(everyPixel({width: 640, height: 480}, phone).width).toBe('100%');
 });

@@ -1,4 +1,5 @@
 import {IMAGE_TOO_LARGE, MAX_IMAGE_BYTES} from '@equestrian/rules';
+import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {i18n} from '../../i18n';
 
@@ -28,6 +29,19 @@ function explain(errorCode, source) {
   );
 }
 
+/** Why a file that the picker gave as a success is of no use. */
+function problemWith({type, width, fileSize}) {
+  // iOS describes a photo that it could not fetch from iCloud as an empty one.
+  if (width <= 0) {
+    return i18n.t('photos.unreadable');
+  }
+  // Android re-encodes a GIF, and iOS does not.
+  if (type === 'image/gif' && Platform.OS === 'ios') {
+    return i18n.t('photos.gif');
+  }
+  return fileSize > MAX_IMAGE_BYTES ? IMAGE_TOO_LARGE : null;
+}
+
 /**
  * Opens the 'library' or the 'camera'. Resolves to at most `limit` files
  * `{uri, name, type, width, height}` ready for `uploadImage`, or to none if the
@@ -48,8 +62,9 @@ export async function pickPhotos({
   }
   // Before Android 13 the picker ignores the limit.
   const picked = assets.slice(0, limit);
-  if (picked.some(asset => asset.fileSize > MAX_IMAGE_BYTES)) {
-    throw new PickError(IMAGE_TOO_LARGE);
+  const problem = picked.map(problemWith).find(Boolean);
+  if (problem) {
+    throw new PickError(problem);
   }
   // The picker misnames types (image/jpg, and image/heic after converting).
   return picked.map(({uri, type, width, height}) => ({

@@ -27,6 +27,17 @@ test('an X-ray is not resized: 10 MB passes and a byte more does not', async () 
   expect(launchImageLibrary.mock.calls[0][0]).not.toHaveProperty('maxWidth');
 });
 
+test.each([
+  ['GIFs can’t', {type: 'image/gif', width: 320, height: 240, fileSize: 900}],
+  ['download it first', {type: 'image/jpg', width: 0, height: 0}],
+])('what iOS gives as a success can be refused: %s', async (words, asset) => {
+  launchImageLibrary.mockResolvedValueOnce({
+    assets: [{uri: 'file:///tmp/picked', ...asset}],
+  });
+
+  await expect(pickPhotos()).rejects.toThrow(words);
+});
+
 test('backing out picks nothing', async () => {
   expect(await pickPhotos()).toEqual([]);
 });

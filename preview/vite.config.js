@@ -4,17 +4,16 @@ import {defineConfig, transformWithOxc} from 'vite';
 
 const STAND_INS = {
   '@d11/react-native-fast-image': 'fastImage',
-  '@react-native-community/blur': 'blur',
   '@react-native-community/datetimepicker': 'dateTimePicker',
   'react-native': 'reactNative',
   'react-native-app-auth': 'appAuth',
-  'react-native-background-actions': 'backgroundActions',
   'react-native-config': 'config',
   'react-native-file-access': 'fileAccess',
   'react-native-haptic-feedback': 'haptics',
   'react-native-image-picker': 'imagePicker',
   'react-native-keychain': 'keychain',
   'react-native-maps': 'maps',
+  'react-native-notify-kit': 'notifyKit',
   'react-native-share': 'share',
 };
 

@@ -19,11 +19,6 @@ jest.mock('@react-native-community/geolocation', () =>
 jest.mock('@react-native-community/netinfo', () => require('./mocks/netInfo'));
 jest.mock('@react-navigation/native', () => require('./mocks/navigation'));
 jest.mock('react-native-app-auth', () => ({authorize: jest.fn()}));
-jest.mock('react-native-background-actions', () => ({
-  start: jest.fn(async () => {}),
-  stop: jest.fn(async () => {}),
-  isRunning: jest.fn(() => false),
-}));
 jest.mock('react-native-config', () => ({API_URL: process.env.TEST_API_URL}));
 jest.mock('react-native-file-access', () => require('./mocks/fileAccess'));
 jest.mock('react-native-haptic-feedback', () => ({trigger: jest.fn()}));
@@ -42,6 +37,7 @@ jest.mock('react-native-maps', () => ({
   Polyline: 'Polyline',
   PROVIDER_GOOGLE: 'google',
 }));
+jest.mock('react-native-notify-kit', () => require('./mocks/notifyKit'));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

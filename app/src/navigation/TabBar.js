@@ -1,7 +1,6 @@
-import {BlurView} from '@react-native-community/blur';
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Platform, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Avatar, Text, Touchable} from '../components/base';
 import {useSession} from '../contexts/SessionContext';
 import {colors, sizes, spacing} from '../theme';
@@ -29,7 +28,6 @@ export const TabBar = ({state, navigation, insets}) => {
 
   return (
     <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      <Backdrop />
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => (
           <Tab
@@ -43,22 +41,6 @@ export const TabBar = ({state, navigation, insets}) => {
     </View>
   );
 };
-
-// Android blurs by redrawing the whole screen for each frame, which a list feels.
-const Backdrop = () =>
-  Platform.OS === 'android' ? (
-    <View style={[StyleSheet.absoluteFill, styles.solid]} />
-  ) : (
-    <>
-      <BlurView
-        blurType="dark"
-        blurAmount={20}
-        reducedTransparencyFallbackColor={colors.tabBar}
-        style={StyleSheet.absoluteFill}
-      />
-      <View style={[StyleSheet.absoluteFill, styles.wash]} />
-    </>
-  );
 
 const Tab = ({tab: {root, icon: Glyph}, selected, onPress}) => {
   const {t} = useTranslation();
@@ -93,9 +75,7 @@ const Tab = ({tab: {root, icon: Glyph}, selected, onPress}) => {
 };
 
 const styles = StyleSheet.create({
-  bar: {position: 'absolute', left: 0, right: 0, bottom: 0},
-  solid: {backgroundColor: colors.tabBar},
-  wash: {backgroundColor: colors.tabBarWash},
+  bar: {position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.tabBar},
   tabs: {
     flexDirection: 'row',
     height: sizes.tabBar,

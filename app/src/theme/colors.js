@@ -36,7 +36,6 @@ export const colors = {
   onDarkWarning: '#FBBF24',
 
   tabBar: '#171717',
-  tabBarWash: 'rgba(23, 23, 23, 0.9)',
   tabBarLine: 'rgba(255, 255, 255, 0.1)',
   tabIdle: '#A6A6A6',
 

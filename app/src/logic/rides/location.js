@@ -1,17 +1,15 @@
-import pLimit from 'p-limit';
 import Geolocation from '@react-native-community/geolocation';
 import {PermissionsAndroid, Platform} from 'react-native';
-import BackgroundService from 'react-native-background-actions';
-import {i18n} from '../../i18n';
-import {colors} from '../../theme';
+import {runForegroundService} from './foregroundService';
 
 const PERMISSION_DENIED = 1;
-const REWATCH_MS = 5000;
+const POSITION_UNAVAILABLE = 2;
+const SILENCE_MS = 5000;
 // The library's default is a fix every 100 m.
 const OPTIONS = {enableHighAccuracy: true, distanceFilter: 0, maximumAge: 0};
+const ANY_POSITION = {...OPTIONS, maximumAge: Number.MAX_SAFE_INTEGER, timeout: 1000};
 
 const isAndroid = () => Platform.OS === 'android';
-const serviceTurn = pLimit(1);
 
 /**
  * False when precise location is refused. iOS asks only once a watch begins,
@@ -31,18 +29,6 @@ export async function requestLocation() {
   return results[PERMISSIONS.ACCESS_FINE_LOCATION] === RESULTS.GRANTED;
 }
 
-// Android sends no fixes to a locked phone's app unless it runs this service.
-// On iOS the location background mode and ios/geolocation.patch do the same.
-const startService = () =>
-  BackgroundService.start(() => new Promise(() => {}), {
-    taskName: 'ride',
-    taskTitle: i18n.t('rides.notification.title'),
-    taskDesc: i18n.t('rides.notification.message'),
-    taskIcon: {name: 'ic_notification', type: 'mipmap'},
-    color: colors.brand,
-    foregroundServiceType: ['location'],
-  });
-
 const round = (value, decimals) => Number(value.toFixed(decimals));
 
 const fixFrom = ({coords, timestamp}) => ({
@@ -54,47 +40,75 @@ const fixFrom = ({coords, timestamp}) => ({
   speed: (coords.speed ?? -1) < 0 ? undefined : round(coords.speed, 2),
 });
 
-/** Delivers fixes, also with the phone locked, until the result is called. */
-export function watchLocation({
-  onFix,
-  onDenied,
-  onSwitchedOff,
-  onForegroundOnly,
-}) {
-  let watchId;
-  let rewatchTimer;
+/** Unlike a new watch, asking for a position leaves the search for satellites alone. */
+const isSwitchedOn = () =>
+  new Promise(resolve =>
+    Geolocation.getCurrentPosition(
+      () => resolve(true),
+      ({code}) => resolve(code !== POSITION_UNAVAILABLE),
+      ANY_POSITION,
+    ),
+  );
 
-  const unwatch = () => {
-    clearTimeout(rewatchTimer);
-    Geolocation.clearWatch(watchId);
-  };
-  const onError = ({code}) => {
-    if (code === PERMISSION_DENIED) {
-      onDenied();
-    } else if (isAndroid()) {
-      // A watch begun with location switched off stays dead once it is on.
-      unwatch();
-      watchId = undefined;
-      rewatchTimer = setTimeout(watch, REWATCH_MS);
-      onSwitchedOff();
-    }
-  };
+/**
+ * Delivers fixes, also with the phone locked, until the result is called. On
+ * iOS that takes the location background mode and ios/patches/geolocation.patch.
+ */
+export function watchLocation({onFix, onDenied, onSwitched, onForegroundOnly}) {
+  let watchId;
+  let isOn = true;
+  let isSilent = true;
+  let isOver = false;
+
   function watch() {
     watchId = Geolocation.watchPosition(
-      position => onFix(fixFrom(position)),
-      onError,
+      position => {
+        isSilent = false;
+        setSwitch(true);
+        return onFix(fixFrom(position));
+      },
+      ({code}) => {
+        if (code === PERMISSION_DENIED) {
+          onDenied();
+        } else if (code === POSITION_UNAVAILABLE && isAndroid()) {
+          setSwitch(false);
+        }
+      },
       OPTIONS,
     );
   }
 
-  watch();
-  if (isAndroid()) {
-    serviceTurn(startService).catch(onForegroundOnly);
-  }
-  return () => {
-    unwatch();
-    if (isAndroid()) {
-      serviceTurn(() => BackgroundService.stop());
+  function setSwitch(on) {
+    if (isOver || on === isOn) {
+      return;
     }
+    isOn = on;
+    onSwitched(on);
+    if (on) {
+      // A watch begun with location switched off stays dead once it is on.
+      Geolocation.clearWatch(watchId);
+      watch();
+    }
+  }
+
+  // Android tells a running watch nothing when location is switched off.
+  function explainSilence() {
+    if (isSilent) {
+      isSwitchedOn().then(setSwitch);
+    }
+    isSilent = true;
+  }
+
+  watch();
+  if (!isAndroid()) {
+    return () => Geolocation.clearWatch(watchId);
+  }
+  const silenceTimer = setInterval(explainSilence, SILENCE_MS);
+  const stopService = runForegroundService({onFailed: onForegroundOnly});
+  return () => {
+    isOver = true;
+    clearInterval(silenceTimer);
+    Geolocation.clearWatch(watchId);
+    stopService();
   };
 }

@@ -1,8 +1,8 @@
 import Geolocation from '@react-native-community/geolocation';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, waitFor} from '@testing-library/react-native';
-import {PermissionsAndroid, Platform} from 'react-native';
-import BackgroundService from 'react-native-background-actions';
+import {AppState, PermissionsAndroid, Platform} from 'react-native';
+import notifee from 'react-native-notify-kit';
 import {latitudeAt} from '../../../../server/testing/rides';
 import {
   createAccount,
@@ -95,6 +95,62 @@ describe('while recording', () => {
 
     expect(ride().totals.distanceM).toBeLessThan(20);
     expect(ride()).toMatchObject({elapsedMs: 600_000, hasFix: true, speed: 0});
+  });
+
+  test('fixes from before Start are not counted', async () => {
+    await receive([
+      {north: -32, ageMs: 9000},
+      {north: -16, ageMs: 6000},
+      ...trot(5),
+    ]);
+
+    expect(ride().totals.movingSec).toBe(5);
+  });
+
+  test('a phone whose clock is an hour ahead still records', async () => {
+    await receive(trot(59).map(fix => ({...fix, ageMs: 3_600_000})));
+
+    expect(ride().totals.distanceM).toBeCloseTo(200, 0);
+  });
+
+  test('the chosen horse outlasts a restart, but not the ride', async () => {
+    await act(async () => ride().chooseHorse('maple'));
+    await receive(trot(10));
+    await killAndReopen();
+    await reaches('paused');
+    expect(ride().horseId).toBe('maple');
+
+    await act(() => ride().discard());
+
+    expect(ride().horseId).toBeUndefined();
+  });
+
+  test('a long route is redrawn only once it has visibly grown, or on a pause', async () => {
+    await receive(trot(3000));
+    const lines = ride().trace();
+
+    await receive(trot(5, 12_004));
+    expect(ride().trace()).toBe(lines);
+
+    await act(() => ride().pause());
+    expect(ride().trace()[0].at(-1)[0]).toBeCloseTo(latitudeAt(12_024), 6);
+  });
+
+  test('a locked phone renders nothing, and catches up when opened', async () => {
+    const become = state =>
+      act(async () => {
+        AppState.currentState = state;
+        AppState.addEventListener.mock.calls
+          .filter(([event]) => event === 'change')
+          .forEach(([, listener]) => listener(state));
+      });
+    await become('background');
+    await receive(trot(10));
+    expect(ride().pointCount).toBe(0);
+
+    await become('active');
+
+    expect(ride().pointCount).toBe(11);
   });
 
   test('a kilometre moved during a pause adds nothing', async () => {
@@ -193,6 +249,8 @@ describe('while recording', () => {
 describe('on Android', () => {
   const {ACCESS_FINE_LOCATION: FINE, ACCESS_COARSE_LOCATION: COARSE} =
     PermissionsAndroid.PERMISSIONS;
+  const LOCATION_SERVICE = 8;
+  const [UNAVAILABLE, TIMED_OUT] = [2, 3];
   const startAnswering = answers => {
     jest
       .spyOn(PermissionsAndroid, 'requestMultiple')
@@ -203,20 +261,23 @@ describe('on Android', () => {
   beforeEach(() => {
     platform = jest.replaceProperty(Platform, 'OS', 'android');
   });
-  afterEach(() => platform.restore());
+  afterEach(async () => {
+    await act(() => ride().pause());
+    platform.restore();
+  });
 
   test('approximate location is a refusal', async () => {
     await startAnswering({[FINE]: 'denied', [COARSE]: 'granted'});
 
     expect(ride()).toMatchObject({status: 'idle', problem: 'denied'});
-    expect(BackgroundService.start).not.toHaveBeenCalled();
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
   });
 
   test('location that is switched off is named until a fix arrives', async () => {
     await startAnswering({[FINE]: 'granted'});
     const [, fail] = Geolocation.watchPosition.mock.lastCall;
 
-    act(() => fail({code: 2}));
+    act(() => fail({code: UNAVAILABLE}));
     expect(ride()).toMatchObject({status: 'recording', problem: 'switchedOff'});
 
     await receive(trot(1));
@@ -225,14 +286,39 @@ describe('on Android', () => {
 
   test('a location service runs for as long as the recording', async () => {
     await startAnswering({[FINE]: 'granted'});
-    expect(BackgroundService.start).toHaveBeenCalledWith(
-      expect.any(Function),
-      expect.objectContaining({foregroundServiceType: ['location']}),
-    );
-    expect(BackgroundService.stop).not.toHaveBeenCalled();
+    await waitFor(() => expect(notifee.displayNotification).toHaveBeenCalled());
+    expect(notifee.displayNotification.mock.lastCall[0].android).toMatchObject({
+      asForegroundService: true,
+      foregroundServiceTypes: [LOCATION_SERVICE],
+    });
+    expect(notifee.stopForegroundService).not.toHaveBeenCalled();
 
     await act(() => ride().pause());
 
-    expect(BackgroundService.stop).toHaveBeenCalled();
+    const [task] = notifee.registerForegroundService.mock.lastCall;
+    await task();
+    expect(notifee.stopForegroundService).toHaveBeenCalled();
+  });
+
+  test('location switched off mid-ride is named, though the watch says nothing', async () => {
+    const intervals = jest.spyOn(global, 'setInterval');
+    await startAnswering({[FINE]: 'granted'});
+    const [everyFiveSeconds] = intervals.mock.calls.find(([, ms]) => ms === 5000);
+    intervals.mockRestore();
+    const staySilent = code =>
+      act(async () => {
+        Geolocation.getCurrentPosition.mockImplementationOnce((_, fail) => fail({code}));
+        everyFiveSeconds();
+      });
+    await receive(trot(3));
+    everyFiveSeconds();
+    expect(Geolocation.getCurrentPosition).not.toHaveBeenCalled();
+
+    await staySilent(UNAVAILABLE);
+    expect(ride().problem).toBe('switchedOff');
+
+    await staySilent(TIMED_OUT);
+    expect(ride()).toMatchObject({status: 'recording', problem: null});
+    expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
   });
 });

@@ -27,13 +27,8 @@
       android:usesCleartextTraffic="${usesCleartextTraffic}"
       android:supportsRtl="true">
       <activity
-        android:name=".MainActivity"
-        android:label="@string/app_name"
-        android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
-        android:launchMode="singleTask"
-        android:screenOrientation="portrait"
+        android:name=".LauncherActivity"
         android:theme="@style/LaunchTheme"
-        android:windowSoftInputMode="adjustResize"
         android:exported="true">
         <intent-filter>
             <action android:name="android.intent.action.MAIN" />
@@ -41,8 +36,18 @@
         </intent-filter>
       </activity>
 
+      <activity
+        android:name=".MainActivity"
+        android:label="@string/app_name"
+        android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+        android:launchMode="singleTask"
+        android:screenOrientation="portrait"
+        android:theme="@style/LaunchTheme"
+        android:windowSoftInputMode="adjustResize"
+        android:exported="false" />
+
       <service
-        android:name="com.asterinet.react.bgactions.RNBackgroundActionsTask"
+        android:name="app.notifee.core.ForegroundService"
         android:exported="false"
         android:foregroundServiceType="location" />
 

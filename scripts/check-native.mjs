@@ -7,6 +7,7 @@ import {mkdtemp, readdir, readFile, rm, stat} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {promisify} from 'node:util';
+import {walkBundles} from './walk-bundle.mjs';
 
 const PLATFORMS = ['android', 'ios'];
 const BYTECODE_LIMIT = 4_500_000;
@@ -57,17 +58,20 @@ const checkCodegen = async (platform, scratch) => {
   console.log(`${platform} codegen: every spec parses`);
 };
 
-/** The Podfile applies the patch, so on a Mac it may be in place already. */
-const checkGeolocationPatch = async () => {
-  const dryRun = (...args) =>
-    run(
-      'patch',
-      ...['--strip=1', '--force', '--fuzz=0', '--dry-run', ...args],
-      `--directory=${installed('@react-native-community/geolocation')}`,
-      `--input=${path.join(app, 'ios/geolocation.patch')}`,
-    );
-  await dryRun('--reverse').catch(() => dryRun());
-  console.log('ios geolocation.patch: fits the installed library');
+/** The Podfile applies the patches, so on a Mac they may be in place already. */
+const checkPatches = async () => {
+  const folder = path.join(app, 'ios/patches');
+  for (const name of await readdir(folder)) {
+    const dryRun = (...args) =>
+      run(
+        'patch',
+        ...['--strip=1', '--force', '--fuzz=0', '--dry-run', ...args],
+        `--directory=${installed('.')}`,
+        `--input=${path.join(folder, name)}`,
+      );
+    await dryRun('--reverse').catch(() => dryRun());
+    console.log(`ios ${name}: fits the installed library`);
+  }
 };
 
 /** Bundles and compiles with the flags that a release build uses. */
@@ -92,16 +96,19 @@ const checkBundle = async (platform, scratch) => {
     size < BYTECODE_LIMIT,
     `The ${platform} bytecode must stay under ${megabytes(BYTECODE_LIMIT)}`,
   );
+  return bundle;
 };
 
 const scratch = await mkdtemp(path.join(tmpdir(), 'equestrian-native-'));
 try {
   await checkAutolinking(await nativeLibraries());
-  await checkGeolocationPatch();
+  await checkPatches();
+  const bundles = {};
   for (const platform of PLATFORMS) {
     await checkCodegen(platform, scratch);
-    await checkBundle(platform, scratch);
+    bundles[platform] = await checkBundle(platform, scratch);
   }
+  await walkBundles(bundles);
 } catch (error) {
   console.error(error.message, error.stdout ?? '');
   process.exitCode = 1;

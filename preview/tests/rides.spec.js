@@ -85,7 +85,9 @@ test('a ride begun from a horse’s tab is offered to that horse, and can be mov
   const page = await openApp(rider);
   const horse = name => page.getByRole('radio', {name});
   await openTab(page, 'Horses');
-  await button(page, /Conker/).first().click();
+  await button(page, /Conker/)
+    .first()
+    .click();
   await page.getByRole('tab', {name: 'Rides'}).click();
   await button(page, 'Record a ride').click();
   await expect(button(page, 'Start')).toBeVisible();

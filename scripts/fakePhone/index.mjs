@@ -125,7 +125,9 @@ export async function startPhone({bundle, platform, appName, apiUrl}) {
     }
     const shown = `The screen shows: ${screen.texts().join(' | ')}`;
     throw new Error(
-      [`On ${platform}, waiting for “${wanted}”:`, ...problems, shown].join('\n'),
+      [`On ${platform}, waiting for “${wanted}”:`, ...problems, shown].join(
+        '\n',
+      ),
     );
   }
 

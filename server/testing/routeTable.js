@@ -170,6 +170,7 @@ export const ROUTE_TABLE = [
   ['GET /rides', SIGNED_IN],
   ['GET /horses/{ride.horseId}/rides', OWNER],
   ['GET /rides/{ride}', PRIVATE],
+  ['PATCH /rides/{ride}', PRIVATE, {horseId: null}],
   ['DELETE /rides/{ride}', PRIVATE],
 
   ['POST /ai/threads', OWNER, {adviser: 'coach', horseId: '{horse}'}],

@@ -1,4 +1,10 @@
-import {changeQuery, changeRecord, findRecord, refresh, removeRecord} from './records';
+import {
+  changeQuery,
+  changeRecord,
+  findRecord,
+  refresh,
+  removeRecord,
+} from './records';
 import {withFirst} from './shapes';
 
 export const rideKeys = {

@@ -75,7 +75,13 @@ const Tab = ({tab: {root, icon: Glyph}, selected, onPress}) => {
 };
 
 const styles = StyleSheet.create({
-  bar: {position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.tabBar},
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.tabBar,
+  },
   tabs: {
     flexDirection: 'row',
     height: sizes.tabBar,

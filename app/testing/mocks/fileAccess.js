@@ -17,7 +17,11 @@ export const Dirs = {CacheDir: '/cache', DocumentDir: '/documents'};
 export const FileSystem = {
   cp: async (from, to) => files.set(pathOf(to), readFile(from)),
   exists: async path => filesAt(path).length > 0,
-  ls: async path => [...new Set(filesAt(path).map(file => file.slice(path.length + 1).split('/')[0]))],
+  ls: async path => [
+    ...new Set(
+      filesAt(path).map(file => file.slice(path.length + 1).split('/')[0]),
+    ),
+  ],
   mkdir: async path => path,
   unlink: async path => filesAt(path).forEach(file => files.delete(file)),
 };

@@ -25,7 +25,10 @@ export const isAccurate = ({accuracy = 0}) =>
   accuracy >= 0 && accuracy <= MAX_ACCURACY_M;
 
 const haltRadius = (...fixes) => {
-  const worst = Math.max(GOOD_ACCURACY_M, ...fixes.map(fix => fix.accuracy ?? 0));
+  const worst = Math.max(
+    GOOD_ACCURACY_M,
+    ...fixes.map(fix => fix.accuracy ?? 0),
+  );
   return HALT_RADIUS_M + WANDER_PER_METRE * (worst - GOOD_ACCURACY_M);
 };
 

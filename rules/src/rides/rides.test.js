@@ -159,11 +159,15 @@ describe('half an hour of fixes at speed 0, accurate to 20 m,', () => {
       ([far, turn], second) => {
         const off = SPREAD_M * Math.sqrt(-2 * Math.log(far));
         const angle = 2 * Math.PI * turn;
-        const fix = north(metresASecond * second + off * Math.cos(angle), second, {
-          lng: (off * Math.sin(angle) * DEGREES_A_METRE) / 0.63,
-          speed: 0,
-          accuracy: 20,
-        });
+        const fix = north(
+          metresASecond * second + off * Math.cos(angle),
+          second,
+          {
+            lng: (off * Math.sin(angle) * DEGREES_A_METRE) / 0.63,
+            speed: 0,
+            accuracy: 20,
+          },
+        );
         if (!isHaltJitter(stored.at(-1), fix)) {
           stored.push(fix);
         }

@@ -104,7 +104,9 @@ export const newRideSchema = z
   .transform(readRide);
 
 export const rideChangesSchema = z.object({
-  horseId: idSchema.nullable().describe('One of your horses, or null for none.'),
+  horseId: idSchema
+    .nullable()
+    .describe('One of your horses, or null for none.'),
 });
 
 /** The form in which a point travels. */

@@ -41,5 +41,9 @@ test('a photo with a focus is first laid out in its own proportions', () => {
     nativeEvent: {layout: {width: 100, height: 100}},
   });
 
-  expect(viewsOf('View').at(-1)).toHaveStyle({width: 200, height: 100, left: -100});
+  expect(viewsOf('View').at(-1)).toHaveStyle({
+    width: 200,
+    height: 100,
+    left: -100,
+  });
 });

@@ -120,7 +120,12 @@ const Page = ({post, index, isCurrent}) => {
     <>
       <Photo size="feed" style={StyleSheet.absoluteFill} {...shared} />
       {isCurrent && (
-        <Photo size="full" label={photoLabel(post, index)} style={everyPixel(shared.photo, frame)} {...shared} />
+        <Photo
+          size="full"
+          label={photoLabel(post, index)}
+          style={everyPixel(shared.photo, frame)}
+          {...shared}
+        />
       )}
     </>
   );

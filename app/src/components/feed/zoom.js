@@ -37,7 +37,11 @@ export function zoomBy(view, factor, point, sizes) {
  * pixels, shrunk to fit. Android decodes no more than the view's own size.
  */
 export function everyPixel(photo, {width, height, scale}) {
-  const times = Math.max(1, photo.width / (width * scale), photo.height / (height * scale));
+  const times = Math.max(
+    1,
+    photo.width / (width * scale),
+    photo.height / (height * scale),
+  );
   const overhang = `${(1 - times) * 50}%`;
   return {
     position: 'absolute',

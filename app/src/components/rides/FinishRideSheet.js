@@ -6,12 +6,7 @@ import {
   timeFigure,
   averageSpeedFigure,
 } from '../../logic/rides/format';
-import {
-  Button,
-  haptics,
-  Sheet,
-  useToast,
-} from '../base/index';
+import {Button, haptics, Sheet, useToast} from '../base/index';
 import {Figures} from './Figures';
 import {HorseChoice} from './HorseChoice';
 import {useConfirmDiscard} from './useConfirmDiscard';

@@ -39,7 +39,9 @@ function subscribeInForeground(state, onChange) {
  */
 export function useRecorder({live = true} = {}) {
   const session = useSession();
-  const [{state, restore, save, ...actions}] = useState(() => recorderFor(session));
+  const [{state, restore, save, ...actions}] = useState(() =>
+    recorderFor(session),
+  );
   const subscribe = useCallback(
     onChange => (live ? subscribeInForeground(state, onChange) : () => {}),
     [live, state],

@@ -72,7 +72,10 @@ export function createRecorder({storage, location}) {
         storedRide?.segment === current.segment &&
         current.elapsedMs - storedRide.elapsedMs < CLOCK_STORED_EVERY_MS;
       if (!isRecent) {
-        await storage.kept.set(RIDE_KEY, {...current, horseId: getState().horseId});
+        await storage.kept.set(RIDE_KEY, {
+          ...current,
+          horseId: getState().horseId,
+        });
         storedRide = current;
       }
     });
@@ -166,7 +169,8 @@ export function createRecorder({storage, location}) {
     run.unwatch = location.watchLocation({
       onFix,
       onDenied,
-      onSwitched: on => on ? solve('switchedOff') : setState({problem: 'switchedOff'}),
+      onSwitched: on =>
+        on ? solve('switchedOff') : setState({problem: 'switchedOff'}),
       onForegroundOnly: () => setState({problem: 'foregroundOnly'}),
     });
   }

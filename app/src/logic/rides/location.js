@@ -7,7 +7,11 @@ const POSITION_UNAVAILABLE = 2;
 const SILENCE_MS = 5000;
 // The library's default is a fix every 100 m.
 const OPTIONS = {enableHighAccuracy: true, distanceFilter: 0, maximumAge: 0};
-const ANY_POSITION = {...OPTIONS, maximumAge: Number.MAX_SAFE_INTEGER, timeout: 1000};
+const ANY_POSITION = {
+  ...OPTIONS,
+  maximumAge: Number.MAX_SAFE_INTEGER,
+  timeout: 1000,
+};
 
 const isAndroid = () => Platform.OS === 'android';
 

@@ -303,11 +303,15 @@ describe('on Android', () => {
   test('location switched off mid-ride is named, though the watch says nothing', async () => {
     const intervals = jest.spyOn(global, 'setInterval');
     await startAnswering({[FINE]: 'granted'});
-    const [everyFiveSeconds] = intervals.mock.calls.find(([, ms]) => ms === 5000);
+    const [everyFiveSeconds] = intervals.mock.calls.find(
+      ([, ms]) => ms === 5000,
+    );
     intervals.mockRestore();
     const staySilent = code =>
       act(async () => {
-        Geolocation.getCurrentPosition.mockImplementationOnce((_, fail) => fail({code}));
+        Geolocation.getCurrentPosition.mockImplementationOnce((_, fail) =>
+          fail({code}),
+        );
         everyFiveSeconds();
       });
     await receive(trot(3));

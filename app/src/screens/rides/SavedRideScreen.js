@@ -47,14 +47,22 @@ export const SavedRideScreen = ({navigation, route}) => {
             <Text centred variant="small" tone="muted">
               {t('rides.saved.private')}
             </Text>
-            <Button variant="quiet" title={t('rides.saved.changeHorse')} onPress={() => setChangingHorse(true)} />
+            <Button
+              variant="quiet"
+              title={t('rides.saved.changeHorse')}
+              onPress={() => setChangingHorse(true)}
+            />
             <Button
               variant="danger"
               title={t('rides.delete.action')}
               loading={deletion.isPending}
               onPress={onDelete}
             />
-            <RideHorseSheet visible={changingHorse} ride={ride} onClose={() => setChangingHorse(false)} />
+            <RideHorseSheet
+              visible={changingHorse}
+              ride={ride}
+              onClose={() => setChangingHorse(false)}
+            />
           </ScrollArea>
         )}
       </QueryState>

@@ -107,7 +107,9 @@ export async function changeRideHorse(db, userId, rideId, horseId) {
   if (horseId) {
     await requireKeptHorse(db, userId, horseId, {hold: 'use'});
   }
-  await db.run(sql`update rides set horse_id = ${horseId} where id = ${rideId}`);
+  await db.run(
+    sql`update rides set horse_id = ${horseId} where id = ${rideId}`,
+  );
   return getRide(db, userId, rideId);
 }
 

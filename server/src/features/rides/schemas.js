@@ -4,7 +4,9 @@ import {idSchema, instantSchema, oneOf, ridePointSchema} from '../../rules.js';
 
 const polylines = z
   .array(z.string())
-  .describe('Encoded polylines, one for each stretch between pauses and jumps.');
+  .describe(
+    'Encoded polylines, one for each stretch between pauses and jumps.',
+  );
 
 const rideSummarySchema = z
   .object({

@@ -232,6 +232,10 @@ test('a repeat with another body is refused only if the caller asks', async () =
   await assertRefused(rider.request('POST', '/horses', changed, strict), 409, {
     code: 'earlier_try_stands',
   });
+  const asNew = {...strict, 'idempotency-match': 'none'};
+  await assertRefused(rider.request('POST', '/horses', horse, asNew), 409, {
+    code: 'earlier_try_stands',
+  });
 });
 
 test('the 601st write of a minute gets 429, while reads go on', async () => {

@@ -11,6 +11,7 @@ const rowOf = ({identityId, key}) =>
 export function attemptOf({headers, path}, route, context) {
   const {viewer, body = null} = context;
   const key = route.creates && headers['idempotency-key'];
+  const match = headers['idempotency-match'];
   return (
     key && {
       identityId: viewer.identityId,
@@ -19,8 +20,9 @@ export function attemptOf({headers, path}, route, context) {
       keyLastsWith: route.keyLastsWith ?? null,
       idOf: route.idOf ?? (record => record.id),
       read: (db, id) => route.creates({...context, db}, id),
+      matchesNone: match === 'none',
       bodyHash:
-        headers['idempotency-match'] === 'body'
+        match === 'body' || match === 'none'
           ? createHash('sha256').update(JSON.stringify(body)).digest('base64')
           : null,
     }
@@ -37,6 +39,12 @@ export async function findFirstResult(db, attempt) {
   }
   if (first.path !== attempt.path) {
     throw conflict('This Idempotency-Key was already used on another route.');
+  }
+  if (attempt.matchesNone) {
+    throw conflict(
+      'Your earlier try did go through. Nothing more was added. Try again only if you want another.',
+      {code: 'earlier_try_stands'},
+    );
   }
   if (
     attempt.bodyHash &&

@@ -30,8 +30,8 @@ const IDEMPOTENCY_MATCH = {
   name: 'Idempotency-Match',
   in: 'header',
   description:
-    'Sent with every try: a repeat whose body differs gets 409 `earlier_try_stands`.',
-  schema: {enum: ['body']},
+    'With `body`, sent on every try, a repeat whose body differs gets 409 `earlier_try_stands`. With `none`, any repeat does.',
+  schema: {enum: ['body', 'none']},
 };
 
 const SECURITY = {anyone: [], optional: [{}, {bearer: []}]};

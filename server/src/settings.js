@@ -101,6 +101,7 @@ const schemaFor = mode =>
         .transform(Number),
       HYPERSWITCH_URL: webAddress,
       HYPERSWITCH_API_KEY: z.string(),
+      HYPERSWITCH_PROFILE_ID: z.string(),
       LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent'], {
         error: 'must be debug, info, warn, error or silent',
       }),
@@ -111,6 +112,9 @@ function missingNames(mode, given) {
   const needed = [
     ...(mode === 'serve' ? REQUIRED_BY_SERVE : []),
     ...ALL_OR_NONE.filter(names => names.some(name => name in given)).flat(),
+    ...('HYPERSWITCH_PROFILE_ID' in given
+      ? ['HYPERSWITCH_URL', 'HYPERSWITCH_API_KEY']
+      : []),
     ...('AI_BASE_URL' in given ? ['AI_MODEL'] : []),
   ];
   return [...new Set(needed)].filter(name => !(name in given));

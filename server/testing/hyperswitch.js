@@ -1,16 +1,29 @@
 // Hyperswitch's two payment routes, written from its OpenAPI file
-// (api-reference/v1/openapi_spec_v1.json). It shows how we handle each answer,
-// not that a live one gives them.
+// (api-reference/v1/openapi_spec_v1.json) and its source. It shows how we handle
+// each answer, not that a live one gives them.
 import {once} from 'node:events';
 import express from 'express';
 import {z} from 'zod';
 
 const API_KEY = 'mock-merchant-key';
 
+// A sample of its currencies, each with its units to the whole; it refuses any other.
+const UNITS = {
+  EUR: 100,
+  GBP: 100,
+  USD: 100,
+  ISK: 100,
+  IRR: 1,
+  JPY: 1,
+  MGA: 1,
+  KWD: 1000,
+};
+
 const createRequest = z.strictObject({
   payment_id: z.string().length(30),
   amount: z.int().min(0),
-  currency: z.string().regex(/^[A-Z]{3}$/),
+  currency: z.enum(Object.keys(UNITS)),
+  profile_id: z.string().optional(),
   description: z.string().optional(),
   capture_method: z.enum(['automatic', 'manual']).optional(),
   payment_link: z.boolean().optional(),
@@ -25,7 +38,7 @@ const refuse = (response, status, code, message) =>
 
 export async function startHyperswitch() {
   const payments = new Map();
-  const mock = {isDown: false};
+  const mock = {isDown: false, profiles: ['pro_first']};
   const app = express();
 
   app.get('/payment_link/merchant/:id', (_request, response) =>
@@ -46,12 +59,26 @@ export async function startHyperswitch() {
       return refuse(response, 400, 'IR_06', error.message);
     }
     const {payment_id: id, amount, currency} = data;
+    // Making a second profile takes away the merchant's default one.
+    if (!data.profile_id && mock.profiles.length > 1) {
+      return refuse(
+        response,
+        400,
+        'IR_04',
+        'Missing required param: profile_id or business_country, business_label',
+      );
+    }
+    const profile = data.profile_id ?? mock.profiles[0];
+    if (!mock.profiles.includes(profile)) {
+      return refuse(response, 404, 'HE_02', 'No such business profile');
+    }
     if (payments.has(id)) {
       return refuse(response, 400, 'HE_01', 'The payment already exists');
     }
     payments.set(id, {
       payment_id: id,
       merchant_id: 'merchant',
+      profile_id: profile,
       processor_merchant_id: 'merchant',
       status: 'requires_payment_method',
       amount,
@@ -87,6 +114,11 @@ export async function startHyperswitch() {
   return Object.assign(mock, {
     env: {HYPERSWITCH_URL: url, HYPERSWITCH_API_KEY: API_KEY},
     paymentFor,
+    /** What the card is asked for, in whole pounds, krónur and so on. */
+    chargeFor(purchase) {
+      const {amount, currency} = paymentFor(purchase);
+      return amount / UNITS[currency];
+    },
     /** What the buyer's card does: by default, pays in full. */
     settle(purchase, changes) {
       const payment = paymentFor(purchase);

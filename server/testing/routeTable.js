@@ -221,6 +221,7 @@ export const ROUTE_TABLE = [
   ['GET /purchases/{purchase}', only(404, {follower: OK, owner: 404})],
   ['GET /checkout/done', ANYONE],
   ['GET /users/me/unspent-credits', SIGNED_IN],
+  ['GET /users/me/commitments', SIGNED_IN],
 
   ['POST /groups', TEACHERS, {name: 'Liveries', description: 'Yard news'}],
   ['GET /groups', SIGNED_IN],

@@ -116,10 +116,11 @@ const RECORDS = {
   plan: async (_cast, the) => (await the.question()).reply,
   lesson: ({owner}) =>
     owner.post('/classes', {
-      title: MARKS.public,
+      // A booked class's title outlasts its trainer.
+      title: 'Gridwork',
       startAt: inDays(3),
       durationMin: 60,
-      location: 'Arena',
+      location: MARKS.public,
       capacity: 9,
       priceCredits: 0,
     }),

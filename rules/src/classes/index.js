@@ -14,6 +14,10 @@ export const canTeach = ({type}) => type === 'trainer' || type === 'centre';
 export const refundDeadline = ({startAt}) =>
   new Date(new Date(startAt) - REFUND_NOTICE_HOURS * HOUR_MS);
 
+/** The earliest start of a class that can still be cancelled with a refund. */
+export const refundsFrom = (now = Date.now()) =>
+  new Date(now + REFUND_NOTICE_HOURS * HOUR_MS);
+
 export const isRefundable = (lesson, now = Date.now()) =>
   now <= refundDeadline(lesson);
 

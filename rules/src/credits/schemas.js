@@ -58,6 +58,15 @@ export const typedPricesSchema = z
     }),
   }));
 
-export const newPurchaseSchema = z.object({credits: packSize});
+const AS_SHOWN = 'As shown to the buyer; 409 if the pack’s is now another';
 
-export const newSaleSchema = newPurchaseSchema.extend({handle: handleSchema});
+export const newPurchaseSchema = z.object({
+  credits: packSize,
+  priceMinor: priceMinorSchema.optional().describe(AS_SHOWN),
+  currency: currencySchema.optional().describe(AS_SHOWN),
+});
+
+export const newSaleSchema = z.object({
+  credits: packSize,
+  handle: handleSchema,
+});

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {unavailable} from '../../errors.js';
+import {knowsCurrency, toAmount, toPriceMinor} from './hyperswitchAmounts.js';
 
 const TIMEOUT_MS = 10_000;
 const LINK_SECONDS = 30 * 60;
@@ -34,13 +35,29 @@ function toPayment(payment) {
   return {
     outcome: OUTCOMES[payment.status] ?? 'processing',
     // A surcharge can make what was received more than the amount.
-    priceMinor: Math.min(payment.amount, payment.amount_received ?? Infinity),
+    priceMinor: toPriceMinor(
+      Math.min(payment.amount, payment.amount_received ?? Infinity),
+      payment.currency,
+    ),
     currency: payment.currency,
     checkoutUrl: payment.payment_link?.link ?? null,
   };
 }
 
-export function openHyperswitch({HYPERSWITCH_URL, HYPERSWITCH_API_KEY}) {
+function refusalOf({priceMinor, currency}) {
+  if (!knowsCurrency(currency)) {
+    return `Cards cannot be charged in ${currency} here.`;
+  }
+  return Number.isInteger(toAmount(priceMinor, currency))
+    ? undefined
+    : `Cards are charged in whole ${currency}, so a price cannot have a fraction.`;
+}
+
+export function openHyperswitch({
+  HYPERSWITCH_URL,
+  HYPERSWITCH_API_KEY,
+  HYPERSWITCH_PROFILE_ID,
+}) {
   async function call(path, schema, body) {
     try {
       const response = await fetch(HYPERSWITCH_URL.replace(/\/$/, '') + path, {
@@ -71,10 +88,12 @@ export function openHyperswitch({HYPERSWITCH_URL, HYPERSWITCH_API_KEY}) {
 
   return {
     isStandIn: false,
+    refusalOf,
     start: ({paymentId, priceMinor, currency, description, returnUrl}) =>
       call('/payments', linkedPaymentSchema, {
         payment_id: paymentId,
-        amount: priceMinor,
+        profile_id: HYPERSWITCH_PROFILE_ID,
+        amount: toAmount(priceMinor, currency),
         currency,
         description,
         capture_method: 'automatic',

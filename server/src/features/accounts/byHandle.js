@@ -1,13 +1,14 @@
 import {sql} from '../../db/sql.js';
 import {AppError} from '../../errors.js';
-import {canSeeUser} from '../visibility/policy.js';
-import {personColumns} from './person.js';
+import {holdBoth} from '../people/hold.js';
+import {findVisiblePerson} from './person.js';
 
-/** The Person with this handle, whose deletion then waits for this transaction. */
+/** The Person with this handle, who stays visible until the transaction ends. */
 export async function holdPersonByHandle(db, viewerId, handle) {
-  const person = await db.one(sql`
-    select ${personColumns('u')} from users u
-    where handle = ${handle} and ${canSeeUser(viewerId, 'u')} for share of u`);
+  const {id = null} =
+    (await db.one(sql`select id from users where handle = ${handle}`)) ?? {};
+  await holdBoth(db, viewerId, id);
+  const person = await findVisiblePerson(db, viewerId, id);
   if (!person) {
     throw new AppError('not_found', `Nobody here is called @${handle}.`, {
       field: 'handle',

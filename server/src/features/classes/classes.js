@@ -1,9 +1,10 @@
-// Seats change only under the lock of their class's row, taken before any wallet's.
+// Seats change only under the lock of their class's row, taken after any
+// account's and before any wallet's.
 import {columnsAndValues, sql} from '../../db/sql.js';
 import {conflict, forbidden} from '../../errors.js';
-import {canTeach} from '../../rules.js';
 import {refundRegistrations} from '../credits/ledger.js';
-import {loadClass} from './read.js';
+import {holdTrainer} from '../credits/trainers.js';
+import {IS_REFUNDED, loadClass} from './read.js';
 
 /** The class as it is once every earlier change to it has committed. */
 export async function holdClass(db, viewerId, id) {
@@ -30,9 +31,11 @@ export function refuseWhen({status}, statuses) {
 }
 
 export async function createClass(db, viewer, fields) {
-  if (!canTeach(viewer)) {
-    throw forbidden('Only trainers and centres can announce a class.');
-  }
+  await holdTrainer(
+    db,
+    viewer.id,
+    'Only trainers and centres can announce a class.',
+  );
   const {id} = await db.one(
     sql`insert into classes ${columnsAndValues({trainerId: viewer.id, ...fields})} returning id`,
   );
@@ -42,10 +45,14 @@ export async function createClass(db, viewer, fields) {
 /** Refunds every payment not yet refunded, those of late cancellations too. */
 async function callOff(db, which) {
   const lessons = await db.all(
-    sql`update classes set cancelled = true, seats_taken = 0 where ${which} returning id`,
+    sql`
+    update classes set cancelled = true, seats_taken = 0
+    where id in (select id from classes where ${which} and not cancelled order by id for no key update)
+    returning id`,
   );
   const registrations = await db.all(sql`
-    update registrations set status = 'cancelled'
+    update registrations r set status = 'cancelled',
+      seated_at_call_off = status <> 'cancelled', refunded_by_call_off = not ${IS_REFUNDED}
     where class_id = any (${lessons.map(({id}) => id)}::bigint[]) returning id`);
   await refundRegistrations(
     db,
@@ -61,10 +68,14 @@ export async function cancelClass(db, viewerId, id) {
   return loadClass(db, viewerId, id);
 }
 
-/** The rows stay for the ledger's sake, without the trainer's words. */
+export const callOffClassesOf = (db, trainerId) =>
+  callOff(db, sql`trainer_id = ${trainerId} and start_at > now()`);
+
+/** The rows stay for the ledger's sake. A booked one keeps its title, by which its riders know it. */
 export async function removeClassesOf(db, trainerId) {
-  await callOff(db, sql`trainer_id = ${trainerId} and start_at > now()`);
-  await db.run(
-    sql`update classes set title = '', location = '' where trainer_id = ${trainerId}`,
-  );
+  await callOffClassesOf(db, trainerId);
+  await db.run(sql`
+    update classes c set location = '',
+      title = case when exists (select from registrations where class_id = c.id) then title else '' end
+    where trainer_id = ${trainerId}`);
 }

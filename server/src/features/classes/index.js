@@ -1,7 +1,12 @@
 import {z} from 'zod';
 import {idPageQuery, pageOf, timePageQuery} from '../../http/paging.js';
 import {attendanceSchema, newClassSchema, oneOf} from '../../rules.js';
-import {cancelClass, createClass, removeClassesOf} from './classes.js';
+import {
+  callOffClassesOf,
+  cancelClass,
+  createClass,
+  removeClassesOf,
+} from './classes.js';
 import {listClasses, listTrainerClasses, loadClass} from './read.js';
 import {
   cancelRegistration,
@@ -82,7 +87,8 @@ const routes = [
   {
     method: 'GET',
     path: '/classes/:id/registrations',
-    summary: 'Who holds a seat in your class, in order of registering',
+    summary:
+      'Who holds a seat in your class, or did when it was cancelled, in order of registering',
     query: idPageQuery,
     response: pageOf(registrationSchema),
     handle: ({db, viewer, params, query}) =>
@@ -105,5 +111,6 @@ export const classes = {
     await cancelRegistrationsOf(db, userId);
     await removeClassesOf(db, userId);
   },
+  onHidden: callOffClassesOf,
   onBlocked: separateRiderAndTrainer,
 };

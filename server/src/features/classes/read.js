@@ -2,13 +2,10 @@ import {raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {classStatus} from '../../rules.js';
-import {personJson} from '../accounts/person.js';
+import {visiblePersonJson} from '../accounts/person.js';
 import {isFollowing} from '../people/relations.js';
-import {
-  canSeeUser,
-  notBlocked,
-  requireVisibleUser,
-} from '../visibility/policy.js';
+import {canSeeClass} from '../visibility/classes.js';
+import {notBlocked, requireVisibleUser} from '../visibility/policy.js';
 
 /** SQL: the registration `r` has had its credits back. */
 export const IS_REFUNDED = sql`
@@ -17,25 +14,39 @@ export const IS_REFUNDED = sql`
 const selectClasses = viewerId => sql`
   select c.id, c.trainer_id, c.title, c.start_at, c.duration_min, c.location, c.capacity,
     c.price_credits, c.cancelled, c.capacity - c.seats_taken as seats_left,
-    ${personJson('u')} as trainer,
+    ${visiblePersonJson(viewerId, 'c.trainer_id')} as trainer,
     ${isFollowing(viewerId, 'c.trainer_id')} as following,
     coalesce((select balance from wallets
       where user_id = ${viewerId} and trainer_id = c.trainer_id), 0) as balance,
     (select json_build_object('status', r.status, 'creditsPaid', r.credits_paid, 'refunded', ${IS_REFUNDED})
       from registrations r where r.user_id = ${viewerId} and r.class_id = c.id
-      order by r.id desc limit 1) as registration
+      order by r.id desc limit 1) as registration,
+    (select coalesce(sum(credits_paid), 0)::int from registrations
+      where user_id = ${viewerId} and class_id = c.id and refunded_by_call_off) as credits_returned
   from classes c join users u on u.id = c.trainer_id`;
 
-function withStatus(row) {
+const NAMELESS = {
+  handle: '',
+  displayName: '',
+  type: 'trainer',
+  avatarUrl: null,
+  demo: false,
+};
+
+function toClass(row) {
   const {cancelled: _, ...lesson} = row;
-  return {...lesson, status: classStatus(row)};
+  return {
+    ...lesson,
+    trainer: row.trainer ?? {id: row.trainerId, ...NAMELESS},
+    status: classStatus(row),
+  };
 }
 
 export const loadClass = async (db, viewerId, id) =>
-  withStatus(
+  toClass(
     found(
       await db.one(
-        sql`${selectClasses(viewerId)} where c.id = ${id} and ${canSeeUser(viewerId, 'u')}`,
+        sql`${selectClasses(viewerId)} where c.id = ${id} and ${canSeeClass(viewerId)}`,
       ),
       'class',
     ),
@@ -72,10 +83,10 @@ async function pageOfClasses(
         select c.id, c.start_at from registrations r
         join classes c on c.id = r.class_id join users u on u.id = c.trainer_id
         where ${withOwnSeats} and r.user_id = ${viewerId} and ${isInRange}
-          and (r.status <> 'cancelled' or c.cancelled) and ${canSeeUser(viewerId, 'u')}
+          and (r.status <> 'cancelled' or c.cancelled) and ${canSeeClass(viewerId)}
       ) candidates ${order} limit ${PAGE_ROWS}))
     ${order}`);
-  return toPage(rows.map(withStatus), row => [row.startAt, row.id]);
+  return toPage(rows.map(toClass), row => [row.startAt, row.id]);
 }
 
 export function listClasses(db, viewerId, {when, cursor}) {

@@ -4,6 +4,7 @@ import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {isRefundable, takesAttendance} from '../../rules.js';
 import {visiblePersonJson} from '../accounts/person.js';
 import {chargeRegistration, refundRegistrations} from '../credits/ledger.js';
+import {holdBoth} from '../people/hold.js';
 import {holdClass, refuseWhen, requireTrainer} from './classes.js';
 import {IS_REFUNDED, loadClass} from './read.js';
 
@@ -19,12 +20,13 @@ const holdsSeat = ({registration}) =>
   registration !== null && registration.status !== 'cancelled';
 
 export async function register(db, userId, classId) {
-  // Held first, so that a block or the trainer's leaving waits and then finds this seat.
-  const isFollower = await db.run(sql`
-    select from follows f join classes c on c.trainer_id = f.followee_id
-    where c.id = ${classId} and f.follower_id = ${userId} for key share of f`);
+  const {trainerId} = found(
+    await db.one(sql`select trainer_id from classes where id = ${classId}`),
+    'class',
+  );
+  await holdBoth(db, userId, trainerId);
   const lesson = await holdClass(db, userId, classId);
-  if (lesson.trainerId === userId) {
+  if (trainerId === userId) {
     throw forbidden('You cannot register for your own class.');
   }
   if (holdsSeat(lesson)) {
@@ -32,12 +34,13 @@ export async function register(db, userId, classId) {
       code: 'already_registered',
     });
   }
-  if (!isFollower) {
+  refuseWhen(lesson, ['cancelled']);
+  if (!lesson.following) {
     throw forbidden('Follow this trainer to register.', {
       code: 'follow_needed',
     });
   }
-  refuseWhen(lesson, ['full', 'cancelled', 'past']);
+  refuseWhen(lesson, ['full', 'past']);
 
   await db.run(
     sql`update classes set seats_taken = seats_taken + 1 where id = ${classId}`,
@@ -45,13 +48,17 @@ export async function register(db, userId, classId) {
   const registration = await db.one(sql`
     insert into registrations (class_id, user_id, credits_paid)
     values (${classId}, ${userId}, ${lesson.priceCredits}) returning id, user_id, credits_paid`);
-  await chargeRegistration(db, registration, lesson.trainerId);
+  await chargeRegistration(db, registration, trainerId);
   return loadRegistration(db, userId, registration.id);
 }
 
-/** Frees a rider's seats in the future classes `c` that `which` picks; gives the registrations. */
-async function freeSeats(db, userId, which, refunds = isRefundable) {
-  const seats = sql`r.class_id = c.id and r.user_id = ${userId} and r.status <> 'cancelled'
+/**
+ * Frees a rider's seats in the future classes `c` that `which` picks; gives the
+ * registrations. One who `isTurnedAway` did not choose it, so is refunded however late.
+ */
+async function freeSeats(db, userId, which, {isTurnedAway = false} = {}) {
+  const seats = sql`r.class_id = c.id and r.user_id = ${userId}
+    and (r.status = 'registered' or r.status = 'attended' and ${isTurnedAway})
     and c.start_at > now() and ${which}`;
   await db.run(
     sql`select from classes c, registrations r where ${seats} order by c.id for no key update of c`,
@@ -65,7 +72,9 @@ async function freeSeats(db, userId, which, refunds = isRefundable) {
       where id = any (${freed.map(seat => seat.classId)}::bigint[])`);
     await refundRegistrations(
       db,
-      freed.filter(seat => refunds(seat)).map(seat => seat.id),
+      freed
+        .filter(seat => isTurnedAway || isRefundable(seat))
+        .map(seat => seat.id),
     );
   }
   return freed;
@@ -74,7 +83,14 @@ async function freeSeats(db, userId, which, refunds = isRefundable) {
 export async function cancelRegistration(db, userId, classId, {onlyIf}) {
   const [freed] = await freeSeats(db, userId, sql`c.id = ${classId}`);
   if (!freed) {
-    refuseWhen(await loadClass(db, userId, classId), ['cancelled', 'past']);
+    const lesson = await loadClass(db, userId, classId);
+    refuseWhen(lesson, ['cancelled', 'past']);
+    if (lesson.registration?.status === 'attended') {
+      throw conflict(
+        'You are marked as having attended, so you cannot cancel.',
+        {code: 'already_attended'},
+      );
+    }
   }
   const registration = await loadRegistration(
     db,
@@ -93,10 +109,11 @@ export async function cancelRegistration(db, userId, classId, {onlyIf}) {
 export const cancelRegistrationsOf = (db, userId) =>
   freeSeats(db, userId, sql`true`);
 
-/** Whoever is blocked did not choose to cancel, so gets the credits back however late it is. */
 export async function separateRiderAndTrainer(db, blockerId, blockedId) {
   await freeSeats(db, blockerId, sql`c.trainer_id = ${blockedId}`);
-  await freeSeats(db, blockedId, sql`c.trainer_id = ${blockerId}`, () => true);
+  await freeSeats(db, blockedId, sql`c.trainer_id = ${blockerId}`, {
+    isTurnedAway: true,
+  });
 }
 
 export async function listRegistrations(
@@ -108,7 +125,7 @@ export async function listRegistrations(
   requireTrainer(await loadClass(db, viewerId, classId), viewerId);
   const rows = await db.all(sql`
     ${selectRegistrations(viewerId)}
-    where r.class_id = ${classId} and r.status <> 'cancelled' and r.id > ${after}
+    where r.class_id = ${classId} and (r.status <> 'cancelled' or r.seated_at_call_off) and r.id > ${after}
     order by r.id limit ${PAGE_ROWS}`);
   return toPage(rows, row => [row.id]);
 }

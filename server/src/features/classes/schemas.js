@@ -24,7 +24,9 @@ export const classSchema = z
   .object({
     id: z.string(),
     trainerId: z.string(),
-    trainer: personSchema,
+    trainer: personSchema.describe(
+      'With a blank name and handle once the account is deleted or hidden',
+    ),
     title: z.string(),
     startAt: z.iso.datetime(),
     durationMin: z.int(),
@@ -36,5 +38,8 @@ export const classSchema = z
     following: z.boolean().describe('Whether you follow the trainer'),
     balance: z.int().describe('Your credits with the trainer'),
     registration: seatSchema.nullable().describe('Your latest'),
+    creditsReturned: z
+      .int()
+      .describe('What the class’s cancellation gave back to you'),
   })
   .meta({id: 'Class'});

@@ -44,10 +44,15 @@ test('the stand-in pays at once, and a repeated request buys once', async () => 
 
   const {history} = await rider.get(wallet);
   assert.deepEqual(
-    history.map(entry => [entry.delta, Boolean(entry.paymentRef)]),
+    history.map(entry => [
+      entry.delta,
+      Boolean(entry.paymentRef),
+      entry.priceMinor,
+      entry.currency,
+    ]),
     [
-      [5, false],
-      [10, true],
+      [5, false, null, null],
+      [10, true, 17000, 'GBP'],
     ],
   );
   assert.deepEqual(
@@ -58,6 +63,24 @@ test('the stand-in pays at once, and a repeated request buys once', async () => 
     (await trainer.all('/credit-sales')).map(sale => sale.id),
     history.map(entry => entry.id),
   );
+});
+
+test('a purchase at a price that has since changed buys nothing', async () => {
+  const [trainer, rider] = [await signUpTrainer(server), await server.signUp()];
+  const buy = shown =>
+    rider.request('POST', `/wallets/${trainer.id}/purchases`, {
+      credits: 5,
+      ...shown,
+    });
+  for (const shown of [
+    {priceMinor: 5000, currency: 'GBP'},
+    {priceMinor: 9000, currency: 'EUR'},
+    {priceMinor: 9001},
+  ]) {
+    await assertRefused(buy(shown), 409, {code: 'price_changed'});
+  }
+  assert.equal(await balanceOf(rider, trainer), 0);
+  assert.equal((await buy({priceMinor: 9000, currency: 'gbp'})).status, 201);
 });
 
 test('bad prices, purchases and sales are refused and change nothing', async () => {
@@ -122,9 +145,12 @@ test('50 riders racing for one seat give one seat and one debit', async () => {
     (await trainer.all(`/classes/${lesson.id}/registrations`)).length,
     1,
   );
-  assert.equal(
-    (await trainer.get('/users/me/unspent-credits')).owed,
-    50 * 5 - 2,
+  const balances = await Promise.all(
+    riders.map(rider => balanceOf(rider, trainer)),
+  );
+  assert.deepEqual(
+    balances.filter(balance => balance !== 5),
+    [3],
   );
 });
 
@@ -231,10 +257,13 @@ test('after any mix of purchases, registrations and cancellations, the books bal
       const ends = await Promise.all(
         lessons.map(({id}) => trainer.get(`/classes/${id}`)),
       );
-      for (const {id, capacity, seatsLeft} of ends) {
+      for (const {id, capacity, seatsLeft, status} of ends) {
         const seats = await trainer.all(`/classes/${id}/registrations`);
         assert.ok(seats.length <= capacity);
-        assert.equal(seatsLeft, capacity - seats.length);
+        assert.equal(
+          seatsLeft,
+          capacity - (status === 'cancelled' ? 0 : seats.length),
+        );
       }
       for (const {rider, lesson, refunded} of payments.values()) {
         if (!refunded && ends[lesson].status !== 'cancelled') {

@@ -1,9 +1,12 @@
+import {z} from 'zod';
 import {idPageQuery, pageOf} from '../../http/paging.js';
 import {
+  idSchema,
   newPurchaseSchema,
   newSaleSchema,
   packPricesSchema,
 } from '../../rules.js';
+import {countCommitments} from './commitments.js';
 import {
   listSales,
   loadPacks,
@@ -21,6 +24,7 @@ import {
   startPayment,
 } from './purchases.js';
 import {
+  commitmentsSchema,
   listedWalletSchema,
   packsSchema,
   purchaseSchema,
@@ -28,7 +32,7 @@ import {
   unspentSchema,
   walletSchema,
 } from './schemas.js';
-import {countUnspent, listWallets, loadWallet} from './wallets.js';
+import {listWallets, loadWallet} from './wallets.js';
 
 const RETURN_PAGE = `<!doctype html><html lang="en"><meta name="viewport" content="width=device-width">
 <title>Back to the app</title><h1>You can go back to the app</h1>
@@ -48,7 +52,8 @@ const routes = [
     summary: 'Price your packs; for trainers and centres',
     body: packPricesSchema,
     response: packsSchema,
-    handle: ({db, viewer, body}) => pricePacks(db, viewer, body),
+    handle: ({db, services, viewer, body}) =>
+      pricePacks(db, services.payments, viewer, body),
   },
   {
     method: 'POST',
@@ -92,7 +97,7 @@ const routes = [
     body: newPurchaseSchema,
     response: purchaseSchema,
     prepare: ({services, viewer, params, body}) =>
-      startPayment(services, viewer.id, params.trainerId, body.credits),
+      startPayment(services, viewer.id, params.trainerId, body),
     handle: ({db, services, prepared}) =>
       recordPurchase(db, services.log, prepared),
   },
@@ -118,7 +123,24 @@ const routes = [
     path: '/users/me/unspent-credits',
     summary: 'The credits that deleting your account would leave unusable',
     response: unspentSchema,
-    handle: ({db, viewer}) => countUnspent(db, viewer.id),
+    async handle({db, viewer}) {
+      const {held, owed} = await countCommitments(db, viewer.id);
+      return {held, owed};
+    },
+  },
+  {
+    method: 'GET',
+    path: '/users/me/commitments',
+    summary:
+      'The credits and classes at stake in blocking someone, or in no longer teaching',
+    query: z.object({
+      userId: idSchema
+        .optional()
+        .describe('Count only the credits between you and this account'),
+    }),
+    response: commitmentsSchema,
+    handle: ({db, viewer, query}) =>
+      countCommitments(db, viewer.id, query.userId),
   },
 ];
 

@@ -3,7 +3,9 @@
 import {sql} from '../../db/sql.js';
 import {conflict} from '../../errors.js';
 
-export const ENTRY_COLUMNS = sql`t.id, t.wallet_id, t.delta, t.reason, t.payment_ref, t.created_at`;
+export const ENTRY_COLUMNS = sql`t.id, t.wallet_id, t.delta, t.reason, t.payment_ref, t.created_at,
+  (select price_minor from purchases where payment_id = t.payment_ref) as price_minor,
+  (select currency from purchases where payment_id = t.payment_ref) as currency`;
 
 /** Adds a pack and gives the ledger entry, unless this payment has one already. */
 export async function creditPack(

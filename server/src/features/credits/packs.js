@@ -5,14 +5,11 @@ import {UNKNOWN_CURRENCY, canTeach} from '../../rules.js';
 import {holdPersonByHandle} from '../accounts/byHandle.js';
 import {visiblePersonJson} from '../accounts/person.js';
 import {ENTRY_COLUMNS, creditPack} from './ledger.js';
+import {holdTrainer} from './trainers.js';
 
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 
-function requireSeller(viewer) {
-  if (!canTeach(viewer)) {
-    throw forbidden('Only trainers and centres sell credits.');
-  }
-}
+const NOT_A_SELLER = 'Only trainers and centres sell credits.';
 
 /** What a trainer has on sale. One who has become a rider sells nothing. */
 export async function loadPacks(db, trainer) {
@@ -30,10 +27,18 @@ export async function loadPacks(db, trainer) {
 export const removePacks = (db, trainerId) =>
   db.run(sql`delete from credit_packs where trainer_id = ${trainerId}`);
 
-export async function pricePacks(db, viewer, {currency, packs}) {
-  requireSeller(viewer);
+/** Why the processor, if there is one, could not charge for these packs. */
+export const cardRefusalOf = (payments, {currency, packs}) =>
+  packs.map(pack => payments?.refusalOf({...pack, currency})).find(Boolean);
+
+export async function pricePacks(db, payments, viewer, {currency, packs}) {
+  await holdTrainer(db, viewer.id, NOT_A_SELLER);
   if (!CURRENCIES.has(currency)) {
     throw invalid('currency', UNKNOWN_CURRENCY);
+  }
+  const refusal = cardRefusalOf(payments, {currency, packs});
+  if (refusal) {
+    throw invalid('currency', refusal);
   }
   await lock(db, `packs:${viewer.id}`);
   await removePacks(db, viewer.id);
@@ -52,8 +57,8 @@ export async function pricePacks(db, viewer, {currency, packs}) {
 }
 
 export async function recordSale(db, viewer, {handle, credits}) {
-  requireSeller(viewer);
   const buyer = await holdPersonByHandle(db, viewer.id, handle);
+  await holdTrainer(db, viewer.id, NOT_A_SELLER);
   if (buyer.id === viewer.id) {
     throw invalid('handle', 'You cannot sell credits to yourself.');
   }
@@ -71,14 +76,15 @@ export const loadSale = (db, trainerId, id) =>
     from credit_txns t join wallets w on w.id = t.wallet_id where t.id = ${id}`);
 
 export async function listSales(db, viewer, cursor) {
-  requireSeller(viewer);
+  if (!canTeach(viewer)) {
+    throw forbidden(NOT_A_SELLER);
+  }
   const rows = await db.all(sql`
-    select page.id, page.wallet_id, page.delta, page.reason, page.payment_ref, page.created_at,
-      ${visiblePersonJson(viewer.id, 'page.user_id')} as buyer
+    select ${ENTRY_COLUMNS}, ${visiblePersonJson(viewer.id, 't.user_id')} as buyer
     from (
-      select ${ENTRY_COLUMNS}, w.user_id from wallets w join credit_txns t on t.wallet_id = w.id
+      select t.*, w.user_id from wallets w join credit_txns t on t.wallet_id = w.id
       where w.trainer_id = ${viewer.id} and t.reason = 'purchase' and ${idBelow(cursor, 't.id')}
-      order by t.id desc limit ${PAGE_ROWS}) page
-    order by page.id desc`);
+      order by t.id desc limit ${PAGE_ROWS}) t
+    order by t.id desc`);
   return toPage(rows, row => [row.id]);
 }

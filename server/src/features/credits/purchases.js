@@ -3,9 +3,10 @@ import {randomBytes} from 'node:crypto';
 import pLimit from 'p-limit';
 import {columnsAndValues, sql} from '../../db/sql.js';
 import {conflict, found, invalid} from '../../errors.js';
+import {holdVisibleUser} from '../people/hold.js';
 import {requireVisibleUser} from '../visibility/policy.js';
 import {creditPack} from './ledger.js';
-import {loadPacks} from './packs.js';
+import {cardRefusalOf, loadPacks} from './packs.js';
 
 export const RETURN_PATH = '/checkout/done';
 
@@ -15,6 +16,7 @@ const CHECKS_PER_ROUND = 50;
 const CHECKS_AT_ONCE = 10;
 
 const COLUMNS = sql`id, trainer_id, credits, price_minor, currency, status, created_at,
+  mispaid, payment_id as payment_ref,
   case when status = 'pending' then checkout_url end as checkout_url`;
 
 export const loadPurchase = (db, id) =>
@@ -27,37 +29,62 @@ export const pendingPurchase = (db, userId, trainerId) =>
     where status = 'pending' and id = (
       select max(id) from purchases where user_id = ${userId} and trainer_id = ${trainerId})`);
 
+/** The latest of the past month, so that a buyer who had left the app still hears of it. */
+export const mispaidPurchase = (db, userId, trainerId) =>
+  db.one(sql`
+    select ${COLUMNS} from purchases
+    where user_id = ${userId} and trainer_id = ${trainerId} and mispaid
+      and created_at > now() - interval '30 days'
+    order by id desc limit 1`);
+
+/** The pack's `{credits, priceMinor, currency}`, if it is still as the buyer saw it. */
+function offerFor({currency, packs}, asked) {
+  const pack = packs.find(({credits}) => credits === asked.credits);
+  if (!pack) {
+    throw conflict(`This account has no pack of ${asked.credits} on sale.`, {
+      code: 'not_on_sale',
+      field: 'credits',
+    });
+  }
+  const offer = {...pack, currency};
+  if (Object.entries(asked).some(([field, value]) => value !== offer[field])) {
+    throw conflict('The price of this pack has changed. Nothing was charged.', {
+      code: 'price_changed',
+    });
+  }
+  return offer;
+}
+
+const noCardPayment = reason =>
+  conflict(`${reason} Buy a pack from your trainer in person.`, {
+    code: 'no_card_payment',
+  });
+
 /** Opens a payment for a pack. Its link reaches the buyer only once `recordPurchase` commits. */
-export async function startPayment(services, userId, trainerId, credits) {
+export async function startPayment(services, userId, trainerId, asked) {
   const {db, payments, settings} = services;
   const trainer = await requireVisibleUser(db, userId, trainerId);
   if (trainerId === userId) {
     throw invalid(undefined, 'You cannot buy your own credits.');
   }
   if (!payments) {
-    throw conflict(
-      'Card payment is not set up here. Buy a pack from your trainer in person.',
-      {code: 'no_card_payment'},
-    );
+    throw noCardPayment('Card payment is not set up here.');
   }
-  const {currency, packs} = await loadPacks(db, trainer);
-  const pack = packs.find(candidate => candidate.credits === credits);
-  if (!pack) {
-    throw conflict(`This account has no pack of ${credits} on sale.`, {
-      code: 'not_on_sale',
-      field: 'credits',
-    });
+  const prices = await loadPacks(db, trainer);
+  const offer = offerFor(prices, asked);
+  const refusal = cardRefusalOf(payments, prices);
+  if (refusal) {
+    throw noCardPayment(refusal);
   }
   // Hyperswitch takes an id of exactly 30 characters.
   const order = {
-    ...pack,
-    currency,
+    ...offer,
     paymentId: `eq_${randomBytes(14).toString('hex').slice(1)}`,
   };
   const origin = settings.PUBLIC_URL ?? `http://127.0.0.1:${settings.PORT}`;
   const payment = await payments.start({
     ...order,
-    description: `${credits} riding class credits`,
+    description: `${order.credits} riding class credits`,
     returnUrl: origin.replace(/\/$/, '') + RETURN_PATH,
   });
   return {order: {...order, userId, trainerId}, payment};
@@ -88,9 +115,10 @@ function judge(purchase, {outcome, priceMinor, currency}) {
 
 /** Acts on the processor's word. Hearing it twice, even at once, credits once. */
 async function settle(db, log, purchase, payment) {
-  const {status, isFinal, isMispaid} = judge(purchase, payment);
+  const {status, isFinal, isMispaid = false} = judge(purchase, payment);
   const isOpen = await db.run(sql`
-    update purchases set status = ${status}, check_at = case when not ${isFinal} then check_at end
+    update purchases set status = ${status}, mispaid = ${isMispaid},
+      check_at = case when not ${isFinal} then check_at end
     where id = ${purchase.id} and check_at is not null`);
   if (isOpen && status === 'paid') {
     await creditPack(db, purchase);
@@ -103,6 +131,7 @@ async function settle(db, log, purchase, payment) {
 }
 
 export async function recordPurchase(db, log, {order, payment}) {
+  await holdVisibleUser(db, order.userId, order.trainerId);
   const purchase = await db.one(
     sql`insert into purchases ${columnsAndValues({...order, checkoutUrl: payment.checkoutUrl})} returning *`,
   );

@@ -6,6 +6,7 @@ import {startHyperswitch} from '../../../testing/hyperswitch.js';
 import {startTestServer} from '../../../testing/server.js';
 import {openPayments} from '../../adapters/payments/index.js';
 import {sql} from '../../db/sql.js';
+import {readSettings} from '../../settings.js';
 import {checkOpenPurchases, startPayment} from './purchases.js';
 
 const hyperswitch = await startHyperswitch();
@@ -58,6 +59,71 @@ test('a pack is credited only on the processor’s word', async () => {
   assert.deepEqual([await status(), await balance()], ['paid', 10]);
 });
 
+test('the card is charged the price shown, however Hyperswitch counts the currency', async () => {
+  for (const [currency, priceMinor, charge] of [
+    ['ISK', 45_000, 45_000],
+    ['MGA', 4_500_000, 45_000],
+    ['IRR', 4_500_000, 45_000],
+    ['JPY', 4500, 4500],
+    ['KWD', 45_125, 45.125],
+    ['EUR', 4550, 45.5],
+  ]) {
+    const {trainer, rider, path} = await checkout();
+    await trainer.put('/credit-packs', {
+      currency,
+      packs: [{credits: 5, priceMinor}],
+    });
+    const purchase = await rider.post(path, {credits: 5});
+    assert.equal(hyperswitch.chargeFor(purchase), charge, currency);
+    hyperswitch.settle(purchase);
+    assert.equal((await rider.get(`/purchases/${purchase.id}`)).status, 'paid');
+  }
+});
+
+test('a price that Hyperswitch cannot charge is refused, or if already saved is for paying in person', async () => {
+  for (const [currency, message] of [
+    ['XDR', /cannot be charged in XDR/],
+    ['MGA', /whole MGA/],
+  ]) {
+    const {trainer, rider, path} = await checkout();
+    await assertRefused(
+      trainer.request('PUT', '/credit-packs', {
+        currency,
+        packs: [{credits: 5, priceMinor: 4550}],
+      }),
+      400,
+      {field: 'currency', message},
+    );
+    await server.db.run(sql`
+      update credit_packs set currency = ${currency}, price_minor = 4550 where trainer_id = ${trainer.id}`);
+    await assertRefused(rider.request('POST', path, {credits: 5}), 409, {
+      code: 'no_card_payment',
+      message,
+    });
+    assert.equal(
+      (await rider.get(`/wallets/${trainer.id}`)).cardPayment,
+      'none',
+    );
+  }
+});
+
+test('a merchant with a second profile is paid through the one that the settings name', async t => {
+  const {trainer, rider, path} = await checkout();
+  hyperswitch.profiles.push('pro_second');
+  t.after(() => hyperswitch.profiles.pop());
+  await assertRefused(rider.request('POST', path, {credits: 5}), 503);
+
+  const settings = readSettings('local', {
+    ...hyperswitch.env,
+    HYPERSWITCH_PROFILE_ID: 'pro_second',
+  });
+  const services = {...server.services, payments: openPayments(settings)};
+  const {payment} = await startPayment(services, rider.id, trainer.id, {
+    credits: 5,
+  });
+  assert.equal(hyperswitch.paymentFor(payment).profile_id, 'pro_second');
+});
+
 test('a buyer who never comes back is credited by the chore', async () => {
   const {purchase, balance} = await checkout();
   await runChore();
@@ -88,11 +154,17 @@ test('a payment of the wrong amount or currency never credits, and is reported o
     {status: 'conflicted'},
     {status: 'partially_captured', amount_received: 100},
   ]) {
-    const {purchase, status, balance} = await checkout();
+    const {trainer, rider, purchase, status} = await checkout();
     hyperswitch.settle(purchase, wrong);
     assert.equal(await status(), 'failed');
     await runChore();
-    assert.equal(await balance(), 0);
+    const {balance, mispaidPurchase} = await rider.get(
+      `/wallets/${trainer.id}`,
+    );
+    assert.deepEqual(
+      [balance, mispaidPurchase.id, mispaidPurchase.mispaid],
+      [0, purchase.id, true],
+    );
     assert.equal(reports.callCount(), 1);
     reports.resetCalls();
   }
@@ -167,8 +239,11 @@ test('`serve` has no stand-in, so without a processor a card purchase is refused
     ...server.services,
     payments: openPayments({mode: 'serve'}),
   };
-  await assert.rejects(startPayment(services, rider.id, trainer.id, 5), {
-    kind: 'conflict',
-    code: 'no_card_payment',
-  });
+  await assert.rejects(
+    startPayment(services, rider.id, trainer.id, {credits: 5}),
+    {
+      kind: 'conflict',
+      code: 'no_card_payment',
+    },
+  );
 });

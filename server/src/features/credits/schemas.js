@@ -11,6 +11,8 @@ const entrySchema = z.object({
   delta: z.int(),
   reason: z.enum(['purchase', 'registration', 'refund']),
   paymentRef: z.string().nullable().describe('Only for a pack bought by card'),
+  priceMinor: z.int().nullable().describe('What was paid by card'),
+  currency: z.string().nullable(),
   createdAt: z.iso.datetime(),
 });
 
@@ -31,6 +33,10 @@ export const purchaseSchema = z
     priceMinor: z.int(),
     currency: z.string(),
     status: z.enum(['pending', 'paid', 'failed']),
+    mispaid: z
+      .boolean()
+      .describe('Failed, as the card paid another sum than was asked'),
+    paymentRef: z.string().describe('Its id at the processor'),
     checkoutUrl: z.string().nullable().describe('Where to pay, while pending'),
     createdAt: z.iso.datetime(),
   })
@@ -43,19 +49,43 @@ const balanceSchema = z.object({
   balance: z.int(),
 });
 
-export const listedWalletSchema = balanceSchema.extend({id: z.string()});
+export const listedWalletSchema = balanceSchema.extend({
+  id: z.string(),
+  lastClass: z
+    .object({title: z.string(), startAt: z.iso.datetime()})
+    .nullable()
+    .describe('The one that you booked last'),
+  changedAt: z.iso.datetime().describe('The time of its latest entry'),
+});
 
 export const walletSchema = balanceSchema
   .extend({
-    history: z.array(entrySchema.extend({classTitle: z.string().nullable()})),
+    history: z.array(
+      entrySchema.extend({
+        classTitle: z.string().nullable(),
+        classStartAt: z.iso.datetime().nullable(),
+      }),
+    ),
     nextCursor: z.string().nullable().describe('Of the history'),
     ...packsSchema.shape,
     cardPayment: z.enum(['processor', 'standIn', 'none']),
     pendingPurchase: purchaseSchema.nullable(),
+    mispaidPurchase: purchaseSchema
+      .nullable()
+      .describe('The latest of the past 30 days'),
   })
   .meta({id: 'Wallet'});
 
 export const unspentSchema = z.object({
-  held: z.int().describe('Your credits with trainers'),
-  owed: z.int().describe('Riders’ credits with you'),
+  held: z.int().describe('Your credits, in wallets and future bookings'),
+  owed: z
+    .int()
+    .describe('Riders’ credits with you, in wallets and future bookings'),
+});
+
+export const commitmentsSchema = unspentSchema.extend({
+  forfeited: z
+    .int()
+    .describe('The part of `held` in classes too near to be refunded'),
+  classes: z.int().describe('All the classes that you have yet to teach'),
 });

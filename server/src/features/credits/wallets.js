@@ -1,10 +1,10 @@
-import {raw, sql} from '../../db/sql.js';
+import {isoTime, lookUp, raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 import {PAGE_ROWS, idBelow, toPage} from '../../http/paging.js';
 import {visiblePersonJson} from '../accounts/person.js';
 import {ENTRY_COLUMNS} from './ledger.js';
-import {loadPacks} from './packs.js';
-import {pendingPurchase} from './purchases.js';
+import {cardRefusalOf, loadPacks} from './packs.js';
+import {mispaidPurchase, pendingPurchase} from './purchases.js';
 
 const HISTORY_PAGE = 50;
 const HISTORY_ROWS = raw(String(HISTORY_PAGE + 1));
@@ -12,7 +12,12 @@ const HISTORY_ROWS = raw(String(HISTORY_PAGE + 1));
 export async function listWallets(db, viewerId, cursor) {
   const rows = await db.all(sql`
     select w.id, w.user_id, w.trainer_id, w.balance,
-      ${visiblePersonJson(viewerId, 'w.trainer_id')} as trainer
+      ${visiblePersonJson(viewerId, 'w.trainer_id')} as trainer,
+      (select json_build_object('title', c.title, 'startAt', ${isoTime('c.start_at')})
+        from registrations r join classes c on c.id = r.class_id
+        where r.user_id = w.user_id and c.trainer_id = w.trainer_id and c.title <> ''
+        order by r.id desc limit 1) as last_class,
+      (select created_at from credit_txns where wallet_id = w.id order by id desc limit 1) as changed_at
     from wallets w where w.user_id = ${viewerId} and ${idBelow(cursor, 'w.id')}
     order by w.id desc limit ${PAGE_ROWS}`);
   return toPage(rows, row => [row.id]);
@@ -20,17 +25,18 @@ export async function listWallets(db, viewerId, cursor) {
 
 async function loadHistory(db, walletId, cursor) {
   const rows = await db.all(sql`
-    select ${ENTRY_COLUMNS}, (
-      select nullif(c.title, '') from registrations r join classes c on c.id = r.class_id
-      where r.id = t.registration_id) as class_title
-    from credit_txns t where t.wallet_id = ${walletId} and ${idBelow(cursor, 't.id')}
+    select ${ENTRY_COLUMNS}, nullif(c.title, '') as class_title, c.start_at as class_start_at
+    from credit_txns t
+    left join ${lookUp('registrations', 'id = t.registration_id')} r on true
+    left join ${lookUp('classes', 'id = r.class_id')} c on true
+    where t.wallet_id = ${walletId} and ${idBelow(cursor, 't.id')}
     order by t.id desc limit ${HISTORY_ROWS}`);
   const {items, nextCursor} = toPage(rows, row => [row.id], HISTORY_PAGE);
   return {history: items, nextCursor};
 }
 
-function cardPaymentOf(payments) {
-  if (!payments) {
+function cardPaymentOf(payments, prices) {
+  if (!payments || cardRefusalOf(payments, prices)) {
     return 'none';
   }
   return payments.isStandIn ? 'standIn' : 'processor';
@@ -44,22 +50,16 @@ export async function loadWallet({db, payments}, viewerId, trainerId, cursor) {
     from (select ${trainerId}::bigint as trainer_id) asked
     left join wallets w on w.user_id = ${viewerId} and w.trainer_id = asked.trainer_id`);
   found(id ?? trainer, 'wallet');
+  const prices = await loadPacks(db, trainer ?? {});
   return {
     userId: viewerId,
     trainerId,
     trainer,
     balance,
     ...(await loadHistory(db, id, cursor)),
-    ...(await loadPacks(db, trainer ?? {})),
-    cardPayment: cardPaymentOf(payments),
+    ...prices,
+    cardPayment: cardPaymentOf(payments, prices),
     pendingPurchase: (await pendingPurchase(db, viewerId, trainerId)) ?? null,
+    mispaidPurchase: (await mispaidPurchase(db, viewerId, trainerId)) ?? null,
   };
 }
-
-export const countUnspent = (db, viewerId) =>
-  db.one(sql`
-    select
-      (select coalesce(sum(balance), 0)::int from wallets w join users u on u.id = w.trainer_id
-        where w.user_id = ${viewerId} and not u.deleted) as held,
-      (select coalesce(sum(balance), 0)::int from wallets w join users u on u.id = w.user_id
-        where w.trainer_id = ${viewerId} and not u.deleted) as owed`);

@@ -78,7 +78,8 @@ const routes = [
     access: 'moderator',
     body: resolutionSchema,
     response: queuedReportSchema,
-    handle: ({db, params, body}) => resolveReport(db, params.id, body),
+    handle: ({db, services, params, body}) =>
+      resolveReport(db, services.features, params.id, body),
   },
 ];
 

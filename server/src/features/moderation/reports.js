@@ -30,8 +30,8 @@ export const findReport = (db, id) =>
   db.one(sql`select ${reportColumns} from reports r where id = ${id}`);
 
 /** One decision settles every open report about the same thing. */
-export async function resolveReport(db, reportId, {hide}) {
-  const {id, column, hiddenIn} = targetOf(await loadQueued(db, reportId));
+export async function resolveReport(db, features, reportId, {hide}) {
+  const {kind, id, column, hiddenIn} = targetOf(await loadQueued(db, reportId));
   if (hide && !hiddenIn) {
     throw invalid(
       'hide',
@@ -42,6 +42,11 @@ export async function resolveReport(db, reportId, {hide}) {
     await db.run(
       sql`update ${raw(hiddenIn)} set hidden = ${hide} where id = ${id}`,
     );
+  }
+  if (hide && kind === 'profile') {
+    for (const feature of features) {
+      await feature.onHidden?.(db, id);
+    }
   }
   await db.run(sql`
     update reports set status = 'resolved', listed_at = now()

@@ -1,21 +1,9 @@
-// Follows and blocks. An account's follows change under its own lock, and a
-// block takes the locks of both accounts, so no follow can slip past a block.
 import {lock, raw, sql} from '../../db/sql.js';
-import {conflict, found, invalid} from '../../errors.js';
+import {conflict, invalid} from '../../errors.js';
 import {requireVisibleUser} from '../visibility/policy.js';
+import {holdBothAlone, holdVisibleUser} from './hold.js';
 
 export const MAX_FOLLOWS = 10_000;
-
-const lockFollowsOf = (db, userId) => lock(db, `follows:${userId}`);
-
-/** Makes the other account's deletion wait for this transaction, or answers 404. */
-const holdOtherAccount = async (db, userId) =>
-  found(
-    await db.one(
-      sql`select from users where id = ${userId} and not deleted for share`,
-    ),
-    'profile',
-  );
 
 /** SQL: the viewer follows the account in `column`. */
 export const isFollowing = (viewerId, column) => sql`
@@ -26,9 +14,8 @@ export async function follow(db, viewerId, userId) {
   if (userId === viewerId) {
     throw invalid(undefined, 'You cannot follow yourself.');
   }
-  await lockFollowsOf(db, viewerId);
-  await holdOtherAccount(db, userId);
-  await requireVisibleUser(db, viewerId, userId);
+  await holdVisibleUser(db, viewerId, userId);
+  await lock(db, `follows:${viewerId}`);
   const {others} = await db.one(sql`
     select count(*)::int as others from follows
     where follower_id = ${viewerId} and followee_id <> ${userId}`);
@@ -56,10 +43,7 @@ export async function block(db, viewerId, userId) {
   if (userId === viewerId) {
     throw invalid(undefined, 'You cannot block yourself.');
   }
-  for (const id of [viewerId, userId].sort()) {
-    await lockFollowsOf(db, id);
-  }
-  await holdOtherAccount(db, userId);
+  await holdBothAlone(db, viewerId, userId);
   await db.run(sql`
     insert into blocks (blocker_id, blocked_id) values (${viewerId}, ${userId})
     on conflict do nothing`);
@@ -70,7 +54,7 @@ export async function block(db, viewerId, userId) {
 }
 
 export async function unblock(db, viewerId, userId) {
-  await holdOtherAccount(db, userId);
+  await holdBothAlone(db, viewerId, userId);
   await db.run(
     sql`delete from blocks where blocker_id = ${viewerId} and blocked_id = ${userId}`,
   );

@@ -74,3 +74,27 @@ test('a checkout outlasts a restart and a declined card, and leads back to the c
   await button(page, 'Register').click();
   await expect(visibleText(page, 'You have 3 credits')).toBeVisible();
 });
+
+test('a short payment is not called a failure, even to a rider who had left', async ({
+  server,
+  mock: hyperswitch,
+  openApp,
+}) => {
+  const trainer = await signUpTrainer(server);
+  const rider = await signUpPupil(server, trainer, {credits: 0});
+  await announce(trainer);
+  const purchase = await rider.post(`/wallets/${trainer.id}/purchases`, {
+    credits: 5,
+  });
+  hyperswitch.settle(purchase, {
+    status: 'partially_captured',
+    amount_received: 4000,
+  });
+  await rider.get(`/purchases/${purchase.id}`);
+
+  const page = await openApp(rider);
+  await openShop(page);
+  await expect(visibleText(page, 'but not the £90 asked')).toBeVisible();
+  await expect(visibleText(page, purchase.paymentRef)).toBeVisible();
+  await screenshot(page, 'checkout-short');
+});

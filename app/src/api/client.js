@@ -2,7 +2,7 @@ import {API_URL, absoluteUrl} from './address';
 import {authorised, currentSession} from './session';
 import {sendFile, sendJson} from './transport';
 
-/** Options: `params`, `idempotencyKey`, `matchBody`, `signal`, `timeoutMs`. */
+/** Options: `params`, `idempotencyKey`, `signal`, `timeoutMs`; for a post, `attempt` from `useAttempt`. */
 function createApi(sessionOf) {
   const request = (method, path, options) =>
     authorised(sessionOf(), token =>
@@ -13,7 +13,10 @@ function createApi(sessionOf) {
 
   return {
     get: (path, options) => request('GET', path, options),
-    post: withBody('POST'),
+    post(path, body, {attempt, ...options} = {}) {
+      const send = keyed => request('POST', path, {...options, ...keyed, body});
+      return attempt ? attempt(path, send) : send();
+    },
     put: withBody('PUT'),
     patch: withBody('PATCH'),
     delete: (path, options) => request('DELETE', path, options),

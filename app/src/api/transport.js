@@ -30,11 +30,11 @@ function readAnswer(status, text) {
   return body;
 }
 
-const headersFor = ({token, idempotencyKey, matchBody}) => ({
+const headersFor = ({token, idempotencyKey, idempotencyMatch}) => ({
   Accept: 'application/json',
   ...(token && {Authorization: `Bearer ${token}`}),
   ...(idempotencyKey && {'Idempotency-Key': idempotencyKey}),
-  ...(matchBody && {'Idempotency-Match': 'body'}),
+  ...(idempotencyMatch && {'Idempotency-Match': idempotencyMatch}),
 });
 
 /** One JSON request to our server; the path cannot name another host. */

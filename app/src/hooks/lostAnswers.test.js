@@ -1,7 +1,13 @@
 import {act} from '@testing-library/react-native';
-import {createAccount, network, renderHookSignedIn} from '../../testing';
+import {
+  createAccount,
+  network,
+  renderHookSignedIn,
+  restartApp,
+} from '../../testing';
 import {useEventForm} from './calendar/useEventForm';
 import {useClassForm} from './classes/useClassForm';
+import {useSaleForm} from './credits/useSelling';
 import {useComments} from './feed/useComments';
 import {useGroupForm} from './groups/useGroups';
 
@@ -88,3 +94,35 @@ test('a change is saved when the first try never arrived, and once if its own an
   expect(await submit('Second')).toBeUndefined();
   expect(await saved()).toEqual(['Second']);
 });
+
+test.each([
+  [
+    'was saved',
+    'loseAnswer',
+    expect.stringMatching(/earlier try did go through/),
+  ],
+  ['never arrived', 'dropRequest', undefined],
+])(
+  'a form opened anew first settles a try that %s',
+  async (_title, failure, message) => {
+    const [trainer, rider] = [
+      await createAccount({type: 'trainer'}),
+      await createAccount(),
+    ];
+    const form = await renderHookSignedIn(trainer, () => useSaleForm(nothing));
+    const sell = async () => {
+      act(() => form.current.setValue('handle', rider.handle));
+      await act(() => form.current.submit());
+      return [
+        form.current.formError,
+        (await rider.get(`/wallets/${trainer.id}`)).balance,
+      ];
+    };
+    network[failure]('POST /credit-sales');
+    await sell();
+    await restartApp();
+
+    expect(await sell()).toEqual([message, 5]);
+    expect(await sell()).toEqual([undefined, 10]);
+  },
+);

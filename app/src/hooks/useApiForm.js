@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
-import {v4 as uuid} from 'uuid';
+import {useAttempt} from './useAttempt';
 
 /**
  * A react-hook-form form, checked by a zod `schema` and sent by
@@ -10,19 +10,14 @@ import {v4 as uuid} from 'uuid';
  * Adds `submit`, `isSubmitting` and `formError`: the message of a failure that
  * belongs to no field.
  *
- * One key serves every try, so a lost answer creates nothing twice. If a try
- * with other values turns out to have been saved, the form says so and calls
- * `onEarlierTry`; only a further submit makes a second record.
+ * Pass the options to `api.post`, and a lost answer creates nothing twice. If an
+ * unanswered try with other values, or from an earlier opening, turns out to have
+ * been saved, the form says so; only a further submit makes a second record.
  */
-export function useApiForm({
-  schema,
-  send,
-  onSuccess,
-  onEarlierTry,
-  ...options
-}) {
+export function useApiForm({schema, send, onSuccess, ...options}) {
   const form = useForm({resolver: zodResolver(schema), ...options});
-  const attempt = useRef({key: null, running: false}).current;
+  const attempt = useAttempt('body');
+  const isRunning = useRef(false);
   const {errors, isSubmitting} = form.formState;
 
   const showError = ({field, message}) => {
@@ -35,36 +30,24 @@ export function useApiForm({
   };
 
   const sendValues = async values => {
-    attempt.key ??= uuid();
     let result;
     try {
-      result = await send(values, {
-        idempotencyKey: attempt.key,
-        matchBody: true,
-      });
+      result = await send(values, {attempt});
     } catch (error) {
-      // The key itself may be the conflict: it was used for other values, or another route.
-      if (error.status === 409) {
-        attempt.key = null;
-      }
-      if (error.code === 'earlier_try_stands') {
-        onEarlierTry?.();
-      }
       showError(error);
       return;
     }
-    attempt.key = null;
     await onSuccess?.(result, values);
   };
 
   // A second tap can arrive before the button has been disabled.
   const submit = async () => {
-    if (!attempt.running) {
-      attempt.running = true;
+    if (!isRunning.current) {
+      isRunning.current = true;
       try {
         await form.handleSubmit(sendValues)();
       } finally {
-        attempt.running = false;
+        isRunning.current = false;
       }
     }
   };

@@ -1,23 +1,24 @@
 import {useRef} from 'react';
 import {api} from '../api';
+import {useAttempt} from './useAttempt';
 
 /**
- * `save(values, {idempotencyKey})` for a form: it edits the record `id` under
- * `path`, or without an `id` creates one, however often it is called.
+ * `save(values)` for a form: it edits the record `id` under `path`, or without
+ * an `id` creates one, however often it is called.
  */
 export function useRecordSaver(path, id) {
-  const firstKey = useRef(null);
+  const attempt = useAttempt();
+  const made = useRef({isTried: false, id: null}).current;
   const update = (recordId, values) => api.patch(`${path}/${recordId}`, values);
 
-  return async (values, {idempotencyKey}) => {
-    if (id) {
-      return update(id, values);
+  return async values => {
+    if (id ?? made.id) {
+      return update(id ?? made.id, values);
     }
-    const isRepeat = firstKey.current !== null;
-    firstKey.current ??= idempotencyKey;
-    const record = await api.post(path, values, {
-      idempotencyKey: firstKey.current,
-    });
+    const isRepeat = made.isTried;
+    made.isTried = true;
+    const record = await api.post(path, values, {attempt});
+    made.id = record.id;
     // A repeat gets the first result, which lacks whatever was corrected since.
     return isRepeat ? update(record.id, values) : record;
   };

@@ -60,6 +60,18 @@ export const formatDayAndTime = (date, timeZone) =>
     time: formatTime(date, timeZone),
   });
 
+/** "09:00–10:00", or "22:00 until Fri 11 June, 06:00" when it ends on another day. */
+export function formatHours({startAt, durationMin}) {
+  const endAt = new Date(startAt).getTime() + durationMin * MINUTE_MS;
+  const start = formatTime(startAt);
+  return differenceInCalendarDays(endAt, startAt) === 0
+    ? i18n.t('common.time.between', {start, end: formatTime(endAt)})
+    : i18n.t('common.time.untilLaterDay', {
+        start,
+        end: formatDayAndTime(endAt),
+      });
+}
+
 /** "June 2027" */
 export const formatMonth = date =>
   formatDateWith(date, {month: 'long', year: 'numeric'});

@@ -1,5 +1,4 @@
 import {offsetFrom} from '@equestrian/rules';
-import {addMinutes} from 'date-fns/addMinutes';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
@@ -11,7 +10,7 @@ import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text} from '../base';
-import {formatDay, formatDayAndTime, formatTime} from '../../i18n';
+import {formatDay, formatHours, formatDayAndTime, formatTime} from '../../i18n';
 import {colors, radii, spacing} from '../../theme';
 import {joinFacts} from '../horses/horseFacts';
 import {namesText, repeatText} from './wording';
@@ -32,16 +31,7 @@ export const OccurrenceFacts = ({calendar, occurrence, companions}) => {
   const homeTime = timeAtHome(calendar, occurrence);
 
   const facts = [
-    [
-      Clock,
-      joinFacts([
-        formatDay(startAt),
-        t('calendar.sheet.hours', {
-          start: formatTime(startAt),
-          end: formatTime(addMinutes(startAt, occurrence.durationMin)),
-        }),
-      ]),
-    ],
+    [Clock, joinFacts([formatDay(startAt), formatHours(occurrence)])],
     occurrence.done && [CircleCheck, t('calendar.states.done'), 'success'],
     occurrence.skipped && [CircleSlash, t('calendar.states.skipped')],
     homeTime && [

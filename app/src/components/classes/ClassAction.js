@@ -73,5 +73,4 @@ const RIDER_ACTIONS = {
   open: Register,
   full: Full,
   registered: CancelRegistration,
-  attended: CancelRegistration,
 };

@@ -7,7 +7,7 @@ import {Text} from '../base';
 import {formatMonth, formatTime} from '../../i18n';
 import {colors, spacing} from '../../theme';
 import {CalendarRow} from '../calendar/CalendarRow';
-import {creditsText} from '../../logic/credits/wording';
+import {creditsText, nameOf} from '../../logic/credits/wording';
 import {joinFacts} from '../horses/horseFacts';
 import {standingOf} from './standing';
 
@@ -29,7 +29,7 @@ export const ClassRow = ({lesson, after, hideTrainer}) => {
   const subtitle = [
     joinFacts([
       formatTime(startAt),
-      hideTrainer ? lesson.location : lesson.trainer.displayName,
+      hideTrainer ? lesson.location : nameOf(lesson.trainer),
     ]),
     joinFacts([
       state === 'open'

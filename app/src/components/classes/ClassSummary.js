@@ -1,6 +1,5 @@
 import {isRefundable, refundDeadline} from '@equestrian/rules';
 import {useNavigation} from '@react-navigation/native';
-import {addMinutes} from 'date-fns/addMinutes';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
@@ -20,11 +19,11 @@ import {
 import {
   formatDay,
   formatDayAndTime,
+  formatHours,
   formatNumber,
-  formatTime,
 } from '../../i18n';
 import {spacing} from '../../theme';
-import {creditsText, creditsUnit} from '../../logic/credits/wording';
+import {creditsText, creditsUnit, nameOf} from '../../logic/credits/wording';
 import {personLine} from '../profile/personLine';
 import {isAhead, standingOf} from './standing';
 
@@ -73,7 +72,7 @@ export const ClassSummary = ({lesson, isOwn}) => {
   );
 };
 
-const Ending = ({lesson: {status, registration}, isOwn}) => {
+const Ending = ({lesson: {status, creditsReturned}, isOwn}) => {
   const {t} = useTranslation();
   if (status === 'past') {
     return <Banner tone="muted" message={t('classes.detail.past')} />;
@@ -86,8 +85,8 @@ const Ending = ({lesson: {status, registration}, isOwn}) => {
           isOwn ? 'classes.detail.cancelledOwn' : 'classes.detail.cancelled',
         )}
         message={
-          registration?.refunded &&
-          t('classes.detail.refunded', {count: registration.creditsPaid})
+          creditsReturned > 0 &&
+          t('classes.detail.refunded', {count: creditsReturned})
         }
       />
     )
@@ -109,13 +108,15 @@ const Facts = ({lesson, isOwn}) => {
       <ListRow
         icon={Clock}
         title={formatDay(startAt)}
-        subtitle={t('calendar.sheet.hours', {
-          start: formatTime(startAt),
-          end: formatTime(addMinutes(startAt, lesson.durationMin)),
-        })}
+        subtitle={formatHours(lesson)}
       />
-      <ListRow divided icon={MapPin} title={lesson.location} />
-      {!isOwn && (
+      {lesson.location !== '' && (
+        <ListRow divided icon={MapPin} title={lesson.location} />
+      )}
+      {!isOwn && trainer.displayName === '' && (
+        <ListRow divided icon={User} title={nameOf(trainer)} />
+      )}
+      {!isOwn && trainer.displayName !== '' && (
         <ListRow
           divided
           icon={User}

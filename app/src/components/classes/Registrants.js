@@ -15,7 +15,8 @@ export const Registrants = ({lesson, header, onRefresh}) => {
   const {t} = useTranslation();
   const registrations = useRegistrations(lesson.id);
   useMinute();
-  const canMark = takesAttendance(lesson);
+  const isCancelled = lesson.status === 'cancelled';
+  const canMark = !isCancelled && takesAttendance(lesson);
   const count = lesson.capacity - lesson.seatsLeft;
 
   return (
@@ -29,7 +30,11 @@ export const Registrants = ({lesson, header, onRefresh}) => {
         <>
           {header}
           <SectionTitle
-            title={t('classes.riders.title')}
+            title={t(
+              isCancelled
+                ? 'classes.riders.wereBooked'
+                : 'classes.riders.title',
+            )}
             count={count || undefined}
             style={styles.title}
           />
@@ -40,7 +45,14 @@ export const Registrants = ({lesson, header, onRefresh}) => {
           )}
         </>
       }
-      empty={<EmptyState compact title={t('classes.riders.none')} />}
+      empty={
+        <EmptyState
+          compact
+          title={t(
+            isCancelled ? 'classes.riders.noneListed' : 'classes.riders.none',
+          )}
+        />
+      }
       onRefresh={() => Promise.all([onRefresh(), registrations.refetch()])}
     />
   );

@@ -15,3 +15,7 @@ export function standingOf({registration, status}) {
 }
 
 export const isAhead = ({status}) => status === 'open' || status === 'full';
+
+/** A rider who has been marked as attended can no longer cancel. */
+export const hasAction = lesson =>
+  isAhead(lesson) && standingOf(lesson).state !== 'attended';

@@ -8,12 +8,14 @@ import {creditsText, creditsUnit, nameOf} from '../../logic/credits/wording';
 // With less room than this, the balance goes beneath.
 const MIN_NAME_WIDTH = 130;
 
-export const BalanceBanner = ({wallet: {trainer, balance}, onPress}) => {
+export const BalanceBanner = ({wallet: {trainer, balance}, clue, onPress}) => {
   const {t} = useTranslation();
   const flexBasis = MIN_NAME_WIDTH * useWindowDimensions().fontScale;
   const target = onPress && {
     onPress,
-    label: `${nameOf(trainer)}, ${creditsText(balance)}`,
+    label: [nameOf(trainer), clue, creditsText(balance)]
+      .filter(Boolean)
+      .join(', '),
   };
   return (
     <DarkPanel style={styles.panel} {...target}>
@@ -24,6 +26,11 @@ export const BalanceBanner = ({wallet: {trainer, balance}, onPress}) => {
         <Text variant="cardTitle" numberOfLines={2}>
           {nameOf(trainer)}
         </Text>
+        {Boolean(clue) && (
+          <Text variant="small" tone="muted" numberOfLines={3}>
+            {clue}
+          </Text>
+        )}
       </View>
       <Figure value={formatNumber(balance)} unit={creditsUnit(balance)} />
     </DarkPanel>

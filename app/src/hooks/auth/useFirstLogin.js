@@ -4,9 +4,9 @@ import {api} from '../../api';
 import {useSession} from '../../contexts/SessionContext';
 import {useApiForm} from '../useApiForm';
 
-async function createProfile(profile, options) {
+async function createProfile(profile) {
   try {
-    return await api.post('/users', profile, options);
+    return await api.post('/users', profile);
   } catch (error) {
     if (error.status !== 409) {
       throw error;

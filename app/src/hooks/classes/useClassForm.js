@@ -10,8 +10,6 @@ const tomorrowAtTen = () =>
 
 export function useClassForm(onCreated) {
   const queryClient = useQueryClient();
-  const refresh = () =>
-    queryClient.invalidateQueries({queryKey: classKeys.all});
   return useApiForm({
     schema: newClassSchema,
     defaultValues: {
@@ -23,9 +21,8 @@ export function useClassForm(onCreated) {
       priceCredits: 0,
     },
     send: (values, options) => api.post('/classes', values, options),
-    onEarlierTry: refresh,
     onSuccess: lesson => {
-      refresh();
+      queryClient.invalidateQueries({queryKey: classKeys.all});
       queryClient.setQueryData(classKeys.one(lesson.id), lesson);
       onCreated(lesson);
     },

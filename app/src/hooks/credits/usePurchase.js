@@ -1,11 +1,11 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
-import {v4 as uuid} from 'uuid';
 import {api} from '../../api';
 import {useConfirm, useToast} from '../../components/base';
 import {creditsText, priceText} from '../../logic/credits/wording';
+import {useAttempt} from '../useAttempt';
 import {creditKeys, refreshClassesAndCredits} from './keys';
 
 const POLL_MS = 4000;
@@ -20,7 +20,8 @@ function useOutcome(purchaseId) {
     queryFn: ({signal}) => api.get(`/purchases/${purchaseId}`, {signal}),
     enabled: Boolean(purchaseId),
     staleTime: 0,
-    refetchInterval: ({state}) => state.data?.status !== 'paid' && POLL_MS,
+    refetchInterval: ({state}) =>
+      state.data?.status !== 'paid' && !state.data?.mispaid && POLL_MS,
   });
 
   const added = purchase?.status === 'paid' && creditsText(purchase.credits);
@@ -40,12 +41,13 @@ export function usePurchase(wallet) {
   const confirm = useConfirm();
   const toast = useToast();
   const [purchaseId, setPurchaseId] = useState();
-  if (!purchaseId && wallet.pendingPurchase) {
+  // Ids rise, so this is one that was begun elsewhere, or whose answer was lost.
+  if (Number(wallet.pendingPurchase?.id) > Number(purchaseId ?? 0)) {
     setPurchaseId(wallet.pendingPurchase.id);
   }
   const purchase = useOutcome(purchaseId) ?? wallet.pendingPurchase;
-  // A key lasts until the server answers, so that trying again never buys twice.
-  const keys = useRef({});
+  // Paying again may mean a second pack, so it never passes for a repeat.
+  const attempt = useAttempt('none');
 
   const openCheckout = ({checkoutUrl}) =>
     Linking.openURL(checkoutUrl).catch(() =>
@@ -53,23 +55,22 @@ export function usePurchase(wallet) {
     );
 
   const order = useMutation({
-    mutationFn: credits => {
-      keys.current[credits] ??= uuid();
-      return api.post(
-        `/wallets/${wallet.trainerId}/purchases`,
-        {credits},
-        {idempotencyKey: keys.current[credits]},
-      );
-    },
+    mutationFn: offer =>
+      api.post(`/wallets/${wallet.trainerId}/purchases`, offer, {attempt}),
     onSuccess: started => {
-      delete keys.current[started.credits];
       queryClient.setQueryData(creditKeys.purchase(started.id), started);
       setPurchaseId(started.id);
       if (started.checkoutUrl) {
         openCheckout(started);
       }
     },
-    onError: error => toast.error(error),
+    onError: error => {
+      toast.error(
+        error.code === 'earlier_try_stands' ? t('credits.buy.earlier') : error,
+      );
+      // The price may have changed, or a lost answer may hide a purchase.
+      refreshClassesAndCredits(queryClient);
+    },
   });
 
   const buy = async ({credits, priceMinor}) => {
@@ -84,7 +85,7 @@ export function usePurchase(wallet) {
       confirmLabel: t('credits.buy.confirm', {price}),
     });
     if (confirmed) {
-      order.mutate(credits);
+      order.mutate({credits, priceMinor, currency: wallet.currency});
     }
   };
 

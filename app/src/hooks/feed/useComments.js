@@ -48,10 +48,6 @@ export function useComments(postId, {onAdded}) {
     schema: newCommentSchema,
     defaultValues: {text: ''},
     send: (body, options) => api.post(path, body, options),
-    onEarlierTry: () => {
-      queryClient.invalidateQueries({queryKey});
-      queryClient.invalidateQueries({queryKey: postKeys.one(postId)});
-    },
     onSuccess: (comment, sent) => {
       // Whatever was typed while it was being sent is the start of the next.
       if (form.getValues('text').trim() === sent.text) {

@@ -37,7 +37,6 @@ function useCreatingForm(path, schema, defaultValues, onCreated) {
     schema,
     defaultValues,
     send: (values, options) => api.post(path, values, options),
-    onEarlierTry: () => refreshGroups(queryClient),
     onSuccess: record => {
       refreshGroups(queryClient);
       onCreated(record);

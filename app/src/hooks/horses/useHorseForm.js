@@ -53,7 +53,7 @@ export function useHorseForm(horse, onSaved) {
     return uploads.get(photo.uri);
   };
 
-  const send = async ({photo, sireId, damId, ...fields}, options) => {
+  const send = async ({photo, sireId, damId, ...fields}) => {
     const body = {
       ...fields,
       // A base entry brings its own parents.
@@ -62,7 +62,7 @@ export function useHorseForm(horse, onSaved) {
       focusX: photo?.focusX,
       focusY: photo?.focusY,
     };
-    return save(body, options).catch(error => {
+    return save(body).catch(error => {
       if (error.field === 'photoUrl') {
         uploads.clear();
         atPhoto(error);

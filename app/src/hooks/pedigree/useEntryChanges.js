@@ -43,8 +43,8 @@ export function useEntryForm({entry, role, foal, onSaved}) {
       sireId: entry?.sireId ?? null,
       damId: entry?.damId ?? null,
     },
-    async send(values, options) {
-      const saved = await save(values, options);
+    async send(values) {
+      const saved = await save(values);
       refresh();
       // The refusal of a link names the foal's field, which is not this form's.
       await onSaved(saved).catch(({message}) =>

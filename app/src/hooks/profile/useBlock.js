@@ -5,6 +5,7 @@ import {api} from '../../api';
 import {authorBlocked} from '../../cache/posts';
 import {refreshWhereShown} from '../../cache/records';
 import {useConfirm, useToast} from '../../components/base';
+import {warningsBeforeBlocking} from '../credits/creditWarnings';
 
 /** `start` asks, then blocks. */
 export function useBlock({id, displayName: name}, onBlocked) {
@@ -22,10 +23,10 @@ export function useBlock({id, displayName: name}, onBlocked) {
     onError: error => toast.error(error),
   });
 
-  const start = async () => {
+  const ask = async creditWarnings => {
     const confirmed = await confirm({
       title: t('profile.block.question', {name}),
-      message: t('profile.block.message'),
+      message: [...creditWarnings, t('profile.block.message')].join('\n\n'),
       confirmLabel: t('profile.block.title'),
       destructive: true,
     });
@@ -34,7 +35,15 @@ export function useBlock({id, displayName: name}, onBlocked) {
     }
   };
 
-  return {start, isPending: block.isPending};
+  const warnings = useMutation({
+    mutationFn: () => warningsBeforeBlocking(id),
+    onError: error => toast.error(error),
+  });
+
+  return {
+    start: () => warnings.mutate(undefined, {onSuccess: ask}),
+    isPending: warnings.isPending || block.isPending,
+  };
 }
 
 export function useUnblock({id, displayName: name}) {

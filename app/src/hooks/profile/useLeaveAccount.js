@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
 import {useConfirm, useToast} from '../../components/base';
 import {useSession} from '../../contexts/SessionContext';
-import {useUnspentCredits} from '../credits/useUnspentCredits';
+import {warningsBeforeDeleting} from '../credits/creditWarnings';
 
 /** Returns the function that asks once, then signs out. */
 export function useSignOut() {
@@ -64,7 +64,10 @@ export function useDeleteAccount() {
     }
   };
 
-  const unspent = useUnspentCredits({onError: error => toast.error(error)});
+  const unspent = useMutation({
+    mutationFn: warningsBeforeDeleting,
+    onError: error => toast.error(error),
+  });
 
   return {
     start: () => unspent.mutate(undefined, {onSuccess: ask}),

@@ -1,5 +1,5 @@
 import {decimalsOf} from '@equestrian/rules';
-import {formatNumber, i18n} from '../../i18n';
+import {formatDay, formatNumber, i18n} from '../../i18n';
 
 export const creditsText = count => i18n.t('credits.count', {count});
 
@@ -17,9 +17,27 @@ export function priceText(priceMinor, currency) {
   });
 }
 
-/** Ledgers outlast accounts: `person` is null after a deletion or a block. */
+/** Ledgers outlast accounts: `person` is null or nameless after a deletion or a block. */
 export const nameOf = person =>
-  person?.displayName ?? i18n.t('credits.unnamed');
+  person?.displayName || i18n.t('credits.unnamed');
 
-export const paymentText = ({paymentRef}) =>
-  i18n.t(paymentRef ? 'credits.wallet.byCard' : 'credits.wallet.inPerson');
+export const paymentText = ({paymentRef, priceMinor, currency}) =>
+  paymentRef
+    ? i18n.t('credits.wallet.byCard', {price: priceText(priceMinor, currency)})
+    : i18n.t('credits.wallet.inPerson');
+
+/** "Gridwork on Thu 10 June" */
+export const classText = ({title, startAt}) =>
+  i18n.t('credits.wallet.classOn', {title, day: formatDay(startAt)});
+
+/** What tells a listed wallet from the others once its trainer's name is gone. */
+export const walletClue = ({lastClass, changedAt}) =>
+  lastClass
+    ? classText(lastClass)
+    : i18n.t('credits.wallets.bought', {day: formatDay(changedAt)});
+
+/** A sentence for each of the `counts` that is above zero, from `credits.<occasion>`. */
+export const warningsFor = (occasion, counts) =>
+  Object.entries(counts)
+    .filter(([, count]) => count > 0)
+    .map(([name, count]) => i18n.t(`credits.${occasion}.${name}`, {count}));

@@ -10,7 +10,7 @@ import {
 import {ClassAction} from '../../components/classes/ClassAction';
 import {ClassSummary} from '../../components/classes/ClassSummary';
 import {Registrants} from '../../components/classes/Registrants';
-import {isAhead} from '../../components/classes/standing';
+import {hasAction} from '../../components/classes/standing';
 import {useSession} from '../../contexts/SessionContext';
 import {useClass} from '../../hooks/classes/useClasses';
 
@@ -26,10 +26,10 @@ export const ClassScreen = ({route}) => {
     <Screen
       footer={
         lesson &&
-        isAhead(lesson) && <ClassAction lesson={lesson} isOwn={isOwn} />
+        hasAction(lesson) && <ClassAction lesson={lesson} isOwn={isOwn} />
       }>
       <ScreenHeader back title={t('classes.detail.title')} />
-      {isOwn && lesson.status !== 'cancelled' ? (
+      {isOwn ? (
         <Registrants
           lesson={lesson}
           header={summary}

@@ -49,7 +49,7 @@ test('losing the last seat says so, and shows Full', async () => {
   expect(await screen.findByRole('button', {name: 'Full'})).toBeDisabled();
 });
 
-test('buying again after a lost answer buys one pack', async () => {
+test('buying again after a lost answer says that the first pack stands, then buys a second', async () => {
   const {trainer, rider} = await yard({credits: 0});
   await renderScreen(rider, 'Wallet', {trainerId: trainer.id});
   network.loseAnswer(`POST /wallets/${trainer.id}/purchases`);
@@ -58,8 +58,29 @@ test('buying again after a lost answer buys one pack', async () => {
   await screen.findByText(new NetworkError().message);
   await press(/^5 credits for/);
   await press(/^Pay/);
-  await screen.findByText('Pack bought');
+  await screen.findByText(/earlier order did arrive/);
+  await screen.findByText(/^£90 by card/);
+  expect(screen.queryByText('5 credits added.')).toBeNull();
   expect(await balanceOf(rider, trainer)).toBe(5);
+
+  await press(/^5 credits for/);
+  await press(/^Pay/);
+  await screen.findByText('5 credits added.');
+  expect(await balanceOf(rider, trainer)).toBe(10);
+});
+
+test('a price raised while the question is open is shown, not charged', async () => {
+  const {trainer, rider} = await yard({credits: 0});
+  await renderScreen(rider, 'Wallet', {trainerId: trainer.id});
+  await press('5 credits for £90');
+  await trainer.put('/credit-packs', {
+    currency: 'GBP',
+    packs: [{credits: 5, priceMinor: 12000}],
+  });
+  await press('Pay £90');
+  await screen.findByText(/price of this pack has changed/);
+  await screen.findByRole('button', {name: '5 credits for £120'});
+  expect(await balanceOf(rider, trainer)).toBe(0);
 });
 
 test('a refund promised by a slow clock is not lost without a second question', async () => {

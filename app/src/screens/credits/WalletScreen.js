@@ -15,9 +15,16 @@ import {
 import {BalanceBanner} from '../../components/credits/BalanceBanner';
 import {LedgerRow} from '../../components/credits/LedgerRow';
 import {PackShop} from '../../components/credits/PackShop';
-import {creditsText, paymentText} from '../../logic/credits/wording';
+import {classText, creditsText, paymentText} from '../../logic/credits/wording';
 import {useWallet} from '../../hooks/credits/useWallets';
 import {spacing} from '../../theme';
+
+function detailOf(entry) {
+  const {reason, classTitle: title, classStartAt: startAt} = entry;
+  return reason === 'purchase'
+    ? paymentText(entry)
+    : title && classText({title, startAt});
+}
 
 /** With `needed`, a class's price, it goes back to that class once the balance covers it. */
 export const WalletScreen = ({navigation, route}) => {
@@ -38,7 +45,7 @@ export const WalletScreen = ({navigation, route}) => {
     <LedgerRow
       entry={item}
       title={t(`credits.wallet.reasons.${item.reason}`)}
-      detail={item.reason === 'purchase' ? paymentText(item) : item.classTitle}
+      detail={detailOf(item)}
       divided={index > 0}
     />
   );

@@ -14,6 +14,7 @@ import {
 import {BalanceBanner} from '../../components/credits/BalanceBanner';
 import {useSession} from '../../contexts/SessionContext';
 import {useWallets} from '../../hooks/credits/useWallets';
+import {walletClue} from '../../logic/credits/wording';
 import {spacing} from '../../theme';
 
 export const WalletsScreen = ({navigation}) => {
@@ -29,6 +30,7 @@ export const WalletsScreen = ({navigation}) => {
         renderItem={({item}) => (
           <BalanceBanner
             wallet={item}
+            clue={!item.trainer && walletClue(item)}
             onPress={() =>
               navigation.push('Wallet', {trainerId: item.trainerId})
             }

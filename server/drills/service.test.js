@@ -28,6 +28,7 @@ const env = {
   ...provider.env,
   ...store.env,
   DATABASE_URL: postgres.createDatabase('live'),
+  // Not all of loopback, whose other addresses stand for callers here.
   TRUSTED_PROXIES: '127.0.0.1',
 };
 const serve = extra => startCommand(['serve'], {...env, ...extra});
@@ -108,6 +109,12 @@ test('local and serve refuse each other’s database', async () => {
     [asServe.code, /belongs to `equestrian local`/.test(asServe.stderr)],
     [1, true],
   );
+});
+
+test('a server whose bucket refuses it does not start', async () => {
+  const {code, stderr} = await runCommand(['serve'], {...env, S3_SECRET_ACCESS_KEY: 'mistyped'});
+  assert.equal(code, 1);
+  assert.match(stderr, /bucket pictures cannot be used \(SignatureDoesNotMatch/);
 });
 
 test('a reply reaches a socket held by the other server', async () => {
@@ -330,4 +337,8 @@ test('an unreachable store fails the upload cleanly, and nothing else', async ()
     {message: /storage/},
   );
   await rider.post('/posts', {text: 'Words still go through'});
+
+  const restarted = await serve();
+  await restarted.stop();
+  assert.match(restarted.output(), /ECONNREFUSED.*picture storage is not answering/);
 });

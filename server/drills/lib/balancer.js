@@ -32,6 +32,8 @@ export async function startBalancer(servers) {
     );
     request.pipe(upstream);
   });
+  // Starting PostgreSQL blocks this process, which must not then close connections that are in use again.
+  balancer.keepAliveTimeout = 120_000;
   await once(balancer.listen(0, '127.0.0.1'), 'listening');
   return {
     url: `http://127.0.0.1:${balancer.address().port}`,

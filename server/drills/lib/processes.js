@@ -1,6 +1,6 @@
 import {execFileSync, spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {chownSync, mkdtempSync, rmSync} from 'node:fs';
+import {chownSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
@@ -11,6 +11,7 @@ import {
   DeleteObjectCommand,
   S3Client,
 } from '@aws-sdk/client-s3';
+import pg from 'pg';
 import {eventually} from '../../testing/expect.js';
 
 const scratchDir = () => mkdtempSync(join(tmpdir(), 'equestrian-drill-'));
@@ -33,7 +34,7 @@ async function freePorts(count) {
   return ports;
 }
 
-// PostgreSQL refuses to run as root.
+// PostgreSQL and PgBouncer refuse to run as root.
 function postgresOwner() {
   const idOf = flag => Number(execFileSync('id', [flag, 'postgres']));
   return process.getuid() === 0
@@ -74,8 +75,8 @@ export async function startPostgres() {
     run,
     start,
     crash,
-    createDatabase(name) {
-      run('psql', url('postgres'), '--command', `create database ${name}`);
+    createDatabase(name, options = '') {
+      run('psql', url('postgres'), '--command', `create database ${name} ${options}`);
       return url(name);
     },
     remove() {
@@ -83,6 +84,41 @@ export async function startPostgres() {
       removeDir(dir);
     },
   };
+}
+
+/** PgBouncer in session mode and otherwise as it comes, in front of one database. */
+export async function startPooler(databaseUrl) {
+  const [dir, owner, [port]] = [scratchDir(), postgresOwner(), await freePorts(1)];
+  const database = new URL(databaseUrl);
+  const url = Object.assign(new URL(databaseUrl), {port}).href;
+  chownSync(dir, owner.uid, owner.gid);
+  writeFileSync(
+    join(dir, 'pgbouncer.ini'),
+    [
+      '[databases]',
+      `* = host=${database.hostname} port=${database.port} user=${database.username}`,
+      '[pgbouncer]',
+      'pool_mode = session',
+      'auth_type = any',
+      'listen_addr = 127.0.0.1',
+      `listen_port = ${port}`,
+      `unix_socket_dir = ${dir}`,
+    ].join('\n'),
+  );
+  const pooler = spawn(required('PGBOUNCER'), ['pgbouncer.ini'], {cwd: dir, stdio: 'ignore', ...owner});
+  const exited = once(pooler, 'exit');
+  async function stop() {
+    pooler.kill('SIGKILL');
+    await exited;
+    removeDir(dir);
+  }
+
+  await eventually(async () => {
+    const client = new pg.Client(url);
+    await client.connect();
+    await client.end();
+  }).catch(error => stop().then(() => Promise.reject(error)));
+  return {url, stop};
 }
 
 /** SeaweedFS's S3 gateway, on loopback only. */

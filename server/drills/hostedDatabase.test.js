@@ -26,7 +26,9 @@ test('behind PgBouncer it keeps its settings, hears notifications, and restarts'
   for (let start = 0; start < 2; start += 1) {
     await onServer(pooler.url, async ({db, url}, rider) => {
       assert.deepEqual(
-        await db.one(sql`select current_setting('jit') as jit, current_setting('lock_timeout') as wait`),
+        await db.one(
+          sql`select current_setting('jit') as jit, current_setting('lock_timeout') as wait`,
+        ),
         {jit: 'off', wait: '10s'},
       );
       await Promise.all(Array.from({length: 30}, () => rider.get('/feed')));
@@ -52,15 +54,23 @@ test('another date style, zone, isolation and schema for pg_trgm change nothing'
   await onServer(url, async (_server, rider) => {
     const time = '2027-02-03T09:00:00.000Z';
     const ride = {startedAt: time, endedAt: time, points: []};
-    const saved = await Promise.all(Array.from({length: 8}, () => rider.post('/rides', ride)));
-    assert.deepEqual(saved.map(({startedAt}) => startedAt), Array(8).fill(time));
+    const saved = await Promise.all(
+      Array.from({length: 8}, () => rider.post('/rides', ride)),
+    );
+    assert.deepEqual(
+      saved.map(({startedAt}) => startedAt),
+      Array(8).fill(time),
+    );
     assert.equal((await rider.all('/users?q=soley'))[0].id, rider.id);
   });
 });
 
 test('a database that is not UTF-8 is refused', async () => {
   const {code, stderr} = await runCommand(['local', '--bare'], {
-    DATABASE_URL: postgres.createDatabase('latin', "encoding 'LATIN1' locale 'C' template template0"),
+    DATABASE_URL: postgres.createDatabase(
+      'latin',
+      "encoding 'LATIN1' locale 'C' template template0",
+    ),
   });
   assert.equal(code, 1);
   assert.match(stderr, /encoding is LATIN1, and it must be UTF8/);

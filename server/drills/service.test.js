@@ -112,9 +112,15 @@ test('local and serve refuse each other’s database', async () => {
 });
 
 test('a server whose bucket refuses it does not start', async () => {
-  const {code, stderr} = await runCommand(['serve'], {...env, S3_SECRET_ACCESS_KEY: 'mistyped'});
+  const {code, stderr} = await runCommand(['serve'], {
+    ...env,
+    S3_SECRET_ACCESS_KEY: 'mistyped',
+  });
   assert.equal(code, 1);
-  assert.match(stderr, /bucket pictures cannot be used \(SignatureDoesNotMatch/);
+  assert.match(
+    stderr,
+    /bucket pictures cannot be used \(SignatureDoesNotMatch/,
+  );
 });
 
 test('a reply reaches a socket held by the other server', async () => {
@@ -340,5 +346,8 @@ test('an unreachable store fails the upload cleanly, and nothing else', async ()
 
   const restarted = await serve();
   await restarted.stop();
-  assert.match(restarted.output(), /ECONNREFUSED.*picture storage is not answering/);
+  assert.match(
+    restarted.output(),
+    /ECONNREFUSED.*picture storage is not answering/,
+  );
 });

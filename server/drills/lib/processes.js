@@ -76,7 +76,12 @@ export async function startPostgres() {
     start,
     crash,
     createDatabase(name, options = '') {
-      run('psql', url('postgres'), '--command', `create database ${name} ${options}`);
+      run(
+        'psql',
+        url('postgres'),
+        '--command',
+        `create database ${name} ${options}`,
+      );
       return url(name);
     },
     remove() {
@@ -88,7 +93,11 @@ export async function startPostgres() {
 
 /** PgBouncer in session mode and otherwise as it comes, in front of one database. */
 export async function startPooler(databaseUrl) {
-  const [dir, owner, [port]] = [scratchDir(), postgresOwner(), await freePorts(1)];
+  const [dir, owner, [port]] = [
+    scratchDir(),
+    postgresOwner(),
+    await freePorts(1),
+  ];
   const database = new URL(databaseUrl);
   const url = Object.assign(new URL(databaseUrl), {port}).href;
   chownSync(dir, owner.uid, owner.gid);
@@ -105,7 +114,11 @@ export async function startPooler(databaseUrl) {
       `unix_socket_dir = ${dir}`,
     ].join('\n'),
   );
-  const pooler = spawn(required('PGBOUNCER'), ['pgbouncer.ini'], {cwd: dir, stdio: 'ignore', ...owner});
+  const pooler = spawn(required('PGBOUNCER'), ['pgbouncer.ini'], {
+    cwd: dir,
+    stdio: 'ignore',
+    ...owner,
+  });
   const exited = once(pooler, 'exit');
   async function stop() {
     pooler.kill('SIGKILL');

@@ -1,6 +1,7 @@
 import {createHash} from 'node:crypto';
+import {z} from 'zod';
 import {raw, sql} from '../db/sql.js';
-import {conflict, found, invalid} from '../errors.js';
+import {AppError, conflict, invalid} from '../errors.js';
 
 const MAX_KEY_LENGTH = 200;
 
@@ -19,7 +20,7 @@ export function attemptOf({headers, path}, route, context) {
       path,
       keyLastsWith: route.keyLastsWith ?? null,
       idOf: route.idOf ?? (record => record.id),
-      read: (db, id) => route.creates({...context, db}, id),
+      read: async (db, id) => route.creates({...context, db}, id),
       matchesNone: match === 'none',
       bodyHash:
         match === 'body' || match === 'none'
@@ -27,6 +28,12 @@ export function attemptOf({headers, path}, route, context) {
           : null,
     }
   );
+}
+
+function unlessNotFound(error) {
+  if (error.kind !== 'not_found') {
+    throw error;
+  }
 }
 
 /** What this key has already made, as it is now: 404 once that is gone. Nothing for a new key. */
@@ -56,7 +63,11 @@ export async function findFirstResult(db, attempt) {
       {code: 'earlier_try_stands'},
     );
   }
-  return found(await attempt.read(db, first.recordId), 'record');
+  const record = first.recordId && (await attempt.read(db, first.recordId).catch(unlessNotFound));
+  if (!record) {
+    throw new AppError('not_found', 'This was sent before, and has since been deleted.', {code: 'earlier_try_gone'});
+  }
+  return record;
 }
 
 /**
@@ -83,6 +94,29 @@ export async function createOnce(db, attempt, create) {
     update idempotency_keys set record_table = ${keyLastsWith}, record_id = ${idOf(record)}
     where ${rowOf(attempt)}`);
   return record;
+}
+
+const KEY_RULE = `Give the Idempotency-Key, of at most ${MAX_KEY_LENGTH} characters.`;
+
+export const withdrawalQuery = z.object({
+  key: z.string({error: KEY_RULE}).max(MAX_KEY_LENGTH, KEY_RULE).regex(/^[ -~]+$/, KEY_RULE),
+});
+
+export const withdrawalSchema = z.object({
+  id: z.string().nullable().describe('Of the deleted record; null if the key made none'),
+});
+
+/**
+ * Uses the key up, so that a request still on its way creates nothing. Gives
+ * the id of what it has already made at `path`, or null.
+ */
+export async function withdrawKey(db, {identityId}, path, key) {
+  await db.run(sql`
+    insert into idempotency_keys (identity_id, key, path) values (${identityId}, ${key}, ${path})
+    on conflict do nothing`);
+  const made = await db.one(sql`
+    select record_id from idempotency_keys where ${rowOf({identityId, key})} and path = ${path}`);
+  return made?.recordId ?? null;
 }
 
 export async function forgetOldKeys({db}) {

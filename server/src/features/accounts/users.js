@@ -3,7 +3,7 @@ import {conflict, found} from '../../errors.js';
 import {searchName} from '../../rules.js';
 import {attachPicture} from '../media/photos.js';
 import {isFollowing} from '../people/relations.js';
-import {canSeeUser, isPublicPost, notBlocked} from '../visibility/policy.js';
+import {canSeeUser, isOwnHiddenPost, isPublicPost, notBlocked} from '../visibility/policy.js';
 import {personColumns} from './person.js';
 
 /** A profile as the viewer sees it. Each count is of the list that the viewer would get. */
@@ -13,7 +13,9 @@ export async function loadUser(db, viewerId, userId) {
       select ${personColumns('u')},
         u.bio, u.created_at, u.deleted, u.moderator, u.hidden,
         (select count(*)::int from posts p
-          where p.author_id = u.id and ${isPublicPost('p')}) as post_count,
+          where p.author_id = u.id and ${isPublicPost('p')})
+          + (select count(*)::int from posts p
+          where p.author_id = u.id and ${isOwnHiddenPost(viewerId, 'p')}) as post_count,
         (select count(*)::int from follows where followee_id = u.id
           and ${notBlocked(viewerId, 'follower_id')}) as follower_count,
         (select count(*)::int from follows where follower_id = u.id
@@ -27,13 +29,19 @@ export async function loadUser(db, viewerId, userId) {
   return viewerId === userId ? {...user, moderator, hidden} : user;
 }
 
+// Whoever had one of these before they were reserved keeps it.
+const STAFF_HANDLES = ['admin', 'moderator', 'support', 'equestrian'];
+
+const handleTaken = message => conflict(message, {code: 'handle_taken', field: 'handle'});
+
+function refuseStaffHandle(handle) {
+  if (STAFF_HANDLES.includes(handle)) {
+    throw handleTaken('That handle is reserved. Try another.');
+  }
+}
+
 function explainTakenHandle(error) {
-  throw error.constraint === 'users_handle_taken'
-    ? conflict('That handle is taken. Try another.', {
-        code: 'handle_taken',
-        field: 'handle',
-      })
-    : error;
+  throw error.constraint === 'users_handle_taken' ? handleTaken('That handle is taken. Try another.') : error;
 }
 
 export async function createUser(db, identityId, fields) {
@@ -43,6 +51,7 @@ export async function createUser(db, identityId, fields) {
   if (userId) {
     throw conflict('You already have a profile.', {code: 'profile_exists'});
   }
+  refuseStaffHandle(fields.handle);
   const {id} = await db
     .one(
       sql`insert into users ${columnsAndValues({...fields, searchName: searchName(fields.displayName)})} returning id`,
@@ -55,6 +64,10 @@ export async function createUser(db, identityId, fields) {
 }
 
 export async function updateUser(db, id, {avatarUrl, ...fields}) {
+  const {handle} = await db.one(sql`select handle from users where id = ${id}`);
+  if (fields.handle !== handle) {
+    refuseStaffHandle(fields.handle);
+  }
   await updateRow(db, 'users', id, {
     ...fields,
     searchName: fields.displayName && searchName(fields.displayName),

@@ -3,14 +3,13 @@
 import {lookUp, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 import {findVisiblePerson, personColumns} from '../accounts/person.js';
-import {mediaUrl} from '../media/photos.js';
+import {horsePhotoJson} from '../media/photos.js';
 import {horseRights} from '../visibility/horses.js';
 import {canSeeHorse} from '../visibility/policy.js';
 
 const entryOf = (id, name, generated) => id && {id, name, generated};
 
 function toHorse(row) {
-  const photoUrl = mediaUrl(row.photoKey);
   return {
     id: row.id,
     ownerId: row.ownerId,
@@ -23,15 +22,8 @@ function toHorse(row) {
     heightCm: row.heightCm,
     story: row.story,
     status: row.status,
-    photoUrl,
-    photo: photoUrl && {
-      url: photoUrl,
-      width: row.width,
-      height: row.height,
-      colour: row.photoColour,
-      focusX: row.photoFocusX,
-      focusY: row.photoFocusY,
-    },
+    photoUrl: row.photo?.url ?? null,
+    photo: row.photo,
     pedigreeId: row.pedigreeId,
     baseEntry:
       row.baseName && entryOf(row.pedigreeId, row.baseName, row.generated),
@@ -59,7 +51,7 @@ async function selectHorses(db, viewerId, condition, order) {
   const rows = await db.all(sql`
     select h.id, h.owner_id, h.name, h.registered_name, h.breed, h.sex, h.birth_year, h.colour, h.height_cm,
       h.story, h.status, h.condition_score, h.passport_number, h.microchip_number,
-      h.photo_key, h.photo_focus_x, h.photo_focus_y, m.width, m.height, m.colour as photo_colour,
+      ${horsePhotoJson('h')} as photo,
       h.pedigree_id, case when e.source = 'base' then e.name end as base_name, e.generated,
       e.sire_id, sire.name as sire_name, sire.generated as sire_generated,
       e.dam_id, dam.name as dam_name, dam.generated as dam_generated, ${horseRights(viewerId, 'h')}
@@ -67,7 +59,6 @@ async function selectHorses(db, viewerId, condition, order) {
     cross join ${entry('h.pedigree_id')} e
     left join ${entry('e.sire_id')} sire on true
     left join ${entry('e.dam_id')} dam on true
-    left join ${lookUp('media', 'key = h.photo_key')} m on true
     order by ${order}`);
   return rows.map(toHorse);
 }

@@ -38,6 +38,13 @@ export const photoJson = (column, extra) =>
       ${extra ? `, ${extra}` : ''})
     from media m where m.key = ${column})`);
 
+/** SQL for the photo of the row `horse`, with its focus point; null for none. */
+export const horsePhotoJson = horse =>
+  photoJson(
+    `${horse}.photo_key`,
+    `'focusX', ${horse}.photo_focus_x, 'focusY', ${horse}.photo_focus_y`,
+  );
+
 export const findPhoto = async (db, key) =>
   (
     await db.one(

@@ -34,18 +34,25 @@ const reportSchema = z
   })
   .meta({id: 'Report'});
 
+const shownSchema = z.object({
+  name: z.string().nullable().describe('Of a profile, its name and handle'),
+  text: z.string().describe('Of a profile, its bio'),
+  photos: z.array(photoSchema),
+  link: z.string().nullable(),
+});
+
 const queuedReportSchema = reportSchema
   .extend({
     listedAt: z.iso
       .datetime()
       .describe('When it was filed or, once resolved, resolved'),
     reporter: personSchema.nullable(),
-    content: z.object({
+    reported: shownSchema.nullable().describe('As it was when reported. Null once resolved'),
+    content: shownSchema.extend({
       author: personSchema.nullable().describe('Null for an adviser’s reply'),
-      text: z.string().describe('Of a profile, its bio'),
-      photos: z.array(photoSchema),
-      link: z.string().nullable(),
       hidden: z.boolean(),
+      edited: z.boolean().describe('It differs from `reported`'),
+      deleted: z.boolean().describe('Its text and photos are then empty'),
     }),
   })
   .meta({id: 'QueuedReport'});

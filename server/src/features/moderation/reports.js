@@ -2,7 +2,7 @@ import {raw, sql} from '../../db/sql.js';
 import {found, invalid} from '../../errors.js';
 import {REPORT_TARGETS, reportedKinds} from '../../rules.js';
 import {loadQueued, reportColumns} from './queue.js';
-import {TARGETS} from './targets.js';
+import {CONTENT_COLUMNS, CONTENT_COPY, TARGETS} from './targets.js';
 
 function targetOf(report) {
   const [kind] = reportedKinds(report);
@@ -10,26 +10,32 @@ function targetOf(report) {
   return {...TARGETS[kind], kind, field, id: report[field]};
 }
 
-/** Reporting the same thing again, while your report is open, rewords that report. */
+/** Reporting the same thing again, unchanged and while your report is open, rewords that report. */
 export async function fileReport(db, viewerId, report) {
-  const {kind, field, id, column, visible} = targetOf(report);
+  const {kind, field, id, column, visible, content} = targetOf(report);
   const {authorId} = found(await db.one(visible(viewerId, id)), kind);
   if (authorId === viewerId) {
     throw invalid(field, `You cannot report your own ${kind}.`);
   }
-  return db.one(sql`
-    insert into reports as r (reporter_id, ${raw(column)}, reason, details)
-    values (${viewerId}, ${id}, ${report.reason}, ${report.details ?? null})
-    on conflict (reporter_id, post_id, comment_id, user_id, ai_message_id)
+  const filed = await db.one(sql`
+    insert into reports as r (reporter_id, ${raw(column)}, reason, details, owner_id, reported)
+    select ${viewerId}, ${id}, ${report.reason}, ${report.details ?? null}, ${authorId ?? viewerId}, ${CONTENT_COPY}
+    from (${content(id)}) content (${CONTENT_COLUMNS})
+    on conflict (reporter_id, post_id, comment_id, user_id, ai_message_id, md5(reported::text))
       where status = 'open' and reporter_id is not null
       do update set reason = excluded.reason, details = excluded.details
     returning ${reportColumns}`);
+  await db.run(sql`
+    insert into report_photos
+    select id, key::uuid from reports, jsonb_array_elements_text(reported -> 'photoKeys') key
+    where id = ${filed.id} on conflict do nothing`);
+  return filed;
 }
 
 export const findReport = (db, id) =>
   db.one(sql`select ${reportColumns} from reports r where id = ${id}`);
 
-/** One decision settles every open report about the same thing. */
+/** One decision settles every open report about the same thing, and lets go of what they kept. */
 export async function resolveReport(db, features, reportId, {hide}) {
   const {kind, id, column, hiddenIn} = targetOf(await loadQueued(db, reportId));
   if (hide && !hiddenIn) {
@@ -49,13 +55,15 @@ export async function resolveReport(db, features, reportId, {hide}) {
     }
   }
   await db.run(sql`
-    update reports set status = 'resolved', listed_at = now()
-    where ${raw(column)} = ${id} and status = 'open'`);
+    with resolved as (
+      update reports set status = 'resolved', listed_at = now(), reported = null
+      where ${raw(column)} = ${id} and status = 'open' returning id)
+    delete from report_photos where report_id in (select id from resolved)`);
   return loadQueued(db, reportId);
 }
 
 export async function forgetAccount(db, userId) {
-  await db.run(sql`delete from reports where user_id = ${userId}`);
+  await db.run(sql`delete from reports where owner_id = ${userId}`);
   await db.run(
     sql`update reports set reporter_id = null where reporter_id = ${userId}`,
   );

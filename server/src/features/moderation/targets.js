@@ -1,7 +1,10 @@
 // The four kinds of thing that can be reported. `visible` selects the author of
-// one that the viewer can see, and makes its deletion wait for the transaction.
+// one that the viewer can see, and makes changes to it wait for the transaction.
+// `content` selects its `CONTENT_COLUMNS`, given the SQL of its id.
 import {sql} from '../../db/sql.js';
 import {canSeeComment, canSeePost, canSeeUser} from '../visibility/policy.js';
+
+export const CONTENT_COLUMNS = sql`author_id, hidden, name, text, link, photo_keys`;
 
 export const TARGETS = {
   post: {
@@ -9,7 +12,11 @@ export const TARGETS = {
     hiddenIn: 'posts',
     visible: (viewerId, id) => sql`
       select author_id from posts p
-      where id = ${id} and ${canSeePost(viewerId, 'p')} for key share`,
+      where id = ${id} and ${canSeePost(viewerId, 'p')} for share`,
+    content: id => sql`
+      select author_id, hidden, null::text, text, external_link,
+        array(select media_key from post_photos where post_id = p.id order by position)
+      from posts p where p.id = ${id}`,
   },
   comment: {
     column: 'comment_id',
@@ -18,6 +25,10 @@ export const TARGETS = {
       select c.author_id from comments c join posts p on p.id = c.post_id
       where c.id = ${id} and ${canSeeComment(viewerId, 'c')}
         and ${canSeePost(viewerId, 'p')} for key share`,
+    // A deleted post's comments wait a while to be swept up.
+    content: id => sql`
+      select author_id, hidden, null::text, text, null::text, '{}'::uuid[] from comments c
+      where c.id = ${id} and exists (select from posts where id = c.post_id)`,
   },
   profile: {
     column: 'user_id',
@@ -25,6 +36,9 @@ export const TARGETS = {
     visible: (viewerId, id) => sql`
       select id as author_id from users u
       where id = ${id} and ${canSeeUser(viewerId, 'u')} for share`,
+    content: id => sql`
+      select id, hidden, display_name || ' @' || handle, bio, null::text, array_remove(array[avatar_key], null)
+      from users u where u.id = ${id}`,
   },
   reply: {
     column: 'ai_message_id',
@@ -32,5 +46,12 @@ export const TARGETS = {
       select null as author_id from ai_messages m join ai_threads t on t.id = m.thread_id
       where m.id = ${id} and m.role = 'assistant' and t.user_id = ${viewerId}
       for key share`,
+    content: id => sql`
+      select null::bigint, false, null::text, text, null::text, '{}'::uuid[]
+      from ai_messages m where m.id = ${id}`,
   },
 };
+
+/** What a report keeps, from a row of `CONTENT_COLUMNS` named `content`. */
+export const CONTENT_COPY = sql`jsonb_build_object(
+  'name', content.name, 'text', content.text, 'link', content.link, 'photoKeys', content.photo_keys)`;

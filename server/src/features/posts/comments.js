@@ -2,8 +2,9 @@ import {empty, sql} from '../../db/sql.js';
 import {forbidden, found} from '../../errors.js';
 import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {personJson} from '../accounts/person.js';
+import {holdOwnAccount} from '../people/hold.js';
 import {canSeeComment, canSeePost} from '../visibility/policy.js';
-import {requireVisiblePost} from './read.js';
+import {refuseIfHidden, requireVisiblePost} from './read.js';
 
 const commentColumns = sql`
   c.id, c.post_id, c.author_id, c.text, c.created_at,
@@ -23,8 +24,10 @@ export async function listComments(db, viewerId, postId, {cursor}) {
 }
 
 // Holding the post makes its comments commit in their order, so paging skips none.
+// Holding the writer's account makes a block wait, and then find this comment.
 export async function addComment(db, viewerId, postId, {text}) {
-  await requireVisiblePost(db, viewerId, postId, {hold: true});
+  await holdOwnAccount(db, viewerId);
+  refuseIfHidden(await requireVisiblePost(db, viewerId, postId, {hold: true}));
   return db.one(sql`
     insert into comments as c (post_id, author_id, text) values (${postId}, ${viewerId}, ${text})
     returning ${commentColumns}`);

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {withdrawalQuery, withdrawalSchema} from '../../http/idempotency.js';
 import {pageOf, timePageQuery} from '../../http/paging.js';
 import {
   idSchema,
@@ -22,6 +23,7 @@ import {
   removeAllBy,
   setLiked,
   sweepDeletedPosts,
+  withdrawPost,
 } from './write.js';
 
 const routes = [
@@ -34,6 +36,14 @@ const routes = [
     body: newPostSchema,
     response: postSchema,
     handle: ({db, viewer, body}) => createPost(db, viewer.id, body),
+  },
+  {
+    method: 'DELETE',
+    path: '/posts',
+    summary: 'Take back a post sent with this key, whether or not it has arrived yet',
+    query: withdrawalQuery,
+    response: withdrawalSchema,
+    handle: ({db, viewer, query}) => withdrawPost(db, viewer, query.key),
   },
   {
     method: 'GET',

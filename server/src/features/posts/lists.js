@@ -5,6 +5,7 @@ import {requireVisibleHorse} from '../visibility/horses.js';
 import {
   canSeePost,
   isMember,
+  isOwnHiddenPost,
   isPublicPost,
   requireVisibleUser,
 } from '../visibility/policy.js';
@@ -14,10 +15,19 @@ const newestWhere = (condition, cursor) => sql`
   select id from posts p where ${condition} and ${olderThan(cursor, 'created_at, id')}
   order by created_at desc, id desc limit ${PAGE_ROWS}`;
 
-const newestWithHorse = (horseId, authorId, cursor) => sql`
+// Each kind has an index of its own. The page is the newest of the two together.
+function newestBy(viewerId, authorId, cursor) {
+  const shown = newestWhere(sql`author_id = ${authorId} and ${isPublicPost('p')}`, cursor);
+  return viewerId === authorId
+    ? sql`(${shown}) union all (${newestWhere(isOwnHiddenPost(viewerId, 'p'), cursor)})`
+    : shown;
+}
+
+const newestWithHorse = (viewerId, horseId, authorId, cursor) => sql`
   select post_id from post_horses tag
   where horse_id = ${horseId} and ${olderThan(cursor, 'created_at, post_id')}
-    and (select p.author_id = ${authorId} and ${isPublicPost('p')} from posts p where p.id = tag.post_id)
+    and (select p.author_id = ${authorId} and (${isPublicPost('p')} or ${isOwnHiddenPost(viewerId, 'p')})
+      from posts p where p.id = tag.post_id)
   order by created_at desc, post_id desc limit ${PAGE_ROWS}`;
 
 export async function listUserPosts(db, viewerId, userId, {horseId, cursor}) {
@@ -26,17 +36,13 @@ export async function listUserPosts(db, viewerId, userId, {horseId, cursor}) {
     db,
     viewerId,
     horseId
-      ? newestWithHorse(horseId, userId, cursor)
-      : newestWhere(
-          sql`author_id = ${userId} and ${isPublicPost('p')}`,
-          cursor,
-        ),
+      ? newestWithHorse(viewerId, horseId, userId, cursor) : newestBy(viewerId, userId, cursor),
   );
 }
 
 export async function listHorsePosts(db, viewerId, horseId, {cursor}) {
   const {ownerId} = await requireVisibleHorse(db, viewerId, horseId);
-  return pageOfPosts(db, viewerId, newestWithHorse(horseId, ownerId, cursor));
+  return pageOfPosts(db, viewerId, newestWithHorse(viewerId, horseId, ownerId, cursor));
 }
 
 export async function listGroupPosts(db, viewerId, groupId, {cursor}) {

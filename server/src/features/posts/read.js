@@ -1,18 +1,13 @@
 import {empty, isoTime, raw, sql} from '../../db/sql.js';
-import {found} from '../../errors.js';
+import {conflict, found} from '../../errors.js';
 import {JsonText, jsonObject} from '../../http/JsonText.js';
 import {toPage} from '../../http/paging.js';
 import {personJson} from '../accounts/person.js';
-import {mediaUrlOf, photoJson} from '../media/photos.js';
-import {blockedAccounts, canSeePost} from '../visibility/policy.js';
-
-const horsePhoto = photoJson(
-  'h.photo_key',
-  "'focusX', h.photo_focus_x, 'focusY', h.photo_focus_y",
-);
+import {horsePhotoJson, mediaUrlOf, photoJson} from '../media/photos.js';
+import {canSeePost, visibleCommentCount} from '../visibility/policy.js';
 
 const horseTag = sql`(
-  select json_build_object('id', h.id::text, 'name', h.name, 'photo', ${horsePhoto})
+  select json_build_object('id', h.id::text, 'name', h.name, 'photo', ${horsePhotoJson('h')})
   from horses h where h.id = ph.horse_id)`;
 
 const ofEachPhoto = value =>
@@ -21,18 +16,13 @@ const ofEachPhoto = value =>
 const ofEachTag = value =>
   sql`array(select ${value} from post_horses ph where ph.post_id = p.id order by ph.position)`;
 
-// The stored count, less the comments that blocks keep from this viewer.
-const commentCount = viewerId => sql`
-  p.comment_count - case when p.comment_count = 0 then 0 else coalesce(count_comments_by(
-    (select array_agg(distinct id) from (${blockedAccounts(viewerId)}) blocked (id)), p.id, p.comment_count), 0) end`;
-
 /** The Post in row `p`, as JSON. */
 const postJson = viewerId => sql`(
   select to_json(post) from (select
     p.id::text, p.author_id::text as "authorId", p.group_id::text as "groupId",
     p.text, p.external_link as "externalLink", p.link_domain as "linkDomain", p.hidden,
     ${isoTime('p.created_at')} as "createdAt", ${isoTime('p.edited_at')} as "editedAt",
-    p.like_count as "likeCount", ${commentCount(viewerId)} as "commentCount",
+    p.like_count as "likeCount", ${visibleCommentCount(viewerId, 'p')} as "commentCount",
     p.like_count > 0 and (select true from likes where user_id = ${viewerId} and post_id = p.id) is true as liked,
     (select ${personJson('u')} from users u where u.id = p.author_id) as author,
     ${ofEachPhoto(photoJson('pp.media_key', "'alt', pp.alt"))} as photos,
@@ -52,16 +42,23 @@ export const loadPost = async (db, viewerId, postId) =>
   ).post;
 
 /**
- * The post's `{authorId}`, or 404. With `hold`, other writes to the post, and
+ * The post's `{authorId, hidden}`, or 404. With `hold`, other writes to the post, and
  * its deletion, wait until this transaction ends.
  */
 export const requireVisiblePost = async (db, viewerId, postId, {hold} = {}) =>
   found(
     await db.one(
-      sql`select p.author_id ${visiblePost(viewerId, postId)} ${hold ? sql`for no key update` : empty}`,
+      sql`select p.author_id, p.hidden ${visiblePost(viewerId, postId)} ${hold ? sql`for no key update` : empty}`,
     ),
     'post',
   );
+
+/** Only its author reaches a hidden post, and only to read or delete it. */
+export function refuseIfHidden({hidden}) {
+  if (hidden) {
+    throw conflict('A moderator has hidden this post. You can only delete it.', {code: 'post_hidden'});
+  }
+}
 
 /** One statement: `choice` picks up to `PAGE_ROWS` ids, and only those are filled in. */
 export const selectPostRows = (db, viewerId, choice) =>

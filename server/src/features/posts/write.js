@@ -1,10 +1,11 @@
 import {isDeepStrictEqual} from 'node:util';
 import {bulk, columnsAndValues, sql, updateRow} from '../../db/sql.js';
 import {forbidden, found, invalid} from '../../errors.js';
+import {withdrawKey} from '../../http/idempotency.js';
 import {EMPTY_POST, hasContent, readLink} from '../../rules.js';
 import {attachPicture} from '../media/photos.js';
 import {ownsHorse} from '../visibility/horses.js';
-import {loadPost, requireVisiblePost} from './read.js';
+import {loadPost, refuseIfHidden, requireVisiblePost} from './read.js';
 
 const columnsOf = ({text, externalLink}) => ({
   text: text === null ? '' : text,
@@ -89,6 +90,7 @@ const contentOf = post => [
 export async function editPost(db, authorId, id, changes) {
   await holdOwnPost(db, authorId, id);
   const before = await loadPost(db, authorId, id);
+  refuseIfHidden(before);
   const {groupId = before.groupId, mediaUrls, mediaAlts, horseIds} = changes;
   if (groupId !== before.groupId) {
     throw invalid('groupId', 'A post cannot move into or out of a group.');
@@ -126,6 +128,12 @@ export async function deletePost(db, authorId, id) {
   await db.run(sql`delete from posts where id = ${id}`);
 }
 
+export async function withdrawPost(db, viewer, key) {
+  const id = await withdrawKey(db, viewer, '/posts', key);
+  await db.run(sql`delete from posts where id = ${id}`);
+  return {id};
+}
+
 export const sweepDeletedPosts = ({db}) =>
   db.run(sql`
     with gone as (delete from deleted_posts returning id),
@@ -133,7 +141,7 @@ export const sweepDeletedPosts = ({db}) =>
     delete from comments where post_id = any (array(select id from gone))`);
 
 export async function setLiked(db, viewerId, postId, liked) {
-  await requireVisiblePost(db, viewerId, postId, {hold: true});
+  refuseIfHidden(await requireVisiblePost(db, viewerId, postId, {hold: true}));
   await db.run(
     liked
       ? sql`insert into likes (user_id, post_id) values (${viewerId}, ${postId}) on conflict do nothing`

@@ -1,5 +1,6 @@
 import {sql} from '../../db/sql.js';
 import {takeHeavyTurn} from '../../http/heavyTurn.js';
+import {withdrawKey, withdrawalQuery, withdrawalSchema} from '../../http/idempotency.js';
 import {jsonObject} from '../../http/JsonText.js';
 import {timePageQuery} from '../../http/paging.js';
 import {newRideSchema, rideChangesSchema} from '../../rules.js';
@@ -41,6 +42,18 @@ const routes = [
     handle: ({db, viewer, body, prepared}) =>
       createRide(db, viewer.id, body, prepared),
     send: sendRide,
+  },
+  {
+    method: 'DELETE',
+    path: '/rides',
+    summary: 'Take back a ride sent with this key, whether or not it has arrived yet',
+    query: withdrawalQuery,
+    response: withdrawalSchema,
+    async handle({db, viewer, query}) {
+      const id = await withdrawKey(db, viewer, '/rides', query.key);
+      await db.run(sql`delete from rides where id = ${id}`);
+      return {id};
+    },
   },
   {
     method: 'GET',

@@ -8,31 +8,33 @@ const inPost = condition => sql`
 /**
  * Whether a picture is public: its unguessable address is then enough. An X-ray
  * is for its uploader, a group's photo for members (and moderators, once it is
- * reported), a hidden post's for nobody.
+ * reported), and a hidden post's or profile's for nobody. Moderators see what an
+ * open report keeps, even when it has left its post or profile.
  */
 export async function requireVisiblePicture(db, viewer, key) {
   const viewerId = viewer?.id ?? null;
-  const isForModerator = sql`${Boolean(viewer?.moderator)}
-    and exists (select from reports where post_id = p.id)`;
+  const isModerator = Boolean(viewer?.moderator);
+  const isForModerator = sql`${isModerator} and exists (select from reports where post_id = p.id)`;
   const canSee = sql`(${canSeePost(viewerId, 'p')} or ${isForModerator})`;
-  const {isHidden, isPublic, isForViewer} = found(
+  const picture = found(
     await db.one(sql`
-      select ${inPost(sql`p.hidden`)} as is_hidden,
-        purpose = 'photo' and (
-          not ${inPost(sql`p.group_id is not null`)}
-          or ${inPost(sql`p.group_id is null`)}
+      select purpose = 'xray' or ${inPost(sql`p.group_id is not null`)} as is_restricted,
+        exists (select from report_photos where media_key = m.key) as is_reported,
+        ${inPost(sql`p.hidden`)}
+          or purpose = 'photo' and (select hidden from users where id = m.owner_id) as is_hidden,
+        ${inPost(sql`p.group_id is null`)}
           or exists (select from horses where photo_key = m.key)
-          or exists (select from users where avatar_key = m.key)) as is_public,
-        purpose = 'xray' and owner_id = ${viewerId}
-          or ${inPost(canSee)} as is_for_viewer
+          or exists (select from users where avatar_key = m.key) as is_on_show,
+        purpose = 'xray' and owner_id = ${viewerId} or ${inPost(canSee)} as is_for_viewer
       from media m where key = ${key}`),
     'picture',
   );
-  if (!isHidden && !isPublic && !viewer) {
-    throw unauthenticated();
+  const {isRestricted, isReported, isHidden, isOnShow, isForViewer} = picture;
+  if (!isHidden && (isOnShow || !(isRestricted || isReported))) {
+    return {isPublic: true};
   }
-  if (isHidden || !(isPublic || isForViewer)) {
-    throw notFound('picture');
+  if ((isReported && isModerator) || (!isHidden && isForViewer)) {
+    return {isPublic: false};
   }
-  return {isPublic};
+  throw !isHidden && isRestricted && !viewer ? unauthenticated() : notFound('picture');
 }

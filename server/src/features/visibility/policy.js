@@ -3,23 +3,30 @@
 import {raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 
-/**
- * The accounts that the viewer has blocked, and those that have blocked the
- * viewer. One that a moderator has hidden counts as blocked by everyone else.
- */
+/** The accounts that the viewer has blocked, and those that have blocked the viewer. */
 export const blockedAccounts = viewerId => sql`
   select blocked_id from blocks where blocker_id = ${viewerId}
   union all
-  select blocker_id from blocks where blocked_id = ${viewerId}
-  union all
-  select id from users where hidden and id <> ${viewerId}`;
+  select blocker_id from blocks where blocked_id = ${viewerId}`;
 
-/** Neither the viewer nor the account in `column` has blocked the other. */
+const isReachable = (viewerId, column, isHidden) => sql`(
+  ${raw(column)} not in (${blockedAccounts(viewerId)})
+  and (${raw(column)} = ${viewerId} or not ${raw(isHidden)}))`;
+
+/**
+ * Neither the viewer nor the account in `column` has blocked the other. One that
+ * a moderator has hidden counts as blocked by everyone else. Under its `or`, the
+ * database lists hidden profiles while they are few, and else looks each row up.
+ */
 export const notBlocked = (viewerId, column) =>
-  sql`${raw(column)} not in (${blockedAccounts(viewerId)})`;
+  isReachable(
+    viewerId,
+    column,
+    `exists (select from users moderated where moderated.id = ${column} and moderated.hidden)`,
+  );
 
 export const canSeeUser = (viewerId, user) =>
-  sql`not ${raw(user)}.deleted and ${notBlocked(viewerId, `${user}.id`)}`;
+  sql`not ${raw(user)}.deleted and ${isReachable(viewerId, `${user}.id`, `${user}.hidden`)}`;
 
 export const canSeeHorse = (viewerId, horse) =>
   notBlocked(viewerId, `${horse}.owner_id`);
@@ -36,14 +43,35 @@ export const isMember = (viewerId, groupColumn) => sql`
 export const isPublicPost = post =>
   raw(`not ${post}.hidden and ${post}.group_id is null`);
 
+/** What those lists and counts, the feed apart, also hold for the author alone. */
+export const isOwnHiddenPost = (viewerId, post) =>
+  sql`${raw(post)}.author_id = ${viewerId} and ${raw(post)}.hidden and ${raw(post)}.group_id is null`;
+
 export const canSeePost = (viewerId, post) => sql`
-  not ${raw(post)}.hidden
+  (not ${raw(post)}.hidden or ${raw(post)}.author_id = ${viewerId})
   and ${notBlocked(viewerId, `${post}.author_id`)}
   and (${raw(post)}.group_id is null or ${isMember(viewerId, `${post}.group_id`)})`;
 
+// A block between its writer and its post's author withholds a comment from everyone.
+const isStanding = comment => raw(`not ${comment}.hidden and ${comment}.blocks = 0`);
+
 /** Among the comments of a post that the viewer can see. */
 export const canSeeComment = (viewerId, comment) =>
-  sql`not ${raw(comment)}.hidden and ${notBlocked(viewerId, `${comment}.author_id`)}`;
+  sql`${isStanding(comment)} and ${notBlocked(viewerId, `${comment}.author_id`)}`;
+
+/**
+ * How many of a post's comments pass `canSeeComment`: the stored count, less
+ * those that the viewer's blocks withhold, plus a hidden viewer's own.
+ */
+export const visibleCommentCount = (viewerId, post) => {
+  const [id, stored] = [raw(`${post}.id`), raw(`${post}.comment_count`)];
+  return sql`${stored}
+    - case when ${stored} = 0 then 0 else coalesce(count_comments_by(
+        (select array_agg(distinct id) from (${blockedAccounts(viewerId)}) blocked (id)), ${id}, ${stored}), 0) end
+    + case when (select hidden from users where id = ${viewerId}) then (
+        select count(*)::int from comments own
+        where own.author_id = ${viewerId} and own.post_id = ${id} and ${isStanding('own')}) else 0 end`;
+};
 
 /** The account's `{id, type}`, or 404 when it is deleted, blocked or unknown. */
 export const requireVisibleUser = async (db, viewerId, userId) =>

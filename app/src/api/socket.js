@@ -1,7 +1,7 @@
 import {API_URL} from './address';
+import {backoff} from './backoff';
 import {api, currentAccessToken} from './client';
 
-const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30000;
 const TOKEN_REFUSED = 4401;
 
@@ -20,10 +20,8 @@ export function keepSocketOpen(onEvent) {
       // Any request renews an expired token.
       api.get('/users/me').catch(() => {});
     }
-    const longest = Math.min(FIRST_RETRY_MS * 2 ** failures, LONGEST_RETRY_MS);
+    timer = setTimeout(connect, backoff(failures, LONGEST_RETRY_MS));
     failures += 1;
-    // At random, so that phones do not all return to a restarted server at once.
-    timer = setTimeout(connect, longest * (0.5 + Math.random() / 2));
   }
 
   function connect() {

@@ -1,10 +1,12 @@
 import {questionTextSchema} from '@equestrian/rules';
 import {useQueryClient} from '@tanstack/react-query';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {getTimeZone} from 'react-native-localize';
-import {api, uploadImage} from '../../api';
+import {api} from '../../api';
+import {withoutSent} from '../../logic/compose/withoutSent';
 import {useApiForm} from '../useApiForm';
+import {useUploadOnce} from '../useUploadOnce';
 import {receiveMessage, threadKey} from './useThread';
 
 /** The question being written. Sending it starts the thread if there is none. */
@@ -12,15 +14,7 @@ export function useQuestion({threadId, subject, draft = '', onThread}) {
   const queryClient = useQueryClient();
   const [image, setImage] = useState(null);
   const [limitReached, setLimitReached] = useState(false);
-  // So that sending again does not upload the X-ray again.
-  const uploads = useRef(new WeakMap()).current;
-
-  async function upload() {
-    if (!uploads.has(image)) {
-      uploads.set(image, await uploadImage(image, {purpose: 'xray'}));
-    }
-    return uploads.get(image).url;
-  }
+  const withUpload = useUploadOnce({purpose: 'xray'});
 
   async function startThread() {
     const thread = await api.post('/ai/threads', subject);
@@ -30,25 +24,29 @@ export function useQuestion({threadId, subject, draft = '', onThread}) {
   }
 
   async function send({text}, options) {
+    const typed = form.getValues('text');
+    let id = threadId;
     setLimitReached(false);
-    const imageUrl = image ? await upload() : undefined;
-    const id = threadId ?? (await startThread());
-    const body = {text, imageUrl, timeZone: getTimeZone()};
-    return api
-      .post(`/ai/threads/${id}/messages`, body, options)
-      .catch(error => {
-        setLimitReached(error.code === 'daily_limit');
-        throw error;
-      });
+    const message = await withUpload(image, async imageUrl => {
+      id ??= await startThread();
+      const body = {text, imageUrl, timeZone: getTimeZone()};
+      return api.post(`/ai/threads/${id}/messages`, body, options);
+    }).catch(error => {
+      setLimitReached(error.code === 'daily_limit');
+      throw error;
+    });
+    return {message, typed};
   }
 
   const form = useApiForm({
     schema: questionTextSchema,
     defaultValues: {text: draft},
     send,
-    onSuccess(message) {
+    onSuccess({message, typed}) {
       receiveMessage(queryClient, message);
+      const text = withoutSent(form.getValues('text'), typed);
       form.reset({text: ''});
+      form.setValue('text', text, {shouldDirty: true});
       setImage(null);
     },
   });

@@ -3,6 +3,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 import {api} from '../../api';
 import {changePost, commentKeys, findPost, postKeys} from '../../cache/posts';
+import {withoutSent} from '../../logic/compose/withoutSent';
 import {useApiForm} from '../useApiForm';
 import {usePagedQuery} from '../usePagedQuery';
 import {deleteRecord} from './deleteRecord';
@@ -47,12 +48,11 @@ export function useComments(postId, {onAdded}) {
   const form = useApiForm({
     schema: newCommentSchema,
     defaultValues: {text: ''},
-    send: (body, options) => api.post(path, body, options),
-    onSuccess: (comment, sent) => {
-      // Whatever was typed while it was being sent is the start of the next.
-      if (form.getValues('text').trim() === sent.text) {
-        form.reset();
-      }
+    send: async (body, options) => ({
+ typed: form.getValues('text'),
+ comment: await api.post(path, body, options)}),
+    onSuccess: ({comment, typed}) => {
+      form.reset({text: withoutSent(form.getValues('text'), typed)});
       setAdded(comments => [...comments, {...comment, isLast: !hasNextPage}]);
       countComment(queryClient, postId, 1);
       queryClient.invalidateQueries({queryKey});

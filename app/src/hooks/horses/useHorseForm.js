@@ -1,10 +1,10 @@
 import {formatHands, newHorseSchema, parseHeight} from '@equestrian/rules';
 import {useQueryClient} from '@tanstack/react-query';
-import {useMemo, useRef} from 'react';
+import {useMemo} from 'react';
 import {z} from 'zod';
-import {isRefusal, uploadImage} from '../../api';
 import {useApiForm} from '../useApiForm';
 import {useRecordSaver} from '../useRecordSaver';
+import {useUploadOnce} from '../useUploadOnce';
 import {horseSaved} from './useHorseChanges';
 
 // The form holds the picture itself, which is uploaded on saving.
@@ -35,41 +35,22 @@ const valuesOf = (horse = {}) => ({
   microchipNumber: horse.microchipNumber ?? '',
 });
 
-const atPhoto = error => Object.assign(error, {field: 'photo'});
-
 /** The editor's form, for `horse` or for a new one. */
 export function useHorseForm(horse, onSaved) {
   const queryClient = useQueryClient();
   const save = useRecordSaver('/horses', horse?.id);
-  const uploads = useRef(new Map()).current;
+  const withUpload = useUploadOnce({field: 'photo'});
 
-  const upload = async photo => {
-    if (!uploads.has(photo.uri)) {
-      const {url} = await uploadImage(photo).catch(error =>
-        Promise.reject(isRefusal(error) ? atPhoto(error) : error),
-      );
-      uploads.set(photo.uri, url);
-    }
-    return uploads.get(photo.uri);
-  };
-
-  const send = async ({photo, sireId, damId, ...fields}) => {
-    const body = {
+  const send = ({photo, sireId, damId, ...fields}) =>
+    withUpload(!photo?.url && photo, uploadedUrl =>
+      save({
       ...fields,
       // A base entry brings its own parents.
       ...(!fields.pedigreeId && {sireId, damId}),
-      photoUrl: photo && (photo.url ?? (await upload(photo))),
+      photoUrl: photo && (photo.url ?? uploadedUrl),
       focusX: photo?.focusX,
       focusY: photo?.focusY,
-    };
-    return save(body).catch(error => {
-      if (error.field === 'photoUrl') {
-        uploads.clear();
-        atPhoto(error);
-      }
-      throw error;
-    });
-  };
+    }));
 
   return useApiForm({
     schema: formSchema,

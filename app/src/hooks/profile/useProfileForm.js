@@ -3,13 +3,14 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {api, uploadImage} from '../../api';
+import {api} from '../../api';
 import {peopleKeys} from '../../cache/people';
 import {refreshWhereShown} from '../../cache/records';
 import {useConfirm} from '../../components/base';
 import {useSession} from '../../contexts/SessionContext';
 import {warningsBeforeRetiring} from '../credits/creditWarnings';
 import {useApiForm} from '../useApiForm';
+import {useUploadOnce} from '../useUploadOnce';
 
 // `avatarFile` is a picture chosen on the phone, which is uploaded on saving.
 const schema = profileChangesSchema.extend({avatarFile: z.any()});
@@ -21,8 +22,7 @@ export function useProfileForm(user, onSaved) {
   const {updateUser} = useSession();
   const {displayName, handle, bio, type, avatarUrl} = user;
   const saved = useRef({displayName, handle, bio, type, avatarUrl}).current;
-  // A save refused for its handle need not upload the picture again.
-  const uploads = useRef(new Map()).current;
+  const withUpload = useUploadOnce();
 
   async function agreesToRetire() {
     const warnings = await warningsBeforeRetiring();
@@ -43,12 +43,10 @@ export function useProfileForm(user, onSaved) {
     if (canTeach(saved) && !canTeach(fields) && !(await agreesToRetire())) {
       return null;
     }
-    if (avatarFile) {
-      if (!uploads.has(avatarFile.uri)) {
-        uploads.set(avatarFile.uri, await uploadImage(avatarFile));
-      }
-      fields.avatarUrl = uploads.get(avatarFile.uri).url;
-    }
+    return withUpload(avatarFile, url => saveChanges(url ? {...fields, avatarUrl: url} : fields));
+  }
+
+  function saveChanges(fields) {
     const changes = Object.entries(fields).filter(
       ([name, value]) => value !== saved[name],
     );

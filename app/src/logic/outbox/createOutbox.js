@@ -1,6 +1,7 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {v4 as uuid} from 'uuid';
 import {createStore} from 'zustand/vanilla';
+import {backoff} from '../../api/backoff';
 import {
   ApiError,
   NetworkError,
@@ -9,18 +10,12 @@ import {
 } from '../../api/errors';
 
 const PREFIX = 'outbox:';
-const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 5 * 60 * 1000;
 
 const mayPass = error =>
   error instanceof NetworkError ||
   error instanceof SignedOutError ||
   (error instanceof ApiError && !isRefusal(error));
-
-// Randomised, so that phones do not all return to a recovering server at once.
-const waitAfter = failures =>
-  Math.min(FIRST_WAIT_MS * 2 ** failures, LONGEST_WAIT_MS) *
-  (0.5 + Math.random() / 2);
 
 const asListed = item => ({
   ...item,
@@ -121,7 +116,7 @@ export async function createOutbox({kinds, api, storage, queryClient}) {
     }
     draining = null;
     if (heldKinds.size > 0 && !stopped) {
-      timer = setTimeout(sendIfOnline, waitAfter(failures));
+      timer = setTimeout(sendIfOnline, backoff(failures, LONGEST_WAIT_MS));
       failures += 1;
     }
   }

@@ -9,7 +9,8 @@ import {isRefusal, uploadImage} from '../api';
  */
 export function useUploadOnce({field, purpose} = {}) {
   const urls = useRef(new Map()).current;
-  const rejectAtField = error => Promise.reject(isRefusal(error) ? Object.assign(error, {field}) : error);
+  const rejectAtField = error =>
+    Promise.reject(isRefusal(error) ? Object.assign(error, {field}) : error);
 
   return async function withUpload(file, send) {
     if (!file) {
@@ -17,7 +18,10 @@ export function useUploadOnce({field, purpose} = {}) {
     }
     const isReused = urls.has(file.uri);
     if (!isReused) {
-      urls.set(file.uri, (await uploadImage(file, {purpose}).catch(rejectAtField)).url);
+      urls.set(
+        file.uri,
+        (await uploadImage(file, {purpose}).catch(rejectAtField)).url,
+      );
     }
     try {
       return await send(urls.get(file.uri));

@@ -63,9 +63,15 @@ export async function findFirstResult(db, attempt) {
       {code: 'earlier_try_stands'},
     );
   }
-  const record = first.recordId && (await attempt.read(db, first.recordId).catch(unlessNotFound));
+  const record =
+    first.recordId &&
+    (await attempt.read(db, first.recordId).catch(unlessNotFound));
   if (!record) {
-    throw new AppError('not_found', 'This was sent before, and has since been deleted.', {code: 'earlier_try_gone'});
+    throw new AppError(
+      'not_found',
+      'This was sent before, and has since been deleted.',
+      {code: 'earlier_try_gone'},
+    );
   }
   return record;
 }
@@ -99,11 +105,17 @@ export async function createOnce(db, attempt, create) {
 const KEY_RULE = `Give the Idempotency-Key, of at most ${MAX_KEY_LENGTH} characters.`;
 
 export const withdrawalQuery = z.object({
-  key: z.string({error: KEY_RULE}).max(MAX_KEY_LENGTH, KEY_RULE).regex(/^[ -~]+$/, KEY_RULE),
+  key: z
+    .string({error: KEY_RULE})
+    .max(MAX_KEY_LENGTH, KEY_RULE)
+    .regex(/^[ -~]+$/, KEY_RULE),
 });
 
 export const withdrawalSchema = z.object({
-  id: z.string().nullable().describe('Of the deleted record; null if the key made none'),
+  id: z
+    .string()
+    .nullable()
+    .describe('Of the deleted record; null if the key made none'),
 });
 
 /**

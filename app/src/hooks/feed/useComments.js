@@ -49,8 +49,9 @@ export function useComments(postId, {onAdded}) {
     schema: newCommentSchema,
     defaultValues: {text: ''},
     send: async (body, options) => ({
- typed: form.getValues('text'),
- comment: await api.post(path, body, options)}),
+      typed: form.getValues('text'),
+      comment: await api.post(path, body, options),
+    }),
     onSuccess: ({comment, typed}) => {
       form.reset({text: withoutSent(form.getValues('text'), typed)});
       setAdded(comments => [...comments, {...comment, isLast: !hasNextPage}]);

@@ -44,13 +44,14 @@ export function useHorseForm(horse, onSaved) {
   const send = ({photo, sireId, damId, ...fields}) =>
     withUpload(!photo?.url && photo, uploadedUrl =>
       save({
-      ...fields,
-      // A base entry brings its own parents.
-      ...(!fields.pedigreeId && {sireId, damId}),
-      photoUrl: photo && (photo.url ?? uploadedUrl),
-      focusX: photo?.focusX,
-      focusY: photo?.focusY,
-    }));
+        ...fields,
+        // A base entry brings its own parents.
+        ...(!fields.pedigreeId && {sireId, damId}),
+        photoUrl: photo && (photo.url ?? uploadedUrl),
+        focusX: photo?.focusX,
+        focusY: photo?.focusY,
+      }),
+    );
 
   return useApiForm({
     schema: formSchema,

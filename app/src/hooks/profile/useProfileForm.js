@@ -43,7 +43,9 @@ export function useProfileForm(user, onSaved) {
     if (canTeach(saved) && !canTeach(fields) && !(await agreesToRetire())) {
       return null;
     }
-    return withUpload(avatarFile, url => saveChanges(url ? {...fields, avatarUrl: url} : fields));
+    return withUpload(avatarFile, url =>
+      saveChanges(url ? {...fields, avatarUrl: url} : fields),
+    );
   }
 
   function saveChanges(fields) {

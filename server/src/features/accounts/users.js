@@ -3,7 +3,12 @@ import {conflict, found} from '../../errors.js';
 import {searchName} from '../../rules.js';
 import {attachPicture} from '../media/photos.js';
 import {isFollowing} from '../people/relations.js';
-import {canSeeUser, isOwnHiddenPost, isPublicPost, notBlocked} from '../visibility/policy.js';
+import {
+  canSeeUser,
+  isOwnHiddenPost,
+  isPublicPost,
+  notBlocked,
+} from '../visibility/policy.js';
 import {personColumns} from './person.js';
 
 /** A profile as the viewer sees it. Each count is of the list that the viewer would get. */
@@ -32,7 +37,8 @@ export async function loadUser(db, viewerId, userId) {
 // Whoever had one of these before they were reserved keeps it.
 const STAFF_HANDLES = ['admin', 'moderator', 'support', 'equestrian'];
 
-const handleTaken = message => conflict(message, {code: 'handle_taken', field: 'handle'});
+const handleTaken = message =>
+  conflict(message, {code: 'handle_taken', field: 'handle'});
 
 function refuseStaffHandle(handle) {
   if (STAFF_HANDLES.includes(handle)) {
@@ -41,7 +47,9 @@ function refuseStaffHandle(handle) {
 }
 
 function explainTakenHandle(error) {
-  throw error.constraint === 'users_handle_taken' ? handleTaken('That handle is taken. Try another.') : error;
+  throw error.constraint === 'users_handle_taken'
+    ? handleTaken('That handle is taken. Try another.')
+    : error;
 }
 
 export async function createUser(db, identityId, fields) {

@@ -47,7 +47,9 @@ const queuedReportSchema = reportSchema
       .datetime()
       .describe('When it was filed or, once resolved, resolved'),
     reporter: personSchema.nullable(),
-    reported: shownSchema.nullable().describe('As it was when reported. Null once resolved'),
+    reported: shownSchema
+      .nullable()
+      .describe('As it was when reported. Null once resolved'),
     content: shownSchema.extend({
       author: personSchema.nullable().describe('Null for an adviser’s reply'),
       hidden: z.boolean(),

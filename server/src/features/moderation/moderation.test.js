@@ -235,4 +235,3 @@ test('a report outlives its reporter’s account, but not the reported one', asy
     assert.equal(await findInQueue(item), undefined);
   }
 });
-

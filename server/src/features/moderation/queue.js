@@ -15,7 +15,9 @@ const person = id =>
   sql`(select ${personJson('u')} from users u where u.id = ${raw(id)})`;
 
 const presentContent = join(
-  Object.values(TARGETS).map(({column, content}) => content(raw(`r.${column}`))),
+  Object.values(TARGETS).map(({column, content}) =>
+    content(raw(`r.${column}`)),
+  ),
   ' union all ',
 );
 

@@ -40,7 +40,8 @@ const routes = [
   {
     method: 'DELETE',
     path: '/posts',
-    summary: 'Take back a post sent with this key, whether or not it has arrived yet',
+    summary:
+      'Take back a post sent with this key, whether or not it has arrived yet',
     query: withdrawalQuery,
     response: withdrawalSchema,
     handle: ({db, viewer, query}) => withdrawPost(db, viewer, query.key),

@@ -17,7 +17,10 @@ const newestWhere = (condition, cursor) => sql`
 
 // Each kind has an index of its own. The page is the newest of the two together.
 function newestBy(viewerId, authorId, cursor) {
-  const shown = newestWhere(sql`author_id = ${authorId} and ${isPublicPost('p')}`, cursor);
+  const shown = newestWhere(
+    sql`author_id = ${authorId} and ${isPublicPost('p')}`,
+    cursor,
+  );
   return viewerId === authorId
     ? sql`(${shown}) union all (${newestWhere(isOwnHiddenPost(viewerId, 'p'), cursor)})`
     : shown;
@@ -36,13 +39,18 @@ export async function listUserPosts(db, viewerId, userId, {horseId, cursor}) {
     db,
     viewerId,
     horseId
-      ? newestWithHorse(viewerId, horseId, userId, cursor) : newestBy(viewerId, userId, cursor),
+      ? newestWithHorse(viewerId, horseId, userId, cursor)
+      : newestBy(viewerId, userId, cursor),
   );
 }
 
 export async function listHorsePosts(db, viewerId, horseId, {cursor}) {
   const {ownerId} = await requireVisibleHorse(db, viewerId, horseId);
-  return pageOfPosts(db, viewerId, newestWithHorse(viewerId, horseId, ownerId, cursor));
+  return pageOfPosts(
+    db,
+    viewerId,
+    newestWithHorse(viewerId, horseId, ownerId, cursor),
+  );
 }
 
 export async function listGroupPosts(db, viewerId, groupId, {cursor}) {

@@ -56,7 +56,10 @@ export const requireVisiblePost = async (db, viewerId, postId, {hold} = {}) =>
 /** Only its author reaches a hidden post, and only to read or delete it. */
 export function refuseIfHidden({hidden}) {
   if (hidden) {
-    throw conflict('A moderator has hidden this post. You can only delete it.', {code: 'post_hidden'});
+    throw conflict(
+      'A moderator has hidden this post. You can only delete it.',
+      {code: 'post_hidden'},
+    );
   }
 }
 

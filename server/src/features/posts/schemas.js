@@ -28,7 +28,9 @@ export const postSchema = z
     editedAt: z.iso.datetime().nullable(),
     ...likeSchema.shape,
     commentCount: z.int().describe('Of the comments that you can see'),
-    hidden: z.boolean().describe('By a moderator. Only its author then sees it'),
+    hidden: z
+      .boolean()
+      .describe('By a moderator. Only its author then sees it'),
   })
   .meta({id: 'Post'});
 

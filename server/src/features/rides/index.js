@@ -1,6 +1,10 @@
 import {sql} from '../../db/sql.js';
 import {takeHeavyTurn} from '../../http/heavyTurn.js';
-import {withdrawKey, withdrawalQuery, withdrawalSchema} from '../../http/idempotency.js';
+import {
+  withdrawKey,
+  withdrawalQuery,
+  withdrawalSchema,
+} from '../../http/idempotency.js';
 import {jsonObject} from '../../http/JsonText.js';
 import {timePageQuery} from '../../http/paging.js';
 import {newRideSchema, rideChangesSchema} from '../../rules.js';
@@ -46,7 +50,8 @@ const routes = [
   {
     method: 'DELETE',
     path: '/rides',
-    summary: 'Take back a ride sent with this key, whether or not it has arrived yet',
+    summary:
+      'Take back a ride sent with this key, whether or not it has arrived yet',
     query: withdrawalQuery,
     response: withdrawalSchema,
     async handle({db, viewer, query}) {

@@ -36,5 +36,7 @@ export async function requireVisiblePicture(db, viewer, key) {
   if ((isReported && isModerator) || (!isHidden && isForViewer)) {
     return {isPublic: false};
   }
-  throw !isHidden && isRestricted && !viewer ? unauthenticated() : notFound('picture');
+  throw !isHidden && isRestricted && !viewer
+    ? unauthenticated()
+    : notFound('picture');
 }

@@ -53,7 +53,8 @@ export const canSeePost = (viewerId, post) => sql`
   and (${raw(post)}.group_id is null or ${isMember(viewerId, `${post}.group_id`)})`;
 
 // A block between its writer and its post's author withholds a comment from everyone.
-const isStanding = comment => raw(`not ${comment}.hidden and ${comment}.blocks = 0`);
+const isStanding = comment =>
+  raw(`not ${comment}.hidden and ${comment}.blocks = 0`);
 
 /** Among the comments of a post that the viewer can see. */
 export const canSeeComment = (viewerId, comment) =>

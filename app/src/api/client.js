@@ -1,6 +1,6 @@
 import {API_URL, absoluteUrl} from './address';
 import {authorised, currentSession} from './session';
-import {sendFile, sendJson} from './transport';
+import {sendFile, sendJson, sendLargeJson} from './transport';
 
 /** Options: `params`, `idempotencyKey`, `signal`, `timeoutMs`; for a post, `attempt` from `useAttempt`. */
 function createApi(sessionOf) {
@@ -17,6 +17,11 @@ function createApi(sessionOf) {
       const send = keyed => request('POST', path, {...options, ...keyed, body});
       return attempt ? attempt(path, send) : send();
     },
+    /** For megabytes, which take minutes on a weak signal. */
+    postLarge: (path, body, options) =>
+      authorised(sessionOf(), token =>
+        sendLargeJson(path, body, {...options, token}),
+      ),
     put: withBody('PUT'),
     patch: withBody('PATCH'),
     delete: (path, options) => request('DELETE', path, options),

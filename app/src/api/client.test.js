@@ -67,6 +67,30 @@ describe('requests', () => {
     await expect(api.get(elsewhere)).rejects.toThrow('not a path');
   });
 
+  test('a large post goes on for as long as it makes progress', async () => {
+    const send = jest.spyOn(XMLHttpRequest.prototype, 'send').mockReturnValue();
+    const abort = jest.spyOn(XMLHttpRequest.prototype, 'abort');
+    jest.useFakeTimers();
+    try {
+      const sent = api.postLarge('/rides', {points: []}).catch(e => e);
+      await jest.advanceTimersByTimeAsync(0);
+      const [request] = send.mock.contexts;
+      for (let minute = 1; minute < 30; minute += 1) {
+        jest.advanceTimersByTime(60000);
+        request.upload.onprogress({loaded: minute, total: 30});
+      }
+      expect(abort).not.toHaveBeenCalled();
+
+      jest.advanceTimersByTime(120000);
+      expect(abort).toHaveBeenCalled();
+      request.onabort();
+      expect(await sent).toMatchObject({timedOut: true});
+    } finally {
+      jest.useRealTimers();
+      [send, abort].forEach(spy => spy.mockRestore());
+    }
+  });
+
   test('an upload reports its progress, and outlives an expired token', async () => {
     const onProgress = jest.fn();
     expireToken();

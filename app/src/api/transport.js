@@ -6,7 +6,9 @@ import {ApiError, NetworkError} from './errors';
 const TIMEOUT_MS = 15000;
 // A request is still tried when the last probe failed, but not for long.
 const OFFLINE_TIMEOUT_MS = 4000;
-const UPLOAD_STALL_MS = 45000;
+const FILE_STALL_MS = 45000;
+// Nobody waits for it, and what the system has buffered leaves with no sign of progress.
+const LARGE_JSON_STALL_MS = 120000;
 
 function unanswered(timedOut) {
   doubtConnection();
@@ -75,16 +77,16 @@ export async function sendJson(method, path, options = {}) {
 }
 
 /**
- * One multipart upload. `fetch` reports no progress, hence XMLHttpRequest.
- * A slow upload may take as long as it needs; only a stalled one times out.
+ * A POST that may take as long as it needs: only a stalled one times out.
+ * `fetch` reports no progress, hence XMLHttpRequest.
  */
-export async function sendFile(path, file, options) {
+async function upload(path, body, {headers, stallMs, ...options}) {
   const {status, responseText} = await new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     let stallTimer;
     const expectProgress = () => {
       clearTimeout(stallTimer);
-      stallTimer = setTimeout(() => request.abort(), UPLOAD_STALL_MS);
+      stallTimer = setTimeout(() => request.abort(), stallMs);
     };
     request.upload.onprogress = ({loaded, total}) => {
       expectProgress();
@@ -98,17 +100,28 @@ export async function sendFile(path, file, options) {
     request.onloadend = () => clearTimeout(stallTimer);
 
     request.open('POST', API_URL + withParams(path, options.params));
-    Object.entries(headersFor(options)).forEach(([name, value]) =>
-      request.setRequestHeader(name, value),
+    Object.entries({...headersFor(options), ...headers}).forEach(
+      ([name, value]) => request.setRequestHeader(name, value),
     );
-    const form = new FormData();
-    form.append('file', {
-      uri: file.uri,
-      name: file.name ?? 'photo.jpg',
-      type: file.type ?? 'image/jpeg',
-    });
     expectProgress();
-    request.send(form);
+    request.send(body);
   });
   return readAnswer(status, responseText);
 }
+
+export async function sendFile(path, file, options) {
+  const form = new FormData();
+  form.append('file', {
+    uri: file.uri,
+    name: file.name ?? 'photo.jpg',
+    type: file.type ?? 'image/jpeg',
+  });
+  return upload(path, form, {...options, stallMs: FILE_STALL_MS});
+}
+
+export const sendLargeJson = (path, body, options) =>
+  upload(path, JSON.stringify(body), {
+    ...options,
+    headers: {'Content-Type': 'application/json'},
+    stallMs: LARGE_JSON_STALL_MS,
+  });

@@ -17,6 +17,7 @@ export async function horseWithCalendar(owner, name = 'Sterling') {
     ...horse,
     path,
     list,
+    records: async () => (await owner.get(`/horses/${horse.id}/records`)).items,
     add: fields => owner.post(path, {...FARRIER, ...fields}),
     /** Each occurrence as "03-02 09:00 Front shoes done", in UTC. */
     agenda: async (...range) =>
@@ -32,3 +33,15 @@ export async function horseWithCalendar(owner, name = 'Sterling') {
 
 export const occurrencePath = ({id, scheduledAt}) =>
   `/events/${id}/occurrences/${scheduledAt}`;
+
+/** A new owner with Sterling and the `others`. */
+export async function yardOn(server, ...others) {
+  const owner = await server.signUp();
+  const horses = [];
+  for (const name of ['Sterling', ...others]) {
+    horses.push(await horseWithCalendar(owner, name));
+  }
+  const mark = (occurrence, changes) =>
+    owner.patch(occurrencePath(occurrence), changes);
+  return {owner, mark, horse: horses[0], horses};
+}

@@ -158,6 +158,9 @@ export const ROUTE_TABLE = [
     PRIVATE,
     {scheduledAt: '{lateVisit.scheduledAt}'},
   ],
+  ['GET /horses/{lateVisit.horseId}/records', OWNER],
+  ['PATCH /records/{lateVisit.recordId}', PRIVATE, {notes: 'Lost a shoe'}],
+  ['DELETE /records/{lateVisit.recordId}', PRIVATE],
   ['GET /calendars?horseIds={event.horseId}', SIGNED_IN],
   ['GET /calendars/care', SIGNED_IN],
 

@@ -1,44 +1,23 @@
-// Each function takes an event and returns a new one. None alters an occurrence
-// that is done, unless that occurrence is what it was asked to change.
-import {exceptionAt} from './occurrences.js';
-import {addMs, isScheduledAt, scheduledNear} from './repeats.js';
+// Changes to a plan. Each takes an event and returns a new one, in which every
+// done occurrence still points at its record.
+import {DETAILS, exceptionAt, nextOpenOccurrence} from './occurrences.js';
+import {defined, omit, pick} from './objects.js';
+import {
+  addDaysInZone,
+  addMs,
+  daysApartInZone,
+  isScheduledAt,
+  scheduledAfter,
+  scheduledNear,
+  timeOfVisit,
+  visitsBefore,
+} from './repeats.js';
 
-const DETAILS = ['kind', 'title', 'durationMin', 'notes'];
 const SCHEDULE = ['startAt', 'repeatWeeks', 'timeZone'];
-
-const changed = (fields, before, after) =>
-  fields.filter(field => before[field] !== after[field]);
-
-const keep = (object, test) =>
-  Object.fromEntries(Object.entries(object).filter(test));
-const defined = object => keep(object, ([, value]) => value !== undefined);
-const pick = (object, fields) => keep(object, ([key]) => fields.includes(key));
-const omit = (object, fields) => keep(object, ([key]) => !fields.includes(key));
+const HALF_DAY_MS = 43_200_000;
 
 export const isRescheduled = (before, after) =>
-  changed(SCHEDULE, before, after).length > 0;
-
-/** Marks one occurrence done or skipped, or not; moves it; or gives it its own notes. */
-export function changeOccurrence(event, scheduledAt, changes, offsetAt) {
-  const old = exceptionAt(event, scheduledAt) ?? {};
-  const done = changes.done ?? (Boolean(old.doneAt) && !changes.skipped);
-  const notes = changes.notes ?? old.notes;
-  // Done on another day is not a move, so undoing it restores the planned day.
-  const plannedAt = (!done && changes.startAt) || old.movedTo || scheduledAt;
-  const exception = defined({
-    ...(done && {...old, doneAt: changes.startAt ?? old.doneAt ?? plannedAt}),
-    movedTo: plannedAt === scheduledAt ? undefined : plannedAt,
-    skipped: (!done && (changes.skipped ?? old.skipped)) || undefined,
-    notes: notes === event.notes ? undefined : notes,
-    scheduledAt,
-  });
-
-  const others = event.exceptions.filter(each => each !== old);
-  const isRegular =
-    Object.keys(exception).length === 1 &&
-    isScheduledAt(event, scheduledAt, offsetAt);
-  return {...event, exceptions: isRegular ? others : [...others, exception]};
-}
+  SCHEDULE.some(field => before[field] !== after[field]);
 
 /** Cuts a series at a scheduled time: `earlier` ends there, and `later` starts there. */
 export function splitSeries(event, from) {
@@ -57,7 +36,7 @@ export function splitSeries(event, from) {
   };
 }
 
-/** Ends a series before a scheduled time. What was done after it stays on record. */
+/** Ends a series before a scheduled time. What was done after it stays. */
 export const endSeries = (event, from) => ({
   ...event,
   repeatUntil: from,
@@ -66,59 +45,169 @@ export const endSeries = (event, from) => ({
   ),
 });
 
-// A visit that was done stands in for the nearest date of the new schedule, so
-// that date is not asked for again. Other exceptions last if their day does.
-function fitExceptions(event, offsetAt) {
-  const halfInterval = ((event.repeatWeeks ?? 0) * 7) / 2;
-  const taken = new Set(event.exceptions.map(each => each.scheduledAt));
-  return event.exceptions.flatMap(exception => {
-    const {scheduledAt, doneAt} = exception;
-    const days = Math.max(doneAt ? halfInterval : 0, 0.5);
-    const near = scheduledNear(event, scheduledAt, days, offsetAt);
-    if (near && !taken.has(near)) {
-      taken.add(near);
-      return {...exception, scheduledAt: near};
+export const withoutException = (event, scheduledAt) => ({
+  ...event,
+  exceptions: event.exceptions.filter(each => each.scheduledAt !== scheduledAt),
+});
+
+/** What is left of a deleted event: its done visits, with no date planned. */
+export function doneVisitsOf(event) {
+  const exceptions = event.exceptions.filter(({doneAt}) => doneAt);
+  return event.repeatWeeks
+    ? {...event, exceptions, repeatUntil: event.startAt}
+    : {...event, exceptions, startAt: exceptions[0]?.scheduledAt};
+}
+
+export const isEmptyEvent = ({startAt, repeatUntil, exceptions}) =>
+  exceptions.length === 0 &&
+  (!startAt || Boolean(repeatUntil && repeatUntil <= startAt));
+
+// Skips and notes go to the visit of the same number. A move lasts only while
+// the date that it was moved from stays within 12 hours.
+function renumbered(exception, before, after, offsetAt) {
+  const {scheduledAt} = exception;
+  const number = visitsBefore(before, scheduledAt, offsetAt);
+  const time = timeOfVisit(after, number, offsetAt);
+  if (!time || (after.repeatUntil && time >= after.repeatUntil)) {
+    // The visit is no more, but its note can still be read.
+    return exception.notes ? {...exception, skipped: true} : [];
+  }
+  const isNear =
+    Math.abs(Date.parse(time) - Date.parse(scheduledAt)) < HALF_DAY_MS;
+  const kept = isNear ? exception : omit(exception, ['movedTo']);
+  return {...kept, scheduledAt: time};
+}
+
+function fitExceptions(before, after, offsetAt) {
+  const hasNumber = ({doneAt, scheduledAt}) =>
+    !(doneAt && before.repeatWeeks) &&
+    isScheduledAt(before, scheduledAt, offsetAt);
+  const numbered = before.exceptions
+    .filter(hasNumber)
+    .flatMap(each => renumbered(each, before, after, offsetAt))
+    .filter(each => Object.keys(each).length > 1);
+  const others = before.exceptions.filter(each => !hasNumber(each));
+
+  // A done visit stands in for the nearest date, which is not asked for again.
+  const reach = ((after.repeatWeeks ?? 0) * 7) / 2 || 0.5;
+  const names = new Set([...numbered, ...others].map(e => e.scheduledAt));
+  const placed = others.map(each => {
+    const near =
+      each.doneAt && scheduledNear(after, each.scheduledAt, reach, offsetAt);
+    const isFree = near && !names.has(near);
+    names.add(near);
+    return isFree ? {...each, scheduledAt: near} : each;
+  });
+
+  const taken = new Set();
+  return [...numbered, ...placed].map(each => {
+    let {scheduledAt} = each;
+    while (taken.has(scheduledAt)) {
+      scheduledAt = addMs(scheduledAt, 1);
     }
-    return doneAt || near === scheduledAt ? exception : [];
+    taken.add(scheduledAt);
+    return {...each, scheduledAt};
   });
 }
 
-// An event that happens once is its own occurrence, so editing it corrects the record.
-function editSingle(event, changes) {
-  const next = {...event, ...changes};
-  const own = exceptionAt(event, event.startAt);
-  const others = event.exceptions
-    .filter(each => each !== own)
-    .map(each => ({...pick(event, DETAILS), ...each}));
-  if (!own) {
-    return {...next, exceptions: others};
+// A series with an end keeps its number of visits, or at a new interval its length.
+function endOf(before, after, offsetAt) {
+  const {repeatUntil, repeatWeeks, startAt} = before;
+  if (!repeatUntil || !after.repeatWeeks) {
+    return null;
   }
-  const isTaken = others.some(each => each.scheduledAt === next.startAt);
-  const corrected = {
-    ...omit(own, [...Object.keys(changes), changes.startAt && 'movedTo']),
-    ...(own.doneAt && {doneAt: changes.startAt ?? own.doneAt}),
-    scheduledAt: isTaken ? own.scheduledAt : next.startAt,
-  };
-  return {...next, exceptions: [...others, corrected]};
+  return repeatWeeks === after.repeatWeeks
+    ? timeOfVisit(after, visitsBefore(before, repeatUntil, offsetAt), offsetAt)
+    : addMs(repeatUntil, Date.parse(after.startAt) - Date.parse(startAt));
 }
 
-/** Changes an event's details or schedule. Done occurrences keep their date and details. */
+/** Changes a whole event's details or schedule. */
 export function editEvent(event, fields, offsetAt) {
-  const changes = defined(pick(fields, [...DETAILS, ...SCHEDULE]));
-  if (!event.repeatWeeks) {
-    return editSingle(event, changes);
-  }
-  const next = {...event, ...changes};
-  const former = pick(event, changed(DETAILS, event, next));
-  next.exceptions = event.exceptions.map(each =>
-    each.doneAt ? {...former, ...each} : each,
-  );
+  const next = {...event, ...defined(pick(fields, [...DETAILS, ...SCHEDULE]))};
   if (!isRescheduled(event, next)) {
     return next;
   }
-  // A series with an end keeps its length.
-  const moved = Date.parse(next.startAt) - Date.parse(event.startAt);
-  next.repeatUntil =
-    next.repeatWeeks && event.repeatUntil && addMs(event.repeatUntil, moved);
-  return {...next, exceptions: fitExceptions(next, offsetAt)};
+  next.repeatUntil = endOf(event, next, offsetAt);
+  return {...next, exceptions: fitExceptions(event, next, offsetAt)};
+}
+
+function withoutFirstMove(event) {
+  const first = exceptionAt(event, event.startAt);
+  if (!first?.movedTo) {
+    return event;
+  }
+  const kept = omit(first, ['movedTo']);
+  const {exceptions} = withoutException(event, event.startAt);
+  return {
+    ...event,
+    exceptions: exceptions.concat(Object.keys(kept).length > 1 ? kept : []),
+  };
+}
+
+/**
+ * Edits an event from the occurrence `from` on, giving `edited` and perhaps an
+ * `earlier` part. A new `startAt` is that occurrence's, even if it was moved.
+ */
+export function editFrom(event, {from, ...fields}, offsetAt) {
+  const {earlier, later = event} =
+    from > event.startAt ? splitSeries(event, from) : {};
+  const isRedated = fields.startAt && (from || !event.repeatWeeks);
+  const open = isRedated ? withoutFirstMove(later) : later;
+  return {earlier, edited: editEvent(open, fields, offsetAt)};
+}
+
+const movedDates = (...events) =>
+  events
+    .flatMap(event => event?.exceptions ?? [])
+    .flatMap(({movedTo, doneAt, skipped}) =>
+      movedTo && !doneAt && !skipped ? movedTo : [],
+    );
+
+/** The dates of moved visits that `editFrom` would put back on the schedule. */
+export function movesReplacedBy(event, changes, offsetAt) {
+  const {earlier, edited} = editFrom(event, changes, offsetAt);
+  const kept = new Set([changes.startAt, ...movedDates(earlier, edited)]);
+  return movedDates(event)
+    .filter(time => !kept.has(time))
+    .sort();
+}
+
+/**
+ * For the latest visit of a series, when it took place on another day than
+ * planned: the change that restores a full interval, as `{from, startAt}`.
+ * Without it, the next visit would be at `insteadOf`.
+ */
+export function shiftAfter(event, scheduledAt, offsetAt) {
+  const {repeatWeeks, timeZone, stoppedAt, exceptions} = event;
+  const doneAt = exceptionAt(event, scheduledAt)?.doneAt;
+  const isLatest = doneAt && !exceptions.some(each => each.doneAt > doneAt);
+  if (!repeatWeeks || stoppedAt || !isLatest) {
+    return undefined;
+  }
+  const from = scheduledAfter(event, scheduledAt, offsetAt);
+  const late = daysApartInZone(scheduledAt, doneAt, timeZone, offsetAt);
+  if (!from || late % (repeatWeeks * 7) === 0) {
+    return undefined;
+  }
+  const {later} = splitSeries(event, from);
+  const next = nextOpenOccurrence(later, addMs(doneAt, 1), offsetAt);
+  const startAt = addDaysInZone(from, late, timeZone, offsetAt);
+  return next && {from, startAt, insteadOf: next.startAt};
+}
+
+/** What a shift would do: the next visit goes from `insteadOf` to `nextAt`, and moved dates are `replaced`. */
+export function previewShift(event, scheduledAt, offsetAt) {
+  const shift = shiftAfter(event, scheduledAt, offsetAt);
+  if (!shift) {
+    return undefined;
+  }
+  const {edited} = editFrom(event, shift, offsetAt);
+  const next = nextOpenOccurrence(edited, shift.startAt, offsetAt);
+  return (
+    next && {
+      insteadOf: shift.insteadOf,
+      nextAt: next.startAt,
+      replaced: movesReplacedBy(event, shift, offsetAt),
+    }
+  );
 }

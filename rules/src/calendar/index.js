@@ -1,4 +1,5 @@
 export * from './changes.js';
+export * from './marks.js';
 export * from './occurrences.js';
 export * from './repeats.js';
 export * from './schemas.js';

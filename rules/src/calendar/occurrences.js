@@ -1,14 +1,10 @@
 // An event is a schedule with its details, and `exceptions`: one for each
-// occurrence that was done (`doneAt`), moved (`movedTo`), `skipped` or given
-// details of its own. An occurrence is named by its `scheduledAt`.
-import {
-  addDaysInZone,
-  addMs,
-  daysApartInZone,
-  isScheduledAt,
-  scheduledAfter,
-  scheduledTimes,
-} from './repeats.js';
+// occurrence that was moved (`movedTo`), `skipped`, given `notes` or done. A
+// done one points at its record (`recordId`, `doneAt`), and is read with the
+// record's details. An occurrence is named by its `scheduledAt`.
+import {addMs, isScheduledAt, scheduledTimes} from './repeats.js';
+
+export const DETAILS = ['kind', 'title', 'durationMin', 'notes'];
 
 export const isOpen = ({done, skipped}) => !done && !skipped;
 
@@ -16,7 +12,7 @@ export const exceptionAt = (event, scheduledAt) =>
   event.exceptions.find(exception => exception.scheduledAt === scheduledAt);
 
 function toOccurrence({exceptions, stoppedAt, ...event}, exception) {
-  const {doneAt, movedTo, skipped = false, ...own} = exception;
+  const {doneAt, movedTo, markId, skipped = false, ...own} = exception;
   return {
     ...event,
     ...own,
@@ -74,8 +70,10 @@ export function occurrencesBetween(event, from, to, offsetAt) {
 /** The first occurrence at or after `from` that is neither done nor skipped. */
 export function nextOpenOccurrence(event, from, offsetAt) {
   const [regular] = regularOccurrences(event, from, offsetAt);
-  return [...exceptionalOccurrences(event), ...(regular ? [regular] : [])]
-    .filter(occurrence => isOpen(occurrence) && occurrence.startAt >= from)
+  const open = event.exceptions.filter(each => !each.doneAt && !each.skipped);
+  return exceptionalOccurrences({...event, exceptions: open})
+    .concat(regular ?? [])
+    .filter(({startAt}) => startAt >= from)
     .sort(inTimeOrder)[0];
 }
 
@@ -109,23 +107,4 @@ export function eventSpan({startAt, repeatWeeks, repeatUntil, exceptions}) {
     firstAt: times[0],
     lastAt: repeatWeeks && !repeatUntil ? null : times.at(-1),
   };
-}
-
-/**
- * For the latest visit of a series, when it took place on another day than
- * planned: the change that restores a full interval, as `{from, startAt}`.
- * Without it, the next visit would be at `insteadOf`.
- */
-export function shiftAfter(event, scheduledAt, offsetAt) {
-  const {repeatWeeks, timeZone, stoppedAt} = event;
-  const doneAt = exceptionAt(event, scheduledAt)?.doneAt;
-  if (!repeatWeeks || stoppedAt || !doneAt || doneAt !== lastDoneAt(event)) {
-    return undefined;
-  }
-  const from = scheduledAfter(event, scheduledAt, offsetAt);
-  const late = daysApartInZone(scheduledAt, doneAt, timeZone, offsetAt);
-  const insteadOf = late > 0 ? scheduledAfter(event, doneAt, offsetAt) : from;
-  return insteadOf && late % (repeatWeeks * 7) !== 0
-    ? {from, insteadOf, startAt: addDaysInZone(from, late, timeZone, offsetAt)}
-    : undefined;
 }

@@ -40,9 +40,30 @@ export const daysApartInZone = (earlier, later, timeZone, offsetAt) =>
   Math.floor(wallTime(later, timeZone, offsetAt) / DAY_MS) -
   Math.floor(wallTime(earlier, timeZone, offsetAt) / DAY_MS);
 
+/** When the visit of this number, from 0, is scheduled. Its series may end before it. */
+export const timeOfVisit = (event, number, offsetAt) =>
+  number === 0 || event.repeatWeeks
+    ? addDaysInZone(
+        event.startAt,
+        number * event.repeatWeeks * 7 || 0,
+        event.timeZone,
+        offsetAt,
+      )
+    : undefined;
+
+/** How many of a series' times come before `time`, whatever its end. */
+export function visitsBefore(event, time, offsetAt) {
+  const elapsed = Date.parse(time) - Date.parse(event.startAt);
+  if (elapsed <= 0) {
+    return 0;
+  }
+  const nearest = Math.round(elapsed / (event.repeatWeeks * WEEK_MS));
+  return timeOfVisit(event, nearest, offsetAt) < time ? nearest + 1 : nearest;
+}
+
 /** Yields each time that the event is scheduled for, at or after `from`. */
 export function* scheduledTimes(event, from, offsetAt) {
-  const {startAt, repeatWeeks, repeatUntil, timeZone} = event;
+  const {startAt, repeatWeeks, repeatUntil} = event;
   if (!repeatWeeks) {
     if (startAt >= from) {
       yield startAt;
@@ -52,8 +73,7 @@ export function* scheduledTimes(event, from, offsetAt) {
   const elapsed = Date.parse(from) - Date.parse(startAt);
   const first = Math.max(0, Math.floor(elapsed / (repeatWeeks * WEEK_MS)));
   for (let index = first; ; index += 1) {
-    const days = index * repeatWeeks * 7;
-    const time = addDaysInZone(startAt, days, timeZone, offsetAt);
+    const time = timeOfVisit(event, index, offsetAt);
     if (repeatUntil && time >= repeatUntil) {
       return;
     }

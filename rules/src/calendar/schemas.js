@@ -13,6 +13,9 @@ export const CALENDAR_LIMITS = {
   occurrences: 5000,
   eventsPerHorse: 5000,
   exceptionsPerEvent: 1000,
+  calendarMb: 10,
+  answerMb: 10,
+  sharedChangeMb: 6,
   horsesPerVisit: 50,
   calendarsPerRequest: 25,
 };
@@ -80,5 +83,20 @@ export const occurrenceChangesSchema = z
     path: ['skipped'],
     error: 'An event cannot be both done and skipped.',
   });
+
+export const FUTURE_VISIT = 'A visit that is done cannot be in the future.';
+
+// A phone's clock may be a little ahead.
+const CLOCK_SLACK_MS = 10 * 60_000;
+
+export const isInFuture = time =>
+  Date.parse(time) > Date.now() + CLOCK_SLACK_MS;
+
+export const recordChangesSchema = eventFields
+  .pick({kind: true, title: true, durationMin: true, notes: true})
+  .extend({
+    doneAt: instantSchema.refine(time => !isInFuture(time), FUTURE_VISIT),
+  })
+  .partial();
 
 export const shiftSchema = z.object({scheduledAt: instantSchema, allHorses});

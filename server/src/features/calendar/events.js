@@ -2,19 +2,29 @@ import {randomUUID} from 'node:crypto';
 import {sql} from '../../db/sql.js';
 import {conflict, found, invalid, notFound} from '../../errors.js';
 import {
-  changeOccurrence,
-  editEvent,
+  CALENDAR_LIMITS,
+  doneVisitsOf,
+  editFrom,
   endSeries,
+  exceptionAt,
+  isEmptyEvent,
   isRescheduled,
   isScheduledAt,
   occurrenceAt,
+  sharesOccurrence,
   shiftAfter,
-  splitSeries,
+  withoutException,
 } from '../../rules.js';
+import {markOccurrences} from './marks.js';
+import {deleteRecords} from './records.js';
 import {
+  MB,
+  checkRoom,
+  deleteEvents,
   loadEvents,
   loadEventsById,
   lockCalendars,
+  mapInTurns,
   saveEvents,
 } from './store.js';
 import {offsetAt, requireTimeZone} from './zones.js';
@@ -33,23 +43,14 @@ function checkMayRepeat({repeatWeeks}, calendars) {
   }
 }
 
-const withFirstDone = (event, done) =>
-  done === undefined
-    ? event
-    : changeOccurrence(event, event.startAt, {done}, offsetAt);
-
-const newEvent = (horseId, {done, timeZone, ...fields}) =>
-  withFirstDone(
-    {
-      createdBy: 'user',
-      exceptions: [],
-      ...fields,
-      horseId,
-      notes: fields.notes ?? '',
-      timeZone: timeZone ?? 'UTC',
-    },
-    done,
-  );
+const newEvent = (horseId, {timeZone, ...fields}) => ({
+  createdBy: 'user',
+  exceptions: [],
+  ...fields,
+  horseId,
+  notes: fields.notes ?? '',
+  timeZone: timeZone ?? 'UTC',
+});
 
 /** An occurrence of the event: by default its first. */
 export async function findOccurrence(db, id, scheduledAt) {
@@ -62,14 +63,8 @@ export async function findOccurrence(db, id, scheduledAt) {
   );
 }
 
-/** Saves the events, and answers with an occurrence of the first. */
-async function saveAndAnswer(db, events, scheduledAt) {
-  const [id] = await saveEvents(db, events);
-  return findOccurrence(db, id, scheduledAt);
-}
-
 export async function addEvent(db, ownerId, horseId, body) {
-  const {withHorseIds = [], ...fields} = body;
+  const {withHorseIds = [], done, ...fields} = body;
   requireTimeZone(fields.timeZone ?? undefined);
   const horseIds = [...new Set([horseId, ...withHorseIds])];
   const calendars = await lockCalendars(db, ownerId, horseIds);
@@ -80,10 +75,13 @@ export async function addEvent(db, ownerId, horseId, body) {
   }
   checkMayRepeat(fields, calendars);
   const visitId = horseIds.length > 1 ? randomUUID() : null;
-  return saveAndAnswer(
-    db,
-    horseIds.map(id => newEvent(id, {...fields, visitId})),
-  );
+  const events = horseIds.map(id => newEvent(id, {...fields, visitId}));
+  const ids = await saveEvents(db, events);
+  if (done) {
+    const saved = events.map((event, index) => ({...event, id: ids[index]}));
+    await markOccurrences(db, ownerId, saved, fields.startAt, {done});
+  }
+  return findOccurrence(db, ids[0]);
 }
 
 /** Adds the Coach's `[{title, startAt, durationMin, notes}]` as training events, and gives their ids. */
@@ -111,62 +109,78 @@ async function openEvents(db, ownerId, id, allHorses) {
     select id from horse_events where visit_id = (select visit_id from horse_events where id = ${id})
   ) || ${id}::bigint)`;
   // The others' calendars name this horse, so they change with it.
-  const horses = await db.all(
-    sql`select horse_id from horse_events e where ${inVisit}`,
+  const members = await db.all(
+    sql`select horse_id, bytes from horse_events e where ${inVisit}`,
   );
   const calendars = await lockCalendars(
     db,
     ownerId,
-    horses.map(({horseId}) => horseId),
+    members.map(({horseId}) => horseId),
   );
   found(calendars[0], 'event');
-  const events = await loadEvents(db, allHorses ? inVisit : sql`e.id = ${id}`, {
-    companions: false,
+  const bytes = members.reduce((sum, each) => sum + each.bytes, 0);
+  const isShared = allHorses && members.length > 1;
+  if (isShared && bytes > CALENDAR_LIMITS.sharedChangeMb * MB) {
+    throw invalid(
+      'allHorses',
+      'These events hold too many notes to change together. Change one horse at a time.',
+    );
+  }
+  const events = await loadEvents(db, isShared ? inVisit : sql`e.id = ${id}`, {
+    plansOnly: true,
   });
   const event = found(
     events.find(each => each.id === id),
     'event',
   );
-  return [event, ...events.filter(each => each !== event)];
+  return [event, ...events.filter(each => each !== event && !each.stoppedAt)];
 }
 
-/** Those of the events that pass; the first, which was asked for, must. */
-function thoseThat(events, test, refusal) {
-  if (!test(events[0])) {
-    throw refusal;
+/** The record of an event that happens once, and is done. */
+const onlyRecordOf = event =>
+  !event.repeatWeeks && exceptionAt(event, event.startAt)?.recordId;
+
+/** The event, and those of the others that a change of plan from `from` reaches. */
+function plannedFor([event, ...others], from) {
+  const isPlanned = each => !from || isScheduledAt(each, from, offsetAt);
+  if (!isPlanned(event)) {
+    throw outOfDate('from');
   }
-  return events.filter(test);
+  return [
+    event,
+    ...others.filter(each => isPlanned(each) && !onlyRecordOf(each)),
+  ];
 }
 
-const scheduledFor = (events, from) =>
-  thoseThat(
-    events,
-    event => !from || isScheduledAt(event, from, offsetAt),
-    outOfDate('from'),
-  );
+const sharing = ([event, ...others], scheduledAt) => [
+  event,
+  ...others.filter(each =>
+    sharesOccurrence(event, each, scheduledAt, offsetAt),
+  ),
+];
 
 // The event keeps its id for what lies ahead, and its past becomes an event of
 // its own. Horses that change together stay together, in a new visit.
-function editFrom(events, changesFor) {
+async function editPlans(db, events, changesFor) {
   const visitId = events.length > 1 ? randomUUID() : null;
-  return events.flatMap(event => {
-    const {from, done, ...changes} = changesFor(event);
-    const {earlier, later = event} =
-      from > event.startAt ? splitSeries(event, from) : {};
-    const edited = withFirstDone(editEvent(later, changes, offsetAt), done);
+  const parts = await mapInTurns(events, event => {
+    const {earlier, edited} = editFrom(event, changesFor(event), offsetAt);
     return [
       isRescheduled(event, edited) || earlier ? {...edited, visitId} : edited,
       ...(earlier ? [{...earlier, id: null}] : []),
     ];
   });
+  await saveEvents(db, parts.flat());
+  return parts.map(([edited]) => edited);
 }
 
-export async function updateEvent(db, ownerId, id, {allHorses, ...body}) {
+export async function updateEvent(db, ownerId, id, body) {
+  const {allHorses, done, ...fields} = body;
   const changes = {
-    ...body,
-    timeZone: requireTimeZone(body.timeZone ?? undefined),
+    ...fields,
+    timeZone: requireTimeZone(fields.timeZone ?? undefined),
   };
-  const events = scheduledFor(
+  const events = plannedFor(
     await openEvents(db, ownerId, id, allHorses),
     changes.from,
   );
@@ -174,60 +188,85 @@ export async function updateEvent(db, ownerId, id, {allHorses, ...body}) {
     changes,
     events.filter(({repeatWeeks}) => !repeatWeeks),
   );
-  return saveAndAnswer(
-    db,
-    editFrom(events, () => changes),
-  );
+  const edited = await editPlans(db, events, () => changes);
+
+  const [first] = edited;
+  const mark = (those, marks) =>
+    markOccurrences(db, ownerId, those, first.startAt, marks);
+  const hasFirst = isScheduledAt(first, first.startAt, offsetAt);
+  if (done !== undefined && hasFirst) {
+    await mark(sharing(edited, first.startAt), {done});
+  }
+  // An event that happens once is its own occurrence, so editing it corrects that too.
+  if (!events[0].repeatWeeks) {
+    const [saved] = await loadEventsById(db, [id]);
+    await mark([saved], fields);
+  }
+  return findOccurrence(db, id);
 }
 
 export async function shiftSeries(db, ownerId, id, {scheduledAt, allHorses}) {
   const shiftOf = event => shiftAfter(event, scheduledAt, offsetAt);
-  const events = thoseThat(
-    await openEvents(db, ownerId, id, allHorses),
-    shiftOf,
-    conflict(
+  const events = await openEvents(db, ownerId, id, allHorses);
+  if (!shiftOf(events[0])) {
+    throw conflict(
       'A series shifts from its latest visit, when that was done on another day than planned.',
       {field: 'scheduledAt'},
-    ),
-  );
-  return saveAndAnswer(db, editFrom(events, shiftOf));
+    );
+  }
+  await editPlans(db, sharing(events, scheduledAt).filter(shiftOf), shiftOf);
+  return findOccurrence(db, id);
 }
 
 export async function updateOccurrence(db, ownerId, id, scheduledAt, body) {
   const {allHorses, ...changes} = body;
-  const occurrenceOf = event => occurrenceAt(event, scheduledAt, offsetAt);
-  const [event, ...others] = thoseThat(
-    await openEvents(db, ownerId, id, allHorses),
-    occurrenceOf,
-    outOfDate(),
-  );
-  // A horse that was seen, moved or skipped on its own keeps its own record.
-  const stateOf = each => {
-    const {done, skipped, startAt} = occurrenceOf(each);
-    return [done, skipped, startAt].join();
-  };
-  return saveAndAnswer(
+  const events = await openEvents(db, ownerId, id, allHorses);
+  if (!occurrenceAt(events[0], scheduledAt, offsetAt)) {
+    throw outOfDate();
+  }
+  const reached = sharing(events, scheduledAt);
+  const undo = await markOccurrences(
     db,
-    [event, ...others.filter(each => stateOf(each) === stateOf(event))].map(
-      each => changeOccurrence(each, scheduledAt, changes, offsetAt),
-    ),
+    ownerId,
+    reached,
     scheduledAt,
+    changes,
   );
+  return {...(await findOccurrence(db, id, scheduledAt)), undo};
 }
 
-/** Without `from` the whole event goes. With it, what came before and what was done stay. */
+function leftAfterDeleting(event, from) {
+  if (from && event.repeatWeeks) {
+    return endSeries(event, from);
+  }
+  const rest = event.repeatWeeks
+    ? event
+    : withoutException(event, event.startAt);
+  return {...doneVisitsOf(rest), id: null, visitId: null};
+}
+
+/** Deletes what is planned, or with `from` what is planned from there on. A series' done visits stay. */
 export async function deleteEvent(db, ownerId, id, {from, allHorses}) {
-  const events = scheduledFor(
-    await openEvents(db, ownerId, id, allHorses),
-    from,
-  );
+  const opened = await openEvents(db, ownerId, id, allHorses);
+  const [event] = opened;
+  const stray =
+    from && !isScheduledAt(event, from, offsetAt) && exceptionAt(event, from);
+  const isStray = stray && !stray.doneAt;
+  const events = isStray ? [event] : plannedFor(opened, from);
   const kept = events
-    .filter(({repeatWeeks}) => from && repeatWeeks)
-    .map(event => endSeries(event, from))
-    .filter(({startAt, exceptions}) => startAt < from || exceptions.length > 0);
-  const gone = events.filter(event => !kept.some(each => each.id === event.id));
+    .map(each =>
+      isStray ? withoutException(each, from) : leftAfterDeleting(each, from),
+    )
+    .filter(each => !isEmptyEvent(each));
+
+  if (!isStray && onlyRecordOf(event)) {
+    await deleteRecords(db, [onlyRecordOf(event)]);
+  }
+  const gone = events.filter(each => !kept.some(left => left.id === each.id));
+  await deleteEvents(db, gone);
   await saveEvents(db, kept);
-  await db.run(
-    sql`delete from horse_events where id = any(${gone.map(each => each.id)}::bigint[])`,
+  await checkRoom(
+    db,
+    gone.map(({horseId}) => horseId),
   );
 }

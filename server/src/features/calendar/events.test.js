@@ -1,10 +1,6 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
-import {
-  FARRIER,
-  horseWithCalendar,
-  occurrencePath,
-} from '../../../testing/calendar.js';
+import {FARRIER, occurrencePath, yardOn} from '../../../testing/calendar.js';
 import {assertRefused} from '../../../testing/expect.js';
 import {startTestServer} from '../../../testing/server.js';
 import {CALENDAR_LIMITS} from '../../rules.js';
@@ -14,16 +10,7 @@ import {loadEventsById, saveEvents} from './store.js';
 const server = await startTestServer();
 after(server.stop);
 
-async function yard(...others) {
-  const owner = await server.signUp();
-  const horses = [];
-  for (const name of ['Sterling', ...others]) {
-    horses.push(await horseWithCalendar(owner, name));
-  }
-  const mark = (occurrence, changes) =>
-    owner.patch(occurrencePath(occurrence), changes);
-  return {owner, mark, horse: horses[0], horses};
-}
+const yard = (...others) => yardOn(server, ...others);
 
 test('a six-weekly farrier stays at 09:00 in London across daylight saving', async () => {
   const {horse} = await yard();

@@ -1,9 +1,11 @@
 import {z} from 'zod';
+import {pageOf, timePageQuery} from '../../http/paging.js';
 import {
   eventChangesSchema,
   instantSchema,
   newEventSchema,
   occurrenceChangesSchema,
+  recordChangesSchema,
   shiftSchema,
 } from '../../rules.js';
 import {requireKeptHorse} from '../visibility/horses.js';
@@ -16,13 +18,16 @@ import {
   updateOccurrence,
 } from './events.js';
 import {listCalendars, listCare, listOccurrences} from './reading.js';
+import {deleteRecord, listRecords, updateRecord} from './records.js';
 import {
   calendarSchema,
   calendarsQuery,
   careSchema,
   deletionQuery,
+  markedSchema,
   occurrenceSchema,
   rangeQuery,
+  recordSchema,
 } from './schemas.js';
 
 const listOf = item => z.object({items: z.array(item)});
@@ -74,7 +79,7 @@ const routes = [
     summary: 'Mark one occurrence done or skipped, move it, or undo that',
     params: {scheduledAt: instantSchema},
     body: occurrenceChangesSchema,
-    response: occurrenceSchema,
+    response: markedSchema,
     handle: ({db, viewer, params, body}) =>
       updateOccurrence(
         db,
@@ -92,6 +97,32 @@ const routes = [
     response: occurrenceSchema,
     handle: ({db, viewer, params, body}) =>
       shiftSeries(db, viewer.id, params.id, body),
+  },
+  {
+    method: 'GET',
+    path: '/horses/:id/records',
+    summary: 'The done visits of your horse, newest first',
+    query: timePageQuery,
+    response: pageOf(recordSchema),
+    async handle({db, viewer, params, query}) {
+      await requireKeptHorse(db, viewer.id, params.id);
+      return listRecords(db, params.id, query.cursor);
+    },
+  },
+  {
+    method: 'PATCH',
+    path: '/records/:id',
+    summary: 'Correct one done visit',
+    body: recordChangesSchema,
+    response: recordSchema,
+    handle: ({db, viewer, params, body}) =>
+      updateRecord(db, viewer.id, params.id, body),
+  },
+  {
+    method: 'DELETE',
+    path: '/records/:id',
+    summary: 'Delete one done visit',
+    handle: ({db, viewer, params}) => deleteRecord(db, viewer.id, params.id),
   },
   {
     method: 'GET',

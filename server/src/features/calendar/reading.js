@@ -1,10 +1,16 @@
+import {setImmediate} from 'node:timers/promises';
 import {isoTime, sql} from '../../db/sql.js';
 import {invalid} from '../../errors.js';
 import {JsonText, jsonObject} from '../../http/JsonText.js';
 import {CALENDAR_LIMITS, inTimeOrder, occurrencesBetween} from '../../rules.js';
 import {keepsHorse} from '../visibility/horses.js';
-import {eventsJson, loadEvents} from './store.js';
-import {offsetAt, zonesFrom} from './zones.js';
+import {MB, eventsJson, loadEvents} from './store.js';
+import {clockChanges, offsetAt} from './zones.js';
+
+const {answerMb, occurrences: mostOccurrences} = CALENDAR_LIMITS;
+
+const tooLong = size =>
+  invalid('to', `This range holds more than ${size}. Ask for a shorter one.`);
 
 /**
  * A horse's occurrences from `from` until just before `to` (ISO strings in UTC),
@@ -16,13 +22,19 @@ export async function listOccurrences(db, horseId, {from, to}) {
     sql`e.horse_id = ${horseId} and e.first_at < ${to} and (e.last_at is null or e.last_at >= ${from})`,
   );
   const occurrences = [];
+  let bytes = 0;
   for (const event of events) {
-    occurrences.push(...occurrencesBetween(event, from, to, offsetAt));
-    if (occurrences.length > CALENDAR_LIMITS.occurrences) {
-      throw invalid(
-        'to',
-        `This range holds more than ${CALENDAR_LIMITS.occurrences.toLocaleString('en')} occurrences. Ask for a shorter one.`,
-      );
+    for (const occurrence of occurrencesBetween(event, from, to, offsetAt)) {
+      bytes += Buffer.byteLength(JSON.stringify(occurrence)) + 1;
+      if (bytes > answerMb * MB) {
+        throw tooLong(`${answerMb} MB`);
+      }
+      if (occurrences.push(occurrence) > mostOccurrences) {
+        throw tooLong(`${mostOccurrences.toLocaleString('en')} occurrences`);
+      }
+    }
+    if (event.repeatWeeks) {
+      await setImmediate();
     }
   }
   return occurrences.sort(inTimeOrder);
@@ -30,21 +42,43 @@ export async function listOccurrences(db, horseId, {from, to}) {
 
 /** Whole calendars, as the phone keeps them. Others' horses are left out. */
 export async function listCalendars(db, ownerId, horseIds) {
+  const asked = sql`calendars c join horses h on h.id = c.horse_id
+    where ${keepsHorse(ownerId, 'h')} and c.horse_id = any(${horseIds}::bigint[])`;
+  const sizes = await db.all(sql`select c.bytes from ${asked}`);
+  let bytes = 0;
+  const count = more => {
+    bytes += more;
+    if (sizes.length > 1 && bytes > answerMb * MB) {
+      throw invalid(
+        'horseIds',
+        `These calendars hold more than ${answerMb} MB. Ask for fewer at a time.`,
+      );
+    }
+  };
+  sizes.forEach(size => count(size.bytes));
+
   const calendars = await db.all(sql`
     select c.horse_id, c.revision, ${eventsJson(sql`e.horse_id = c.horse_id`)}::text as events,
       (select json_object_agg(time_zone, year) from (
         select time_zone, extract(year from min(start_at) at time zone 'UTC') as year from horse_events
-        where horse_id = c.horse_id and repeat_weeks is not null group by time_zone) zones) as first_years
-    from calendars c join horses h on h.id = c.horse_id
-    where ${keepsHorse(ownerId, 'h')} and c.horse_id = any(${horseIds}::bigint[])
+        where horse_id = c.horse_id and (repeat_weeks is not null or visit_id is not null)
+        group by time_zone) zones) as first_years
+    from ${asked}
     order by c.horse_id`);
   const items = [];
   for (const {events, firstYears, ...calendar} of calendars) {
+    const zones = {};
+    for (const [zone, year] of Object.entries(firstYears ?? {})) {
+      zones[zone] = new JsonText(
+        JSON.stringify(await clockChanges(zone, year)),
+      );
+      count(zones[zone].text.length);
+    }
     items.push(
       jsonObject({
         ...calendar,
         events: new JsonText(events),
-        zones: await zonesFrom(firstYears ?? {}),
+        zones: jsonObject(zones),
       }),
     );
   }

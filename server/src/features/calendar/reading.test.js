@@ -11,6 +11,7 @@ import {assertRefused} from '../../../testing/expect.js';
 import {startTestServer} from '../../../testing/server.js';
 import {sql} from '../../db/sql.js';
 import {inTimeOrder, occurrencesBetween, offsetFrom} from '../../rules.js';
+import {addCoachEvents} from './events.js';
 import {offsetAt} from './zones.js';
 
 const server = await startTestServer();
@@ -36,6 +37,7 @@ test('scanned clock changes agree with Intl, also around the change', () => {
     [change - 1, change].map(ms => offsetAt('Australia/Adelaide', ms) / 36e5),
     [9.5, 10.5],
   );
+  assert.equal(offsetAt('Africa/Cairo', Date.parse('2010-09-20')) / 36e5, 3);
 });
 
 test('a phone works out from a whole calendar what the server lists', async () => {
@@ -153,6 +155,40 @@ test('a range takes 5 years and 5,000 occurrences, and no more', async () => {
   }
   assert.equal((await horse.list('2027-03-01', '2031-12-15')).length, 5000);
   await refused('from=2027-03-01&to=2032-03-01');
+});
+
+test('an answer past 10 MB is refused, and a smaller one is given', async () => {
+  const [owner, horse] = await ownerAndHorse();
+  for (let count = 0; count < 7; count += 1) {
+    await horse.add({repeatWeeks: 1, notes: '馬'.repeat(2000)});
+  }
+  await assertRefused(
+    owner.request('GET', `${horse.path}?from=2027-03-01&to=2032-03-01`),
+    400,
+    {field: 'to', message: /10 MB/},
+  );
+  assert.equal((await horse.list('2027-03-01', '2027-03-08')).length, 7);
+});
+
+test('a calendar grows to 10 MB, and calendars past that together come one by one', async () => {
+  const [owner, horse] = await ownerAndHorse();
+  const other = await horseWithCalendar(owner, 'Conker');
+  const long = {...FARRIER, notes: '馬'.repeat(2000)};
+  await server.db.transaction(db =>
+    addCoachEvents(db, owner.id, horse.id, Array(1584).fill(long)),
+  );
+  await assertRefused(owner.request('POST', horse.path, long), 409, {
+    message: /10 MB/,
+  });
+  await other.add(long);
+  await assertRefused(
+    owner.request('GET', `/calendars?horseIds=${horse.id},${other.id}`),
+    400,
+    {field: 'horseIds'},
+  );
+  const {items} = await owner.get(`/calendars?horseIds=${horse.id}`);
+  await owner.delete(`/events/${items[0].events[0].id}`);
+  await horse.add(long);
 });
 
 test('events go with their horse and with their account', async () => {

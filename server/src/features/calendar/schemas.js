@@ -32,14 +32,33 @@ const event = details.extend({
 export const occurrenceSchema = event
   .extend({
     scheduledAt: instant.describe('Names this occurrence within its event'),
+    recordId: z.string().optional().describe('Of a done occurrence'),
     done: z.boolean(),
     skipped: z.boolean(),
   })
   .meta({id: 'HorseEvent'});
 
+export const markedSchema = occurrenceSchema.extend({
+  undo: z
+    .array(
+      event.pick({id: true, horseId: true}).extend({
+        changes: occurrenceSchema
+          .pick({done: true, skipped: true, startAt: true, notes: true})
+          .partial(),
+      }),
+    )
+    .describe('For each event that changed, what to send to take that back'),
+});
+
+export const recordSchema = details
+  .extend({id: z.string(), horseId: z.string(), doneAt: instant})
+  .meta({id: 'HorseRecord'});
+
 const exception = details.partial().extend({
   scheduledAt: instant,
   doneAt: instant.optional(),
+  recordId: z.string().optional(),
+  markId: z.string().optional().describe('Shared by those marked together'),
   movedTo: instant.optional(),
   skipped: z.boolean().optional(),
 });

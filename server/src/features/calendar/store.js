@@ -1,6 +1,12 @@
+import {setImmediate} from 'node:timers/promises';
 import {isoTime, sql} from '../../db/sql.js';
 import {conflict} from '../../errors.js';
-import {CALENDAR_LIMITS, dueOccurrence, eventSpan} from '../../rules.js';
+import {
+  CALENDAR_LIMITS,
+  dueOccurrence,
+  eventSpan,
+  planOf,
+} from '../../rules.js';
 import {keepsHorse} from '../visibility/horses.js';
 import {offsetAt} from './zones.js';
 
@@ -9,19 +15,28 @@ const OTHER_HORSES = sql`
     select horse_id::text from horse_events other
     where visit_id = e.visit_id and other.id <> e.id order by other.id) end`;
 
+export const MB = 1_000_000;
+
+const WITH_RECORDS = sql`
+  case when e.exceptions = '[]' then e.exceptions else (
+    select jsonb_agg(exception || coalesce((
+      select jsonb_build_object('kind', r.kind, 'title', r.title, 'durationMin', r.duration_min, 'notes', r.notes)
+      from horse_records r where r.id = (exception ->> 'recordId')::bigint), '{}'))
+    from jsonb_array_elements(e.exceptions) exception) end`;
+
 /**
  * A JSON array, in the rules' shape, of the events `e` that meet the condition.
- * A write needs no `companions`, whose cost is the square of a visit's size.
+ * A write needs `plansOnly`: neither the other horses nor the records' details.
  */
-export const eventsJson = (condition, {companions = true} = {}) => sql`(
+export const eventsJson = (condition, {plansOnly} = {}) => sql`(
   select coalesce(json_agg(event), '[]') from (
     select e.id::text, e.horse_id::text as "horseId", e.visit_id as "visitId", e.kind, e.title, e.notes,
       e.duration_min as "durationMin", e.created_by as "createdBy", e.time_zone as "timeZone",
-      e.repeat_weeks as "repeatWeeks", e.exceptions,
+      e.repeat_weeks as "repeatWeeks", ${plansOnly ? sql`e.exceptions` : WITH_RECORDS} as exceptions,
       ${isoTime('e.start_at')} as "startAt",
       ${isoTime('e.repeat_until')} as "repeatUntil",
       ${isoTime('calendars.stopped_at')} as "stoppedAt",
-      ${companions ? OTHER_HORSES : sql`null`} as "withHorseIds"
+      ${plansOnly ? sql`null` : OTHER_HORSES} as "withHorseIds"
     from horse_events e join calendars using (horse_id)
     where ${condition}
     order by e.id) event)`;
@@ -40,44 +55,65 @@ export const lockCalendars = (db, ownerId, horseIds) =>
       order by horse_id for key share of h for no key update of calendars)
     returning horse_id, stopped_at`);
 
-async function checkRoom(db, events) {
-  const {eventsPerHorse, exceptionsPerEvent} = CALENDAR_LIMITS;
-  if (events.some(({exceptions}) => exceptions.length > exceptionsPerEvent)) {
-    throw conflict(
-      'This series holds all the records it can. Start a new one.',
-    );
-  }
-  const gaining = events.filter(({id}) => !id).map(({horseId}) => horseId);
-  const isFull =
-    gaining.length > 0 &&
-    (await db.one(sql`
-      select horse_id from (
-        select horse_id from horse_events where horse_id = any(${gaining}::bigint[])
-        union all select unnest(${gaining}::bigint[])) events
-      group by horse_id having count(*) > ${eventsPerHorse}`));
-  if (isFull) {
+/** Ends a write. A calendar past a limit may only shrink. */
+export async function checkRoom(db, horseIds) {
+  const {eventsPerHorse, calendarMb} = CALENDAR_LIMITS;
+  const calendars = await db.all(sql`
+    update calendars c set bytes = events.bytes + records.bytes
+    from calendars was,
+      lateral (select count(*)::int, coalesce(sum(bytes), 0) as bytes
+        from horse_events where horse_id = was.horse_id) events,
+      lateral (select coalesce(sum(bytes), 0) as bytes
+        from horse_records where horse_id = was.horse_id) records
+    where was.horse_id = any(${horseIds}::bigint[]) and c.horse_id = was.horse_id
+    returning events.count, c.bytes > greatest(was.bytes, ${calendarMb * MB}) as is_too_large`);
+  if (calendars.some(({count}) => count > eventsPerHorse)) {
     throw conflict(
       `A horse’s calendar holds ${eventsPerHorse.toLocaleString('en')} events. Delete some old ones first.`,
     );
   }
+  if (calendars.some(({isTooLarge}) => isTooLarge)) {
+    throw conflict(
+      `A horse’s calendar holds ${calendarMb} MB of events and records. Delete some old ones first.`,
+    );
+  }
 }
 
-/** Updates the events that have an id and adds the others. Gives their ids, in order. */
-export async function saveEvents(db, events) {
-  await checkRoom(db, events);
-  const rows = events.map(event => ({
+function toRow(event) {
+  if (event.exceptions.length > CALENDAR_LIMITS.exceptionsPerEvent) {
+    throw conflict(
+      'This series holds all the records it can. Start a new one.',
+    );
+  }
+  return JSON.stringify({
     ...event,
     ...eventSpan(event),
+    exceptions: event.exceptions.map(planOf),
     // As if never stopped, since the horse's status can change back.
     dueAt: dueOccurrence({...event, stoppedAt: null}, offsetAt)?.startAt,
-  }));
+  });
+}
+
+/** `items.map(work)`, letting other requests run between the items. */
+export async function mapInTurns(items, work) {
+  const results = [];
+  for (const item of items) {
+    results.push(work(item));
+    await setImmediate();
+  }
+  return results;
+}
+
+/** Updates the plans that have an id and adds the others. Gives their ids, in order. */
+export async function saveEvents(db, events) {
+  const rows = await mapInTurns(events, toRow);
   const saved = await db.all(sql`
     insert into horse_events (id, horse_id, visit_id, kind, title, notes, duration_min, created_by,
       start_at, time_zone, repeat_weeks, repeat_until, exceptions, first_at, last_at, due_at)
     select coalesce(id, nextval('horse_events_id_seq')), "horseId", "visitId", kind, title, notes,
       "durationMin", "createdBy", "startAt", "timeZone", "repeatWeeks", "repeatUntil", exceptions,
       "firstAt", "lastAt", "dueAt"
-    from jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb) as event (
+    from jsonb_to_recordset(${`[${rows}]`}::text::jsonb) as event (
       id bigint, "horseId" bigint, "visitId" uuid, kind text, title text, notes text, "durationMin" int,
       "createdBy" text, "startAt" timestamptz, "timeZone" text, "repeatWeeks" int, "repeatUntil" timestamptz,
       exceptions jsonb, "firstAt" timestamptz, "lastAt" timestamptz, "dueAt" timestamptz)
@@ -88,8 +124,18 @@ export async function saveEvents(db, events) {
         excluded.start_at, excluded.time_zone, excluded.repeat_weeks, excluded.repeat_until,
         excluded.exceptions, excluded.first_at, excluded.last_at, excluded.due_at)
     returning id`);
+  await checkRoom(
+    db,
+    events.map(({horseId}) => horseId),
+  );
   return saved.map(({id}) => id);
 }
 
 export const loadEventsById = (db, ids) =>
   loadEvents(db, sql`e.id = any(${ids}::bigint[])`);
+
+export async function deleteEvents(db, events) {
+  await db.run(
+    sql`delete from horse_events where id = any(${events.map(({id}) => id)}::bigint[])`,
+  );
+}

@@ -8,10 +8,13 @@ import {UNKNOWN_TIME_ZONE, offsetFrom} from '../../rules.js';
 const MINUTE_MS = 60_000;
 const SCAN_STEP_MS = 7 * 24 * 60 * MINUTE_MS;
 const YEARS_SENT_AHEAD = 10;
+const YEARS_IN_A_TURN = 4;
 
 const scanned = new Map();
 const yearOf = time => new Date(time).getUTCFullYear();
 
+// The library's `tzScan` finds only the hour, which is wrong in Adelaide, and
+// misses two changes in one month, as in Cairo in 2010.
 function scanYear(zone, year) {
   const read = ms => Math.round(tzOffset(zone, new Date(ms)) * MINUTE_MS);
   const end = Date.UTC(year + 1, 0);
@@ -53,22 +56,18 @@ export function requireTimeZone(timeZone) {
   }
 }
 
-function clockChanges(timeZone, firstYear) {
+/** The clock changes that a phone needs to work out repeats from `firstYear` on. */
+export async function clockChanges(timeZone, firstYear) {
   const lastYear = Math.max(firstYear, yearOf(Date.now())) + YEARS_SENT_AHEAD;
-  return Array.from({length: lastYear - firstYear + 1}, (_, index) =>
-    changesIn(timeZone, firstYear + index),
-  )
-    .flat()
-    .filter(([, offset], index, all) => offset !== all[index - 1]?.[1]);
-}
-
-/** By zone, the clock changes that a phone needs to work out repeats from that zone's first year on. */
-export async function zonesFrom(firstYears) {
-  const zones = {};
-  for (const [zone, year] of Object.entries(firstYears)) {
-    zones[zone] = clockChanges(zone, year);
-    // A first scan of many zones must not hold up other requests.
-    await setImmediate();
+  const changes = [];
+  for (let year = firstYear; year <= lastYear; year += 1) {
+    changes.push(...changesIn(timeZone, year));
+    // A first scan of many years must not hold up other requests.
+    if (year % YEARS_IN_A_TURN === 0) {
+      await setImmediate();
+    }
   }
-  return zones;
+  return changes.filter(
+    ([, offset], index) => offset !== changes[index - 1]?.[1],
+  );
 }

@@ -1,0 +1,78 @@
+import {randomBytes} from 'node:crypto';
+import {invalid} from '../../errors.js';
+import {
+  FUTURE_VISIT,
+  changeOccurrence,
+  exceptionAt,
+  isInFuture,
+  occurrenceAt,
+  undoOf,
+} from '../../rules.js';
+import {deleteRecords, loadRecords, saveRecords} from './records.js';
+import {saveEvents} from './store.js';
+import {offsetAt} from './zones.js';
+
+const extendException = (event, scheduledAt, fields) => ({
+  ...event,
+  exceptions: event.exceptions.map(each =>
+    each.scheduledAt === scheduledAt ? {...each, ...fields} : each,
+  ),
+});
+
+async function withRecords(db, events, scheduledAt) {
+  const records = await loadRecords(
+    db,
+    events.flatMap(event => exceptionAt(event, scheduledAt)?.recordId ?? []),
+  );
+  return events.map(event => {
+    const record = records.find(({horseId}) => horseId === event.horseId);
+    const {id, horseId, doneAt, ...details} = record ?? {};
+    return extendException(event, scheduledAt, details);
+  });
+}
+
+/**
+ * Changes one occurrence of each horse's event, and makes, corrects or deletes
+ * its record. Gives, for each that changed, what would take that back.
+ */
+export async function markOccurrences(db, userId, plans, scheduledAt, changes) {
+  const events = await withRecords(db, plans, scheduledAt);
+  const occurrenceOf = event => occurrenceAt(event, scheduledAt, offsetAt);
+  const asked = occurrenceOf(events[0]);
+  const markId = randomBytes(6).toString('base64url');
+
+  const marks = events.map(event => {
+    const before = occurrenceOf(event);
+    // A note for several horses does not replace one horse's own.
+    const hasOwnNote = ![asked.notes, event.notes].includes(before.notes);
+    const own = {...changes, markId, ...(hasOwnNote && {notes: undefined})};
+    const marked = changeOccurrence(event, scheduledAt, own, offsetAt);
+    return {before, marked, after: occurrenceOf(marked)};
+  });
+  const [{after: result}] = marks;
+  const hadHappened = asked.done && !isInFuture(asked.startAt);
+  if (hadHappened && result.done && isInFuture(result.startAt)) {
+    throw invalid('startAt', FUTURE_VISIT);
+  }
+
+  await deleteRecords(
+    db,
+    marks
+      .filter(({before, after}) => before.done && !after.done)
+      .map(({before}) => before.recordId),
+  );
+  const done = marks.map(({after}) => after).filter(each => each.done);
+  const recordIds = await saveRecords(db, userId, done);
+  await saveEvents(
+    db,
+    marks.map(({marked}) =>
+      extendException(marked, scheduledAt, {
+        recordId: recordIds.get(marked.horseId),
+      }),
+    ),
+  );
+  return marks.flatMap(({before, after}) => {
+    const undo = undoOf(before, after);
+    return undo ? {id: after.id, horseId: after.horseId, changes: undo} : [];
+  });
+}

@@ -1,0 +1,89 @@
+import {sql, updateRow} from '../../db/sql.js';
+import {found} from '../../errors.js';
+import {PAGE_ROWS, olderThan, toPage} from '../../http/paging.js';
+import {isEmptyEvent, withoutException} from '../../rules.js';
+import {
+  checkRoom,
+  deleteEvents,
+  loadEvents,
+  lockCalendars,
+  saveEvents,
+} from './store.js';
+
+const RECORDS = sql`select id, horse_id, kind, title, done_at, duration_min, notes from horse_records`;
+
+export const loadRecords = async (db, ids) =>
+  ids.length > 0
+    ? db.all(sql`${RECORDS} where id = any(${ids}::bigint[])`)
+    : [];
+
+export async function listRecords(db, horseId, cursor) {
+  const rows = await db.all(sql`
+    ${RECORDS} where horse_id = ${horseId} and ${olderThan(cursor, 'done_at, id')}
+    order by done_at desc, id desc limit ${PAGE_ROWS}`);
+  return toPage(rows, ({doneAt, id}) => [doneAt, id]);
+}
+
+/** Makes or corrects the record of each horse's done occurrence. Gives their ids by horse. */
+export async function saveRecords(db, userId, occurrences) {
+  const saved = await db.all(sql`
+    insert into horse_records (id, horse_id, kind, title, notes, duration_min, done_at,
+      made_by, event_id, scheduled_at)
+    select coalesce("recordId", nextval('horse_records_id_seq')), "horseId", kind, title, notes,
+      "durationMin", "startAt", ${userId}::bigint, id, "scheduledAt"
+    from jsonb_to_recordset(${JSON.stringify(occurrences)}::text::jsonb) as occurrence (
+      "recordId" bigint, "horseId" bigint, kind text, title text, notes text, "durationMin" int,
+      "startAt" timestamptz, id bigint, "scheduledAt" timestamptz)
+    on conflict (id) do update set (kind, title, notes, duration_min, done_at) =
+      (excluded.kind, excluded.title, excluded.notes, excluded.duration_min, excluded.done_at)
+    returning horse_id, id`);
+  return new Map(saved.map(({horseId, id}) => [horseId, id]));
+}
+
+export async function deleteRecords(db, ids) {
+  if (ids.length > 0) {
+    await db.run(
+      sql`delete from horse_records where id = any(${ids}::bigint[])`,
+    );
+  }
+}
+
+/** Locks the owner's record, and gives the event and the exception that point at it. */
+async function openRecord(db, ownerId, recordId) {
+  const [record] = await loadRecords(db, [recordId]);
+  const {horseId} = found(record, 'record');
+  found((await lockCalendars(db, ownerId, [horseId]))[0], 'record');
+  const [event] = await loadEvents(
+    db,
+    sql`e.horse_id = ${horseId} and e.exceptions @> ${JSON.stringify([{recordId}])}::text::jsonb`,
+    {plansOnly: true},
+  );
+  const {exceptions} = found(event, 'record');
+  return {event, visit: exceptions.find(each => each.recordId === recordId)};
+}
+
+export async function updateRecord(db, ownerId, id, changes) {
+  const {event, visit} = await openRecord(db, ownerId, id);
+  await updateRow(db, 'horse_records', id, changes);
+  // What is due next depends on the day.
+  visit.doneAt = changes.doneAt ?? visit.doneAt;
+  await saveEvents(db, [event]);
+  return (await loadRecords(db, [id]))[0];
+}
+
+/** In a series its date is open again. An event that happened once goes with it. */
+export async function deleteRecord(db, ownerId, id) {
+  const {event, visit} = await openRecord(db, ownerId, id);
+  await deleteRecords(db, [id]);
+  const rest = withoutException(event, visit.scheduledAt);
+  const isOnlyDate = !event.repeatWeeks && visit.scheduledAt === event.startAt;
+  const left = isOnlyDate
+    ? {...rest, startAt: rest.exceptions[0]?.scheduledAt}
+    : rest;
+  if (isEmptyEvent(left)) {
+    await deleteEvents(db, [event]);
+    await checkRoom(db, [event.horseId]);
+  } else {
+    await saveEvents(db, [left]);
+  }
+}

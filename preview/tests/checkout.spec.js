@@ -94,7 +94,7 @@ test('a short payment is not called a failure, even to a rider who had left', as
 
   const page = await openApp(rider);
   await openShop(page);
-  await expect(visibleText(page, 'but not the £90 asked')).toBeVisible();
+  await expect(visibleText(page, 'was not the £90 asked')).toBeVisible();
   await expect(visibleText(page, purchase.paymentRef)).toBeVisible();
   await screenshot(page, 'checkout-short');
 });

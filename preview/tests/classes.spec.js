@@ -4,6 +4,7 @@ import {
   signUpPupil,
   signUpTrainer,
 } from '../../server/testing/classes.js';
+import {sql} from '../../server/src/db/sql.js';
 import {
   button,
   expect,
@@ -166,8 +167,36 @@ test('a trainer prices packs and announces a class, and a rider buys a pack on t
 
   await button(own, 'Cancel class').click();
   await inSheet(own, 'Cancel and refund').click();
-  await expectText(own, 'You have cancelled this class.');
+  await expectText(own, 'This class has been cancelled.');
   await pullToRefresh(page);
   await expectText(page, 'Your 3 credits are back in your wallet.');
   await screenshot(page, 'class-cancelled');
+});
+
+test('a moderator is warned that hiding a trainer cancels the classes', async ({
+  server,
+  openApp,
+}) => {
+  const [trainer, moderator] = [
+    await signUpTrainer(server),
+    await server.signUp(),
+  ];
+  const rider = await signUpPupil(server, trainer);
+  await rider.post(`/classes/${(await announce(trainer)).id}/register`);
+  await rider.post('/reports', {userId: trainer.id, reason: 'scam'});
+  await server.db.run(
+    sql`update users set moderator = true where id = ${moderator.id}`,
+  );
+
+  const page = await open(await openApp(moderator), 'Settings', /^Reports/);
+  await button(page, 'Hide').first().click();
+  await expectText(page, 'will be cancelled and refunded');
+  await screenshot(page, 'hide-trainer');
+  expect(await balanceOf(rider, trainer)).toBe(3);
+  await button(page, 'Hide and cancel classes').click();
+  await expect.poll(() => balanceOf(rider, trainer)).toBe(5);
+
+  const wallet = await open(await openApp(rider), 'Credits', /Gridwork/);
+  await expectText(wallet, 'Refund for');
+  await screenshot(wallet, 'wallet-nameless');
 });

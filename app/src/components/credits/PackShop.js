@@ -2,7 +2,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
 import {Banner, SectionTitle, Text} from '../base';
 import {usePurchase} from '../../hooks/credits/usePurchase';
-import {formatDay} from '../../i18n';
 import {PackTiles} from './PackTiles';
 import {priceText} from '../../logic/credits/wording';
 
@@ -11,7 +10,6 @@ export const PackShop = ({wallet}) => {
   const {t} = useTranslation();
   const {buy, isBuying, purchase, openCheckout} = usePurchase(wallet);
   const {packs, currency, trainer} = wallet;
-  const mispaid = purchase?.mispaid ? purchase : wallet.mispaidPurchase;
   const takesCards = wallet.cardPayment !== 'none' && packs.length > 0;
 
   return (
@@ -31,16 +29,6 @@ export const PackShop = ({wallet}) => {
       )}
       {purchase?.status === 'failed' && !purchase.mispaid && (
         <Banner tone="danger" message={t('credits.buy.failed')} />
-      )}
-      {mispaid && (
-        <Banner
-          tone="danger"
-          message={t('credits.buy.mispaid', {
-            day: formatDay(mispaid.createdAt),
-            price: priceText(mispaid.priceMinor, mispaid.currency),
-            reference: mispaid.paymentRef,
-          })}
-        />
       )}
       {packs.length > 0 && (
         <PackTiles

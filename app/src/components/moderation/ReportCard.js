@@ -1,8 +1,8 @@
-import {REPORT_REASONS, reportedKinds} from '@equestrian/rules';
+import {REPORT_REASONS, canTeach, reportedKinds} from '@equestrian/rules';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Badge, Button, Card, Overline, Text} from '../base';
+import {Badge, Button, Card, Overline, Text, useConfirm} from '../base';
 import {useResolveReport} from '../../hooks/moderation/useReports';
 import {formatAgo} from '../../i18n';
 import {spacing} from '../../theme';
@@ -22,10 +22,30 @@ const decisionsFor = ({status, content}, kind) =>
 
 export const ReportCard = ({report}) => {
   const {t} = useTranslation();
+  const confirm = useConfirm();
   const resolution = useResolveReport(report.id);
   const {reason, details, reporter, content} = report;
   const [kind] = reportedKinds(report);
   const decisions = decisionsFor(report, kind);
+
+  // The one decision that restoring does not wholly undo.
+  const decide = async body => {
+    const endsClasses =
+      body.hide && kind === 'profile' && canTeach(content.author);
+    const isAgreed =
+      !endsClasses ||
+      (await confirm({
+        title: t('moderation.queue.hideTrainer', {
+          name: content.author.displayName,
+        }),
+        message: t('moderation.queue.endsClasses'),
+        confirmLabel: t('moderation.queue.hideTrainerConfirm'),
+        destructive: true,
+      }));
+    if (isAgreed) {
+      resolution.mutate(body);
+    }
+  };
 
   return (
     <Card style={styles.card}>
@@ -66,7 +86,7 @@ export const ReportCard = ({report}) => {
                 title={t(`moderation.queue.${name}`)}
                 disabled={resolution.isPending}
                 loading={resolution.isPending && resolution.variables === body}
-                onPress={() => resolution.mutate(body)}
+                onPress={() => decide(body)}
                 style={styles.action}
               />
             );

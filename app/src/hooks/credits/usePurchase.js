@@ -10,6 +10,8 @@ import {creditKeys, refreshClassesAndCredits} from './keys';
 
 const POLL_MS = 4000;
 
+const tookMoney = purchase => purchase?.status === 'paid' || purchase?.mispaid;
+
 /** Follows a purchase to its end, and then has the wallet reloaded. */
 function useOutcome(purchaseId) {
   const {t} = useTranslation();
@@ -20,17 +22,19 @@ function useOutcome(purchaseId) {
     queryFn: ({signal}) => api.get(`/purchases/${purchaseId}`, {signal}),
     enabled: Boolean(purchaseId),
     staleTime: 0,
-    refetchInterval: ({state}) =>
-      state.data?.status !== 'paid' && !state.data?.mispaid && POLL_MS,
+    refetchInterval: ({state}) => !tookMoney(state.data) && POLL_MS,
   });
 
   const added = purchase?.status === 'paid' && creditsText(purchase.credits);
+  const isOver = tookMoney(purchase);
   useEffect(() => {
     if (added) {
       toast.show(t('credits.buy.done', {credits: added}));
+    }
+    if (isOver) {
       refreshClassesAndCredits(queryClient);
     }
-  }, [purchaseId, added, queryClient, t, toast]);
+  }, [purchaseId, added, isOver, queryClient, t, toast]);
   return purchase;
 }
 

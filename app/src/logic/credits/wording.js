@@ -26,14 +26,20 @@ export const paymentText = ({paymentRef, priceMinor, currency}) =>
     ? i18n.t('credits.wallet.byCard', {price: priceText(priceMinor, currency)})
     : i18n.t('credits.wallet.inPerson');
 
-/** "Gridwork on Thu 10 June" */
-export const classText = ({title, startAt}) =>
-  i18n.t('credits.wallet.classOn', {title, day: formatDay(startAt)});
+export const mispaidText = ({createdAt, priceMinor, currency, paymentRef}) =>
+  i18n.t('credits.wallet.mispaid', {
+    day: formatDay(createdAt),
+    price: priceText(priceMinor, currency),
+    paymentRef,
+  });
 
 /** What tells a listed wallet from the others once its trainer's name is gone. */
 export const walletClue = ({lastClass, changedAt}) =>
   lastClass
-    ? classText(lastClass)
+    ? i18n.t('credits.wallets.lastClass', {
+        title: lastClass.title,
+        day: formatDay(lastClass.startAt),
+      })
     : i18n.t('credits.wallets.bought', {day: formatDay(changedAt)});
 
 /** A sentence for each of the `counts` that is above zero, from `credits.<occasion>`. */

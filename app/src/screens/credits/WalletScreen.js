@@ -15,16 +15,14 @@ import {
 import {BalanceBanner} from '../../components/credits/BalanceBanner';
 import {LedgerRow} from '../../components/credits/LedgerRow';
 import {PackShop} from '../../components/credits/PackShop';
-import {classText, creditsText, paymentText} from '../../logic/credits/wording';
+import {
+  creditsText,
+  mispaidText,
+  paymentText,
+} from '../../logic/credits/wording';
 import {useWallet} from '../../hooks/credits/useWallets';
+import {formatDay} from '../../i18n';
 import {spacing} from '../../theme';
-
-function detailOf(entry) {
-  const {reason, classTitle: title, classStartAt: startAt} = entry;
-  return reason === 'purchase'
-    ? paymentText(entry)
-    : title && classText({title, startAt});
-}
 
 /** With `needed`, a class's price, it goes back to that class once the balance covers it. */
 export const WalletScreen = ({navigation, route}) => {
@@ -44,8 +42,10 @@ export const WalletScreen = ({navigation, route}) => {
   const renderEntry = ({item, index}) => (
     <LedgerRow
       entry={item}
-      title={t(`credits.wallet.reasons.${item.reason}`)}
-      detail={detailOf(item)}
+      title={t(`credits.wallet.reasons.${item.reason}`, {
+        day: item.classStartAt && formatDay(item.classStartAt),
+      })}
+      detail={item.reason === 'purchase' ? paymentText(item) : item.classTitle}
       divided={index > 0}
     />
   );
@@ -62,6 +62,12 @@ export const WalletScreen = ({navigation, route}) => {
             <View style={styles.header}>
               <OfflineBanner />
               <BalanceBanner wallet={wallet} />
+              {wallet.mispaidPurchase && (
+                <Banner
+                  tone="danger"
+                  message={mispaidText(wallet.mispaidPurchase)}
+                />
+              )}
               {shortfall > 0 && (
                 <Banner
                   tone="brand"

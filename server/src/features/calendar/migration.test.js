@@ -1,19 +1,11 @@
 import assert from 'node:assert/strict';
-import {readFileSync} from 'node:fs';
 import {after, test} from 'node:test';
+import {migration, runScript} from '../../../testing/migrations.js';
 import {startTestServer} from '../../../testing/server.js';
-import {raw, sql} from '../../db/sql.js';
+import {sql} from '../../db/sql.js';
 
 const server = await startTestServer();
 after(server.stop);
-
-const migration = name =>
-  readFileSync(
-    new URL(`../../../migrations/${name}.sql`, import.meta.url),
-    'utf8',
-  );
-const runScript = (db, script) =>
-  db.run(raw(`do $do$ begin execute $script$ ${script} $script$; end $do$`));
 
 const day = number => `2026-03-${number}T09:00:00.000Z`;
 const SKIPPED = {scheduledAt: day(24), skipped: true, notes: 'Away'};

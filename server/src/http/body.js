@@ -2,13 +2,12 @@ import {promisify} from 'node:util';
 import express from 'express';
 import {AppError, invalid, tooLarge} from '../errors.js';
 import {takeHeavyTurn} from './heavyTurn.js';
+import {notJson} from './parse.js';
 import {spoolBody} from './spool.js';
 
 const STANDARD_BYTES = 256 * 1024;
 
 const largerThan = limitName => `This request is larger than ${limitName}.`;
-
-const notJson = () => invalid(undefined, 'The request body is not valid JSON.');
 
 const declaredBytes = request => Number(request.headers['content-length']);
 
@@ -33,7 +32,7 @@ const parseStandard = promisify(
   express.json({limit: STANDARD_BYTES, inflate: false}),
 );
 
-/** The `readBody` of a route that names no other. */
+/** The JSON that a route is sent, unless it has a `readBody` of its own. */
 export async function standardJsonBody(request, response) {
   const message = largerThan('256 KB');
   refuseDeclaredOver(request, STANDARD_BYTES, message);
@@ -56,29 +55,19 @@ async function* chunksUpTo(request, maxBytes, message) {
   }
 }
 
-/**
- * A route's `readBody` for megabytes of JSON. The body waits on disk for its
- * turn. `inspect` sees the bytes before they are parsed, and may throw an AppError.
- */
-export const largeJsonBody =
-  ({maxBytes, limitName, inspect}) =>
-  async (request, response) => {
-    if (declaredBytes(request) <= STANDARD_BYTES) {
-      return standardJsonBody(request, response);
-    }
-    const message = largerThan(limitName);
-    refuseDeclaredOver(request, maxBytes, message);
-    refuseOtherTypes(request);
-    try {
-      const body = await spoolBody(
-        response,
-        chunksUpTo(request, maxBytes, message),
-      );
-      await takeHeavyTurn(response);
-      const bytes = await body.read();
-      inspect(bytes);
-      return JSON.parse(bytes);
-    } catch (error) {
-      throw error instanceof AppError ? error : notJson();
-    }
-  };
+export const isSmallBody = request => declaredBytes(request) <= STANDARD_BYTES;
+
+/** The bytes of megabytes of JSON, which wait on disk for a heavy turn. */
+export async function largeJsonBytes(request, response, {maxBytes, limitName}) {
+  const message = largerThan(limitName);
+  refuseDeclaredOver(request, maxBytes, message);
+  refuseOtherTypes(request);
+  const body = await spoolBody(
+    response,
+    chunksUpTo(request, maxBytes, message),
+  ).catch(error => {
+    throw error instanceof AppError ? error : notJson();
+  });
+  await takeHeavyTurn(response);
+  return body.read();
+}

@@ -1,7 +1,7 @@
-import {createHash} from 'node:crypto';
 import {z} from 'zod';
 import {raw, sql} from '../db/sql.js';
 import {AppError, conflict, invalid} from '../errors.js';
+import {hashOfBody} from './parse.js';
 
 const MAX_KEY_LENGTH = 200;
 
@@ -24,7 +24,7 @@ export function attemptOf({headers, path}, route, context) {
       matchesNone: match === 'none',
       bodyHash:
         match === 'body' || match === 'none'
-          ? createHash('sha256').update(JSON.stringify(body)).digest('base64')
+          ? (route.hashOf ?? hashOfBody)(body)
           : null,
     }
   );

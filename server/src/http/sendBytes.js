@@ -3,8 +3,14 @@ import {spool} from './spool.js';
 
 const LARGEST_IN_MEMORY = 1024 * 1024;
 
-// Apart from `sendBytes`, so that nothing here keeps the bytes alive.
+/** Ends an answer with its parts, by way of the disk. It never waits for the caller to read them. */
+export async function sendChunks(response, chunks) {
+  sendSpooled(response, await spool(response, chunks));
+}
+
+// Apart from `sendChunks`, so that nothing here keeps the chunks alive.
 function sendSpooled(response, answer) {
+  response.setHeader('Content-Length', answer.size);
   const stream = answer.stream();
   // An answer that waits behind another on its connection is not told when that closes.
   const stopWatching = finished(response.req.socket, () => stream.destroy());
@@ -15,13 +21,12 @@ function sendSpooled(response, answer) {
   });
 }
 
-/** Ends an answer with text or bytes. It never waits for the caller, who reads a large one from disk. */
+/** Ends an answer with text or bytes. The caller reads a large one from disk. */
 export async function sendBytes(response, body) {
   const length = Buffer.byteLength(body);
-  response.setHeader('Content-Length', length);
   if (length > LARGEST_IN_MEMORY) {
-    sendSpooled(response, await spool(response, [Buffer.from(body)]));
+    await sendChunks(response, [Buffer.from(body)]);
   } else {
-    response.end(body);
+    response.setHeader('Content-Length', length).end(body);
   }
 }

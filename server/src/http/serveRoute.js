@@ -1,27 +1,11 @@
 import {WRITES, spend} from '../allowances.js';
-import {invalid, notFound} from '../errors.js';
+import {notFound} from '../errors.js';
 import {OPEN_ACCESS, authorise, holdAccount} from '../features/auth/access.js';
 import {idSchema} from '../rules.js';
 import {standardJsonBody} from './body.js';
 import {attemptOf, createOnce, findFirstResult} from './idempotency.js';
 import {JsonText} from './JsonText.js';
-
-// For a problem that its schema has no words for: zod's own are for programmers.
-const plainMessage = ({path}) =>
-  path?.length
-    ? 'This value is missing or not valid.'
-    : 'Send the body as a JSON object.';
-
-function parse(schema, input) {
-  const {data, error} = schema.safeParse(input, {error: plainMessage});
-  if (error) {
-    const [{path, message}] = error.issues;
-    throw invalid(path[0], message, {
-      path: path.length > 1 ? path.join('.') : undefined,
-    });
-  }
-  return data;
-}
+import {parse} from './parse.js';
 
 // An address with a malformed id names nothing, as one with an unused id does.
 function checkParams({params: schemas}, params) {
@@ -32,6 +16,11 @@ function checkParams({params: schemas}, params) {
   }
   return params;
 }
+
+const readBody = async (route, request, response) =>
+  route.readBody
+    ? route.readBody(request, response)
+    : parse(route.body, await standardJsonBody(request, response));
 
 export const successStatus = ({status, creates, response}) =>
   status ?? (creates ? 201 : response ? 200 : 204);
@@ -73,12 +62,7 @@ async function answer(route, services, request, response) {
     address: route.access === 'anyone' ? request.ip : undefined,
     params: checkParams(route, request.params),
     query: route.query && parse(route.query, request.query),
-    body:
-      route.body &&
-      parse(
-        route.body,
-        await (route.readBody ?? standardJsonBody)(request, response, services),
-      ),
+    body: route.body && (await readBody(route, request, response)),
   };
   const result = await (isWrite
     ? write(route, context, request)

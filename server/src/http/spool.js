@@ -49,7 +49,7 @@ export async function spool(response, chunks) {
   }
 
   async function read(length = size) {
-    const bytes = Buffer.allocUnsafe(length);
+    const bytes = Buffer.allocUnsafeSlow(length);
     const {bytesRead} = await file.read(bytes, 0, length, 0);
     return bytes.subarray(0, bytesRead);
   }

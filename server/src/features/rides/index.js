@@ -1,11 +1,9 @@
 import {sql} from '../../db/sql.js';
-import {takeHeavyTurn} from '../../http/heavyTurn.js';
 import {
   withdrawKey,
   withdrawalQuery,
   withdrawalSchema,
 } from '../../http/idempotency.js';
-import {jsonObject} from '../../http/JsonText.js';
 import {timePageQuery} from '../../http/paging.js';
 import {newRideSchema, rideChangesSchema} from '../../rules.js';
 import {requireKeptHorse} from '../visibility/horses.js';
@@ -14,21 +12,11 @@ import {
   changeRideHorse,
   createRide,
   deleteRide,
-  digestPoints,
   getRide,
   listRides,
-  routeOf,
 } from './rides.js';
 import {ridePageSchema, rideQuery, rideSchema} from './schemas.js';
-
-async function sendRide(response, ride, {db, query}) {
-  const withPoints = query.points === 'all';
-  if (withPoints) {
-    await takeHeavyTurn(response);
-  }
-  const route = await routeOf(db, ride.id, {withPoints});
-  await jsonObject({...ride, ...route}).send(response);
-}
+import {sendRide} from './sendRide.js';
 
 const routes = [
   {
@@ -42,9 +30,9 @@ const routes = [
     readBody: readRideBody,
     body: newRideSchema,
     response: rideSchema,
-    prepare: ({body}) => digestPoints(body.points),
-    handle: ({db, viewer, body, prepared}) =>
-      createRide(db, viewer.id, body, prepared),
+    hashOf: ({hash}) => hash,
+    handle: ({db, viewer, body}) =>
+      createRide(db, viewer.id, body.ride, body.measured),
     send: sendRide,
   },
   {

@@ -1,33 +1,38 @@
+import Tinypool from 'tinypool';
 import {invalid} from '../../errors.js';
-import {largeJsonBody} from '../../http/body.js';
-import {MAX_RIDE_BYTES, MAX_RIDE_POINTS, TOO_MANY_POINTS} from '../../rules.js';
+import {
+  isSmallBody,
+  largeJsonBytes,
+  standardJsonBody,
+} from '../../http/body.js';
+import {MAX_RIDE_BYTES} from '../../rules.js';
+import {digestRide} from './digest.js';
 
-// Parsing 16 MB of `{},` would take seconds and hundreds of megabytes. These
-// bound the values in a body, with room for fields that a client adds.
-const MOST_ALLOWED = Object.entries({
-  '{': 2 * MAX_RIDE_POINTS,
-  '[': MAX_RIDE_POINTS,
-  ',': 12 * MAX_RIDE_POINTS,
+const worker = new Tinypool({
+  filename: new URL('digestWorker.js', import.meta.url).href,
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: 60_000,
+  // Far above any ride's needs, but a heap with a limit is collected sooner.
+  resourceLimits: {maxOldGenerationSizeMb: 400, maxYoungGenerationSizeMb: 12},
 });
 
-function occursMoreThan(bytes, character, limit) {
-  const byte = character.charCodeAt(0);
-  let position = -1;
-  for (let count = 0; count <= limit; count += 1) {
-    position = bytes.indexOf(byte, position + 1);
-    if (position === -1) {
-      return false;
-    }
+/** A route's `readBody`, which gives what `digestRide` does. */
+export async function readRideBody(request, response) {
+  const options = {withHash: 'idempotency-match' in request.headers};
+  if (isSmallBody(request)) {
+    return digestRide(await standardJsonBody(request, response), options);
   }
-  return true;
+  const {buffer} = await largeJsonBytes(request, response, {
+    maxBytes: MAX_RIDE_BYTES,
+    limitName: '16 MB',
+  });
+  const {digest, refusal} = await worker.run(
+    {buffer, ...options},
+    {transferList: [buffer]},
+  );
+  if (refusal) {
+    throw invalid(refusal.field, refusal.message, {path: refusal.path});
+  }
+  return digest;
 }
-
-export const readRideBody = largeJsonBody({
-  maxBytes: MAX_RIDE_BYTES,
-  limitName: '16 MB',
-  inspect(bytes) {
-    if (MOST_ALLOWED.some(bound => occursMoreThan(bytes, ...bound))) {
-      throw invalid('points', TOO_MANY_POINTS);
-    }
-  },
-});

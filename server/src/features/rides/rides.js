@@ -1,44 +1,14 @@
-import {promisify} from 'node:util';
-import zlib from 'node:zlib';
 import {STORED_BYTES, spend} from '../../allowances.js';
 import {columnsAndValues, empty, sql} from '../../db/sql.js';
 import {forbidden, found, notFound} from '../../errors.js';
-import {JsonText} from '../../http/JsonText.js';
 import {PAGE_ROWS, toPage} from '../../http/paging.js';
-import {
-  OUTLINE_POINTS,
-  TRACE_POINTS,
-  encodeTrace,
-  isAccurate,
-  measureRide,
-  sampleTrace,
-  writePoint,
-} from '../../rules.js';
 import {findHorseRights, requireKeptHorse} from '../visibility/horses.js';
-
-const gzip = promisify(zlib.gzip);
-const gunzip = promisify(zlib.gunzip);
 
 // Moving time is by the satellites' clock, and may not pass the phone's.
 const FIGURES = sql`
   id, user_id, horse_id, (select name from horses where id = horse_id) as horse_name,
   started_at, ended_at, duration_sec, distance_m,
   least(moving_sec, duration_sec) as moving_sec`;
-
-/** The columns that follow from a ride's points, and their size as JSON. */
-export async function digestPoints(sentPoints) {
-  const points = sentPoints.filter(isAccurate);
-  const {distanceM, movingSec} = measureRide(points);
-  const json = JSON.stringify(points.map(writePoint));
-  return {
-    bytes: json.length,
-    distanceM,
-    movingSec: Math.round(movingSec),
-    outline: encodeTrace(sampleTrace(points, OUTLINE_POINTS)),
-    trace: encodeTrace(sampleTrace(points, TRACE_POINTS)),
-    points: await gzip(json, {level: zlib.constants.Z_BEST_SPEED}),
-  };
-}
 
 /** A ride may wait on the phone for days, so a horse that has gone is no error. */
 async function linkableHorseId(db, userId, horseId) {
@@ -67,23 +37,11 @@ export const getRide = async (db, userId, rideId) =>
     'ride',
   );
 
-/** Where a ride went. Empty if it was deleted a moment ago. */
-export async function routeOf(db, rideId, {withPoints}) {
-  const {
-    outline = [],
-    trace = [],
-    points,
-  } = (await db.one(sql`
-      select outline, trace ${withPoints ? sql`, points` : empty}
-      from rides where id = ${rideId}`)) ?? {};
-  return withPoints
-    ? {
-        outline,
-        trace,
-        points: points ? new JsonText(String(await gunzip(points))) : [],
-      }
-    : {outline, trace};
-}
+/** Where a ride went, with its `points` as gzipped JSON. Empty if it was deleted a moment ago. */
+export const routeOf = async (db, rideId, {withPoints}) =>
+  (await db.one(sql`
+    select outline, trace ${withPoints ? sql`, points` : empty}
+    from rides where id = ${rideId}`)) ?? {outline: [], trace: []};
 
 /** Newest first, with the totals of the whole list. */
 export async function listRides(db, {userId, horseId, cursor}) {

@@ -96,11 +96,19 @@ export function removeRecords(queryClient, type, matches) {
 export const removeRecord = (queryClient, type, id) =>
   removeRecords(queryClient, type, record => record.id === id);
 
-/** Reloads the queries under these keys. */
-export const refresh = (queryClient, ...queryKeys) =>
-  Promise.all(
-    queryKeys.map(queryKey => queryClient.invalidateQueries({queryKey})),
+/** Reloads the queries under these keys. One that reloads in parts is told by `meta.markStale`. */
+export function refresh(queryClient, ...keys) {
+  for (const under of keys) {
+    for (const {queryKey, meta} of queriesUnder(queryClient, under)) {
+      if (meta?.markStale) {
+        rewrite(queryClient, queryKey, meta.markStale);
+      }
+    }
+  }
+  return Promise.all(
+    keys.map(queryKey => queryClient.invalidateQueries({queryKey})),
   );
+}
 
 /** Reloads the records of these types, and of every type that shows one. */
 export function refreshWhereShown(queryClient, ...types) {

@@ -1,4 +1,5 @@
 import {apiFor} from '../api/client';
+import {beginFeedVisit} from '../cache/feed';
 import {createQueryClient} from '../cache/queryClient';
 import {createOutbox} from '../logic/outbox/createOutbox';
 import {outboxKinds} from '../logic/outbox/kinds';
@@ -12,6 +13,7 @@ export async function openAccount(session, user) {
   await dropOutdatedCache(storage).catch(() => {});
   const queryClient = createQueryClient();
   const stopPersisting = await persistQueries(queryClient, storage.cache);
+  beginFeedVisit(queryClient);
   const outbox = await createOutbox({
     kinds: outboxKinds,
     api: apiFor(session),

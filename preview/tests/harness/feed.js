@@ -1,3 +1,31 @@
+import {expect} from '@playwright/test';
+
+export const LAST_WEEK = new Date(Date.now() - 7 * 86_400_000).toISOString();
+
+export const cardOf = (page, text) =>
+  page.getByRole('article').filter({has: page.getByText(text, {exact: true})});
+export const countdown = (label, from, to = 1) =>
+  Array.from({length: from - to + 1}, (_, index) => `${label} ${from - index}`);
+
+export const expectStored = (page, text, isStored = true) =>
+  expect
+    .poll(() =>
+      page.evaluate(
+        part => Object.values(localStorage).some(value => value.match(part)),
+        text,
+      ),
+    )
+    .toBe(isStored);
+
+export async function readerAndAuthor(server) {
+  const [reader, author] = [
+    await server.signUp(),
+    await server.signUp({displayName: 'Fern'}),
+  ];
+  await reader.put(`/users/${author.id}/follow`);
+  return [reader, author];
+}
+
 // A recycling list keeps its rows in any order, so these read them by position.
 
 /** The scrolling list of the current screen. */

@@ -4,13 +4,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {EmptyState} from '../base';
-import {RiderIcon} from '../../assets/icons';
-import {CAUGHT_UP} from '../../hooks/feed/timeline';
+import {CAUGHT_UP} from '../../cache/timeline';
 import {AT_TOP, useReadingPosition} from '../../hooks/feed/useReadingPosition';
 import {colors, spacing} from '../../theme';
 import {OutboxNotice} from '../compose/OutboxNotice';
 import {QueuedPosts} from '../compose/QueuedPosts';
 import {CaughtUpLine} from './CaughtUpLine';
+import {EmptyFeed} from './EmptyFeed';
 import {PostCard} from './PostCard';
 import {PostList} from './PostList';
 import {SavedFeedBanner} from './SavedFeedBanner';
@@ -23,7 +23,7 @@ const renderRow = ({item}) =>
   item === CAUGHT_UP ? <CaughtUpLine /> : <PostCard post={item} />;
 
 /** With `resume`, it opens where the reader last was. */
-export const FeedList = ({query, savedAt, resume}) => {
+export const FeedList = ({query, resume}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isAtTop, ...position} = useReadingPosition(query.items, {resume});
@@ -38,7 +38,7 @@ export const FeedList = ({query, savedAt, resume}) => {
       <View
         onLayout={({nativeEvent}) => setBannerHeight(nativeEvent.layout.height)}
         style={styles.banner}>
-        {query.data && <SavedFeedBanner savedAt={savedAt} />}
+        {query.data && <SavedFeedBanner savedAt={query.dataUpdatedAt} />}
       </View>
       <PostList
         floatingButton
@@ -47,14 +47,7 @@ export const FeedList = ({query, savedAt, resume}) => {
         maintainVisibleContentPosition={HOLD_PLACE}
         contentContainerStyle={{paddingTop: bannerHeight}}
         header={<QueuedPosts />}
-        empty={
-          <EmptyState
-            icon={RiderIcon}
-            title={t('feed.empty.title')}
-            message={t('feed.empty.message')}
-            action={{...search, title: t('feed.empty.action')}}
-          />
-        }
+        empty={<EmptyFeed search={search} />}
         endMarker={
           <EmptyState
             compact

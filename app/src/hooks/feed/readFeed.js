@@ -1,90 +1,96 @@
 import {cursorAfter, isOlder} from '@equestrian/rules';
 import {api} from '../../api';
-import {postKeys} from '../../cache/posts';
-import {rewrite, withLaterChanges} from '../../cache/records';
+import {isGone} from '../../api/errors';
+import {withLaterChanges} from '../../cache/records';
 import {
-  canRevealWhole,
   EMPTY_FEED,
   mayBeNew,
+  mergeFromTop,
   mergePage,
+  MOST_COUNTED,
+  placeBeside,
   placeOf,
-  reveal,
   revealIfBare,
   SAVED_POSTS,
-} from './timeline';
+  split,
+} from '../../cache/timeline';
 
-// Past this many new posts, the pill stops counting and says "100+".
-const MOST_COUNTED = 100;
+const heldFeed = ({client, queryKey}) =>
+  revealIfBare(client.getQueryData(queryKey) ?? EMPTY_FEED);
 
-const queryKey = postKeys.feed;
-
-const readPage = (queryClient, after, signal) =>
-  withLaterChanges({client: queryClient, queryKey}, async () => {
-    const {items, nextCursor} = await api.get('/feed', {
-      params: {cursor: after && cursorAfter(after)},
-      signal,
-    });
-    return {after, items, floor: nextCursor && placeOf(items.at(-1))};
-  });
-
-/**
- * Reads from the top, showing each page as it comes, until it has counted the
- * new posts and holds enough to save. When the query is invalidated, as it is
- * at a start and after a follow, it also checks every post that is held.
- */
-export async function refreshFeed(queryClient, {signal, pulled}) {
-  const {data: before, isInvalidated} = queryClient.getQueryState(queryKey);
-  const newestKnown = before?.items[0];
-  const needsMore = ({items, hasGap, waitingIds}, floor, pages) => {
-    if (hasGap) {
-      // After a follow, the waiting posts that are not yet read again lack some.
-      const lastWaiting = items.find(({id}) => id === waitingIds.at(-1));
-      return (
-        waitingIds.length < MOST_COUNTED ||
-        (isInvalidated && isOlder(lastWaiting, floor))
-      );
-    }
-    return (
-      items.length < SAVED_POSTS ||
-      (isInvalidated
-        ? isOlder(items.at(-1), floor)
-        : pages === 1 && newestKnown && mayBeNew(floor, newestKnown))
+async function readPage(after, signal) {
+  const {items, nextCursor} = await api
+    .get('/feed', {params: {cursor: after && cursorAfter(after)}, signal})
+    // The feed is never gone: a proxy's 404 must not hide the saved posts.
+    .catch(error =>
+      Promise.reject(isGone(error) ? new Error(error.message) : error),
     );
-  };
+  return {after, items, floor: nextCursor && placeOf(items.at(-1))};
+}
 
-  let toReveal = pulled;
-  let after = null;
-  for (let pages = 1; ; pages += 1) {
-    const page = await readPage(queryClient, after, signal);
-    const held = queryClient.getQueryData(queryKey) ?? EMPTY_FEED;
-    if (signal.aborted) {
-      return held;
-    }
-    let feed = revealIfBare(mergePage(revealIfBare(held), page));
-    if (toReveal && canRevealWhole(feed)) {
-      feed = reveal(feed);
-      toReveal = false;
-    }
-    queryClient.setQueryData(queryKey, feed);
-    if (!page.floor || !needsMore(feed, page.floor, pages)) {
-      return feed;
-    }
-    if (isInvalidated) {
-      // Setting data clears the flag, which must outlast a failure halfway.
-      queryClient.invalidateQueries({queryKey, refetchType: 'none'});
-    }
-    after = page.floor;
+/** Reads from just past `after`, showing each page as it comes, while `needsMore(feed, page)`. */
+async function readOn(context, after, merge, needsMore) {
+  const {client, queryKey, signal} = context;
+  const page = await withLaterChanges(context, () => readPage(after, signal));
+  if (signal.aborted) {
+    throw new Error('A newer read has taken over.');
+  }
+  client.setQueryData(queryKey, merge(heldFeed(context), page));
+  if (page.floor && needsMore?.(heldFeed(context), page)) {
+    await readOn(context, page.floor, merge, needsMore);
   }
 }
 
-export async function readOlderPosts(queryClient) {
-  const after = placeOf(queryClient.getQueryData(queryKey).items.at(-1));
-  const page = await readPage(queryClient, after);
-  rewrite(queryClient, queryKey, feed => {
-    const last = feed.items.at(-1);
-    // If the list was cut short meanwhile, this page would leave a hole.
-    return last && after && !isOlder(after, last)
-      ? mergePage(feed, page)
-      : feed;
-  });
+const holdsOlder = (posts, {floor}) => isOlder(posts.at(-1), floor);
+
+/** Until the new posts are counted and there are enough to save. */
+function needsMoreFromTop(feed, page, newestKnown) {
+  if (feed.hasGap) {
+    const {waiting} = split(feed);
+    return (
+      waiting.length < MOST_COUNTED ||
+      (feed.isStale && holdsOlder(waiting, page))
+    );
+  }
+  if (feed.items.length < SAVED_POSTS) {
+    return true;
+  }
+  return feed.isStale
+    ? holdsOlder(feed.items, page)
+    : !page.after && mayBeNew(page.floor, newestKnown);
+}
+
+const readTop = (context, {items: [newestKnown]}) =>
+  readOn(context, null, mergeFromTop, (feed, page) =>
+    needsMoreFromTop(feed, page, newestKnown),
+  );
+
+const readBelowGap = (context, feed) =>
+  readOn(
+    context,
+    placeBeside(split(feed).shown[0], 1),
+    mergePage,
+    ({items}, page) => holdsOlder(items, page),
+  );
+
+const readOlder = (context, {items}) =>
+  readOn(context, placeOf(items.at(-1)), (feed, page) => ({
+    ...mergePage(feed, page),
+    wantsOlder: false,
+  }));
+
+/** The feed's query function. What it reads is decided by the held feed alone. */
+export async function readFeed(context) {
+  const before = heldFeed(context);
+  const isPaging = before.wantsOlder && before.items.length > 0;
+  if (isPaging) {
+    await readOlder(context, before);
+  }
+  if (before.isStale || !isPaging) {
+    await readTop(context, before);
+  }
+  if (before.isStale && heldFeed(context).hasGap) {
+    await readBelowGap(context, heldFeed(context));
+  }
+  return {...heldFeed(context), isStale: false, wantsOlder: false};
 }

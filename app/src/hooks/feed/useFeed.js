@@ -1,116 +1,92 @@
 import {useIsFocused} from '@react-navigation/native';
 import {
   focusManager,
-  useMutation,
+  onlineManager,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import {useEffect, useMemo, useRef} from 'react';
-import {useOnline} from '../../api/useOnline';
+import {useEffect, useMemo} from 'react';
+import {beginFeedVisit, readingPlace, stepFeed} from '../../cache/feed';
 import {postKeys} from '../../cache/posts';
 import {rewrite} from '../../cache/records';
-import {readOlderPosts, refreshFeed} from './readFeed';
 import {
-  beginVisit,
   EMPTY_FEED,
-  keepNewest,
+  markStale,
   reveal,
   revealIfBare,
-  toSaved,
+  shorten,
   toView,
-} from './timeline';
+  wantOlder,
+} from '../../cache/timeline';
+import {useRefreshOnReturn} from '../useRefreshOnReturn';
+import {readFeed} from './readFeed';
 import {useSavedPhotos} from './useSavedPhotos';
 
 const POLL_MS = 60_000;
 const AWAY_FOR_NEW_VISIT_MS = 10 * 60_000;
 
-const queryKey = postKeys.feed;
+export const feedQuery = {
+  queryKey: postKeys.feed,
+  queryFn: readFeed,
+  refetchOnReconnect: 'always',
+  // Sharing by position would copy every post below one that comes or goes.
+  structuralSharing: false,
+  meta: {persist: true, markStale},
+};
+
+/** Shows the new posts once they are read, unless the reader has moved on, then checks the rest. */
+export async function pullFeed(queryClient, refetch) {
+  if (!onlineManager.isOnline()) {
+    return;
+  }
+  rewrite(queryClient, postKeys.feed, feed =>
+    shorten(feed, readingPlace(queryClient)),
+  );
+  const {isSuccess} = await refetch();
+  if (isSuccess && !readingPlace(queryClient)) {
+    await stepFeed(queryClient, feed => markStale(shorten(reveal(feed))));
+  }
+}
 
 function watchVisits(queryClient) {
   let leftAt = null;
   return focusManager.subscribe(isInFront => {
     if (isInFront && leftAt && Date.now() - leftAt >= AWAY_FOR_NEW_VISIT_MS) {
-      rewrite(queryClient, queryKey, beginVisit);
-      queryClient.invalidateQueries({queryKey});
+      beginFeedVisit(queryClient);
     }
     leftAt = isInFront ? null : Date.now();
   });
 }
 
-/** The feed's rows and new posts, and a `query` in the shape that `PagedList` reads. */
+/** The feed's `query`, with its rows and paging added for `PagedList`, and its new posts. */
 export function useFeed() {
   const queryClient = useQueryClient();
-  const online = useOnline();
-  const isFocused = useIsFocused();
-  const nextIsPull = useRef(false);
-
-  const refresh = useQuery({
-    queryKey,
-    queryFn: ({signal}) => {
-      const pulled = nextIsPull.current;
-      nextIsPull.current = false;
-      return refreshFeed(queryClient, {signal, pulled});
-    },
-    refetchInterval: isFocused && POLL_MS,
-    refetchOnReconnect: 'always',
-    // Sharing by position would copy every post below one that comes or goes.
-    structuralSharing: false,
-    meta: {persist: true, trim: toSaved},
-  });
-  const older = useMutation({
-    mutationFn: () => readOlderPosts(queryClient),
-    gcTime: 0,
-  });
-
+  const refetchInterval = useIsFocused() && POLL_MS;
+  const query = useQuery({...feedQuery, refetchInterval});
   const feed = useMemo(
-    () => revealIfBare(refresh.data ?? EMPTY_FEED),
-    [refresh.data],
+    () => revealIfBare(query.data ?? EMPTY_FEED),
+    [query.data],
   );
   const {rows, newCount} = useMemo(() => toView(feed), [feed]);
+  useRefreshOnReturn(query);
   useSavedPhotos(feed.items);
-
   useEffect(() => watchVisits(queryClient), [queryClient]);
-  useEffect(() => {
-    if (isFocused) {
-      queryClient.refetchQueries(
-        {queryKey, stale: true},
-        {cancelRefetch: false},
-      );
-    }
-  }, [isFocused, queryClient]);
-  const {reset: forgetFailure} = older;
-  useEffect(forgetFailure, [forgetFailure, online, feed.revision]);
-
-  const pull = () => {
-    if (!online) {
-      return undefined;
-    }
-    nextIsPull.current = true;
-    // The reader is at the top, so what lies far below need not be checked.
-    rewrite(queryClient, queryKey, keepNewest);
-    return queryClient.invalidateQueries({queryKey});
-  };
 
   return {
     newCount,
     hasUncounted: feed.hasGap,
     revision: feed.revision,
-    savedAt: refresh.dataUpdatedAt,
-    showNew: () => rewrite(queryClient, queryKey, reveal),
+    showNew: () => stepFeed(queryClient, reveal),
     query: {
+      ...query,
       // No posts, but more to read, is not an empty feed.
       data: rows.length > 0 || !feed.hasMore ? feed : undefined,
       items: rows,
-      // Only the words: no status, not even a proxy's 404, may hide saved posts.
-      error: (older.error ?? refresh.error)?.message,
-      isError: refresh.isError,
-      isRefetchError: refresh.isRefetchError,
-      isFetching: refresh.isFetching || older.isPending,
-      isPaused: !online,
-      refetch: pull,
+      refetch: () => pullFeed(queryClient, query.refetch),
       hasNextPage: feed.hasMore && rows.length > 0,
-      isFetchNextPageError: older.isError,
-      fetchNextPage: older.mutate,
+      fetchNextPage: () => stepFeed(queryClient, wantOlder),
+      isFetchNextPageError: query.isError && feed.wantsOlder,
+      isRefetchError: query.isRefetchError && !feed.wantsOlder,
     },
   };
 }

@@ -9,15 +9,13 @@ import {
   useRef,
   useState,
 } from 'react';
-import {CAUGHT_UP, placeOf} from './timeline';
+import {readingPlace, saveReadingPlace} from '../../cache/feed';
+import {CAUGHT_UP, placeOf} from '../../cache/timeline';
 
 const SAVE_AFTER_MS = 150;
 
 /** A list that has scrolled no further than this counts as at its top. */
 export const AT_TOP = 8;
-
-// A saved query, so that it is restored before the first screen is drawn.
-const queryKey = ['readingPosition'];
 
 /** The row of the post that was being read, or of the next if that one has gone. */
 const indexAt = (rows, place) =>
@@ -67,7 +65,7 @@ export function useReadingPosition(rows, {resume}) {
   const rowsTop = useRef(null);
   const indexWhenLeft = useRef(null);
   const [opening] = useState(() => {
-    const saved = resume && queryClient.getQueryData(queryKey);
+    const saved = resume && readingPlace(queryClient);
     return locate(rows, saved) ? saved : null;
   });
   const place = useRef(opening);
@@ -75,10 +73,10 @@ export function useReadingPosition(rows, {resume}) {
   // FlashList measures its header only when it renders.
   const [, remeasure] = useReducer(count => count + 1, 0);
 
-  const save = useCallback(() => {
-    queryClient.setQueryDefaults(queryKey, {meta: {persist: true}});
-    queryClient.setQueryData(queryKey, place.current);
-  }, [queryClient]);
+  const save = useCallback(
+    () => saveReadingPlace(queryClient, place.current),
+    [queryClient],
+  );
 
   useEffect(() => {
     if (!opening) {

@@ -2,7 +2,7 @@ import FastImage from '@d11/react-native-fast-image';
 import {useEffect, useRef} from 'react';
 import {photoSource} from '../../components/base/Photo';
 import {useOnline} from '../../api/useOnline';
-import {SAVED_POSTS} from './timeline';
+import {SAVED_POSTS} from '../../cache/timeline';
 
 const sourcesOf = ({author, photos, horses}) => [
   photoSource({url: author.avatarUrl}, 'grid'),

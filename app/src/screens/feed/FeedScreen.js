@@ -13,7 +13,7 @@ import {useFeed} from '../../hooks/feed/useFeed';
 
 export const FeedScreen = ({navigation}) => {
   const {t} = useTranslation();
-  const {query, newCount, hasUncounted, showNew, revision, savedAt} = useFeed();
+  const {query, newCount, hasUncounted, showNew, revision} = useFeed();
   const [firstRevision] = useState(revision);
 
   return (
@@ -37,7 +37,6 @@ export const FeedScreen = ({navigation}) => {
       <FeedList
         key={revision}
         query={query}
-        savedAt={savedAt}
         resume={revision === firstRevision}
       />
       <FloatingButton

@@ -64,6 +64,13 @@ describe('the feed', () => {
     expect(currentRoute().name).toBe('Search');
   });
 
+  test('says so when the followed accounts have not posted', async () => {
+    const [reader] = await readerAndAuthor();
+    await renderApp(reader);
+    await screen.findByText('Nothing posted yet');
+    await expectGone('Follow riders to see their posts');
+  });
+
   test('opens offline with its posts and photos, even after a failed refresh', async () => {
     const [reader, author] = await readerAndAuthor();
     const {url} = await author.upload(await jpeg());

@@ -1,26 +1,27 @@
 import {isOlder} from '@equestrian/rules';
-import {QueryClient} from '@tanstack/react-query';
+import {QueryObserver} from '@tanstack/react-query';
 import fc from 'fast-check';
 import {api} from '../../api';
-import {postKeys} from '../../cache/posts';
+import {beginFeedVisit, saveReadingPlace, stepFeed} from '../../cache/feed';
+import {authorFollowed, postKeys} from '../../cache/posts';
+import {createQueryClient} from '../../cache/queryClient';
 import {rewrite} from '../../cache/records';
-import {readOlderPosts, refreshFeed} from './readFeed';
 import {
   CAUGHT_UP,
-  keepNewest,
+  placeOf,
   reveal,
   revealIfBare,
-  toSaved,
   toView,
-} from './timeline';
+  wantOlder,
+} from '../../cache/timeline';
+import {feedQuery, pullFeed} from './useFeed';
 
 const HOUR = 3_600_000;
 
 /** A phone's feed over a server of plain arrays, quick enough for thousands of steps. */
 function createWorld() {
-  const queryClient = new QueryClient({
-    defaultOptions: {queries: {gcTime: Infinity, structuralSharing: false}},
-  });
+  const queryClient = createQueryClient();
+  queryClient.setQueryDefaults([], {gcTime: Infinity});
   const world = {posts: [], answersLeft: Infinity};
   let clock = Date.UTC(2026, 0, 1);
   let lastId = 0;
@@ -42,21 +43,19 @@ function createWorld() {
     };
   });
 
-  const update = change => rewrite(queryClient, postKeys.feed, change);
   const feed = () => revealIfBare(queryClient.getQueryData(postKeys.feed));
-  const refresh = pulled =>
-    queryClient
-      .fetchQuery({
-        queryKey: postKeys.feed,
-        queryFn: ({signal}) => refreshFeed(queryClient, {signal, pulled}),
-      })
-      .catch(() => {});
-  const invalidate = () =>
-    queryClient.invalidateQueries({queryKey: postKeys.feed});
+  // Never subscribed, so a step reads only when the test then calls `poll`.
+  const observer = new QueryObserver(queryClient, feedQuery);
+  const poll = () => observer.refetch();
+  const scroll = () => stepFeed(queryClient, wantOlder).then(poll);
+  const readAt = post => saveReadingPlace(queryClient, placeOf(post));
 
   return Object.assign(world, {
     feed,
-    invalidate,
+    poll,
+    scroll,
+    readAt,
+    invalidate: () => authorFollowed(queryClient),
     rows: () => toView(feed()).rows,
     shown: () => world.rows().filter(row => row !== CAUGHT_UP),
     newCount: () => toView(feed()).newCount,
@@ -71,21 +70,24 @@ function createWorld() {
       }
       world.posts.sort((a, b) => (isOlder(a, b) ? 1 : -1));
     },
-    poll: () => refresh(false),
     async pull() {
-      update(keepNewest);
-      await invalidate();
-      await refresh(true);
+      readAt(null);
+      await pullFeed(queryClient, poll);
+      await poll();
     },
-    showNew: () => update(reveal),
-    scroll: () => readOlderPosts(queryClient).catch(() => {}),
-    async restart() {
-      update(held => JSON.parse(JSON.stringify(toSaved(held))));
-      await invalidate();
+    showNew() {
+      readAt(null);
+      return stepFeed(queryClient, reveal);
+    },
+    restart() {
+      rewrite(queryClient, postKeys.feed, held =>
+        JSON.parse(JSON.stringify(held)),
+      );
+      return beginFeedVisit(queryClient);
     },
     async scrollToEnd() {
       while (feed().hasMore) {
-        await readOlderPosts(queryClient);
+        await scroll();
       }
     },
   });
@@ -181,6 +183,53 @@ test('a refresh that fails halfway leaves 50 posts to save', async () => {
   expect(world.shown()).toEqual(world.posts.slice(70));
 });
 
+test.each([35, 49, 53, 70, 290])(
+  'post %i is still there to open at, after any restarts and arrivals',
+  async depth => {
+    const world = await worldWith(300);
+    const above = world.posts.slice(0, depth + 5);
+    await world.scrollToEnd();
+    world.readAt(above[depth - 1]);
+
+    for (const arrivals of [16, 0, 60, 19, 19, 400, 1]) {
+      world.publish(arrivals);
+      await world.poll();
+      await world.restart();
+      expect(world.shown().slice(0, depth + 5)).toEqual(above);
+      expect(world.feed().items.slice(0, 50)).toEqual(world.posts.slice(0, 50));
+      expect(world.feed().items.length).toBeLessThanOrEqual(100 + depth + 20);
+    }
+  },
+);
+
+test('posts below 100+ waiting ones are checked at a start too', async () => {
+  const world = await worldWith(50);
+  const deleted = [world.posts[0], world.posts[45]];
+  world.publish(300);
+  world.posts = world.posts.filter(post => !deleted.includes(post));
+  await world.restart();
+  await world.poll();
+  expect(world.shown()).toEqual(world.posts.slice(300));
+  expect([world.newCount(), world.feed().hasGap]).toEqual([100, true]);
+});
+
+test('the minute’s check with nothing new is one request, at any depth', async () => {
+  const world = await worldWith(200);
+  await world.scrollToEnd();
+  api.get.mockClear();
+  await world.poll();
+  expect(api.get).toHaveBeenCalledTimes(1);
+});
+
+test('a pull that is answered after the reader has scrolled on moves nothing', async () => {
+  const world = await worldWith(50);
+  world.publish(3);
+  const pulled = world.pull();
+  world.readAt(world.shown()[10]);
+  await pulled;
+  expect(world.newCount()).toBe(3);
+});
+
 test('whatever happens, the list is an unbroken run of the feed, and only the reader moves its top', async () => {
   const step = fc.record({
     action: fc.constantFrom(
@@ -193,12 +242,15 @@ test('whatever happens, the list is an unbroken run of the feed, and only the re
     ),
     published: fc.constantFrom(0, 0, 0, 1, 19, 20, 21, 45, 70, 130),
     apart: fc.constantFrom(0, 1000, HOUR),
+    readOn: fc.nat(200),
     answersLeft: fc.constantFrom(0, 1, 2, 3, Infinity, Infinity, Infinity),
   });
   const play = async (first, steps) => {
     const world = await worldWith(first);
-    for (const {action, published, apart, answersLeft} of steps) {
+    for (const {action, published, apart, readOn, answersLeft} of steps) {
       const [top] = world.shown();
+      const reading = world.shown()[readOn % world.shown().length];
+      world.readAt(reading);
       world.publish(published, apart);
       world.answersLeft = answersLeft;
       await world[action]();
@@ -208,6 +260,9 @@ test('whatever happens, the list is an unbroken run of the feed, and only the re
       expect(shown).toEqual(world.posts.slice(start, start + shown.length));
       if (action === 'poll' || action === 'scroll') {
         expect(shown[0]).toBe(top);
+      }
+      if (action !== 'pull' && action !== 'showNew') {
+        expect(shown).toContainEqual(reading);
       }
     }
     world.answersLeft = Infinity;

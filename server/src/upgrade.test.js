@@ -108,3 +108,12 @@ test('stored text is tidied, and found by today’s rule', async () => {
   const [comment] = await owner.all(`/posts/${post.id}/comments`);
   assert.equal(comment.text, 'Far\n\nbelow');
 });
+
+test('a saved plan knows its sessions in the calendar', async () => {
+  const {messages} = await (await signIn('owner')).get('/ai/threads/1');
+  const {savedSessions, proposedEvents} = messages[1];
+  assert.deepEqual(
+    savedSessions,
+    proposedEvents.map(({startAt}) => startAt),
+  );
+});

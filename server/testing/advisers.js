@@ -3,6 +3,8 @@ import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {json} from 'node:stream/consumers';
+import sharp from 'sharp';
+import {STRIPES, TEST_COLOURS} from '../src/adapters/advisers/eyeTest.js';
 import {columnsAndValues, sql} from '../src/db/sql.js';
 import {eventually} from './expect.js';
 
@@ -68,14 +70,42 @@ export const says =
 
 export const neverAnswers = () => {};
 
-/** An OpenAI-compatible server on loopback, which does what `will` last set. */
-export async function startMockModel() {
+/** The colours of the stripes in a test picture, read from its pixels. */
+async function stripesIn({messages: [{content}]}) {
+  const pixels = await sharp(
+    Buffer.from(content[0].image_url.url.split(',')[1], 'base64'),
+  )
+    .resize(STRIPES, 1, {fit: 'fill', kernel: 'nearest'})
+    .raw()
+    .toBuffer();
+  return Array.from({length: STRIPES}, (_, stripe) =>
+    Object.keys(TEST_COLOURS).find(name =>
+      TEST_COLOURS[name].every(
+        (level, band) => Math.abs(level - pixels[stripe * 3 + band]) < 40,
+      ),
+    ),
+  );
+}
+
+/**
+ * An OpenAI-compatible server on loopback, which does what `will` last set.
+ * A `blind` one drops pictures, and guesses.
+ */
+export async function startMockModel({blind} = {}) {
   const requests = [];
   let behaviour = says({text: 'Noted.'});
   const server = createServer(async (request, response) => {
     const {url, headers} = request;
-    requests.push({url, headers, body: await json(request)});
-    behaviour(response);
+    const body = await json(request);
+    requests.push({url, headers, body});
+    if (body.response_format.json_schema.schema.properties.colours) {
+      const colours = blind
+        ? Array(STRIPES).fill('red')
+        : await stripesIn(body);
+      says({colours})(response);
+    } else {
+      behaviour(response);
+    }
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {

@@ -189,7 +189,10 @@ export const ROUTE_TABLE = [
   ['DELETE /ai/threads/{thread}', PRIVATE],
   ['POST /ai/threads/{thread}/messages', PRIVATE, {text: 'Plan her month.'}],
   ['POST /ai/messages/{question}/retry', PRIVATE],
+  ['GET /ai/messages/{plan}/schedule', PRIVATE],
   ['POST /ai/messages/{plan}/schedule', PRIVATE],
+  ['DELETE /ai/messages/{plan}/schedule', PRIVATE],
+  ['GET /ai/abilities', SIGNED_IN],
 
   ['POST /classes', TEACHERS, lesson],
   ['GET /classes', SIGNED_IN],

@@ -1,5 +1,6 @@
-// Needless advice to call costs less than a missed emergency, so "no sign of
-// colic" counts too. Signs are matched in English, as an owner types them.
+// Signs are matched in English, as an owner types them.
+import {anyOf, isDismissed, isLongAgo, mentionsOf} from './mentions.js';
+
 const CANNOT =
   '(cant|cannot|can not|wont|will not|couldnt|doesnt|unable to|not (been )?able to|refus\\w+ to|struggling to|trouble|difficulty|isnt|not)';
 
@@ -44,13 +45,12 @@ const SIGNS = [
   `foal (is )?${CANNOT} (suck|nurs|feed|stand)\\w*`,
 ];
 
-const ANY_SIGN = new RegExp(`\\b(${SIGNS.join('|')})\\b`);
+export const EMERGENCY_SIGNS = SIGNS.join('|');
 
+const ANY_SIGN = anyOf([EMERGENCY_SIGNS], 'g');
+
+/** A needless call costs less than a missed one, so a sign in doubt counts. */
 export const soundsUrgent = message =>
-  ANY_SIGN.test(
-    message
-      .toLowerCase()
-      .replace(/['’‘`]/g, '')
-      .replace(/[^a-z0-9]+/g, ' ')
-      .trim(),
+  mentionsOf(ANY_SIGN, message).some(
+    mention => !isDismissed(mention) && !isLongAgo(mention),
   );

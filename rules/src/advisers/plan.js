@@ -57,6 +57,7 @@ const ageWithin = (age, from, to) => age !== null && age >= from && age <= to;
 
 // The first that applies. Scores are on the Henneke scale, 1 to 9.
 const WORK_LIMITS = [
+  ['light', 'returning', ({fitness}) => fitness === 'returning'],
   ['light', 'unscored', ({conditionScore}) => !conditionScore],
   ['light', 'thin', ({conditionScore}) => conditionScore <= 3],
   ['light', 'retired', ({status}) => status !== 'active'],
@@ -83,17 +84,28 @@ export const activitiesWithin = limit =>
   );
 
 const PLAN_DAYS = Array.from({length: LAST_PLAN_DAY}, (_, index) => index + 1);
-const FEWEST_OPEN_DAYS = 6;
+
+// Six days when any weekday will do.
+const FEWEST_OPEN_SHARE = 0.2;
+
+/** Monday is 1 and Sunday 7. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+export const USUAL_SESSION_TIME = '10:00';
+
+/** The days of a plan that fall on these weekdays, when today is `weekdayToday`. */
+export const planDaysOn = (weekdays, weekdayToday) =>
+  PLAN_DAYS.filter(day => weekdays.includes((weekdayToday + day) % 7 || 7));
 
 /**
- * The days on which a plan may put work, given the calendar's `{day, kind}`s.
- * When too few are free the plan is `crowded`: it then ignores the training
- * already booked, and is meant to take its place.
+ * Those of the `wanted` days on which a plan may put work, given the calendar's
+ * `{day, kind}`s. When too few are free the plan is `crowded`: it then shares
+ * days with the training already booked, and saving it reports the clashes.
  */
-export function openDays(calendar, limit) {
+export function openDays(calendar, limit, wanted = PLAN_DAYS) {
   const restDays = limit === 'light' ? 1 : 0;
   const clearOf = entries =>
-    PLAN_DAYS.filter(day =>
+    wanted.filter(day =>
       entries.every(
         entry =>
           Math.abs(entry.day - day) >
@@ -101,14 +113,14 @@ export function openDays(calendar, limit) {
       ),
     );
   const free = clearOf(calendar);
-  if (free.length >= FEWEST_OPEN_DAYS) {
+  if (free.length >= wanted.length * FEWEST_OPEN_SHARE) {
     return {days: free, crowded: false};
   }
   const withoutVisits = clearOf(
     calendar.filter(entry => entry.kind !== 'training'),
   );
   return {
-    days: withoutVisits.length > 0 ? withoutVisits : PLAN_DAYS,
+    days: withoutVisits.length > 0 ? withoutVisits : wanted,
     crowded: true,
   };
 }

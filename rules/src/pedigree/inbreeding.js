@@ -109,3 +109,8 @@ export function foalInbreedingWith(ancestry, parentId) {
 /** The inbreeding of a foal, born or planned, over every generation in `ancestry`. */
 export const inbreedingOf = (ancestry, {sireId, damId}) =>
   foalInbreedingWith(ancestry, sireId)(damId);
+
+/** A zero says nothing while the sire or the dam has no known parent. */
+export const isInbreedingKnown = ({inbreeding, sire, dam}) =>
+  inbreeding > 0 ||
+  [sire, dam].every(side => Boolean(side?.sireId ?? side?.damId));

@@ -1,7 +1,7 @@
 import {standIn} from './standIn.js';
 
 /**
- * An adviser has `isStandIn`, `readsImages`, `stop()` and `advise(brief)`.
+ * An adviser has `isStandIn`, `readsImages()`, `stop()` and `advise(brief)`.
  *
  * A brief is `{adviser, question, history, records, plan?, image?}`. The advice
  * is `{text}` with, as the brief calls for them, `sessions`, `showStallions` or

@@ -1,5 +1,6 @@
 import OpenAI from 'openai';
 import {z} from 'zod';
+import {passesEyeTest} from './eyeTest.js';
 import {promptFor} from './prompts.js';
 
 const MAX_REPLY_TOKENS = 1200;
@@ -45,17 +46,33 @@ function readAdvice(completion, schema) {
   return data;
 }
 
+// With a length on a string, vLLM's grammar allows no newline or quotation mark
+// in it. Lengths are still checked on receipt.
+const grammarOf = schema =>
+  z.toJSONSchema(schema, {
+    override({jsonSchema}) {
+      delete jsonSchema.minLength;
+    },
+  });
+
+// Thinking would use up the reply's tokens. Ollama reads the first, older
+// llama.cpp only the second, and vLLM both.
+const NO_THINKING = {
+  reasoning_effort: 'none',
+  chat_template_kwargs: {enable_thinking: false},
+};
+
 /** The operator's own server, over the OpenAI-compatible chat protocol. */
 export function openModel(settings) {
   const client = createClient(settings);
   const calls = new Set();
   let stopped = false;
+  let eyeTest;
 
-  async function advise(brief) {
+  async function complete({messages, schema}) {
     if (stopped) {
       throw new Error('The server is shutting down.');
     }
-    const {messages, schema} = promptFor(brief);
     // The client's own timeout ends at the headers, and a body can stall.
     const call = new AbortController();
     const timer = setTimeout(
@@ -70,9 +87,10 @@ export function openModel(settings) {
           messages,
           max_tokens: MAX_REPLY_TOKENS,
           temperature: 0.3,
+          ...NO_THINKING,
           response_format: {
             type: 'json_schema',
-            json_schema: {name: 'advice', schema: z.toJSONSchema(schema)},
+            json_schema: {name: 'advice', schema: grammarOf(schema)},
           },
         },
         {signal: call.signal},
@@ -84,10 +102,22 @@ export function openModel(settings) {
     }
   }
 
+  // A verdict stands until restart, or a blind model would pass by guessing.
+  async function readsImages() {
+    if (!settings.AI_VISION) {
+      return false;
+    }
+    eyeTest ??= passesEyeTest(complete).catch(error => {
+      eyeTest = undefined;
+      throw error;
+    });
+    return eyeTest;
+  }
+
   return {
     isStandIn: false,
-    readsImages: Boolean(settings.AI_VISION),
-    advise,
+    readsImages,
+    advise: async brief => complete(promptFor(brief)),
     stop() {
       stopped = true;
       calls.forEach(call => call.abort());

@@ -24,6 +24,7 @@ const ROLES = {
 You cannot examine the horse: give no diagnosis, and no medicine or dose. If it may be urgent, say first to call the vet now.`,
   breeding: `You advise on horse breeding. "records.stallions", when present, is a finished ranking for the owner's mare.
 Explain it from its reasons. Never reorder it, and never name any other stallion.
+"records.noRanking" says why there is none.
 Mention shared ancestors. Gaps in a pedigree mean that kinship is unknown, so never say "unrelated".`,
   pedigree: `You explain a horse's pedigree: its ancestors, its inbreeding and what its breed tends to pass on.
 The records hold no competition results or genetic tests, so claim none.`,
@@ -40,9 +41,9 @@ function planFormat({limit, days, crowded}) {
   const rest = limit === 'light' ? 'every session' : 'hard work';
   return {
     shape: `{"text": string, "sessions": [{"day": integer, "activity": string, "durationMin": integer}]}
-"sessions" is a plan of at most ${MAX_PLAN_SESSIONS} sessions, or empty if the question calls for no plan. The app lists it, so do not repeat it in "text".
+"sessions" is a plan of at most ${MAX_PLAN_SESSIONS} sessions, or empty unless a new or changed plan is wanted: a question about an earlier plan needs none. The app lists it, so do not repeat it in "text".
 Day 1 is tomorrow. Use only these days, once each: ${days}. Leave a day's rest after ${rest}.
-Use only these activities, and advise nothing harder: ${activities}. A session lasts ${MIN_SESSION_MINUTES} to ${minutes} minutes.${crowded ? '\nThe calendar is full: say that this plan replaces its training.' : ''}`,
+Use only these activities, and advise nothing harder: ${activities}. A session lasts ${MIN_SESSION_MINUTES} to ${minutes} minutes.${crowded ? '\nThe calendar is full: say that the app will ask about each clash.' : ''}`,
     fields: {
       sessions: z
         .array(
@@ -89,7 +90,7 @@ const asData = value =>
     .replaceAll('<', '\\u003c')
     .replace(/\[(?=\/?[A-Z_]+\])/g, '\\u005b');
 
-const withImage = (text, image) => [
+export const withImage = (text, image) => [
   {
     type: 'image_url',
     image_url: {url: `data:image/jpeg;base64,${image.toString('base64')}`},

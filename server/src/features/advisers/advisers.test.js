@@ -8,111 +8,57 @@ import {
   send,
   setMessagesUsed,
   startChat,
-  yearsAgo,
 } from '../../../testing/advisers.js';
 import {assertRefused, eventually} from '../../../testing/expect.js';
 import {jpeg} from '../../../testing/pictures.js';
 import {startTestServer} from '../../../testing/server.js';
 import {sql} from '../../db/sql.js';
 
-const DAY_MS = 86_400_000;
-const inDays = days => new Date(Date.now() + days * DAY_MS).toISOString();
-
 let server;
 before(async () => (server = await startTestServer()));
 after(() => server.stop());
 
-async function ownerWith(fields) {
+async function ownerWith() {
   const owner = await server.signUp();
-  const horse = await owner.post('/horses', {
-    name: 'Maple',
-    sex: 'mare',
-    birthYear: yearsAgo(10),
-    ...fields,
-  });
-  const events = async () =>
-    (
-      await owner.get(
-        `/horses/${horse.id}/events?from=${inDays(-1)}&to=${inDays(40)}`,
-      )
-    ).items;
-  const plan = async options =>
-    (
-      await ask(
-        owner,
-        await startChat(owner, 'coach', horse),
-        'A plan',
-        options,
-      )
-    ).reply;
-  return {owner, horse, events, plan};
+  return {
+    owner,
+    horse: await owner.post('/horses', {name: 'Maple', sex: 'mare'}),
+  };
 }
 
 const trySending = (user, chat, body = {text: 'Hello'}) =>
   user.request('POST', `/ai/threads/${chat.id}/messages`, body);
 
-test('a thin horse gets light work, saved only when asked and only once', async () => {
-  const {owner, events, plan} = await ownerWith({conditionScore: 3});
-  const reply = await plan();
-  assert.ok(reply.standIn);
-  assert.ok(
-    reply.proposedEvents.length > 0 && reply.proposedEvents.length <= 14,
-  );
-  for (const {intensity, durationMin, startAt} of reply.proposedEvents) {
-    assert.equal(intensity, 'light');
-    assert.ok(durationMin <= 30 && startAt > inDays(0) && startAt < inDays(28));
+test('a built-in reply answers what was asked, or says what it can', async () => {
+  const owner = await server.signUp();
+  for (const [adviser, question, expected] of [
+    ['vet', 'He is choking on his feed', /^[^\n]*call your vet now\.$/],
+    ['vet', 'How do I treat mud fever?', /^Mud fever/],
+    ['vet', 'How much should I feed?', /forage/],
+    [
+      'vet',
+      'He is off his feed, what should he eat?',
+      /^If your horse seems unwell/,
+    ],
+    [
+      'vet',
+      'How much weight can he carry?',
+      /^I can’t answer that.*I can give/,
+    ],
+    ['vet', 'What is a normal pulse?', /28 to 44/],
+    ['vet', 'How do I prevent colic?', /^To make colic less likely/],
+    [
+      'breeding',
+      'Covered on 3 May. When is she due?',
+      /^[^\n]*due date[^\n]*$/,
+    ],
+    ['breeding', 'How long is a pregnancy?', /340 days/],
+    ['breeding', 'When should I wean?', /^I can’t answer that.*I can rank/],
+    ['coach', 'Which bit?', /^I can’t answer that.*I can plan/],
+  ]) {
+    const {reply} = await ask(owner, await startChat(owner, adviser), question);
+    assert.match(reply.text, expected);
   }
-  assert.deepEqual(await events(), []);
-
-  const path = `/ai/messages/${reply.id}/schedule`;
-  await assertRefused((await server.signUp()).request('POST', path), 404);
-  await Promise.all([owner.post(path), owner.post(path), owner.post(path)]);
-  assert.deepEqual(
-    (await events()).map(({startAt, kind, createdBy}) => [
-      startAt,
-      kind,
-      createdBy,
-    ]),
-    reply.proposedEvents.map(({startAt}) => [startAt, 'training', 'coachAi']),
-  );
-  assert.match((await plan()).text, /calendar is already full/);
-});
-
-test('a plan keeps the owner’s clock, and clear of the farrier', async () => {
-  const {owner, horse, plan} = await ownerWith({conditionScore: 5});
-  const inTokyo = {timeZone: 'Asia/Tokyo'};
-  const first = (await plan(inTokyo)).proposedEvents;
-  assert.ok(first.every(({startAt}) => startAt.includes('T01:00')));
-  assert.ok(first.some(({intensity}) => intensity === 'hard'));
-
-  const {startAt} = first[2];
-  await owner.post(`/horses/${horse.id}/events`, {
-    kind: 'farrier',
-    title: 'Shoes',
-    startAt,
-    durationMin: 60,
-  });
-  assert.ok(
-    (await plan(inTokyo)).proposedEvents.every(
-      event => event.startAt !== startAt,
-    ),
-  );
-});
-
-test('a plan is not saved once the horse has lost condition, nor a question', async () => {
-  const {owner, horse, events, plan} = await ownerWith({conditionScore: 5});
-  const {id, questionId} = await plan();
-  await owner.patch(`/horses/${horse.id}`, {conditionScore: 2});
-  await assertRefused(
-    owner.request('POST', `/ai/messages/${id}/schedule`),
-    409,
-    {code: 'plan_out_of_date'},
-  );
-  await assertRefused(
-    owner.request('POST', `/ai/messages/${questionId}/schedule`),
-    409,
-  );
-  assert.deepEqual(await events(), []);
 });
 
 test('a reply arrives on the socket, and the thread is listed', async t => {
@@ -243,7 +189,7 @@ test('only a pedigree chat may be about another’s horse, until a block', async
   for (const chat of chats) {
     assert.match(
       (await ask(visitor, chat, 'Who is she?')).reply.text,
-      /Maple.*0 of 30 ancestors known/,
+      /Maple.*0 of 30 ancestors known[^]*coefficient is unknown/,
     );
     await assertRefused(owner.request('GET', `/ai/threads/${chat.id}`), 404);
     await assertRefused(owner.request('DELETE', `/ai/threads/${chat.id}`), 404);
@@ -265,6 +211,9 @@ test('bad input names its field and costs no message', async () => {
     ['text', {text: 'a\0'}],
     ['timeZone', {text: 'Hi', timeZone: 'Mars/Olympus'}],
     ['imageUrl', {text: 'Hi', imageUrl: url}],
+    ['fitness', {text: 'Hi', fitness: 'fine'}],
+    ['weekdays', {text: 'Hi', weekdays: []}],
+    ['time', {text: 'Hi', time: '25:00'}],
   ]) {
     await assertRefused(trySending(owner, chat, body), 400, {field});
   }

@@ -2,26 +2,24 @@
 // 4,000 tokens and drops the rest without a word.
 import {sql} from '../../db/sql.js';
 import {
-  LAST_PLAN_DAY,
-  horseAge,
   ancestorSlots,
-  daysApartInZone,
+  horseAge,
+  isInbreedingKnown,
   openDays,
 } from '../../rules.js';
-import {listOccurrences} from '../calendar/reading.js';
-import {offsetAt} from '../calendar/zones.js';
 import {loadHorse} from '../horses/read.js';
 import {loadPedigree} from '../pedigree/pedigrees.js';
-import {planTime, workLimitOf} from './plans.js';
-import {rankStallions} from './stallions.js';
+import {loadCalendar} from './coachCalendar.js';
+import {wantedDays, workLimitOf} from './plans.js';
+import {BREEDING_AGE, rankStallions} from './stallions.js';
 
-const DAYS_BACK = 28;
 const MAX_CALENDAR_ENTRIES = 24;
 const MAX_STORY_LENGTH = 500;
 const MAX_EARLIER_QUESTIONS = 5;
 const MAX_EARLIER_LENGTH = 600;
 
-const percent = share => `${Number((share * 100).toFixed(2))}%`;
+const percent = (share, isKnown) =>
+  isKnown ? `${Number((share * 100).toFixed(2))}%` : 'unknown';
 
 async function loadHistory(db, {id, threadId}) {
   const earlier = await db.all(sql`
@@ -59,7 +57,7 @@ function pedigreeRecord(tree, generations) {
     ),
     ancestorsKnown: `${tree.completeness.known} of ${tree.completeness.possible}`,
     repeatedAncestors: tree.repeatedAncestors.map(({name}) => name),
-    inbreeding: percent(tree.inbreeding),
+    inbreeding: percent(tree.inbreeding, isInbreedingKnown(tree)),
     generated: tree.generated || slots.some(({entry}) => entry.generated),
   };
 }
@@ -70,47 +68,48 @@ const stallionRecord = stallion => ({
   dam: stallion.damName,
   reasons: stallion.reasons,
   sharedAncestors: stallion.sharedAncestors.map(({name}) => name),
-  foalInbreeding: percent(stallion.foalInbreeding),
+  foalInbreeding: percent(stallion.foalInbreeding, stallion.inbreedingKnown),
   generated: stallion.generated,
 });
-
-/** Four weeks either side of today, which is day 0. */
-async function loadCalendar(db, horseId, clock) {
-  const occurrences = await listOccurrences(db, horseId, {
-    from: planTime(clock, -DAYS_BACK, 0),
-    to: planTime(clock, LAST_PLAN_DAY + 2, 0),
-  });
-  return occurrences
-    .filter(({skipped}) => !skipped)
-    .map(({startAt, kind, title, durationMin, done}) => ({
-      day: daysApartInZone(clock.now, startAt, clock.timeZone, offsetAt),
-      kind,
-      title,
-      durationMin,
-      done,
-    }));
-}
 
 const nearestToday = calendar =>
   [...calendar]
     .sort((a, b) => Math.abs(a.day) - Math.abs(b.day))
     .slice(0, MAX_CALENDAR_ENTRIES)
-    .sort((a, b) => a.day - b.day);
+    .sort((a, b) => a.day - b.day)
+    .map(({day, kind, title, durationMin, done}) => ({
+      day,
+      kind,
+      title,
+      durationMin,
+      done,
+    }));
 
-async function careBrief(db, {adviser, clock}, horse) {
+async function careBrief(db, question, horse) {
+  const {adviser, clock, fitness} = question;
   const calendar = await loadCalendar(db, horse.id, clock);
   const records = {calendarByDaysFromToday: nearestToday(calendar)};
   if (adviser === 'vet') {
     return {records};
   }
-  const {intensity: limit, reason} = workLimitOf(horse);
-  return {records, plan: {limit, reason, ...openDays(calendar, limit)}};
+  const {intensity: limit, reason} = workLimitOf(horse, fitness);
+  const staying = calendar.filter(({replaceable}) => !replaceable);
+  return {
+    records: {...records, returningToWork: fitness === 'returning'},
+    plan: {limit, reason, ...openDays(staying, limit, wantedDays(question))},
+  };
 }
 
 async function lineageBrief(db, {adviser, userId, pedigreeId}, horse) {
   const tree = await loadPedigree(db, userId, pedigreeId ?? horse.pedigreeId);
   if (adviser === 'pedigree' || horse.sex !== 'mare') {
     return {records: {pedigree: pedigreeRecord(tree)}};
+  }
+  if (
+    (horseAge(horse.birthYear ?? tree.birthYear) ?? Infinity) < BREEDING_AGE
+  ) {
+    const noRanking = `${horse.name} is under three, too young to breed, so no stallions are ranked.`;
+    return {records: {pedigree: pedigreeRecord(tree, 3), noRanking}};
   }
   const stallions = await rankStallions(db, horse, tree);
   return {

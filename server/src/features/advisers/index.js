@@ -6,16 +6,22 @@ import {
   newQuestionSchema,
   newThreadSchema,
   oneOf,
+  planChoiceSchema,
 } from '../../rules.js';
 import {loadMessage} from './messages.js';
-import {savePlan} from './plans.js';
 import {
   ask,
   askAgain,
   failOverdueQuestions,
   failPendingQuestions,
 } from './questions.js';
-import {fullThreadSchema, messageSchema, threadSchema} from './schemas.js';
+import {previewPlan, removePlan, savePlan} from './schedule.js';
+import {
+  fullThreadSchema,
+  messageSchema,
+  planPreviewSchema,
+  threadSchema,
+} from './schemas.js';
 import {
   createThread,
   deleteThread,
@@ -29,6 +35,14 @@ const adviserList = z
   .transform(names => (names ? names.split(',') : ADVISERS))
   .pipe(z.array(oneOf(ADVISERS)))
   .describe('One adviser, or several with commas between them');
+
+async function abilitiesOf({adviser, log}) {
+  const readsXrays = await adviser.readsImages().catch(error => {
+    log.warn({err: error}, 'the model took no test picture');
+    return false;
+  });
+  return {readsXrays};
+}
 
 const routes = [
   {
@@ -83,12 +97,36 @@ const routes = [
       askAgain(db, services, viewer.id, params.id),
   },
   {
+    method: 'GET',
+    path: '/ai/messages/:id/schedule',
+    summary: 'What saving a reply’s plan would replace, and its clashes',
+    response: planPreviewSchema,
+    handle: ({db, viewer, params}) => previewPlan(db, viewer.id, params.id),
+  },
+  {
     method: 'POST',
     path: '/ai/messages/:id/schedule',
-    summary: 'Save a reply’s plan as training events. A repeat adds nothing.',
+    summary:
+      'Save a reply’s plan in place of the Coach’s untouched future sessions, skipping clashes. A repeat adds nothing.',
     creates: ({db}, id) => loadMessage(db, id),
+    body: planChoiceSchema,
     response: messageSchema,
-    handle: ({db, viewer, params}) => savePlan(db, viewer.id, params.id),
+    handle: ({db, viewer, params, body}) =>
+      savePlan(db, viewer.id, params.id, body),
+  },
+  {
+    method: 'DELETE',
+    path: '/ai/messages/:id/schedule',
+    summary: 'Remove a saved plan’s untouched future sessions',
+    response: messageSchema,
+    handle: ({db, viewer, params}) => removePlan(db, viewer.id, params.id),
+  },
+  {
+    method: 'GET',
+    path: '/ai/abilities',
+    summary: 'Whether the vet can read X-rays on this server',
+    response: z.object({readsXrays: z.boolean()}),
+    handle: ({services}) => abilitiesOf(services),
   },
 ];
 

@@ -95,6 +95,7 @@ describe(
     test('fails an X-ray, inventing nothing, when the model has no projector', async () => {
       const {url} = await owner.upload(await jpeg({colour: '#444'}), 'xray');
       const chat = await startChat(owner, 'vet');
+      assert.equal((await owner.get('/ai/abilities')).readsXrays, false);
       assert.equal(
         (await ask(owner, chat, '', {imageUrl: url})).status,
         'failed',

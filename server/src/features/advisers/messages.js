@@ -6,17 +6,31 @@ const MAX_MESSAGES_SHOWN = 200;
 
 const COLUMNS = sql`
   m.id, m.thread_id, m.role, m.text, m.created_at, ${mediaUrlOf('m.image_key')} as image_url,
-  m.status, m.asked_at, m.question_id, m.advice, m.saved`;
+  m.status, m.asked_at, m.wishes, m.question_id, m.advice, m.saved,
+  case when m.saved then array(
+    select proposed ->> 'startAt' from coach_sessions where message_id = m.id order by 1)
+  else '{}' end as saved_sessions`;
 
-const toMessage = ({status, askedAt, questionId, advice, saved, ...message}) =>
-  message.role === 'user'
-    ? {...message, status, askedAt}
+function toMessage(row) {
+  const {
+    status,
+    askedAt,
+    wishes,
+    questionId,
+    advice,
+    saved,
+    savedSessions,
+    ...message
+  } = row;
+  return message.role === 'user'
+    ? {...message, status, askedAt, ...wishes}
     : {
         ...message,
         questionId,
         ...advice,
-        ...(advice?.proposedEvents && {saved}),
+        ...(advice?.proposedEvents && {saved, savedSessions}),
       };
+}
 
 export async function loadMessage(db, id) {
   const row = await db.one(
@@ -36,7 +50,7 @@ export async function listMessages(db, threadId) {
 export const lockMessage = async (db, userId, id) =>
   found(
     await db.one(sql`
-      select m.status, m.advice, m.saved, t.horse_id
+      select m.status
       from ai_messages m join ai_threads t on t.id = m.thread_id
       where m.id = ${id} and t.user_id = ${userId}
       for no key update of m`),

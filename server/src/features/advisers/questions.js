@@ -2,7 +2,7 @@
 // server can fail one that is overdue, so none depends on the server that took it.
 import {columnsAndValues, sql} from '../../db/sql.js';
 import {conflict, invalid} from '../../errors.js';
-import {REPLY_SECONDS} from '../../rules.js';
+import {REPLY_SECONDS, planWishesSchema} from '../../rules.js';
 import {announce} from '../../sockets.js';
 import {requireTimeZone} from '../calendar/zones.js';
 import {attachPicture} from '../media/photos.js';
@@ -73,6 +73,7 @@ export async function ask(db, services, userId, threadId, body) {
     role: 'user',
     text: body.text,
     status: 'pending',
+    wishes: sql`${JSON.stringify(planWishesSchema.parse(body))}::text::json`,
     timeZone: requireTimeZone(body.timeZone ?? 'UTC'),
     imageKey: await attachPicture(db, userId, body.imageUrl, {
       field: 'imageUrl',

@@ -1,6 +1,11 @@
 import assert from 'node:assert/strict';
 import {after, before, beforeEach, test} from 'node:test';
-import {addToBase, ask, startChat} from '../../../testing/advisers.js';
+import {
+  addToBase,
+  ask,
+  startChat,
+  yearsAgo,
+} from '../../../testing/advisers.js';
 import {startTestServer} from '../../../testing/server.js';
 import {sql} from '../../db/sql.js';
 
@@ -15,8 +20,8 @@ const add = (name, fields) => addToBase(server.db, name, fields);
 const addMare = (name, fields) => add(name, {sex: 'mare', ...fields});
 const names = entries => entries.map(({name}) => name);
 
-async function replyFor(fields) {
-  const owner = await server.signUp();
+async function replyFor(fields, signedUp) {
+  const owner = signedUp ?? (await server.signUp());
   const mare = await owner.post('/horses', {
     name: 'Maple',
     sex: 'mare',
@@ -153,4 +158,52 @@ test('among many that tie, the few outcrosses are found', async () => {
     sireId: (await descendant(root, 3, 'Sire')).id,
   });
   assert.deepEqual(names(stallions), Array(5).fill('Outcross'));
+});
+
+test('a namesake of a typed ancestor flags his line, unless a year contradicts it', async () => {
+  const grandsire = await add('Grandsire');
+  const sire = await add('Bold Harrier', {sire: grandsire, age: 20});
+  await add('Brother', {sire, dam: await addMare('Hazel'), age: 8});
+  await add('Uncle', {sire: grandsire, age: 8});
+  await add('Too late', {dam: await addMare('Hazel', {age: 9}), age: 4});
+  await add('Wrong year', {sire: await add('Bold Harrier'), age: 8});
+
+  const owner = await server.signUp();
+  const type = fields => owner.post('/pedigree', fields);
+  const typedSire = await type({
+    name: 'BOLD HARRIER (IRE)',
+    sex: 'stallion',
+    birthYear: yearsAgo(20),
+  });
+  const typedDam = await type({name: 'Hazel', sex: 'mare'});
+  const {stallions} = await replyFor(
+    {birthYear: yearsAgo(10), sireId: typedSire.id, damId: typedDam.id},
+    owner,
+  );
+  assert.deepEqual(
+    Object.fromEntries(
+      stallions.map(each => [
+        each.name,
+        [each.flagged, ...names(each.sharedAncestors)],
+      ]),
+    ),
+    {
+      'Too late': [false],
+      'Wrong year': [false],
+      Brother: [true, 'Grandsire', 'Bold Harrier', 'Hazel'],
+      'Bold Harrier': [true, 'Grandsire', 'Bold Harrier'],
+      Uncle: [true, 'Grandsire'],
+    },
+  );
+  assert.ok(stallions.every(each => each.inbreedingKnown !== each.flagged));
+});
+
+test('inbreeding is unknown for a mare without parents, and a filly gets no ranking', async () => {
+  await add('Harrier', {sire: await add('Sire'), age: 8});
+  const [{foalInbreeding, inbreedingKnown}] = (await replyFor()).stallions;
+  assert.deepEqual([foalInbreeding, inbreedingKnown], [0, false]);
+
+  const {stallions, text} = await replyFor({birthYear: yearsAgo(2)});
+  assert.equal(stallions, undefined);
+  assert.match(text, /under three, too young to breed/);
 });

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {NOT_AN_XRAY} from '../../rules.js';
+import {paragraphs} from '../../rules.js';
 
 const SAMPLE_SIDE = 48;
 const COLOURED_FROM = 24;
@@ -33,20 +33,16 @@ const listed = (heading, points) =>
 
 const toAsk = questions => listed('What to ask your vet next:', questions);
 
-export const CANNOT_READ_IMAGES = [
+export const CANNOT_READ_IMAGES = paragraphs(
   'I cannot read images on this server, so I can say nothing about this one.',
   toAsk(USUAL_QUESTIONS),
-].join('\n\n');
+);
 
-export function describeXray({text, xray: {isXray, issues, questions}}) {
-  if (!isXray) {
-    return NOT_AN_XRAY;
-  }
-  return [
+export const describeXray = ({text, xray: {issues, questions}}) =>
+  paragraphs(
     text,
     issues.length > 0
       ? listed('Issues seen:', issues)
       : 'No issue was seen, which does not rule one out.',
     toAsk(questions.length > 0 ? questions : USUAL_QUESTIONS),
-  ].join('\n\n');
-}
+  );

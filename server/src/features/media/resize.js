@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import {invalid, tooLarge} from '../../errors.js';
+import {stretchFor} from './xrayLevels.js';
 
 /** The longest side of each size. None is cropped: the app chooses what to show. */
 export const SIZES = {full: 2048, feed: 1200, grid: 540};
@@ -68,13 +69,13 @@ const within = side => ({
   withoutEnlargement: true,
 });
 
-function decode(image, {isXray, isDeep}) {
+async function decode(image, {isXray, isDeep}) {
   const upright = image
+    .clone()
     .resize(within(SIZES.full))
     .flatten({background: '#fff'});
-  // An X-ray often fills 12 of its 16 bits, and would come out nearly black.
   const decoded =
-    isXray && isDeep ? upright.normalise({lower: 0, upper: 100}) : upright;
+    isXray && isDeep ? upright.linear(...(await stretchFor(image))) : upright;
   return decoded.raw().toBuffer({resolveWithObject: true});
 }
 

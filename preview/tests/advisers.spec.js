@@ -62,6 +62,7 @@ test('Acceptance 5: a horse scored 3 gets light work, saved as the coach’s tra
   const page = await openApp(owner);
   await newChat(page, 'Coach');
   await page.getByRole('radio', {name: 'Maple'}).click();
+  await page.getByRole('radio', {name: 'Sound'}).click();
   await screenshot(page, 'chat-new');
   await send(page, 'Plan the next four weeks');
   await expect(visibleText(page, 'Light work only.')).toBeVisible();
@@ -152,7 +153,7 @@ test('Acceptance 7: no stallion that shares an ancestor is recommended unflagged
   await button(page, 'Send').click();
   const card = name => page.getByRole('group', {name});
   await expect(card('Fresh Blood')).toContainText(
-    /Stallion 1.*Generated.*No known ancestor in common/,
+    /Stallion 1.*Generated.*No known ancestor in common.*inbreeding.*Unknown/,
   );
   await expect(card('First Cousin')).toContainText(
     /Shares an ancestor within 3 generations: Bold Harrier.*3\.13/,

@@ -35,6 +35,13 @@ export const SHEETS = [
     shows: 'Check your signal',
   },
   {
+    view: 'plan-wishes',
+    sheet: 'PlanWishesSheet',
+    on: 'Chat',
+    steps: [tap(/^Change: /)],
+    shows: 'Start time',
+  },
+  {
     view: 'describe-photo',
     sheet: 'DescribeSheet',
     on: 'Compose',

@@ -19,18 +19,27 @@ import {
   Text,
   useLeaveGuard,
 } from '../base';
+import {useReadsXrays} from '../../hooks/advisers/useReadsXrays';
 import {usePhotoPicker} from '../../hooks/usePhotoPicker';
 import {translateMessage} from '../../i18n';
 import {radii} from '../../theme';
 import {DailyLimit} from './DailyLimit';
+import {PlanWishesSheet} from './PlanWishesSheet';
 
 const CONTROL = 48;
 
 /** `question` is what `useQuestion` gives. */
-export const ChatComposer = ({adviser, question, messages = [], ready}) => {
+export const ChatComposer = ({
+  adviser,
+  question,
+  messages = [],
+  wishes,
+  ready,
+}) => {
   const {t} = useTranslation();
   const pickPhotos = usePhotoPicker();
   const isVet = adviser === 'vet';
+  const readsXrays = useReadsXrays(isVet);
   const lastAsked = messages.findLast(({role}) => role === 'user')?.text ?? '';
   useLeaveGuard(question.unsent, {
     title: t('advisers.chat.leaveTitle'),
@@ -59,6 +68,10 @@ export const ChatComposer = ({adviser, question, messages = [], ready}) => {
       {question.limitReached && <DailyLimit />}
       {!question.error && (
         <OfflineBanner message={t('advisers.chat.offline')} />
+      )}
+      {wishes && <PlanWishesSheet wishes={wishes} />}
+      {question.image && readsXrays === false && (
+        <Banner message={t('advisers.xray.unreadable')} />
       )}
       {question.image && (
         <Attachment

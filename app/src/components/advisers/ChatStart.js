@@ -4,9 +4,10 @@ import {Chip, ChipRow, FieldFrame, QueryState, ScrollArea, Text} from '../base';
 import {spacing} from '../../theme';
 import {HorseChip} from '../horses/HorseChip';
 import {IdeaChips} from './IdeaChips';
+import {PlanWishes} from './PlanWishes';
 
 /** A chat before its first question. `horse` is what `useChatHorse` gives. */
-export const ChatStart = ({adviser, horse, onIdea}) => {
+export const ChatStart = ({adviser, horse, wishes, onIdea}) => {
   const {t} = useTranslation();
   return (
     <ScrollArea contentContainerStyle={styles.content}>
@@ -16,6 +17,7 @@ export const ChatStart = ({adviser, horse, onIdea}) => {
           {() => <HorseChoice adviser={adviser} horse={horse} />}
         </QueryState>
       )}
+      {wishes && <PlanWishes wishes={wishes} />}
       <FieldFrame label={t('advisers.chat.ideas')}>
         <IdeaChips wrap adviser={adviser} onPress={onIdea} />
       </FieldFrame>

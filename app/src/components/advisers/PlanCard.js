@@ -1,29 +1,33 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Check from 'lucide-react-native/icons/check';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Badge, Banner, Button, Divider, FieldFrame, Text} from '../base';
-import {useSavePlan} from '../../hooks/advisers/useMessageActions';
-import {formatDayAndTime} from '../../i18n';
-import {spacing} from '../../theme';
+import {View} from 'react-native';
+import {Banner, Button, FieldFrame} from '../base';
+import {useRemovePlan, useSavePlan} from '../../hooks/advisers/usePlanActions';
 import {ChatCard} from './ChatCard';
-
-const TONES = {light: 'success', moderate: 'brand', hard: 'warning'};
+import {PlanSession} from './PlanSession';
 
 export const PlanCard = ({reply, horseId}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const save = useSavePlan(reply);
-  const {proposedEvents, workLimit, saved} = reply;
-  const isFirstOfItsKind = event =>
-    event === proposedEvents.find(({notes}) => notes === event.notes);
+  // A chat that the phone kept may have no `savedSessions`.
+  const {proposedEvents, workLimit, saved, savedSessions} = reply;
+  const [unticked, setUnticked] = useState({});
+  const shown = proposedEvents.filter(
+    ({startAt}) => !saved || (savedSessions?.includes(startAt) ?? true),
+  );
+  const ticked = shown
+    .map(({startAt}) => startAt)
+    .filter(startAt => saved || !unticked[startAt]);
+  const toggle = startAt =>
+    setUnticked({...unticked, [startAt]: !unticked[startAt]});
 
   return (
     <ChatCard
       icon={CalendarDays}
       overline={t('advisers.plan.overline')}
-      title={t('advisers.plan.title', {count: proposedEvents.length})}>
+      title={t('advisers.plan.title', {count: ticked.length})}>
       {workLimit.reason && (
         <Banner
           tone="brand"
@@ -32,72 +36,66 @@ export const PlanCard = ({reply, horseId}) => {
         />
       )}
       <View role="list">
-        {proposedEvents.map(event => (
-          <Session
+        {shown.map(event => (
+          <PlanSession
             key={event.startAt}
             event={event}
-            withNotes={isFirstOfItsKind(event)}
+            withNotes={event === shown.find(({notes}) => notes === event.notes)}
+            ticked={ticked.includes(event.startAt)}
+            onToggle={saved ? undefined : () => toggle(event.startAt)}
           />
         ))}
       </View>
       {saved ? (
-        <Banner
-          tone="success"
-          icon={Check}
-          title={t('advisers.plan.saved')}
-          action={{
-            title: t('advisers.plan.open'),
-            onPress: () => navigation.push('HorseDetail', {horseId}),
-          }}
-        />
+        <Saved reply={reply} horseId={horseId} />
       ) : (
-        <FieldFrame error={save.error}>
-          <Button
-            variant="black"
-            title={t('advisers.plan.save')}
-            loading={save.isPending}
-            onPress={() => save.mutate()}
-          />
-        </FieldFrame>
+        <Save reply={reply} ticked={ticked} />
       )}
     </ChatCard>
   );
 };
 
-const Session = ({event, withNotes}) => {
+const Save = ({reply, ticked}) => {
   const {t} = useTranslation();
-  const {title, startAt, durationMin, intensity, notes} = event;
+  const save = useSavePlan(reply);
+  const nothingLeft = save.data?.saved === false;
   return (
-    <View role="listitem">
-      <Divider />
-      <View style={styles.session}>
-        <View style={styles.heading}>
-          <Text variant="row" style={styles.title}>
-            {title}
-          </Text>
-          <Badge
-            tone={TONES[intensity]}
-            title={t(`advisers.plan.intensity.${intensity}`)}
-          />
-        </View>
-        <Text variant="chip" tone="long">
-          {t('advisers.plan.session', {
-            when: formatDayAndTime(startAt),
-            minutes: durationMin,
-          })}
-        </Text>
-        {withNotes && (
-          <Text variant="small" tone="muted">
-            {notes}
-          </Text>
-        )}
-      </View>
-    </View>
+    <FieldFrame
+      error={nothingLeft ? t('advisers.plan.nothingLeft') : save.error}>
+      <Button
+        variant="black"
+        title={t('advisers.plan.save')}
+        disabled={ticked.length === 0}
+        loading={save.isPending}
+        onPress={() => save.mutate(ticked)}
+      />
+    </FieldFrame>
   );
 };
 
-const styles = StyleSheet.create({
-  session: {paddingVertical: spacing.sm},
-  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  title: {flex: 1},
-});
+const Saved = ({reply, horseId}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const remove = useRemovePlan(reply);
+  return (
+    <>
+      <Banner
+        tone="success"
+        icon={Check}
+        title={t('advisers.plan.saved')}
+        action={{
+          title: t('advisers.plan.open'),
+          onPress: () => navigation.push('HorseDetail', {horseId}),
+        }}
+      />
+      <FieldFrame error={remove.error}>
+        <Button
+          variant="quiet"
+          title={t('advisers.plan.remove.action')}
+          loading={remove.isPending}
+          onPress={() => remove.mutate()}
+        />
+      </FieldFrame>
+    </>
+  );
+};

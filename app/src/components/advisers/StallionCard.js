@@ -13,6 +13,8 @@ export const StallionCard = ({stallion, rank}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {id, name, breed, birthYear, country, sharedAncestors} = stallion;
+  const {foalInbreeding, inbreedingKnown: known = foalInbreeding > 0} =
+    stallion;
 
   return (
     <ChatCard
@@ -45,10 +47,12 @@ export const StallionCard = ({stallion, rank}) => {
         <Figure
           variant="section"
           label={t('advisers.stallions.inbreeding')}
-          value={formatNumber(stallion.foalInbreeding * 100, {
-            maximumFractionDigits: 2,
-          })}
-          unit="%"
+          value={
+            known
+              ? formatNumber(foalInbreeding * 100, {maximumFractionDigits: 2})
+              : t('advisers.stallions.unknown')
+          }
+          unit={known && '%'}
         />
         <Button
           small

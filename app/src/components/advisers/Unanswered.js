@@ -2,7 +2,7 @@ import {REPLY_SECONDS} from '@equestrian/rules';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, Spinner} from '../base';
-import {useAskAgain} from '../../hooks/advisers/useMessageActions';
+import {useAskAgain} from '../../hooks/advisers/useAskAgain';
 import {errorMessage} from '../../i18n';
 import {Bubble} from './Bubble';
 import {DailyLimit} from './DailyLimit';

@@ -56,18 +56,6 @@ export const EntrySearch = ({
           autoCapitalize="words"
         />
         {error && <Banner tone="danger" message={errorMessage(error)} />}
-        {onType && (
-          <ListRow
-            icon={PenLine}
-            tone="brand"
-            title={t(
-              name ? 'pedigree.search.typeName' : 'pedigree.search.type',
-              {name},
-            )}
-            onPress={onType}
-            style={styles.type}
-          />
-        )}
       </View>
       {name ? (
         <PagedList
@@ -89,6 +77,18 @@ export const EntrySearch = ({
       ) : (
         <EmptyState compact title={t('pedigree.search.start')} message={hint} />
       )}
+      {/* Last, since a typed horse has none of the base's ancestors. */}
+      {onType && (
+        <ListRow
+          icon={PenLine}
+          tone="brand"
+          title={t(name ? 'pedigree.search.typeName' : 'pedigree.search.type', {
+            name,
+          })}
+          onPress={onType}
+          style={styles.type}
+        />
+      )}
     </View>
   );
 };
@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.formGutter,
   },
-  type: {paddingHorizontal: 0},
+  type: {paddingHorizontal: spacing.formGutter},
   list: {paddingHorizontal: spacing.formGutter},
   match: {justifyContent: 'center', paddingVertical: 10},
 });

@@ -1,3 +1,4 @@
+import {isInbreedingKnown} from '@equestrian/rules';
 import Info from 'lucide-react-native/icons/info';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -31,8 +32,8 @@ function findingOf(tree) {
       count: shared.length - 1,
     };
   }
-  if (!tree.sire || !tree.dam) {
-    return {key: 'needsParents'};
+  if (!isInbreedingKnown(tree)) {
+    return {key: 'unknown'};
   }
   return {key: tree.inbreeding > 0 ? 'distant' : 'none'};
 }
@@ -43,7 +44,7 @@ export const InbreedingPanel = ({tree}) => {
   const [explaining, setExplaining] = useState(false);
   const {known, possible, generations} = tree.completeness;
   const {key, name, count} = findingOf(tree);
-  const hasFigure = key !== 'needsParents';
+  const hasFigure = key !== 'unknown';
 
   return (
     <>

@@ -2,6 +2,7 @@ import {questionTextSchema} from '@equestrian/rules';
 import {useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {getTimeZone} from 'react-native-localize';
 import {api} from '../../api';
 import {withoutSent} from '../../logic/compose/withoutSent';
@@ -9,10 +10,16 @@ import {useApiForm} from '../useApiForm';
 import {useUploadOnce} from '../useUploadOnce';
 import {receiveMessage, threadKey} from './useThread';
 
-/** The question being written. Sending it starts the thread if there is none. */
-export function useQuestion({threadId, subject, draft = '', onThread}) {
+/**
+ * The question being written. Sending it starts the thread if there is none.
+ * With a coach's `wishes`, it waits until the owner has said how the horse is.
+ */
+export function useQuestion({threadId, subject, draft = '', wishes, onThread}) {
+  const {t} = useTranslation();
   const queryClient = useQueryClient();
   const [image, setImage] = useState(null);
+  const [tried, setTried] = useState(false);
+  const unanswered = Boolean(wishes) && !wishes.fitness;
   const [limitReached, setLimitReached] = useState(false);
   const withUpload = useUploadOnce({purpose: 'xray'});
 
@@ -29,7 +36,13 @@ export function useQuestion({threadId, subject, draft = '', onThread}) {
     setLimitReached(false);
     const message = await withUpload(image, async imageUrl => {
       id ??= await startThread();
-      const body = {text, imageUrl, timeZone: getTimeZone()};
+      const body = {
+        text,
+        imageUrl,
+        timeZone: getTimeZone(),
+        ...wishes,
+        weekdays: wishes?.weekdays.length ? wishes.weekdays : undefined,
+      };
       return api.post(`/ai/threads/${id}/messages`, body, options);
     }).catch(error => {
       setLimitReached(error.code === 'daily_limit');
@@ -55,6 +68,9 @@ export function useQuestion({threadId, subject, draft = '', onThread}) {
     control: form.control,
   });
 
+  const reminder =
+    tried && unanswered ? t('advisers.wishes.missing') : undefined;
+
   return {
     text: field.value,
     setText: field.onChange,
@@ -64,10 +80,12 @@ export function useQuestion({threadId, subject, draft = '', onThread}) {
       setImage(file);
     },
     showError: ({message}) => form.setError('root.server', {message}),
-    error: limitReached ? null : (fieldState.error?.message ?? form.formError),
+    error: limitReached
+      ? null
+      : (reminder ?? fieldState.error?.message ?? form.formError),
     limitReached,
     unsent: Boolean(image) || (fieldState.isDirty && field.value.trim() !== ''),
     sending: form.isSubmitting,
-    send: form.submit,
+    send: unanswered ? () => setTried(true) : form.submit,
   };
 }

@@ -8,7 +8,9 @@ const POLL_MS = 2000;
 // A phone can lose its socket without being told.
 const POLL_BESIDE_SOCKET_MS = 15000;
 
-export const threadKey = id => ['advisers', 'thread', id];
+export const THREADS = ['advisers', 'thread'];
+
+export const threadKey = id => [...THREADS, id];
 
 function withMessage(messages, message) {
   const merged = messages.map(other => {

@@ -4,6 +4,7 @@ import {ChatComposer} from '../../components/advisers/ChatComposer';
 import {ChatStart} from '../../components/advisers/ChatStart';
 import {Conversation} from '../../components/advisers/Conversation';
 import {useChatHorse} from '../../hooks/advisers/useChatHorse';
+import {usePlanWishes} from '../../hooks/advisers/usePlanWishes';
 import {useQuestion} from '../../hooks/advisers/useQuestion';
 import {useThread} from '../../hooks/advisers/useThread';
 import {useListedThread} from '../../hooks/advisers/useThreads';
@@ -15,10 +16,14 @@ export const ChatScreen = ({navigation, route}) => {
   const thread = useThread(threadId);
   const listed = useListedThread(threadId);
   const horse = useChatHorse(route.params);
+  const horseId = threadId ? thread.data?.horseId : horse.id;
+  const planWishes = usePlanWishes(horseId, thread.data?.messages);
+  const wishes = adviser === 'coach' && horseId ? planWishes : undefined;
   const question = useQuestion({
     threadId,
     subject: {adviser, horseId: horse.id, pedigreeId},
     draft,
+    wishes: wishes?.values,
     onThread: id => navigation.setParams({threadId: id}),
   });
 
@@ -30,7 +35,8 @@ export const ChatScreen = ({navigation, route}) => {
           adviser={adviser}
           question={question}
           messages={thread.data?.messages}
-          ready={Boolean(threadId) || !horse.loading}
+          wishes={threadId && wishes}
+          ready={threadId ? Boolean(thread.data) : !horse.loading}
         />
       }>
       <ScreenHeader
@@ -43,7 +49,12 @@ export const ChatScreen = ({navigation, route}) => {
           {data => <Conversation thread={data} />}
         </QueryState>
       ) : (
-        <ChatStart adviser={adviser} horse={horse} onIdea={question.setText} />
+        <ChatStart
+          adviser={adviser}
+          horse={horse}
+          wishes={wishes}
+          onIdea={question.setText}
+        />
       )}
     </Screen>
   );

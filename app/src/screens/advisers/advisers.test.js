@@ -24,6 +24,8 @@ test('an X-ray from the camera is sent once, though the answer was lost', async 
   await press('Attach X-ray');
   await press(/^Take/);
   await screen.findByText('X-ray attached');
+  await screen.findByText(/can’t read X-rays on this server/);
+  expect(network.requests('POST /media')).toHaveLength(0);
 
   network.loseAnswer(QUESTION);
   await press('Send');
@@ -48,7 +50,7 @@ test('a plan that the horse is no longer fit for says so, and stays unsaved', as
     conditionScore: 5,
   });
   await renderScreen(owner, 'Chat', {adviser: 'coach', draft: 'A plan'});
-  await screen.findByText('Maple');
+  fireEvent.press(await screen.findByRole('radio', {name: 'Sound'}));
   await press('Send');
   await screen.findByText('Proposed plan');
 

@@ -38,9 +38,19 @@ program
   .option('--breed <breed>', 'the breed of rows that have none')
   .option(
     '--source <studbook>',
-    'the studbook that the ids or names belong to (default: the file’s name)',
+    'the studbook that the ids or names belong to (for the first one only, the file’s name by default)',
   )
-  .action(load('importPedigree', 'importPedigree'));
+  .option(
+    '--unknown <word>',
+    'a name that means "unknown" in this file; may be repeated',
+    (word, words = []) => [...words, word],
+  )
+  .action(load('studbooks', 'importPedigree'));
+
+program
+  .command('remove-pedigree <source>')
+  .description('remove an imported studbook, but for entries that users need')
+  .action(load('studbooks', 'removePedigree'));
 
 const moderator = program
   .command('moderator')

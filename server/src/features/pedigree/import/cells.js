@@ -1,9 +1,23 @@
 // What a studbook's cells mean. Each reader gives null for "not known" and
 // undefined for what it cannot read.
-import {EARLIEST_BIRTH_YEAR, latestBirthYear} from '../../../rules.js';
+import {
+  EARLIEST_BIRTH_YEAR,
+  PARENT_ROLES,
+  latestBirthYear,
+  tidyLine,
+} from '../../../rules.js';
 
 const NOT_KNOWN =
-  /^(|0+(\.0+)?|-+|–|—|\?+|\.|\(?unknown\)?|unk\.?|not known|#?n\/a|na|nan|null|none)$/i;
+  /^(|0+(\.0+)?|-+|–|—|\?+|\.|\(?unknown\)?|unk\.?|not known|#?n\/a|na|null|none)$/i;
+
+// As pandas and MATLAB write a gap. Nan is a mare.
+const isNotKnown = cell => NOT_KNOWN.test(cell) || /^(nan|NaN)$/.test(cell);
+
+export const PARENT_FIELDS = PARENT_ROLES.flatMap(role => [
+  role,
+  `${role}Id`,
+  `${role}Name`,
+]);
 
 const SEX_SPELLINGS = Object.entries({
   stallion: ['m', '1', 'male', 'stallion', 'colt', 'horse', 'entire', 'hengst'],
@@ -12,18 +26,10 @@ const SEX_SPELLINGS = Object.entries({
 }).flatMap(([sex, spellings]) => spellings.map(spelling => [spelling, sex]));
 const SEXES = new Map(SEX_SPELLINGS);
 
-const PLAIN = /^[ -~]*$/;
-
-/** One line of composed text, without stray spaces or control characters. */
 export const tidy = cell =>
-  (PLAIN.test(cell)
-    ? cell
-    : cell.normalize('NFC').replace(/[\s\p{Cc}\u200b]/gu, ' ')
-  )
-    .replace(/ {2,}/g, ' ')
-    .trim();
+  tidyLine(cell.normalize().replace(/[\s\u200b]/g, ' '));
 
-export const readText = cell => (NOT_KNOWN.test(cell) ? null : cell);
+export const readText = cell => (isNotKnown(cell) ? null : cell);
 
 // A column of whole numbers with gaps is often saved as 12.0.
 const withoutDecimals = cell => cell.replace(/^(\d+)\.0$/, '$1');
@@ -35,14 +41,14 @@ export const keyOf = text =>
     .replace(/[’‘ʼ`]/g, "'");
 
 export function readSex(cell) {
-  return NOT_KNOWN.test(cell) || /^u$/i.test(cell)
+  return NOT_KNOWN.test(cell) || /^(u|nan)$/i.test(cell)
     ? null
     : SEXES.get(withoutDecimals(cell).toLowerCase().replace(/\.$/, ''));
 }
 
 /** A year, also as a spreadsheet formats a number, or the year of a date. */
 export function readYear(cell) {
-  if (NOT_KNOWN.test(cell)) {
+  if (isNotKnown(cell.toLowerCase())) {
     return null;
   }
   const plain = cell.normalize('NFKC').replace(/^([12])[,. ](\d{3})$/, '$1$2');

@@ -1,75 +1,30 @@
 import {foldForSearch} from '../../../rules.js';
 import {refusal} from './problems.js';
 
-const parentHeadings = (role, words) => ({
-  [`${role}Id`]: words.flatMap(word => [
-    `${word} id`,
-    `id ${word}`,
-    `${word} no`,
-    `${word} number`,
-    `${word} ueln`,
-  ]),
-  [`${role}Name`]: words.flatMap(word => [
-    `${word} name`,
-    `${word}s name`,
-    `name of ${word}`,
-  ]),
-  [role]: words,
-});
+const parentHeadings = (role, words) => {
+  const each = forms =>
+    words
+      .split(', ')
+      .map(word => forms.replaceAll('*', word))
+      .join();
+  return {
+    [`${role}Id`]: each('* id, id *, * no, * number, * ueln'),
+    [`${role}Name`]: each('* name, *s name, name of *'),
+    [role]: words,
+  };
+};
 
 // Where a file has two headings for one field, the earlier one here wins.
 const HEADINGS = {
-  id: [
-    'id',
-    'horse id',
-    'animal id',
-    'individual id',
-    'ueln',
-    'registration number',
-    'reg no',
-    'studbook number',
-    'number',
-    'no',
-  ],
-  name: [
-    'name',
-    'horse name',
-    'registered name',
-    'horse',
-    'animal',
-    'individual',
-    'nom',
-    'naam',
-  ],
-  ...parentHeadings('sire', ['sire', 'father', 'vater', 'pere', 'vader']),
-  ...parentHeadings('dam', ['dam', 'mother', 'mutter', 'mere', 'moeder']),
-  birthYear: [
-    'birth year',
-    'year of birth',
-    'yob',
-    'foaling year',
-    'year foaled',
-    'year born',
-    'born',
-    'foaled',
-    'year',
-    'dob',
-    'date of birth',
-    'birth date',
-    'foaling date',
-    'geburtsjahr',
-  ],
-  sex: ['sex', 'gender', 'geschlecht', 'sexe', 'geslacht'],
-  breed: ['breed', 'rasse', 'ras'],
-  country: [
-    'country',
-    'country of birth',
-    'cob',
-    'birth country',
-    'origin',
-    'land',
-    'pays',
-  ],
+  id: 'id, horse id, animal id, individual id, ueln, registration number, reg no, studbook number, number, no',
+  name: 'name, horse name, registered name, horse, animal, individual, nom, naam',
+  ...parentHeadings('sire', 'sire, father, vater, pere, vader'),
+  ...parentHeadings('dam', 'dam, mother, mutter, mere, moeder'),
+  birthYear: `birth year, year of birth, yob, foaling year, year foaled, year born, born, foaled,
+    year, dob, date of birth, birth date, foaling date, geburtsjahr`,
+  sex: 'sex, gender, geschlecht, sexe, geslacht',
+  breed: 'breed, rasse, ras',
+  country: 'country, country of birth, cob, birth country, origin, land, pays',
 };
 
 // What `--columns` may call a column that the base does not keep.
@@ -85,6 +40,7 @@ export function findColumns(headings) {
       .map(([field, spellings]) => [
         field,
         spellings
+          .split(',')
           .map(spelling => squashed.indexOf(squash(spelling)))
           .find(position => position >= 0),
       ])

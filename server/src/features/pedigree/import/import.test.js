@@ -263,7 +263,8 @@ test('the command ends with a summary, or with a reason and a failure', async t 
 
   await writeFile(file, `${BY_ID},Total,,,1998,`);
   assert.match(
-    (await runCommand(['import-pedigree', file], env)).stdout,
+    (await runCommand(['import-pedigree', file, '--source', 'book.txt'], env))
+      .stdout,
     /Rows skipped as titles or totals \(such as row 5 "Total"\): 1/,
   );
 });

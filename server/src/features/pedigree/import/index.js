@@ -12,6 +12,22 @@ import {
 } from './store.js';
 import {linkStudbook} from './studbook.js';
 
+/** The row-less parents of several of the file's foals, most first: one may be a placeholder. */
+function busiestWithoutRow(horses) {
+  const foals = new Map();
+  for (const {row, sire, dam} of horses) {
+    for (const parent of [sire, dam]) {
+      if (row && parent && !parent.row) {
+        foals.set(parent, (foals.get(parent) ?? 0) + 1);
+      }
+    }
+  }
+  return [...foals]
+    .filter(([, count]) => count > 1)
+    .sort(([, a], [, b]) => b - a)
+    .map(([{name}, count]) => ({name, foals: count}));
+}
+
 /**
  * Adds and updates the entries of `studbook` from a table (see `openTable`),
  * wholly or not at all, and says what it did.
@@ -19,13 +35,13 @@ import {linkStudbook} from './studbook.js';
 export async function importStudbook(
   database,
   table,
-  {studbook, breed, onProgress},
+  {studbook, breed, unknown, onProgress},
 ) {
   const problems = createProblems();
-  const {records, repeats, captions} = await readRecords(
+  const {records, ...skipped} = await readRecords(
     table,
+    {unknown, onProgress},
     problems,
-    onProgress,
   );
 
   const summary = await database.transaction(async db => {
@@ -52,9 +68,9 @@ export async function importStudbook(
       unchanged:
         horses.filter(horse => horse.stored && horse.row).length -
         updated.filter(({row}) => row).length,
-      repeats,
-      captions,
+      ...skipped,
       parentsWithoutRow: added.filter(({row}) => !row).length,
+      busiestWithoutRow: busiestWithoutRow(horses),
       absent,
       clearedLinks:
         updated.length > 0 ? await clearImpossibleLinks(db, studbook) : 0,

@@ -1,7 +1,9 @@
 // From a table's rows to one record for each horse.
-import {isCaption, watchEnds} from './captions.js';
+import {isCaption, reportDoubtfulEnds} from './captions.js';
 import {keyOf, readSex, readText, readYear} from './cells.js';
+import {dropPlaceholders} from './placeholders.js';
 import {refusal} from './problems.js';
+import {settleM} from './sexMarks.js';
 
 const MAX_ROWS = 2_000_000;
 const PROGRESS_EVERY = 25_000;
@@ -20,15 +22,7 @@ const READERS = {
   ],
 };
 
-const LABELS = {
-  birthYear: 'year',
-  sireId: 'sire',
-  sireName: 'sire',
-  damId: 'dam',
-  damName: 'dam',
-};
-
-function rowProblem(cells, width) {
+function shapeProblem(cells, width) {
   if (cells.length === 1) {
     return `"${cells[0].slice(0, 60)}" is not a row of the table. Remove it, or start it with #.`;
   }
@@ -60,42 +54,42 @@ function readRecord({row, cells}, fields, problems) {
 }
 
 /** A repeated row may fill in the first one's gaps, but not contradict it. */
-function merge(first, repeat, fields, conflicts) {
-  for (const [field] of fields) {
-    first[field] ??= repeat[field];
-    if (
-      repeat[field] &&
-      keyOf(`${first[field]}`) !== keyOf(`${repeat[field]}`)
-    ) {
-      const conflict = conflicts.get(first) ?? {
-        rows: [first.row],
-        field,
-        other: repeat[field],
-      };
-      conflict.rows.push(repeat.row);
-      conflicts.set(first, conflict);
-    }
+function merge(first, repeat, fields, keyField, problems) {
+  fields.forEach(([field]) => (first[field] ??= repeat[field]));
+  const [field] =
+    fields.find(
+      ([each]) =>
+        repeat[each] && keyOf(`${first[each]}`) !== keyOf(`${repeat[each]}`),
+    ) ?? [];
+  if (field) {
+    problems.add(
+      [first.row, repeat.row],
+      `conflicting rows for ${first.name ?? first.id}: the ${field.replace(/Id|Name|birth/, '').toLowerCase()} is both "${first[field]}" and "${repeat[field]}".` +
+        (keyField === 'name'
+          ? ' Namesakes need different names, or an id column.'
+          : ''),
+    );
   }
 }
 
 /**
  * Gives `records`, by the key of their id or else their name, how many rows
- * were `repeats`, and the rows that were skipped as `captions`.
+ * were `repeats`, and the rows that were skipped as `captions` or `placeholders`.
  */
-export async function readRecords(table, problems, onProgress) {
-  const {columns, width, rows} = table;
+export async function readRecords(table, {unknown, onProgress}, problems) {
+  const {columns, width, hasHeader} = table;
   const fields = Object.entries(columns);
   const keyField = 'id' in columns ? 'id' : 'name';
   const records = new Map();
-  const conflicts = new Map();
-  const ends = watchEnds(table, keyField);
   const captions = [];
   let count = 0;
   let repeats = 0;
+  let last;
 
-  for await (const each of rows) {
+  for await (const each of table.rows) {
+    const {row, cells} = each;
     if (isCaption(each)) {
-      captions.push({row: each.row, text: each.cells.find(Boolean)});
+      captions.push({row, text: cells.find(Boolean)});
       continue;
     }
     count += 1;
@@ -107,28 +101,32 @@ export async function readRecords(table, problems, onProgress) {
     if (count % PROGRESS_EVERY === 0) {
       onProgress('Rows read', count);
     }
-    const problem = rowProblem(each.cells, width);
+    const problem = shapeProblem(cells, width);
     const record = problem ? {} : readRecord(each, fields, problems);
-    // Some studbooks give "unknown" a row of its own.
-    if (!problem && fields.every(([field]) => record[field] === null)) {
-      continue;
-    }
     if (!record[keyField]) {
-      const cell = each.cells[columns[keyField]];
-      problems.add(
-        [each.row],
-        problem ??
-          (cell
-            ? `"${cell.slice(0, 60)}" cannot be a horse’s ${keyField}, since it stands for an unknown parent.`
-            : `the ${keyField} is empty.`),
-      );
+      const cell = cells[columns[keyField]];
+      // Some studbooks give "unknown" an empty row of its own.
+      if (fields.some(([field]) => record[field] !== null)) {
+        problems.add(
+          [row],
+          problem ??
+            (cell
+              ? `"${cell.slice(0, 60)}" cannot be a horse’s ${keyField}, since it stands for an unknown parent.`
+              : `the ${keyField} is empty.`),
+        );
+      }
       continue;
     }
-    ends.see(each);
+    record.label = cells[columns.name];
+    record.isMarkedM = /^m\.?$/i.test(cells[columns.sex]);
+    record.isBare = cells.filter(Boolean).length === 1;
+    record.isSetApart =
+      record.isBare && (last?.isSetApart || row > last?.row + 1);
+    last = record;
     const key = keyOf(record[keyField]);
     if (records.has(key)) {
       repeats += 1;
-      merge(records.get(key), record, fields, conflicts);
+      merge(records.get(key), record, fields, keyField, problems);
     } else {
       records.set(key, record);
     }
@@ -137,16 +135,8 @@ export async function readRecords(table, problems, onProgress) {
     throw refusal('The file has a header but no horses.');
   }
   onProgress('Rows read', count);
-  ends.report(records, problems);
-
-  for (const [first, {rows: differing, field, other}] of conflicts) {
-    problems.add(
-      differing,
-      `conflicting rows for ${first.name ?? first.id}: the ${LABELS[field] ?? field} is both "${first[field]}" and "${other}".` +
-        (keyField === 'name'
-          ? ' Namesakes need different names, or an id column.'
-          : ''),
-    );
-  }
-  return {records, repeats, captions};
+  reportDoubtfulEnds(records, {hasHeader, keyField, last}, problems);
+  const placeholders = dropPlaceholders(records, {keyField, unknown}, problems);
+  settleM(records, problems);
+  return {records, repeats, captions, placeholders};
 }

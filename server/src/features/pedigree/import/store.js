@@ -43,6 +43,12 @@ function tableOf(horses) {
       birth_year smallint, country text, sire_id bigint, dam_id bigint)`;
 }
 
+export const listStudbooks = async db =>
+  (
+    await db.all(sql`
+      select distinct studbook from pedigree_entries where studbook is not null order by 1`)
+  ).map(({studbook}) => studbook);
+
 export async function loadStudbook(db, studbook) {
   const entries = [];
   let batch;

@@ -43,17 +43,6 @@ function groupByName(horses) {
   return groups;
 }
 
-/** A column called just "sire" may hold ids or names; its values tell which. */
-function holdsIds(role, records, horses) {
-  let lead = 0;
-  for (const {[role]: parent} of records.values()) {
-    if (parent) {
-      lead += horses.has(keyOf(parent)) || /\d/.test(parent) ? 1 : -1;
-    }
-  }
-  return lead >= 0;
-}
-
 /** Sex comes from being a parent when the file gives none. */
 function inferSexes(horses, records) {
   for (const horse of horses.values()) {
@@ -104,14 +93,14 @@ export function linkStudbook({records, columns, entries, breed}, problems) {
   }
 
   let namesakes;
+  const rowsCalled = name =>
+    (namesakes ??= groupByName(horses)).get(keyOf(name));
+
   function parentNamed(name, role, foal) {
     if (!('id' in columns)) {
       return horseFor(keyOf(name), name);
     }
-    namesakes ??= groupByName(horses);
-    const named = namesakes.get(keyOf(name)) ?? [
-      horseFor(`name:${keyOf(name)}`, name),
-    ];
+    const named = rowsCalled(name) ?? [horseFor(`name:${keyOf(name)}`, name)];
     const fitting = named.filter(
       parent =>
         parent !== foal &&
@@ -128,23 +117,41 @@ export function linkStudbook({records, columns, entries, breed}, problems) {
   }
 
   function parentWithId(id, name) {
-    const key = keyOf(id);
-    if (horses.has(key) || name || !('name' in columns)) {
-      return horseFor(key, name ?? id);
+    if (horses.has(keyOf(id)) || name || !('name' in columns)) {
+      return horseFor(keyOf(id), name ?? id);
     }
     absent.add(id);
     return null;
   }
 
+  /** A column called just "sire" may hold ids, names or both. */
+  function holdsIds(role) {
+    let lead = 0;
+    for (const {[role]: parent} of records.values()) {
+      if (parent) {
+        const isId =
+          horses.has(keyOf(parent)) ||
+          (/\d/.test(parent) && !rowsCalled(parent));
+        lead += isId ? 1 : -1;
+      }
+    }
+    return lead >= 0;
+  }
+
   for (const role of PARENT_ROLES) {
-    const isIds =
-      'id' in columns &&
-      !(`${role}Id` in columns) &&
-      (!('name' in columns) || holdsIds(role, records, horses));
+    const mayBeId = 'id' in columns && !(`${role}Id` in columns);
+    const mostAreIds = mayBeId && (!('name' in columns) || holdsIds(role));
     for (const [key, record] of records) {
       const foal = horses.get(key);
-      const id = record[`${role}Id`] ?? (isIds ? record[role] : null);
-      const name = record[`${role}Name`] ?? (isIds ? null : record[role]);
+      const given = record[role];
+      const isId =
+        given &&
+        mayBeId &&
+        (horses.has(keyOf(given))
+          ? mostAreIds || !rowsCalled(given)
+          : mostAreIds && !rowsCalled(given));
+      const id = record[`${role}Id`] ?? (isId ? given : null);
+      const name = record[`${role}Name`] ?? (isId ? null : given);
       foal[role] = id
         ? parentWithId(id, name)
         : name

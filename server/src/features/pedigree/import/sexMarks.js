@@ -1,0 +1,32 @@
+import {PARENT_FIELDS, keyOf} from './cells.js';
+
+/** M is male in some studbooks and mare in others. The rest of the file tells which. */
+export function settleM(records, problems) {
+  const all = [...records.values()];
+  const marked = all.filter(({isMarkedM}) => isMarkedM);
+  if (marked.length === 0 || all.some(({sex}) => sex === 'mare')) {
+    return;
+  }
+  const someAre = role => {
+    const fields = PARENT_FIELDS.filter(field => field.startsWith(role));
+    const parents = new Set(
+      all.flatMap(foal =>
+        fields.map(field => foal[field] && keyOf(foal[field])),
+      ),
+    );
+    return marked.some(({id, name}) =>
+      [id, name].some(key => key && parents.has(keyOf(key))),
+    );
+  };
+  if (someAre('sire')) {
+    return;
+  }
+  if (someAre('dam')) {
+    marked.forEach(record => (record.sex = 'mare'));
+  } else if (all.some(({sex, isMarkedM}) => sex && !isMarkedM)) {
+    problems.add(
+      marked.map(({row}) => row),
+      'the sex M is ambiguous: it could mean mare or male. Write mare or stallion.',
+    );
+  }
+}

@@ -1,4 +1,7 @@
+import {setImmediate} from 'node:timers/promises';
 import pLimit from 'p-limit';
+
+const SLICE_MS = 2;
 
 /**
  * Gives `(holder, work)`, which runs `count` of a holder's works at a time. In
@@ -17,6 +20,17 @@ export function turnsForEach(count) {
       if (queue.length === 0) {
         queues.delete(holder);
       }
+    }
+  };
+}
+
+/** Gives a function for a long calculation to await between steps, so that other requests are served. */
+export function givingWay() {
+  let since = performance.now();
+  return async () => {
+    if (performance.now() - since > SLICE_MS) {
+      await setImmediate();
+      since = performance.now();
     }
   };
 }

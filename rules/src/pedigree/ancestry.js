@@ -47,20 +47,3 @@ export function generationCounter(ancestry) {
 
 export const tooManyGenerations = name =>
   `With ${name}, a pedigree would go back more than ${MAX_GENERATIONS} generations.`;
-
-/**
- * Why `parent` cannot go above `foal`, or null. `ancestry` is the parent with
- * its ancestors; `generationsBelow` is the foal's longest line of descendants.
- */
-export function lineageProblem(parent, foal, ancestry, generationsBelow) {
-  if (parent.id === foal.id) {
-    return `${foal.name} cannot be its own parent.`;
-  }
-  if (ancestry.some(({id}) => id === foal.id)) {
-    return `${parent.name} descends from ${foal.name}, and a horse cannot be its own ancestor.`;
-  }
-  const generationsAbove = generationCounter(ancestry)(parent.id) + 1;
-  return generationsAbove + generationsBelow > MAX_GENERATIONS
-    ? tooManyGenerations(parent.name)
-    : null;
-}

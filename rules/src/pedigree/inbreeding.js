@@ -52,10 +52,12 @@ function relate({sires, dams, variances, column}, subject, last) {
  * Gives `mateId => coefficient`: the inbreeding, from 0 to 1, of a foal that
  * `parentId` would have with that mate. `ancestry` holds the parent, the mates
  * and all their ancestors. Each further mate costs next to nothing.
+ * A deep pedigree takes seconds, so `pause()` is awaited after each sire.
  */
-export function foalInbreedingWith(ancestry, parentId) {
+export async function foalInbreedingWith(ancestry, parentId, pause) {
   const byId = new Map();
   ancestry.forEach(entry => byId.set(entry.id, entry));
+  await pause?.();
   const {numberOf, sires, dams} = numberLine(byId, parentId);
   const parent = numberOf(parentId);
   const variances = new Float64Array(sires.length);
@@ -83,6 +85,7 @@ export function foalInbreedingWith(ancestry, parentId) {
       for (const foal of foals) {
         coefficients[foal] = column[dams[foal]] / 2;
       }
+      await pause?.();
     }
   }
 
@@ -107,8 +110,8 @@ export function foalInbreedingWith(ancestry, parentId) {
 }
 
 /** The inbreeding of a foal, born or planned, over every generation in `ancestry`. */
-export const inbreedingOf = (ancestry, {sireId, damId}) =>
-  foalInbreedingWith(ancestry, sireId)(damId);
+export const inbreedingOf = async (ancestry, {sireId, damId}, pause) =>
+  (await foalInbreedingWith(ancestry, sireId, pause))(damId);
 
 /** A zero says nothing while the sire or the dam has no known parent. */
 export const isInbreedingKnown = ({inbreeding, sire, dam}) =>

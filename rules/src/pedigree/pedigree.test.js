@@ -5,11 +5,13 @@ import {
   completeness,
   foalInbreedingWith,
   generationCounter,
+  impossibleLinks,
   inbreedingOf,
   lineageProblem,
   parentProblem,
   relationTerm,
   repeatedAncestors,
+  yearClash,
 } from './index.js';
 
 const seeded = {seed: 5};
@@ -55,11 +57,21 @@ const lineOf = (herd, id) =>
         ...lineOf(herd, herd[id].damId),
       ];
 
-test('the inbreeding of any foal is its parents’ kinship, in any order of rows', () => {
-  fc.assert(
-    fc.property(anyHerd, fc.nat(), (herd, draw) => {
+const lineThrough = (herd, entry) => ({
+  entry,
+  ancestry: [
+    ...new Set([...lineOf(herd, entry.sireId), ...lineOf(herd, entry.damId)]),
+  ],
+  descendants: herd.filter(
+    ({id}) => id !== entry.id && lineOf(herd, id).includes(herd[entry.id]),
+  ),
+});
+
+test('the inbreeding of any foal is its parents’ kinship, in any order of rows', async () => {
+  await fc.assert(
+    fc.asyncProperty(anyHerd, fc.nat(), async (herd, draw) => {
       const parent = herd[draw % herd.length];
-      const withMate = foalInbreedingWith([...herd].reverse(), parent.id);
+      const withMate = await foalInbreedingWith([...herd].reverse(), parent.id);
       for (const {id} of herd) {
         assert.ok(
           Math.abs(withMate(id) - kinship(herd, parent.id, id)) < 1e-12,
@@ -70,17 +82,18 @@ test('the inbreeding of any foal is its parents’ kinship, in any order of rows
   );
 });
 
-test('brother and sister matings follow Wright’s series, for 100 generations', () => {
+test('brother and sister matings follow Wright’s series, for 100 generations', async () => {
   const herd = Array.from({length: 202}, (_, number) => {
     const first = number - (number % 2) - 2;
     return {id: `${number}`, sireId: `${first}`, damId: `${first + 1}`};
   });
   const at = generation => inbreedingOf(herd, herd[generation * 2]);
   assert.deepEqual(
-    [0, 1, 2, 3, 4, 5].map(at),
+    await Promise.all([0, 1, 2, 3, 4, 5].map(at)),
     [0, 0, 0.25, 0.375, 0.5, 0.59375],
   );
-  assert.ok(at(100) > 0.999999 && at(100) <= 1);
+  const last = await at(100);
+  assert.ok(last > 0.999999 && last <= 1);
   assert.equal(generationCounter(herd)('200'), 100);
 });
 
@@ -93,7 +106,9 @@ test('a link is refused exactly when it would make a cycle', () => {
       );
       const counts = () =>
         linked.map(({id}) => id).map(generationCounter(linked));
-      if (lineageProblem(parent, foal, lineOf(herd, parent.id), 0)) {
+      if (
+        lineageProblem(parent, lineThrough(herd, {...foal, sireId: parent.id}))
+      ) {
         assert.throws(counts, RangeError);
       } else {
         assert.ok(counts()[foal.id] > counts()[parent.id]);
@@ -108,8 +123,60 @@ test('generations above and below count towards the limit', () => {
     {id: '1', name: 'Sire'},
     {id: '2', name: 'Foal'},
   ];
-  assert.equal(lineageProblem(parent, foal, [parent], 99), null);
-  assert.match(lineageProblem(parent, foal, [parent], 100), /100 generations/);
+  const problemWith = length =>
+    lineageProblem(parent, {
+      entry: foal,
+      ancestry: [parent],
+      descendants: Array.from({length}, (_, place) => ({
+        id: `${place + 3}`,
+        sireId: `${place + 2}`,
+      })),
+    });
+  assert.equal(problemWith(99), null);
+  assert.match(problemWith(100), /100 generations/);
+});
+
+/** Whether the missing years can be filled in so that every parent is older than its foal. */
+function hasPossibleYears(herd) {
+  const years = {};
+  return herd.every(({id, sireId, damId, birthYear}) => {
+    const earliest = Math.max(years[sireId] ?? 0, years[damId] ?? 0) + 1;
+    years[id] = birthYear ?? earliest;
+    return years[id] >= earliest;
+  });
+}
+
+test('a new year is refused, or ends links, exactly when the line’s years are impossible', () => {
+  const anyMarks = fc.array(fc.nat(5), {minLength: 16, maxLength: 16});
+  fc.assert(
+    fc.property(
+      anyHerd,
+      anyMarks,
+      fc.nat(),
+      fc.nat(17),
+      (bare, marks, draw, year) => {
+        const herd = bare.map((horse, number) => ({
+          ...horse,
+          birthYear: marks[number] < 2 ? 2000 + number : null,
+          creatorId: marks[number] % 2,
+        }));
+        const entry = {...herd[draw % herd.length], birthYear: 1999 + year};
+        const line = lineThrough(herd, entry);
+        const after = herd.map(horse => ({
+          ...(horse.id === entry.id ? entry : horse),
+        }));
+        const isRefused = ['sire', 'dam'].some(role => yearClash(role, line));
+        const links = impossibleLinks(line);
+        assert.equal(!isRefused && links.length === 0, hasPossibleYears(after));
+
+        for (const {foal, role} of links) {
+          after[foal.id][`${role}Id`] = null;
+        }
+        assert.ok(isRefused || hasPossibleYears(after));
+      },
+    ),
+    {...seeded, numRuns: 500},
+  );
 });
 
 test('a parent has the right sex and is older, as far as either is known', () => {

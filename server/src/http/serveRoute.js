@@ -64,9 +64,9 @@ async function answer(route, services, request, response) {
     query: route.query && parse(route.query, request.query),
     body: route.body && (await readBody(route, request, response)),
   };
-  const result = await (isWrite
-    ? write(route, context, request)
-    : route.handle(context));
+  const run = () =>
+    isWrite ? write(route, context, request) : route.handle(context);
+  const result = await (route.inTurn ? route.inTurn(context, run) : run());
 
   response.status(successStatus(route));
   if (route.send) {

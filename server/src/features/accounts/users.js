@@ -4,6 +4,7 @@ import {searchName} from '../../rules.js';
 import {attachPicture} from '../media/photos.js';
 import {isFollowing} from '../people/relations.js';
 import {
+  canSeeHorse,
   canSeeUser,
   isOwnHiddenPost,
   isPublicPost,
@@ -25,7 +26,8 @@ export async function loadUser(db, viewerId, userId) {
           and ${notBlocked(viewerId, 'follower_id')}) as follower_count,
         (select count(*)::int from follows where follower_id = u.id
           and ${notBlocked(viewerId, 'followee_id')}) as following_count,
-        (select count(*)::int from horses where owner_id = u.id) as horse_count,
+        (select count(*)::int from horses h
+          where h.owner_id = u.id and ${canSeeHorse(viewerId, 'h')}) as horse_count,
         ${isFollowing(viewerId, 'u.id')} as following
       from users u
       where u.id = ${userId} and ${canSeeUser(viewerId, 'u')}`),

@@ -1,5 +1,6 @@
 import {sql} from '../../db/sql.js';
 import {foalInbreedingWith} from '../../rules.js';
+import {givingWay} from '../../turns.js';
 import {loadAncestry} from '../pedigree/ancestry.js';
 
 // Walking up from one horse costs about as much as scanning this many rows.
@@ -37,7 +38,11 @@ export async function assessMatings(db, mareId, stallions, generations) {
       : 0;
   }
 
-  const inbreedingWith = foalInbreedingWith(ancestry, keyOf(mareId));
+  const inbreedingWith = await foalInbreedingWith(
+    ancestry,
+    keyOf(mareId),
+    givingWay(),
+  );
   return stallions.map(stallion => ({
     ...stallion,
     known: countLine(keyOf(stallion.id), generations) - 1,

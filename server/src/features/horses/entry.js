@@ -2,18 +2,14 @@
 // base entry that its owner links it to.
 import {raw, sql} from '../../db/sql.js';
 import {invalid} from '../../errors.js';
-import {
-  PARENT_ROLES,
-  isBornBefore,
-  parentProblem,
-  suitsRole,
-} from '../../rules.js';
+import {PARENT_ROLES, suitsRole} from '../../rules.js';
 import {findEntry, insertEntry, updateEntry} from '../pedigree/entries.js';
 import {
   checkLineThrough,
+  checkLinks,
   lockParentage,
-  settleOffspring,
 } from '../pedigree/links.js';
+import {findSetAside, setEntryAside, takeEntryBack} from './setAside.js';
 
 const entryFields = ({
   name,
@@ -21,6 +17,7 @@ const entryFields = ({
   sex,
   breed,
   birthYear,
+  country,
   sireId,
   damId,
 }) => ({
@@ -28,21 +25,13 @@ const entryFields = ({
   sex,
   breed,
   birthYear,
+  country,
   sireId,
   damId,
 });
 
-async function requireOlderParents(db, entry, horse) {
-  for (const role of PARENT_ROLES) {
-    const parent = await findEntry(db, entry[`${role}Id`]);
-    if (parent && !isBornBefore(parent, horse)) {
-      throw invalid('birthYear', parentProblem(role, parent, horse).message);
-    }
-  }
-}
-
 /** A linked horse keeps its entry's sex and parents. `before` is the horse until now. */
-async function requireFittingBaseEntry(db, horse, before) {
+async function requireFittingBaseEntry(db, ownerId, horse, before) {
   const entry = await findEntry(db, horse.pedigreeId);
   if (entry?.source !== 'base') {
     throw invalid('pedigreeId', 'Choose an entry of the pedigree base.');
@@ -68,53 +57,88 @@ async function requireFittingBaseEntry(db, horse, before) {
       );
     }
   }
-  if (isNewLink || horse.birthYear !== before.birthYear) {
-    await requireOlderParents(db, entry, horse);
+  if (horse.birthYear && (isNewLink || horse.birthYear !== before.birthYear)) {
+    const parents = {sireId: entry.sireId, damId: entry.damId};
+    const {name, birthYear} = horse;
+    await checkLinks(db, ownerId, {name, birthYear, ...parents}, parents);
   }
   return entry;
 }
 
-/** The id of the entry for a horse that has none yet, or is leaving the one it had. */
-export const chooseEntry = async (db, ownerId, horse, before = {}) =>
+/** The id of the entry for a new horse. */
+export const chooseEntry = async (db, ownerId, horse) =>
   horse.pedigreeId
-    ? (await requireFittingBaseEntry(db, horse, before)).id
+    ? (await requireFittingBaseEntry(db, ownerId, horse, {})).id
     : insertEntry(db, ownerId, entryFields(horse));
 
-// Offspring follow the horse to its new entry. Those of a base entry were
-// chosen as that studbook horse's, so only the owner's own leave it.
-async function moveOffspring(db, {ownerId, pedigreeId, baseEntry}, entryId) {
+// Offspring follow the horse to its new entry. Others' foals that were given
+// the base entry itself as their parent stay with it.
+async function moveOffspring(db, {ownerId, pedigreeId}, entryId, foalIds) {
   for (const role of PARENT_ROLES) {
     const column = raw(`${role}_id`);
     await db.run(sql`
       update pedigree_entries set ${column} = ${entryId}
-      where ${column} = ${pedigreeId} and (${!baseEntry} or creator_id = ${ownerId})`);
+      where ${column} = ${pedigreeId} and (creator_id = ${ownerId} or id = any(${foalIds}::bigint[]))`);
   }
   const entry = await findEntry(db, entryId);
-  await settleOffspring(db, ownerId, entry, 'pedigreeId');
-  await checkLineThrough(db, 'pedigreeId', entry);
+  await checkLineThrough(db, ownerId, 'pedigreeId', entry);
 }
 
-/** Applies a horse's `changes` to the pedigrees, and gives the id of its entry. */
-export async function applyToEntry(db, before, changes) {
+// Only the parents that were sent: another account may just have ended a link.
+const mirrorHorse = async (db, entryId, horse, {sireId, damId}) =>
+  updateEntry(db, await findEntry(db, entryId), {
+    ...entryFields(horse),
+    sireId,
+    damId,
+  });
+
+async function returnToOwnEntry(db, entryId, horse, changes) {
+  if (!entryId) {
+    const {sireId, damId} = changes;
+    return insertEntry(db, horse.ownerId, {
+      ...entryFields(horse),
+      sireId,
+      damId,
+    });
+  }
+  await takeEntryBack(db, horse.ownerId, entryId);
+  await mirrorHorse(db, entryId, horse, changes);
+  return entryId;
+}
+
+/** Links the horse to a base entry, to another one, or to none. */
+async function changeLink(db, before, horse, changes) {
+  await lockParentage(db);
+  if (!before.baseEntry) {
+    await setEntryAside(db, before);
+  }
+  const aside = await findSetAside(db, before.id);
+  const entryId = horse.pedigreeId
+    ? (await requireFittingBaseEntry(db, before.ownerId, horse, before)).id
+    : await returnToOwnEntry(db, aside?.entryId, horse, changes);
+  await moveOffspring(db, before, entryId, aside?.foalIds ?? []);
+  return entryId;
+}
+
+/** Applies a horse's `changes` to the pedigrees, and gives the changes to store with the horse. */
+export async function applyToEntry(db, before, sent) {
+  const linkedId = before.baseEntry?.id ?? null;
+  const {pedigreeId = before.pedigreeId} = sent;
+  if (pedigreeId !== before.pedigreeId && pedigreeId !== linkedId) {
+    const {sireId, damId, ...ownFacts} = before.unlinked ?? {};
+    const changes = {...ownFacts, ...sent};
+    const horse = {...before, ...changes};
+    return {
+      ...changes,
+      pedigreeId: await changeLink(db, before, horse, changes),
+    };
+  }
+  const changes = {...sent, pedigreeId: before.pedigreeId};
   const horse = {...before, ...changes};
-  const keepsEntry =
-    horse.pedigreeId === before.pedigreeId ||
-    (!horse.pedigreeId && !before.baseEntry);
-  if (!keepsEntry) {
-    await lockParentage(db);
-    const entryId = await chooseEntry(db, before.ownerId, horse, before);
-    await moveOffspring(db, before, entryId);
-    return entryId;
-  }
-  if (before.baseEntry) {
-    await requireFittingBaseEntry(db, horse, before);
+  if (linkedId) {
+    await requireFittingBaseEntry(db, before.ownerId, horse, before);
   } else {
-    await updateEntry(
-      db,
-      await findEntry(db, before.pedigreeId),
-      // Only the parents that were sent: another account may just have ended a link.
-      {...entryFields(horse), sireId: changes.sireId, damId: changes.damId},
-    );
+    await mirrorHorse(db, before.pedigreeId, horse, changes);
   }
-  return before.pedigreeId;
+  return changes;
 }

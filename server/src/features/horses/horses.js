@@ -2,8 +2,13 @@ import {columnsAndValues, sql, updateRow} from '../../db/sql.js';
 import {invalid, overLimit} from '../../errors.js';
 import {MAX_HORSES, searchName} from '../../rules.js';
 import {attachPicture, mediaUrl} from '../media/photos.js';
-import {lockRecordsOf, releaseEntry} from '../pedigree/entries.js';
+import {
+  lockRecordsOf,
+  releaseEntries,
+  updateEntry,
+} from '../pedigree/entries.js';
 import {lockParentage} from '../pedigree/links.js';
+import {loadEntry, requireEditableEntry} from '../pedigree/pedigrees.js';
 import {ownsHorse, requireOwnHorse} from '../visibility/horses.js';
 import {applyToEntry, chooseEntry} from './entry.js';
 import {loadHorse} from './read.js';
@@ -13,9 +18,9 @@ const CENTRE = 0.5;
 const searchNameOf = ({name, registeredName}) =>
   searchName(name, registeredName);
 
-/** The columns of `horses` for these fields. Parents are stored with its entry. */
+/** The columns of `horses` for these fields. Parents and country are stored with its entry. */
 async function columnsFor(db, ownerId, fields, before = {}) {
-  const {photoUrl, focusX, focusY, sireId, damId, ...columns} = fields;
+  const {photoUrl, focusX, focusY, sireId, damId, country, ...columns} = fields;
   const photoKey = await attachPicture(db, ownerId, photoUrl, {
     field: 'photoUrl',
   });
@@ -51,48 +56,58 @@ export async function createHorse(db, ownerId, fields) {
 async function holdOwnHorse(db, ownerId, id) {
   await lockRecordsOf(db, ownerId);
   await requireOwnHorse(db, ownerId, id, {hold: 'change'});
-  return loadHorse(db, ownerId, id);
 }
 
-export async function updateHorse(db, ownerId, id, changes) {
-  const before = await holdOwnHorse(db, ownerId, id);
-  const pedigreeId = await applyToEntry(db, before, changes);
-  await updateRow(db, 'horses', id, {
-    ...(await columnsFor(db, ownerId, changes, before)),
-    pedigreeId,
-  });
-  if (pedigreeId !== before.pedigreeId) {
-    await releaseEntry(db, before.pedigreeId);
-  }
-  return loadHorse(db, ownerId, id);
-}
-
-/** Carries an edit of a horse's own entry over to the horse, if the entry has one. */
-export async function followEntry(db, entryId, {name, sex, breed, birthYear}) {
-  const horse = await db.one(
-    sql`select id, name, registered_name from horses where pedigree_id = ${entryId}`,
+export async function updateHorse(db, ownerId, id, sent) {
+  await holdOwnHorse(db, ownerId, id);
+  const before = await loadHorse(db, ownerId, id);
+  const changes = await applyToEntry(db, before, sent);
+  await updateRow(
+    db,
+    'horses',
+    id,
+    await columnsFor(db, ownerId, changes, before),
   );
-  if (horse) {
-    const names = name && {
-      [horse.registeredName ? 'registeredName' : 'name']: name,
-    };
-    await updateRow(db, 'horses', horse.id, {
-      ...names,
-      searchName: searchNameOf({...horse, ...names}),
-      sex,
-      breed,
-      birthYear,
-    });
-  }
+  return loadHorse(db, ownerId, id);
 }
 
-/** Its events, tags and threads go by their own foreign keys. */
-export async function deleteHorse(db, ownerId, id) {
-  const {pedigreeId} = await holdOwnHorse(db, ownerId, id);
-  await lockParentage(db);
-  await db.run(sql`delete from horses where id = ${id}`);
-  await releaseEntry(db, pedigreeId);
+/** Edits a typed entry. A horse's own mirrors the horse, so that is edited instead. */
+export async function editEntry(db, userId, id, changes) {
+  await lockRecordsOf(db, userId);
+  const entry = await requireEditableEntry(db, userId, id);
+  if (entry.horseId) {
+    const {registeredName} = await loadHorse(db, userId, entry.horseId);
+    const {name, ...facts} = changes;
+    await updateHorse(db, userId, entry.horseId, {
+      ...facts,
+      ...(name && {[registeredName ? 'registeredName' : 'name']: name}),
+    });
+  } else {
+    await updateEntry(db, entry, changes);
+  }
+  return loadEntry(db, userId, id);
 }
+
+/** Their events, tags and threads go by their own foreign keys. */
+async function deleteHorses(db, condition) {
+  await lockParentage(db);
+  const entries = await db.all(sql`
+    select coalesce(aside.entry_id, h.pedigree_id) as id
+    from horses h left join set_aside_entries aside on aside.horse_id = h.id where ${condition}`);
+  await db.run(sql`delete from horses h where ${condition}`);
+  await releaseEntries(
+    db,
+    entries.map(({id}) => id),
+  );
+}
+
+export async function deleteHorse(db, ownerId, id) {
+  await holdOwnHorse(db, ownerId, id);
+  await deleteHorses(db, sql`h.id = ${id}`);
+}
+
+export const deleteHorsesOf = (db, ownerId) =>
+  deleteHorses(db, ownsHorse(ownerId, 'h'));
 
 /** Horses that are left out, such as one just added on another phone, follow the rest. */
 export async function reorderHorses(db, ownerId, horseIds) {
@@ -108,9 +123,4 @@ export async function reorderHorses(db, ownerId, horseIds) {
     update horses h set position = place
     from unnest(${order}::bigint[]) with ordinality wanted (id, place)
     where h.id = wanted.id and h.position <> place`);
-}
-
-export async function deleteHorsesOf(db, ownerId) {
-  await lockParentage(db);
-  await db.run(sql`delete from horses where owner_id = ${ownerId}`);
 }

@@ -1,13 +1,17 @@
 import {pageOf} from '../../http/paging.js';
 import {
+  entryChangesSchema,
   horseChangesSchema,
   horseOrderSchema,
   newHorseSchema,
 } from '../../rules.js';
+import {entrySchema} from '../pedigree/schemas.js';
+import {inTurnToAdd, inTurnToDelete, inTurnToEdit} from '../pedigree/turns.js';
 import {
   createHorse,
   deleteHorse,
   deleteHorsesOf,
+  editEntry,
   reorderHorses,
   updateHorse,
 } from './horses.js';
@@ -22,6 +26,7 @@ const routes = [
     path: '/horses',
     summary: 'Add a horse to your profile',
     creates: ({db, viewer}, id) => loadHorse(db, viewer.id, id),
+    inTurn: inTurnToAdd,
     body: newHorseSchema,
     response: horseSchema,
     handle: ({db, viewer, body}) => createHorse(db, viewer.id, body),
@@ -38,6 +43,7 @@ const routes = [
     method: 'PUT',
     path: '/horses/order',
     summary: 'Put your horses in order; any left out follow the rest',
+    inTurn: inTurnToEdit,
     body: horseOrderSchema,
     handle: ({db, viewer, body}) => reorderHorses(db, viewer.id, body.horseIds),
   },
@@ -52,15 +58,27 @@ const routes = [
     method: 'PATCH',
     path: '/horses/:id',
     summary: 'Edit your horse',
+    inTurn: inTurnToEdit,
     body: horseChangesSchema,
     response: horseSchema,
     handle: ({db, viewer, params, body}) =>
       updateHorse(db, viewer.id, params.id, body),
   },
   {
+    method: 'PATCH',
+    path: '/pedigree/:id',
+    summary: 'Edit an entry that you typed, or your horse’s',
+    inTurn: inTurnToEdit,
+    body: entryChangesSchema,
+    response: entrySchema,
+    handle: ({db, viewer, params, body}) =>
+      editEntry(db, viewer.id, params.id, body),
+  },
+  {
     method: 'DELETE',
     path: '/horses/:id',
     summary: 'Delete your horse with its events; its posts and rides stay',
+    inTurn: inTurnToDelete,
     handle: ({db, viewer, params}) => deleteHorse(db, viewer.id, params.id),
   },
   {

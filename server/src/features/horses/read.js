@@ -6,6 +6,7 @@ import {findVisiblePerson, personColumns} from '../accounts/person.js';
 import {horsePhotoJson} from '../media/photos.js';
 import {horseRights} from '../visibility/horses.js';
 import {canSeeHorse} from '../visibility/policy.js';
+import {unlinkedJson} from './setAside.js';
 
 const entryOf = (id, name, generated) => id && {id, name, generated};
 
@@ -37,6 +38,7 @@ function toHorse(row) {
       conditionScore: row.conditionScore,
       passportNumber: row.passportNumber,
       microchipNumber: row.microchipNumber,
+      unlinked: row.unlinked,
     }),
   };
 }
@@ -53,6 +55,7 @@ async function selectHorses(db, viewerId, condition, order) {
       h.story, h.status, h.condition_score, h.passport_number, h.microchip_number,
       ${horsePhotoJson('h')} as photo,
       h.pedigree_id, case when e.source = 'base' then e.name end as base_name, e.generated,
+      case when e.source = 'base' then ${unlinkedJson} end as unlinked,
       e.sire_id, sire.name as sire_name, sire.generated as sire_generated,
       e.dam_id, dam.name as dam_name, dam.generated as dam_generated, ${horseRights(viewerId, 'h')}
     from (select * from horses h where ${condition} and ${canSeeHorse(viewerId, 'h')} order by ${order}) h

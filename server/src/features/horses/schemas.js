@@ -46,6 +46,17 @@ export const horseSchema = z
     conditionScore: forOwner(z.int()),
     passportNumber: forOwner(z.string()),
     microchipNumber: forOwner(z.string()),
+    unlinked: forOwner(
+      z
+        .object({
+          registeredName: z.string().nullable(),
+          breed: z.string().nullable(),
+          birthYear: z.int().nullable(),
+          sireId: z.string().nullable(),
+          damId: z.string().nullable(),
+        })
+        .describe('For a linked horse, what unlinking would bring back'),
+    ),
   })
   .meta({id: 'Horse'});
 

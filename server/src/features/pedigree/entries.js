@@ -1,10 +1,11 @@
 // Writing users' entries: those they type, and those that mirror their horses.
 import {columnsAndValues, lock, sql, updateRow} from '../../db/sql.js';
-import {found, overLimit} from '../../errors.js';
+import {conflict, found, overLimit} from '../../errors.js';
 import {MAX_TYPED_ENTRIES, searchName} from '../../rules.js';
-import {checkParents, lockParentage, settleOffspring} from './links.js';
+import {checkLinks, lockParentage} from './links.js';
+import {requireEditableEntry} from './pedigrees.js';
 
-const LINK_FACTS = ['sex', 'birthYear', 'sireId', 'damId'];
+export const LINK_FACTS = ['sex', 'birthYear', 'sireId', 'damId'];
 
 /** One account's writes to its horses and entries take turns. Take it before `lockParentage`. */
 export const lockRecordsOf = (db, userId) => lock(db, `records of ${userId}`);
@@ -18,7 +19,7 @@ export const findEntry = (db, id) =>
 export async function insertEntry(db, creatorId, fields) {
   if (fields.sireId || fields.damId) {
     await lockParentage(db);
-    await checkParents(db, creatorId, fields);
+    await checkLinks(db, creatorId, fields);
   }
   const {id} = await db.one(
     sql`insert into pedigree_entries ${columnsAndValues({...fields, searchName: searchName(fields.name), source: 'user', creatorId})} returning id`,
@@ -52,11 +53,7 @@ async function updateLinkFacts(db, id, changes) {
   const changed = Object.fromEntries(
     changedLinkFacts(before, changes).map(fact => [fact, changes[fact]]),
   );
-  const entry = {...before, ...changed};
-  await checkParents(db, before.creatorId, entry, before);
-  if ('sex' in changed || 'birthYear' in changed) {
-    await settleOffspring(db, before.creatorId, entry);
-  }
+  await checkLinks(db, before.creatorId, {...before, ...changed}, before);
   await updateRow(db, 'pedigree_entries', id, changed);
   await sweep(db, [before.sireId, before.damId]);
 }
@@ -91,13 +88,27 @@ async function sweep(db, ids) {
   }
 }
 
-/** Deletes a user's entry as soon as no descendant uses it. A base entry stays. */
-export async function releaseEntry(db, id) {
+/** Deletes users' entries as soon as no descendant uses them. A base entry stays. */
+export async function releaseEntries(db, ids) {
   await lockParentage(db);
   await db.run(
-    sql`update pedigree_entries set released = true where id = ${id} and source = 'user'`,
+    sql`update pedigree_entries set released = true where id = any(${ids}::bigint[]) and source = 'user'`,
   );
-  await sweep(db, [id]);
+  await sweep(db, ids);
+}
+
+export async function deleteTypedEntry(db, userId, id) {
+  await lockRecordsOf(db, userId);
+  const {horseId, deleted} = await requireEditableEntry(db, userId, id);
+  if (horseId) {
+    throw conflict('This entry belongs to your horse, and goes with it.');
+  }
+  if (deleted) {
+    throw conflict(
+      'This entry is already deleted. It stays only while a horse descends from it.',
+    );
+  }
+  await releaseEntries(db, [id]);
 }
 
 export async function releaseEntriesOf(db, userId) {

@@ -1,36 +1,12 @@
-import {conflict, forbidden, found} from '../../errors.js';
 import {pageOf} from '../../http/paging.js';
-import {entryChangesSchema, newEntrySchema} from '../../rules.js';
-import {followEntry} from '../horses/horses.js';
-import {
-  findEntry,
-  lockRecordsOf,
-  releaseEntriesOf,
-  releaseEntry,
-  typeEntry,
-  updateEntry,
-} from './entries.js';
-import {loadEntries, loadPedigree, requireVisibleEntry} from './pedigrees.js';
+import {newEntrySchema} from '../../rules.js';
+import {deleteTypedEntry, releaseEntriesOf, typeEntry} from './entries.js';
+import {loadEntry, loadPedigree} from './pedigrees.js';
 import {entrySchema, pedigreeSchema} from './schemas.js';
 import {entrySearchQuery, searchEntries} from './search.js';
+import {inTurnToAdd, inTurnToDelete, inTurnToRead} from './turns.js';
 
-const loadEntry = async (db, viewerId, id) =>
-  (await loadEntries(db, viewerId, [id]))[0];
-
-async function requireOwnEntry(db, viewerId, id) {
-  await lockRecordsOf(db, viewerId);
-  await requireVisibleEntry(db, viewerId, id);
-  const entry = found(await findEntry(db, id), 'pedigree');
-  if (entry.creatorId !== viewerId) {
-    throw forbidden(
-      entry.source === 'base'
-        ? 'Entries of the pedigree base cannot be changed.'
-        : 'Only the person who typed this entry can change it.',
-    );
-  }
-  return entry;
-}
-
+// An entry can be a horse's own, so `PATCH /pedigree/:id` is among the horses' routes.
 const routes = [
   {
     method: 'GET',
@@ -45,6 +21,7 @@ const routes = [
     path: '/pedigree',
     summary: 'Type an ancestor',
     creates: ({db, viewer}, id) => loadEntry(db, viewer.id, id),
+    inTurn: inTurnToAdd,
     body: newEntrySchema,
     response: entrySchema,
     handle: async ({db, viewer, body}) =>
@@ -54,32 +31,17 @@ const routes = [
     method: 'GET',
     path: '/pedigree/:id',
     summary: 'An entry with four generations of ancestors and its inbreeding',
+    inTurn: inTurnToRead,
     response: pedigreeSchema,
     handle: ({db, viewer, params}) => loadPedigree(db, viewer.id, params.id),
-  },
-  {
-    method: 'PATCH',
-    path: '/pedigree/:id',
-    summary: 'Edit an entry that you typed, or your horse’s',
-    body: entryChangesSchema,
-    response: entrySchema,
-    async handle({db, viewer, params: {id}, body}) {
-      await updateEntry(db, await requireOwnEntry(db, viewer.id, id), body);
-      await followEntry(db, id, body);
-      return loadEntry(db, viewer.id, id);
-    },
   },
   {
     method: 'DELETE',
     path: '/pedigree/:id',
     summary: 'Delete an entry that you typed, once no descendant uses it',
-    async handle({db, viewer, params: {id}}) {
-      await requireOwnEntry(db, viewer.id, id);
-      if ((await loadEntry(db, viewer.id, id)).horseId) {
-        throw conflict('This entry belongs to your horse, and goes with it.');
-      }
-      await releaseEntry(db, id);
-    },
+    inTurn: inTurnToDelete,
+    handle: ({db, viewer, params}) =>
+      deleteTypedEntry(db, viewer.id, params.id),
   },
 ];
 

@@ -2,15 +2,17 @@
 import {lock, raw, sql} from '../../db/sql.js';
 import {invalid} from '../../errors.js';
 import {
-  MAX_GENERATIONS,
   PARENT_ROLES,
-  generationCounter,
+  impossibleLinks,
+  isTooLong,
   lineageProblem,
   parentProblem,
   tooManyGenerations,
+  yearClash,
+  yearClashMessage,
 } from '../../rules.js';
 import {canSeeEntry} from '../visibility/policy.js';
-import {countGenerationsBelow, loadAncestry} from './ancestry.js';
+import {loadLine} from './ancestry.js';
 
 /**
  * Two edits that share no row can still close a cycle between them, so changes
@@ -18,75 +20,102 @@ import {countGenerationsBelow, loadAncestry} from './ancestry.js';
  */
 export const lockParentage = db => lock(db, 'parentage');
 
-/** Refuses impossible parents for `entry`, which `before` was until now. */
-export async function checkParents(db, userId, entry, before = {}) {
-  if (entry.sireId && entry.sireId === entry.damId) {
-    const field = entry.damId === before.damId ? 'sireId' : 'damId';
-    throw invalid(field, 'The sire and the dam cannot be the same horse.');
-  }
-  for (const role of PARENT_ROLES.filter(known => entry[`${known}Id`])) {
-    const field = `${role}Id`;
-    const isNew = entry[field] !== before[field];
-    const parent = await db.one(sql`
-      select id, name, sex, birth_year from pedigree_entries e
-      where id = ${entry[field]} and (not ${isNew} or ${canSeeEntry(userId, 'e')})`);
-    if (!parent) {
-      throw invalid(field, `This ${role} is not available. Choose another.`);
-    }
-    if (isNew) {
-      await checkLineage(db, field, parent, entry);
-    }
-    const problem = parentProblem(role, parent, entry);
-    if (problem) {
-      throw invalid(isNew ? field : problem.cause, problem.message);
-    }
-  }
-}
+// A line is loaded without names, since it can hold thousands.
+const named = async (db, entry) => ({
+  ...(await db.one(
+    sql`select name from pedigree_entries where id = ${entry.id}`,
+  )),
+  ...entry,
+});
 
-async function checkLineage(db, field, parent, foal) {
-  const problem = lineageProblem(
-    parent,
-    foal,
-    await loadAncestry(db, [parent.id]),
-    foal.id ? await countGenerationsBelow(db, foal.id) : 0,
-  );
+const explainClash = async (db, {ancestor, descendant}) =>
+  yearClashMessage({
+    ancestor: await named(db, ancestor),
+    descendant: await named(db, descendant),
+  });
+
+async function checkParent(db, userId, role, line, before) {
+  const {entry} = line;
+  const field = `${role}Id`;
+  const isNew = entry[field] !== before[field];
+  const parent = await db.one(sql`
+    select id, name, sex, birth_year from pedigree_entries e
+    where id = ${entry[field]} and (not ${isNew} or ${canSeeEntry(userId, 'e')})`);
+  if (!parent) {
+    throw invalid(field, `This ${role} is not available. Choose another.`);
+  }
+  const lineage = isNew && lineageProblem(parent, line);
+  if (lineage) {
+    throw invalid(field, lineage);
+  }
+  const problem = parentProblem(role, parent, entry);
   if (problem) {
-    throw invalid(field, problem);
+    throw invalid(isNew ? field : problem.cause, problem.message);
   }
-}
-
-/** For an entry that has just been given offspring: refuses a cycle, or too many generations. */
-export async function checkLineThrough(db, field, {id, name}) {
-  const ancestry = await loadAncestry(db, [id]);
-  if (ancestry.some(({sireId, damId}) => sireId === id || damId === id)) {
-    throw invalid(field, `${name} would be its own ancestor.`);
-  }
-  const above = generationCounter(ancestry)(id);
-  if (above + (await countGenerationsBelow(db, id)) > MAX_GENERATIONS) {
-    throw invalid(field, tooManyGenerations(name));
+  const hasNewYear = entry.birthYear && entry.birthYear !== before.birthYear;
+  const clash = (isNew || hasNewYear) && yearClash(role, line);
+  if (clash) {
+    throw invalid(isNew ? field : 'birthYear', await explainClash(db, clash));
   }
 }
 
 /**
- * Deals with the links that a parent's new sex or year makes impossible. The
- * user's own refuses the change, so that they choose which fact is wrong;
- * another account's becomes Unknown.
+ * Deals with the links below an entry that it makes impossible. The user's own
+ * refuses the change, so that they choose which fact is wrong; another
+ * account's becomes Unknown.
  */
-export async function settleOffspring(db, userId, parent, field) {
-  for (const role of PARENT_ROLES) {
-    const column = raw(`${role}_id`);
-    const foals = await db.all(sql`
-      select id, name, birth_year, creator_id from pedigree_entries where ${column} = ${parent.id} and source = 'user'`);
-    const impossible = foals.filter(foal => parentProblem(role, parent, foal));
-    const own = impossible.find(foal => foal.creatorId === userId);
-    if (own) {
-      const {cause, message} = parentProblem(role, parent, own);
-      throw invalid(field ?? cause, message);
-    }
-    if (impossible.length > 0) {
-      await db.run(sql`
-        update pedigree_entries set ${column} = null
-        where id = any(${impossible.map(({id}) => id)}::bigint[])`);
-    }
+async function settleOffspring(db, userId, line, field) {
+  const {entry} = line;
+  const links = impossibleLinks(line);
+  const own = links.find(({foal}) => foal.creatorId === userId);
+  if (own) {
+    const {foal, role, clash} = own;
+    const direct =
+      foal[`${role}Id`] === entry.id &&
+      parentProblem(role, entry, await named(db, foal));
+    throw direct
+      ? invalid(field ?? direct.cause, direct.message)
+      : invalid(field ?? 'birthYear', await explainClash(db, clash));
   }
+  for (const role of new Set(links.map(link => link.role))) {
+    const foals = links.filter(link => link.role === role);
+    await db.run(sql`
+      update pedigree_entries set ${raw(`${role}_id`)} = null
+      where id = any(${foals.map(({foal}) => foal.id)}::bigint[])`);
+  }
+}
+
+/** Refuses an impossible sex, year or parent for `entry`, which `before` was until now. */
+export async function checkLinks(db, userId, entry, before = {}) {
+  if (entry.sireId && entry.sireId === entry.damId) {
+    const field = entry.damId === before.damId ? 'sireId' : 'damId';
+    throw invalid(field, 'The sire and the dam cannot be the same horse.');
+  }
+  const line = await loadLine(db, entry);
+  for (const role of PARENT_ROLES.filter(known => entry[`${known}Id`])) {
+    await checkParent(db, userId, role, line, before);
+  }
+  // Only what is new can rule out a link below.
+  const ifNew = fact => (entry[fact] === before[fact] ? null : entry[fact]);
+  await settleOffspring(db, userId, {
+    ...line,
+    entry: {
+      ...entry,
+      birthYear: ifNew('birthYear'),
+      sireId: ifNew('sireId'),
+      damId: ifNew('damId'),
+    },
+  });
+}
+
+/** The same for an entry that has just been given offspring. A refusal names `field`. */
+export async function checkLineThrough(db, userId, field, entry) {
+  const line = await loadLine(db, entry);
+  if (line.descendants.some(({id}) => id === entry.id)) {
+    throw invalid(field, `${entry.name} would be its own ancestor.`);
+  }
+  if (PARENT_ROLES.some(role => isTooLong(line, entry[`${role}Id`]))) {
+    throw invalid(field, tooManyGenerations(entry.name));
+  }
+  await settleOffspring(db, userId, line, field);
 }

@@ -209,6 +209,14 @@ test('an entry outlives its horse and account only while a descendant uses it', 
   );
   await breeder.delete(`/horses/${dam.id}`);
   assert.deepEqual(await statuses(), [200, 200, 200, 200]);
+  const kept = `/pedigree/${dam.pedigreeId}`;
+  assert.deepEqual(
+    [(await breeder.get(kept)).deleted, (await buyer.get(kept)).deleted],
+    [true, false],
+  );
+  await assertRefused(breeder.request('DELETE', kept), 409, {
+    message: /already deleted/,
+  });
   await breeder.delete('/users/me');
   assert.deepEqual(await statuses(), [200, 200, 404, 404]);
   await assertRefused(buyer.request('GET', `/horses/${stablemate.id}`), 404);

@@ -1,6 +1,6 @@
 // Reading entries as a viewer sees them.
 import {sql} from '../../db/sql.js';
-import {found} from '../../errors.js';
+import {forbidden, found} from '../../errors.js';
 import {
   TREE_GENERATIONS,
   completeness,
@@ -8,6 +8,8 @@ import {
   inbreedingOf,
   repeatedAncestors,
 } from '../../rules.js';
+import {givingWay} from '../../turns.js';
+import {canEditEntry, ownsHorse} from '../visibility/horses.js';
 import {canSeeEntry, canSeeHorse} from '../visibility/policy.js';
 import {loadAncestry} from './ancestry.js';
 
@@ -17,12 +19,16 @@ export const loadEntries = (db, viewerId, ids) =>
     select e.id, e.name, e.sex, e.breed, e.birth_year, e.country, e.sire_id, e.dam_id,
       (select name from pedigree_entries where id = e.sire_id) as sire_name,
       (select name from pedigree_entries where id = e.dam_id) as dam_name,
-      e.source, e.generated, e.creator_id is not distinct from ${viewerId} as editable,
+      e.source, e.generated, ${canEditEntry(viewerId, 'e')} as editable,
+      e.released and ${canEditEntry(viewerId, 'e')} as deleted,
       (select h.id from horses h where h.pedigree_id = e.id and ${canSeeHorse(viewerId, 'h')}
-        order by h.owner_id = ${viewerId} desc, h.id limit 1) as horse_id
+        order by ${ownsHorse(viewerId, 'h')} desc, h.id limit 1) as horse_id
     from unnest(${ids}::bigint[]) with ordinality wanted (id, place)
     join pedigree_entries e using (id)
     order by place`);
+
+export const loadEntry = async (db, viewerId, id) =>
+  (await loadEntries(db, viewerId, [id]))[0];
 
 export const requireVisibleEntry = async (db, viewerId, id) =>
   found(
@@ -31,6 +37,20 @@ export const requireVisibleEntry = async (db, viewerId, id) =>
     ),
     'pedigree',
   );
+
+/** The PedigreeEntry; 403 unless the viewer may change it. */
+export async function requireEditableEntry(db, viewerId, id) {
+  await requireVisibleEntry(db, viewerId, id);
+  const entry = found(await loadEntry(db, viewerId, id), 'pedigree');
+  if (!entry.editable) {
+    throw forbidden(
+      entry.source === 'base'
+        ? 'Entries of the pedigree base cannot be changed.'
+        : 'Only the person who typed this entry can change it.',
+    );
+  }
+  return entry;
+}
 
 const byId = entries => new Map(entries.map(entry => [entry.id, entry]));
 
@@ -68,7 +88,7 @@ export async function loadPedigree(db, viewerId, id) {
   const tree = found(nest(byId(entries), id, TREE_GENERATIONS), 'pedigree');
   return {
     ...tree,
-    inbreeding: inbreedingOf(ancestry, tree),
+    inbreeding: await inbreedingOf(ancestry, tree, givingWay()),
     completeness: {
       ...completeness(tree),
       generations: generationCounter(ancestry)(id),

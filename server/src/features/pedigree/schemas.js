@@ -23,6 +23,12 @@ export const entrySchema = z
     source: z.enum(['base', 'user']),
     generated: z.boolean().describe('Made up for the demo: not a real horse'),
     editable: z.boolean().describe('Whether you may change it'),
+    deleted: z
+      .boolean()
+      .optional()
+      .describe(
+        'You deleted it, or its horse: it stays only for its descendants',
+      ),
     horseId: z
       .string()
       .nullable()

@@ -4,6 +4,7 @@ import {JsonText, jsonObject} from '../../http/JsonText.js';
 import {toPage} from '../../http/paging.js';
 import {personJson} from '../accounts/person.js';
 import {horsePhotoJson, mediaUrlOf, photoJson} from '../media/photos.js';
+import {canSeeTag} from '../visibility/horses.js';
 import {canSeePost, visibleCommentCount} from '../visibility/policy.js';
 
 const horseTag = sql`(
@@ -13,8 +14,9 @@ const horseTag = sql`(
 const ofEachPhoto = value =>
   sql`array(select ${value} from post_photos pp where pp.post_id = p.id order by pp.position)`;
 
-const ofEachTag = value =>
-  sql`array(select ${value} from post_horses ph where ph.post_id = p.id order by ph.position)`;
+const ofEachTag = (viewerId, value) =>
+  sql`array(select ${value} from post_horses ph where ph.post_id = p.id
+    and ${canSeeTag(viewerId, 'ph', 'p')} order by ph.position)`;
 
 /** The Post in row `p`, as JSON. */
 const postJson = viewerId => sql`(
@@ -27,8 +29,8 @@ const postJson = viewerId => sql`(
     (select ${personJson('u')} from users u where u.id = p.author_id) as author,
     ${ofEachPhoto(photoJson('pp.media_key', "'alt', pp.alt"))} as photos,
     ${ofEachPhoto(mediaUrlOf('pp.media_key'))} as "mediaUrls",
-    ${ofEachTag(horseTag)} as horses,
-    ${ofEachTag(raw('ph.horse_id::text'))} as "horseIds") post)`;
+    ${ofEachTag(viewerId, horseTag)} as horses,
+    ${ofEachTag(viewerId, raw('ph.horse_id::text'))} as "horseIds") post)`;
 
 const visiblePost = (viewerId, postId) =>
   sql`from posts p where p.id = ${postId} and ${canSeePost(viewerId, 'p')}`;

@@ -11,6 +11,20 @@ export const ownsHorse = (viewerId, horse) =>
 /** Look after it: read and write its calendar, and save rides to it. */
 export const keepsHorse = ownsHorse;
 
+/** A horse's own entry is its owner's, a typed one its typist's, and the base nobody's. */
+export const canEditEntry = (viewerId, entry) => sql`
+  (${raw(entry)}.source = 'user' and coalesce(
+    (select ${ownsHorse(viewerId, 'h')} from horses h where h.pedigree_id = ${raw(entry)}.id),
+    ${raw(entry)}.creator_id = ${viewerId}, false))`;
+
+/** Someone who is not signed in could see it, so its photo needs no more than its address. */
+export const isPublicHorse = horse => canSeeHorse(null, horse);
+
+/** Among the tags of a post that the viewer can see, and so whose author's horses they can. */
+export const canSeeTag = (viewerId, tag, post) => sql`
+  (select h.owner_id = ${raw(post)}.author_id or ${canSeeHorse(viewerId, 'h')}
+    from horses h where h.id = ${raw(tag)}.horse_id)`;
+
 /** What a Horse tells the viewer of their rights. */
 export const horseRights = (viewerId, horse) => sql`
   ${ownsHorse(viewerId, horse)} as can_edit, ${keepsHorse(viewerId, horse)} as can_keep`;

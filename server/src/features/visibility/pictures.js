@@ -1,5 +1,6 @@
 import {sql} from '../../db/sql.js';
 import {found, notFound, unauthenticated} from '../../errors.js';
+import {isPublicHorse} from './horses.js';
 import {canSeePost} from './policy.js';
 
 const inPost = condition => sql`
@@ -23,7 +24,7 @@ export async function requireVisiblePicture(db, viewer, key) {
         ${inPost(sql`p.hidden`)}
           or purpose = 'photo' and (select hidden from users where id = m.owner_id) as is_hidden,
         ${inPost(sql`p.group_id is null`)}
-          or exists (select from horses where photo_key = m.key)
+          or exists (select from horses h where photo_key = m.key and ${isPublicHorse('h')})
           or exists (select from users where avatar_key = m.key) as is_on_show,
         purpose = 'xray' and owner_id = ${viewerId} or ${inPost(canSee)} as is_for_viewer
       from media m where key = ${key}`),

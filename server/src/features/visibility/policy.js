@@ -34,7 +34,8 @@ export const canSeeHorse = (viewerId, horse) =>
 /** A horse's own pedigree entry is as visible as the horse. It still fills its slot in others' trees. */
 export const canSeeEntry = (viewerId, entry) => sql`
   (${raw(entry)}.source = 'base' or not exists (
-    select from horses h where h.pedigree_id = ${raw(entry)}.id and not ${canSeeHorse(viewerId, 'h')}))`;
+    select from horses h where h.pedigree_id = ${raw(entry)}.id and not ${canSeeHorse(viewerId, 'h')})
+    and not exists (select from set_aside_entries where entry_id = ${raw(entry)}.id))`;
 
 export const isMember = (viewerId, groupColumn) => sql`
   exists (select from group_members where group_id = ${raw(groupColumn)} and user_id = ${viewerId})`;

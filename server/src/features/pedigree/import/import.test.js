@@ -281,11 +281,11 @@ test('inbreeding equals the published values', withData, async () => {
   for (const name of new Set(published.map(({file}) => file))) {
     const {ids} = await importText(server, read(`inbreeding/${name}`));
     const herd = await loadAncestry(server.db, Object.values(ids));
-    const all = herd.map(horse => inbreedingOf(herd, horse));
+    const all = await Promise.all(herd.map(horse => inbreedingOf(herd, horse)));
     const measures = {
       inbreeding: ({a}) => inbreedingOver(ids[a]),
-      additive_relationship: ({a, b}) =>
-        2 * foalInbreedingWith(herd, ids[a])(ids[b]),
+      additive_relationship: async ({a, b}) =>
+        2 * (await foalInbreedingWith(herd, ids[a]))(ids[b]),
       inbreeding_max: () => Math.max(...all),
       inbreeding_sum: () => all.reduce((sum, each) => sum + each),
     };

@@ -115,6 +115,61 @@ test('saves the chosen part of a photo, and a typed dam with her own sire', asyn
   });
 });
 
+test('unlinking a wrong base entry brings back the owner’s own dam and facts', async ({
+  server,
+  openApp,
+}) => {
+  const owner = await server.signUp();
+  const wrongDam = {name: 'Stranger', sex: 'mare'};
+  const name = `Namesake ${owner.handle}`;
+  const entry = {
+    name,
+    sex: 'mare',
+    breed: 'Fell',
+    birthYear: 2012,
+    dam: wrongDam,
+  };
+  await insertBaseEntries(server.db, [wrongDam, entry], {});
+  const dam = await owner.post('/pedigree', {name: 'Heather', sex: 'mare'});
+  const own = await owner.post('/horses', {
+    name: 'Sorrel',
+    sex: 'mare',
+    birthYear: 2014,
+    damId: dam.id,
+  });
+  const page = await openApp(owner);
+  await openTab(page, 'Horses');
+  await button(page, /^Sorrel/)
+    .first()
+    .click();
+  const openLink = async () => {
+    await button(page, /^Edit/).click();
+    await button(page, /^Entry in the pedigree base/).click();
+  };
+  const save = async () => {
+    await button(page, 'Save').click();
+    await expect(button(page, 'Save')).toHaveCount(0);
+  };
+
+  await openLink();
+  await topSheet(page).getByRole('searchbox').fill(name);
+  await button(page, new RegExp(`^${name}`)).click();
+  await save();
+  expect(await horsesOf(owner)).toMatchObject([
+    {breed: 'Fell', dam: {name: 'Stranger'}},
+  ]);
+
+  await openLink();
+  await button(page, 'Remove').click();
+  await expect(button(page, 'Dam: Heather')).toBeVisible();
+  await expect(page.getByLabel('Registered name', {exact: true})).toHaveValue(
+    '',
+  );
+  await screenshot(page, 'horses-unlinked');
+  await save();
+  expect(await horsesOf(owner)).toMatchObject([own]);
+});
+
 test('links a horse to a generated base entry, which says so wherever it shows', async ({
   server,
   openApp,

@@ -42,12 +42,31 @@ test('a height that cannot be is refused with the reason', () => {
   for (const typed of ['15.4', '15.5hh', '14.25', '15.10']) {
     assert.match(parseHeight(typed).error, /4 inches/, typed);
   }
-  for (const typed of ['0', '25', '1570', '15 cm', '157 hh']) {
+  for (const typed of ['0', '1570', '15 cm', '157 hh']) {
     assert.match(parseHeight(typed).error, /from 30 to 230 cm/, typed);
   }
   for (const typed of ['', 'tall', '-15', '15.2.1', '5 ft']) {
     assert.match(parseHeight(typed).error, /such as/, typed);
   }
+});
+
+test('a height whose unit is in doubt gets a question', () => {
+  for (const [typed, choices] of [
+    ['15.2"', ['15.2 hh', '39 cm']],
+    ['15.2 in', ['15.2 hh', '39 cm']],
+    ['34', ['34 in', '34 cm']],
+    ['62', ['62 in', '62 cm']],
+    ['25', ['25 in']],
+  ]) {
+    assert.deepEqual(parseHeight(typed), {
+      error: `Do you mean ${choices.join(' or ')}?`,
+      choices,
+    });
+  }
+  assert.deepEqual(
+    ['34"', '34 in', '34 cm', '86'].map(typed => parseHeight(typed).cm),
+    [86, 86, 34, 86],
+  );
 });
 
 test('a height is shown to the nearest inch, which can carry into a hand', () => {
@@ -68,7 +87,7 @@ test('hands survive being stored as centimetres', () => {
 test('centimetres and metres are exact, and their hands are within half an inch', () => {
   fc.assert(
     fc.property(anyHeight, cm => {
-      assert.equal(parseHeight(`${cm}`).cm, cm);
+      assert.equal(parseHeight(cm > 76 ? `${cm}` : `${cm} cm`).cm, cm);
       assert.equal(parseHeight(`${(cm / 100).toFixed(2)} m`).cm, cm);
       const [hands, inches] = formatHands(cm).split('.').map(Number);
       assert.ok(

@@ -1,40 +1,23 @@
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {useBorrowedFacts} from '../../hooks/horses/useBorrowedFacts';
 import {FormField} from '../base/FormField';
 import {ParentFields} from '../pedigree/AncestorSheet';
 import {BaseEntrySheet} from '../pedigree/BaseEntrySheet';
 import {EntryField} from '../pedigree/EntryField';
-
-/** What the entry can tell the form, into the fields that are still empty. */
-function fillFrom(entry, form) {
-  const facts = {
-    name: entry.name,
-    registeredName: form.getValues('name') && entry.name,
-    sex: entry.sex,
-    breed: entry.breed,
-    birthYear: String(entry.birthYear ?? ''),
-  };
-  Object.entries(facts)
-    .filter(([name, value]) => value && !form.getValues(name))
-    .forEach(([name, value]) =>
-      form.setValue(name, value, {shouldDirty: true, shouldValidate: true}),
-    );
-}
 
 /** The registered name, then either a sire and a dam or a link to a base entry. */
 export const BreedingFields = ({form, horse, scrollRef}) => {
   const {t} = useTranslation();
   const {control} = form;
   const isLinked = Boolean(useWatch({control, name: 'pedigreeId'}));
+  const borrowFrom = useBorrowedFacts(form, horse);
 
   const renderSheet = ({onChoose, onClosed}) => (
     <BaseEntrySheet
       name={form.getValues('registeredName') || form.getValues('name')}
       sex={form.getValues('sex')}
-      onChoose={entry => {
-        fillFrom(entry, form);
-        onChoose(entry);
-      }}
+      onChoose={onChoose}
       onClosed={onClosed}
     />
   );
@@ -66,6 +49,7 @@ export const BreedingFields = ({form, horse, scrollRef}) => {
         known={horse?.baseEntry}
         scrollRef={scrollRef}
         renderSheet={renderSheet}
+        onChange={borrowFrom}
       />
     </>
   );

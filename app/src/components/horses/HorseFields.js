@@ -7,10 +7,18 @@ import {
   suggestBreeds,
   suggestColours,
 } from '@equestrian/rules';
-import {useController, useWatch} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Divider, FieldFrame, FormField, Segments, Text} from '../base';
+import {
+  Chip,
+  ChipRow,
+  Divider,
+  FieldFrame,
+  FormField,
+  Segments,
+  Text,
+} from '../base';
 import {spacing} from '../../theme';
 import {BreedingFields} from './BreedingFields';
 import {ConditionField} from './ConditionField';
@@ -96,17 +104,33 @@ const Heading = ({title, hint}) => (
   </View>
 );
 
+// The keypad has no letters, so a unit in doubt is chosen from chips.
 const HeightField = ({control}) => {
   const {t} = useTranslation();
-  const {cm} = parseHeight(useWatch({control, name: 'heightCm'}));
+  const {field} = useController({control, name: 'heightCm'});
+  const {cm, choices} = parseHeight(field.value);
   return (
-    <FormField
-      control={control}
-      name="heightCm"
-      label={t('horses.editor.height')}
-      hint={cm ? formatHeight(cm) : t('horses.editor.heightHint')}
-      inputMode="decimal"
-    />
+    <>
+      <FormField
+        control={control}
+        name="heightCm"
+        label={t('horses.editor.height')}
+        hint={cm ? formatHeight(cm) : t('horses.editor.heightHint')}
+        inputMode="decimal"
+      />
+      {choices && (
+        <ChipRow wrap>
+          {choices.map(choice => (
+            <Chip
+              tinted
+              key={choice}
+              title={choice}
+              onPress={() => field.onChange(choice)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </>
   );
 };
 

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useSession} from '../../contexts/SessionContext';
 import {spacing} from '../../theme';
 import {Banner} from '../base/Banner';
 import {FollowButton} from '../profile/FollowButton';
@@ -10,16 +9,15 @@ import {PersonRow} from '../profile/PersonRow';
 import {useIsCramped} from './useIsCramped';
 
 /** Whose horse it is, with Follow; or for the owner, the way to their own view of it. */
-export const HorseOwner = ({horse: {id, owner, status}}) => {
+export const HorseOwner = ({horse: {id, owner, status, canKeep}}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const cramped = useIsCramped();
   const follow = <FollowButton userId={owner.id} variant="white" />;
-  const isOwn = useSession().user.id === owner.id;
 
   return (
     <>
-      {isOwn && (
+      {canKeep && (
         <Banner
           tone="brand"
           icon={Eye}

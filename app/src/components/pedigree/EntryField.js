@@ -15,15 +15,27 @@ import {entryName} from './wording';
 /**
  * A form's field that holds the id of a pedigree entry; `known` names it until
  * it loads. `renderSheet({entry, onChoose, onClosed})` gives the sheet that
- * chooses one, or that edits `entry`.
+ * chooses one, or that edits `entry`. `onChange` is told the choice, or null.
  */
-export const EntryField = ({known, placeholder, renderSheet, ...props}) => {
+export const EntryField = ({
+  known,
+  placeholder,
+  renderSheet,
+  onChange,
+  ...props
+}) => {
   const {t} = useTranslation();
   const showMenu = useActionMenu();
   const id = useWatch({control: props.control, name: props.name});
   const [chosen, setChosen] = useState(null);
   const [sheet, setSheet] = useState(null);
   const entry = [useEntry(id), chosen, known].find(one => one && one.id === id);
+
+  const choose = (field, choice) => {
+    onChange?.(choice);
+    setChosen(choice);
+    field.onChange(choice?.id ?? null);
+  };
 
   const open = field => {
     Keyboard.dismiss();
@@ -48,7 +60,7 @@ export const EntryField = ({known, placeholder, renderSheet, ...props}) => {
           label: t('common.remove'),
           icon: X,
           destructive: true,
-          onPress: () => field.onChange(null),
+          onPress: () => choose(field, null),
         },
       ],
     });
@@ -76,10 +88,7 @@ export const EntryField = ({known, placeholder, renderSheet, ...props}) => {
           {sheet &&
             renderSheet({
               ...sheet,
-              onChoose(choice) {
-                setChosen(choice);
-                field.onChange(choice.id);
-              },
+              onChoose: choice => choose(field, choice),
               onClosed: () => setSheet(null),
             })}
         </>

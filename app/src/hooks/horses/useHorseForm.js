@@ -3,6 +3,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {z} from 'zod';
 import {useApiForm} from '../useApiForm';
+import {useChanges} from '../useChanges';
 import {useRecordSaver} from '../useRecordSaver';
 import {useUploadOnce} from '../useUploadOnce';
 import {horseSaved} from './useHorseChanges';
@@ -13,10 +14,11 @@ const formSchema = newHorseSchema.extend({photo: z.any()});
 /** In hands, unless that would round the stored centimetres to others. */
 function heightText(cm) {
   const hands = formatHands(cm);
-  return parseHeight(hands).cm === cm ? hands : String(cm);
+  return parseHeight(hands).cm === cm ? hands : `${cm} cm`;
 }
 
-const valuesOf = (horse = {}) => ({
+/** The form's values for a horse, or for some of its fields. */
+export const valuesOf = (horse = {}) => ({
   photo: horse.photo ?? null,
   name: horse.name ?? '',
   sex: horse.sex ?? null,
@@ -40,28 +42,44 @@ export function useHorseForm(horse, onSaved) {
   const queryClient = useQueryClient();
   const save = useRecordSaver('/horses', horse?.id);
   const withUpload = useUploadOnce({field: 'photo'});
+  const saved = useMemo(() => valuesOf(horse), [horse]);
+  const changesIn = useChanges(saved);
 
-  const send = ({photo, sireId, damId, ...fields}) =>
-    withUpload(!photo?.url && photo, uploadedUrl =>
+  const fieldsToSend = values => {
+    const changes = changesIn(values, form.getValues());
+    const {registeredName, breed, birthYear, sireId, damId} = values;
+    // With a change of link, the server would choose whichever of these is left out.
+    return 'pedigreeId' in changes
+      ? {...changes, registeredName, breed, birthYear, sireId, damId}
+      : changes;
+  };
+
+  const send = values => {
+    const {photo, sireId, damId, ...fields} = horse
+      ? fieldsToSend(values)
+      : values;
+    return withUpload(!photo?.url && photo, uploadedUrl =>
       save({
         ...fields,
         // A base entry brings its own parents.
-        ...(!fields.pedigreeId && {sireId, damId}),
+        ...(!values.pedigreeId && {sireId, damId}),
         photoUrl: photo && (photo.url ?? uploadedUrl),
         focusX: photo?.focusX,
         focusY: photo?.focusY,
       }),
     );
+  };
 
-  return useApiForm({
+  const form = useApiForm({
     schema: formSchema,
     // The editor opens on the saved copy; a fresher one fills the untouched fields.
-    values: useMemo(() => valuesOf(horse), [horse]),
+    values: saved,
     resetOptions: {keepDirtyValues: true, keepErrors: true},
     send,
-    onSuccess(saved) {
-      onSaved(saved);
-      horseSaved(queryClient, saved);
+    onSuccess(answer) {
+      onSaved(answer);
+      horseSaved(queryClient, answer);
     },
   });
+  return form;
 }

@@ -1,8 +1,10 @@
 import {isBornBefore, newEntrySchema, parentProblem} from '@equestrian/rules';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useState} from 'react';
 import {api} from '../../api';
 import {horseKeys} from '../../cache/horses';
 import {useApiForm} from '../useApiForm';
+import {useChanges} from '../useChanges';
 import {useRecordSaver} from '../useRecordSaver';
 import {pedigreeKeys} from './usePedigree';
 
@@ -31,20 +33,24 @@ const parentSchema = (role, foal) =>
 export function useEntryForm({entry, role, foal, onSaved}) {
   const save = useRecordSaver('/pedigree', entry?.id);
   const refresh = useRefreshAncestry();
+  const [defaultValues] = useState({
+    name: entry?.name ?? '',
+    sex: entry?.sex ?? (role === 'dam' ? 'mare' : 'stallion'),
+    breed: entry?.breed ?? '',
+    birthYear: String(entry?.birthYear ?? ''),
+    country: entry?.country ?? '',
+    sireId: entry?.sireId ?? null,
+    damId: entry?.damId ?? null,
+  });
+  const changesIn = useChanges(defaultValues);
 
-  return useApiForm({
+  const form = useApiForm({
     schema: entry ? newEntrySchema : parentSchema(role, foal),
-    defaultValues: {
-      name: entry?.name ?? '',
-      sex: entry?.sex ?? (role === 'dam' ? 'mare' : 'stallion'),
-      breed: entry?.breed ?? '',
-      birthYear: String(entry?.birthYear ?? ''),
-      country: entry?.country ?? '',
-      sireId: entry?.sireId ?? null,
-      damId: entry?.damId ?? null,
-    },
+    defaultValues,
     async send(values) {
-      const saved = await save(values);
+      const saved = await save(
+        entry ? changesIn(values, form.getValues()) : values,
+      );
       refresh();
       // The refusal of a link names the foal's field, which is not this form's.
       await onSaved(saved).catch(({message}) =>
@@ -52,6 +58,7 @@ export function useEntryForm({entry, role, foal, onSaved}) {
       );
     },
   });
+  return form;
 }
 
 export function useSetParent() {

@@ -144,6 +144,26 @@ test('keeps what another phone changed, and asks before dropping what was typed'
   ]);
 });
 
+test('saves only what was changed, even if it was changed back after a lost answer', async () => {
+  const {owner, horse, open, saved} = await openEditor({colour: 'Bay'});
+  await open();
+  type('Colour', 'Dun');
+  type('Height', '34');
+  await press('34 in');
+  const microchipNumber = '985101045012345';
+  await owner.patch(`/horses/${horse.id}`, {microchipNumber});
+  network.loseAnswer(`PATCH /horses/${horse.id}`);
+  await press('Save');
+  await screen.findByRole('button', {name: 'Retry'});
+  type('Colour', 'Bay');
+  await press('Retry');
+
+  await backAtTheList();
+  expect(await saved()).toMatchObject([
+    {colour: 'Bay', heightCm: 86, microchipNumber},
+  ]);
+});
+
 test('leaves without a question while nothing has changed', async () => {
   const {open} = await openEditor({birthYear: 2015, heightCm: 157});
   await open();

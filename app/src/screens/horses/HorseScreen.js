@@ -19,7 +19,6 @@ import {HorseHero} from '../../components/horses/HorseHero';
 import {HorseOwner} from '../../components/horses/HorseOwner';
 import {HorsePageBar} from '../../components/horses/HorsePageBar';
 import {PedigreePanel} from '../../components/pedigree/PedigreePanel';
-import {useSession} from '../../contexts/SessionContext';
 import {useHorsePosts} from '../../hooks/feed/usePosts';
 import {useFamily, useHorse, useHorseTag} from '../../hooks/horses/useHorses';
 import {pedigreeKeys} from '../../hooks/pedigree/usePedigree';
@@ -31,7 +30,6 @@ const BAR_FROM_OFFSET = 180;
 export const HorseScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const {horseId} = route.params;
-  const {user} = useSession();
   const queryClient = useQueryClient();
   const query = useHorse(horseId);
   const tag = useHorseTag(horseId);
@@ -101,7 +99,7 @@ export const HorseScreen = ({navigation, route}) => {
               title={t('horses.page.noPosts')}
               message={t('horses.page.noPostsHint', {name: horse.name})}
               action={
-                horse.ownerId === user.id && {
+                horse.canEdit && {
                   title: t('horses.page.post'),
                   onPress: () => navigation.push('Compose', {horseId}),
                 }

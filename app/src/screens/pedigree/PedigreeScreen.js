@@ -1,7 +1,9 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
+  Banner,
   Button,
   IconButton,
   Screen,
@@ -16,6 +18,7 @@ import {EntryCard} from '../../components/pedigree/EntryCard';
 import {PedigreePanel} from '../../components/pedigree/PedigreePanel';
 import {useDeleteEntry} from '../../hooks/pedigree/useEntryChanges';
 import {useEntry, usePedigree} from '../../hooks/pedigree/usePedigree';
+import {spacing} from '../../theme';
 
 export const PedigreeScreen = ({navigation, route}) => {
   const {t} = useTranslation();
@@ -65,8 +68,11 @@ export const PedigreeScreen = ({navigation, route}) => {
       />
       <ScrollArea refreshControl={refreshControl}>
         {entry && <EntryCard entry={entry} />}
+        {entry?.deleted && (
+          <Banner message={t('pedigree.entry.deleted')} style={styles.notice} />
+        )}
         <PedigreePanel pedigreeId={pedigreeId} />
-        {entry?.editable && !entry.horseId && (
+        {entry?.editable && !entry.horseId && !entry.deleted && (
           <Button
             variant="plain"
             tone="danger"
@@ -82,3 +88,5 @@ export const PedigreeScreen = ({navigation, route}) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({notice: {marginTop: spacing.md}});

@@ -92,3 +92,24 @@ test('lets the creator correct a typed entry, and delete it', async () => {
   await waitFor(() => expect(currentRoute().name).toBe('Feed'));
   await expect(account.get(`/pedigree/${pedigreeId}`)).rejects.toThrow(/404/);
 });
+
+test('says why a deleted horse with foals is still there, and saves only what is edited', async () => {
+  const {account, add} = await breeder();
+  const {id, pedigreeId} = await account.post('/horses', {
+    name: 'Clovr',
+    sex: 'mare',
+  });
+  await add('Foal', 'mare', {damId: pedigreeId});
+  await account.delete(`/horses/${id}`);
+  await renderScreen(account, 'Pedigree', {pedigreeId});
+
+  await screen.findByText(/You deleted this horse/);
+  expect(screen.queryByRole('button', {name: 'Delete this entry'})).toBeNull();
+
+  await press('Edit');
+  await type('Name', 'Clover');
+  await account.patch(`/pedigree/${pedigreeId}`, {country: 'IRL'});
+  await press('Save ancestor');
+  await screen.findByText('Clover’s pedigree');
+  expect((await account.get(`/pedigree/${pedigreeId}`)).country).toBe('IRL');
+});

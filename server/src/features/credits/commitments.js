@@ -1,27 +1,29 @@
-import {raw, sql} from '../../db/sql.js';
+import {empty, raw, sql} from '../../db/sql.js';
 import {refundsFrom} from '../../rules.js';
 
+// The columns of the viewer and of the other side.
+const AS_RIDER = ['user_id', 'trainer_id'];
+const AS_TRAINER = ['trainer_id', 'user_id'];
+
 /**
- * What an account would leave behind with one other account, or with everyone
- * (`otherId` null). Credits tied up in future bookings count as unspent.
+ * What an account would leave behind with `otherId`, or without one with
+ * everyone. Credits tied up in future bookings count as unspent.
  */
-export async function countCommitments(db, viewerId, otherId = null) {
+export async function countCommitments(db, viewerId, otherId) {
   const between = (own, other) => sql`
-    ${raw(own)} = ${viewerId} and (${otherId}::bigint is null or ${raw(other)} = ${otherId})
-    and not (select deleted from users where id = ${raw(other)})`;
-  const inWallets = which =>
-    sql`(select coalesce(sum(balance), 0)::int from wallets where ${which})`;
+    ${raw(own)} = ${viewerId} ${otherId ? sql`and ${raw(other)} = ${otherId}` : empty}`;
+  const inWallets = (own, other) => sql`
+    (select coalesce(sum(balance), 0)::int from wallets join users u on u.id = ${raw(other)}
+      where ${between(own, other)} and not u.deleted)`;
   const inBookings = which => sql`
     (select coalesce(sum(credits_paid), 0)::int from registrations r join classes c on c.id = r.class_id
       where ${which} and r.status <> 'cancelled' and c.start_at > now())`;
-  const asRider = between('user_id', 'trainer_id');
-  const asTrainer = between('trainer_id', 'user_id');
-  const ownSeats = sql`${asRider} and r.status = 'registered'`;
+  const ownSeats = sql`${between(...AS_RIDER)} and r.status = 'registered'`;
   return db.one(sql`
     select
-      ${inWallets(asRider)} + ${inBookings(ownSeats)} as held,
+      ${inWallets(...AS_RIDER)} + ${inBookings(ownSeats)} as held,
       ${inBookings(sql`${ownSeats} and c.start_at < ${refundsFrom()}`)} as forfeited,
-      ${inWallets(asTrainer)} + ${inBookings(asTrainer)} as owed,
+      ${inWallets(...AS_TRAINER)} + ${inBookings(between(...AS_TRAINER))} as owed,
       (select count(*)::int from classes
         where trainer_id = ${viewerId} and start_at > now() and not cancelled) as classes`);
 }

@@ -2,6 +2,7 @@ import {isRefundable} from '@equestrian/rules';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
+import {refresh} from '../../cache/records';
 import {useConfirm, useToast} from '../../components/base';
 import {refreshClassesAndCredits} from '../credits/keys';
 import {authorFollowed} from '../../cache/posts';
@@ -31,7 +32,7 @@ export function useRegister({id, trainerId, following}) {
       if (!following) {
         await api.put(`/users/${trainerId}/follow`);
         authorFollowed(queryClient);
-        queryClient.invalidateQueries({queryKey: peopleKeys.profiles});
+        refresh(queryClient, peopleKeys.profiles);
       }
       return api.post(`/classes/${id}/register`);
     },

@@ -2,6 +2,7 @@ import {newClassSchema} from '@equestrian/rules';
 import {useQueryClient} from '@tanstack/react-query';
 import {addDays} from 'date-fns/addDays';
 import {api} from '../../api';
+import {refresh} from '../../cache/records';
 import {useApiForm} from '../useApiForm';
 import {classKeys} from '../../cache/classes';
 
@@ -22,7 +23,7 @@ export function useClassForm(onCreated) {
     },
     send: (values, options) => api.post('/classes', values, options),
     onSuccess: lesson => {
-      queryClient.invalidateQueries({queryKey: classKeys.all});
+      refresh(queryClient, classKeys.all);
       queryClient.setQueryData(classKeys.one(lesson.id), lesson);
       onCreated(lesson);
     },

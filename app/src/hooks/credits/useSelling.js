@@ -8,6 +8,7 @@ import {
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {getCurrencies} from 'react-native-localize';
 import {api} from '../../api';
+import {refresh} from '../../cache/records';
 import {useApiForm} from '../useApiForm';
 import {usePagedQuery} from '../usePagedQuery';
 import {creditKeys} from './keys';
@@ -52,7 +53,7 @@ export function useSaleForm(onRecorded) {
     defaultValues: {handle: '', credits: PACK_SIZES[0]},
     send: (values, options) =>
       api.post('/credit-sales', values, options).finally(() => {
-        queryClient.invalidateQueries({queryKey: creditKeys.sales});
+        refresh(queryClient, creditKeys.sales);
       }),
     onSuccess: onRecorded,
   });

@@ -3,7 +3,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {api} from '../../api';
 import {classKeys} from '../../cache/classes';
-import {recordsUnder} from '../../cache/records';
+import {recordsUnder, refresh} from '../../cache/records';
 import {usePagedQuery} from '../usePagedQuery';
 import {creditKeys} from './keys';
 
@@ -33,8 +33,7 @@ export function useWallet(trainerId) {
   const balance = wallet?.balance;
   useEffect(() => {
     if (balance !== undefined) {
-      queryClient.invalidateQueries({queryKey: classKeys.all});
-      queryClient.invalidateQueries({queryKey: creditKeys.wallets});
+      refresh(queryClient, classKeys.all, creditKeys.wallets);
     }
   }, [balance, queryClient]);
 

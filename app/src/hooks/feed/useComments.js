@@ -3,6 +3,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 import {api} from '../../api';
 import {changePost, commentKeys, findPost, postKeys} from '../../cache/posts';
+import {refresh} from '../../cache/records';
 import {withoutSent} from '../../logic/compose/withoutSent';
 import {useApiForm} from '../useApiForm';
 import {usePagedQuery} from '../usePagedQuery';
@@ -14,7 +15,7 @@ function countComment(queryClient, postId, step) {
     ...post,
     commentCount: Math.max(0, before + step),
   }));
-  queryClient.invalidateQueries({queryKey: postKeys.one(postId)});
+  refresh(queryClient, postKeys.one(postId));
 }
 
 /**
@@ -56,7 +57,7 @@ export function useComments(postId, {onAdded}) {
       form.reset({text: withoutSent(form.getValues('text'), typed)});
       setAdded(comments => [...comments, {...comment, isLast: !hasNextPage}]);
       countComment(queryClient, postId, 1);
-      queryClient.invalidateQueries({queryKey});
+      refresh(queryClient, queryKey);
       onAdded(!hasNextPage);
     },
   });
@@ -65,7 +66,7 @@ export function useComments(postId, {onAdded}) {
     await deleteRecord(`/comments/${id}`);
     setRemovedIds(ids => [...ids, id]);
     countComment(queryClient, postId, -1);
-    queryClient.invalidateQueries({queryKey});
+    refresh(queryClient, queryKey);
   };
 
   return {query, items, form, remove};

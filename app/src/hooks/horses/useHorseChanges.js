@@ -51,7 +51,7 @@ export function useReorderHorses() {
     },
     // A refusal means that another phone has deleted one of them.
     onSettled: () => {
-      queryClient.invalidateQueries({queryKey: horseKeys.ofUser(user.id)});
+      refresh(queryClient, horseKeys.ofUser(user.id));
     },
   });
 }

@@ -32,7 +32,7 @@ export async function openServices(settings) {
       viewers: createViewerLoader(db),
       identityProviders: openIdentityProviders(settings, log),
       storage: await openStorage(settings, log),
-      adviser: await openAdviser(settings),
+      adviser: await openAdviser(settings, log),
       payments: await openPayments(settings),
       /** Lets work outlive its request: a failure is logged, and shutdown waits for it. */
       inBackground(work) {

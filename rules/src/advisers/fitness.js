@@ -19,8 +19,8 @@ const LIMB =
 
 // What an owner sees. Unless the words say otherwise, it is so today.
 const STATES = [
-  'lame|unsound|limp(?:s|ed|ing)?|hobbl\\w+|hopping|nodding|tender|footy|footsore|pottery|stumbling',
-  'sore|swollen|swelling|puffy|in pain|painful|hurt(?:s|ing)?|injured|bleeding|wounded',
+  'lame|unsound|limp(?:s|ed|ing)?|hobbl\\w+|hopping|(?:barely|hardly) (?:walk|stand)|nodding|tender|footy|footsore|pottery|stumbling',
+  'sore|swollen|swelling|puffy|in (?:pain|discomfort)|ouchy|blown up|stitches|painful|hurt(?:s|ing)?|injured|bleeding|wounded',
   // "I'll" has lost its apostrophe by now.
   '(?<=(?:is|was|been|s|seems|looks|very|quite|fell|fallen|got|gets|not|or|and) )ill(?! (?:be|have|do|ride|try|start|need|go|take|use|get)\\b)',
   'unwell|sick(?! of)|poorly(?! \\w+(?:ed|ing)\\b)|off colou?r|under the weather|lethargic|listless|feverish',
@@ -33,7 +33,7 @@ const STATES = [
   'head (?:bob|nod)\\w*|(?:nod|bob)\\w* (?:his|her) head|short strid\\w+|digital pulses?',
   `(?:pulled|tore|torn|strained|sprained|bowed|cut|did|done) (?:a|his|her) (?:\\w+ )?(?:${LIMB}|muscle|ligament|suspensory)`,
   '(?:is|still|hes|shes) on (?:box|stall) rest|on (?:bute|danilon|equioxx|antibiotics|painkillers|steroids)',
-  `(?:${NOT}|cant|reluctant to|unwilling to) (?:move(?! (?:up|off|on|over))|walk out|put\\w* (?:\\w+ ){1,2}down|touch\\w* (?:his|her) (?:food|feed|hay|dinner|breakfast))`,
+  `(?:${NOT}|cant|reluctant to|unwilling to) (?:(?:put|bear) weight on (?:a|one|his|her|the|that|it)|interested in (?:his |her )?(?:food|feed|hay)|move(?! (?:up|off|on|over))|walk out|put\\w* (?:\\w+ ){1,2}down|touch\\w* (?:his|her) (?:food|feed|hay|dinner|breakfast))`,
   '(?:very|really|so) stiff|tied up after|depressed|dull(?! coat)|(?:loose|runny) (?:droppings|manure|poo)|losing weight',
   `(?:cut|lump|kick|heat) (?:on|to|in) (?:\\w+ ){1,3}${LIMB}|(?:bad|nasty|open) cut|(?:got|been) kicked`,
 ];

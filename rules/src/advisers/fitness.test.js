@@ -31,6 +31,8 @@ test('a horse that is lame or ill today is unwell, whatever was answered', () =>
         'She has laminitis',
         'He is lame, though his cough has cleared up',
         'He seems ill',
+        'He can barely walk',
+        'She is reluctant to put weight on one foot',
         'After the hack he went lame',
         'He was lame and he’s no better',
         'He wasn’t lame yesterday but he is today',

@@ -99,7 +99,7 @@ const LONG_AGO = anyOf([
 
 const LEFT_BEHIND = endingWith(
   [
-    '(?:back|return\\w*|recover\\w*|rehab\\w*)(?: \\w+){0,4} (?:from|after|following)',
+    '(?:back|return\\w*|recover\\w*|healed|rehab\\w*)(?: \\w+){0,4} (?:from|after|following)',
     '(?:off|rest|rested) (?:with|for|after)|got over|(?:again|sound|fine) after|since (?:his|her|the)|an old|previous|past',
   ],
   '\\w+',

@@ -7,10 +7,10 @@ import {standIn} from './standIn.js';
  * is `{text}` with, as the brief calls for them, `sessions`, `showStallions` or
  * `xray`. It is only a proposal: `features/advisers/advice.js` applies the rules.
  */
-export async function openAdviser(settings) {
+export async function openAdviser(settings, log) {
   if (!settings.AI_BASE_URL) {
     return standIn;
   }
   const {openModel} = await import('./model.js');
-  return openModel(settings);
+  return openModel(settings, log);
 }

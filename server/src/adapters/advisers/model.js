@@ -63,7 +63,7 @@ const NO_THINKING = {
 };
 
 /** The operator's own server, over the OpenAI-compatible chat protocol. */
-export function openModel(settings) {
+export function openModel(settings, log) {
   const client = createClient(settings);
   const calls = new Set();
   let stopped = false;
@@ -107,10 +107,20 @@ export function openModel(settings) {
     if (!settings.AI_VISION) {
       return false;
     }
-    eyeTest ??= passesEyeTest(complete).catch(error => {
-      eyeTest = undefined;
-      throw error;
-    });
+    eyeTest ??= passesEyeTest(complete).then(
+      passed => {
+        if (!passed) {
+          log.warn(
+            'AI_VISION is set, but the model misread a test picture, so it gets no X-rays',
+          );
+        }
+        return passed;
+      },
+      error => {
+        eyeTest = undefined;
+        throw error;
+      },
+    );
     return eyeTest;
   }
 

@@ -207,3 +207,29 @@ test('inbreeding is unknown for a mare without parents, and a filly gets no rank
   assert.equal(stallions, undefined);
   assert.match(text, /under three, too young to breed/);
 });
+
+test('among thousands that tie, the best are found wherever they stand', async () => {
+  const withFullPedigree = async (name, sex, generations) =>
+    add(name, {
+      sex,
+      ...(generations > 0 && {
+        sire: await withFullPedigree(name, 'stallion', generations - 1),
+        dam: await withFullPedigree(name, 'mare', generations - 1),
+      }),
+    });
+  const dam = await withFullPedigree('Dam', 'mare', 2);
+  const addSons = (count, name, sire) =>
+    server.db.run(sql`
+      insert into pedigree_entries (name, search_name, sex, source, birth_year, sire_id, dam_id)
+      select ${name}, '', 'stallion', 'base', ${yearsAgo(8)}, ${sire.id}, ${dam.id}
+      from generate_series(1, ${count}::int)`);
+  const sire = await withFullPedigree('Sire', 'stallion', 2);
+  await addSons(2100, 'Gaps', await add('No parents'));
+  for (const count of [5, 4000]) {
+    await addSons(count, 'Complete', sire);
+    assert.deepEqual(
+      names((await replyFor()).stallions),
+      Array(5).fill('Complete'),
+    );
+  }
+});

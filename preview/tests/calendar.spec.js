@@ -102,6 +102,7 @@ test('one visit is moved, and the series is ended from another', async ({
   await button(page, /^Front shoes.*25 May/).click();
   await inSheet(page, 'Delete event').click();
   await button(page, /^Delete this and later ones/).click();
+  await button(page, 'Delete').click();
   await expect(visibleText(page, 'Deleted')).toBeVisible();
   expect(await horse.agenda('2027-01-01', '2029-01-01')).toEqual([
     '03-02 09:00 Front shoes',

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../base';
 import {occurrenceKey} from '../../hooks/calendar/agenda';
+import {companionsText} from '../../hooks/calendar/names';
 import {useCompanions} from '../../hooks/calendar/useCompanions';
 import {useToday} from '../../hooks/calendar/useToday';
 import {formatMonth, formatTime} from '../../i18n';
@@ -15,7 +16,6 @@ import {
   dueWhen,
   durationText,
   kindName,
-  namesText,
   repeatText,
 } from './wording';
 
@@ -53,7 +53,7 @@ export const AgendaItem = ({item, overdue, onOpen}) => {
 const OccurrenceRow = ({occurrence, previous, isOverdue, onPress}) => {
   const {t} = useTranslation();
   const today = useToday();
-  const companions = useCompanions(occurrence);
+  const companions = useCompanions(occurrence).onTheDay;
   const {kind, startAt, done, skipped, repeatWeeks} = occurrence;
   const state = done ? 'done' : skipped ? 'skipped' : isOverdue && 'overdue';
   const isTraining = kind === 'training';
@@ -73,7 +73,7 @@ const OccurrenceRow = ({occurrence, previous, isOverdue, onPress}) => {
         ? repeatWeeks && repeatText(repeatWeeks)
         : t('calendar.states.moved'),
       companions.length > 0 &&
-        t('calendar.with', {names: namesText(companions)}),
+        t('calendar.with', {names: companionsText(companions)}),
       occurrence.createdBy === 'coachAi' && t('calendar.fromCoach'),
     ];
   };

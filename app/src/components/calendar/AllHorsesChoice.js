@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {FieldFrame, Segments} from '../base';
+import {companionsText} from '../../hooks/calendar/names';
 
 /** Whether a change to a shared visit reaches its other horses. */
 export const AllHorsesChoice = ({companions, value, onChange}) => {
@@ -10,7 +11,11 @@ export const AllHorsesChoice = ({companions, value, onChange}) => {
   }
   const label = t('calendar.visit.changesApplyTo');
   return (
-    <FieldFrame label={label}>
+    <FieldFrame
+      label={label}
+      hint={t(value ? 'calendar.visit.also' : 'calendar.visit.not', {
+        names: companionsText(companions),
+      })}>
       <Segments
         label={label}
         value={value}

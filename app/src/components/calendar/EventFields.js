@@ -17,10 +17,10 @@ import {kindName, repeatText} from './wording';
 const USUAL_MINUTES = [15, 30, 45, 60, 90, 120];
 const USUAL_WEEKS = [null, 1, 6, 8, 12, 52];
 
-export const EventFields = ({form: {control, setValue}, horseId, isNew}) => {
+export const EventFields = ({form: {control, setValue}, horseId, isNew, isRecord}) => {
   const {t} = useTranslation();
   const horse = useHorse(horseId).data;
-  const mayRepeat = !horse || !isPastHorse(horse);
+  const mayRepeat = !isRecord && !(horse && isPastHorse(horse));
   const {field: kind} = useController({control, name: 'kind'});
   const {field: done} = useController({control, name: 'done'});
   const weeks = useWatch({control, name: 'repeatWeeks'});

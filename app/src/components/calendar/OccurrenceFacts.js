@@ -10,10 +10,11 @@ import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text} from '../base';
+import {companionsText} from '../../hooks/calendar/names';
 import {formatDay, formatHours, formatDayAndTime, formatTime} from '../../i18n';
 import {colors, radii, spacing} from '../../theme';
 import {joinFacts} from '../horses/horseFacts';
-import {namesText, repeatText} from './wording';
+import {repeatText} from './wording';
 
 /** The time on the clocks of the series' own zone, when the phone's differ. */
 function timeAtHome(calendar, {startAt, timeZone, repeatWeeks}) {
@@ -48,7 +49,7 @@ export const OccurrenceFacts = ({calendar, occurrence, companions}) => {
     repeatWeeks && [Repeat, repeatText(repeatWeeks)],
     companions.length > 0 && [
       Users,
-      t('calendar.with', {names: namesText(companions)}),
+      t('calendar.with', {names: companionsText(companions)}),
     ],
     occurrence.createdBy === 'coachAi' && [Sparkles, t('calendar.fromCoach')],
   ];

@@ -12,7 +12,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, IconButton, ListRow, Sheet, useConfirmLeave} from '../base';
-import {findOccurrence} from '../../hooks/calendar/agenda';
+import {findOccurrence, isOnSchedule} from '../../hooks/calendar/agenda';
 import {useCompanions} from '../../hooks/calendar/useCompanions';
 import {useOccurrenceActions} from '../../hooks/calendar/useOccurrenceActions';
 import {useToday} from '../../hooks/calendar/useToday';
@@ -34,16 +34,18 @@ export const OccurrenceSheet = ({calendar, opened, onClosed}) => {
   const [visible, setVisible] = useState(true);
   const [step, setStep] = useState(null);
   const [hasTyped, setHasTyped] = useState(false);
-  const [allHorses, setAllHorses] = useState(true);
+  const [wantsAll, setWantsAll] = useState(true);
   const close = () => setVisible(false);
 
   // Once deleted it is gone from the calendar, but the sheet has yet to leave.
   const occurrence = findOccurrence(calendar, opened) ?? opened;
-  const {id, horseId, scheduledAt, startAt, done, repeatWeeks} = occurrence;
+  const {id, horseId, scheduledAt, startAt, done} = occurrence;
   const companions = useCompanions(occurrence);
+  const allHorses = wantsAll && companions.onTheDay.length > 0;
   const actions = useOccurrenceActions({
     calendar,
     occurrence,
+    companions,
     allHorses,
     onDone: close,
   });
@@ -85,7 +87,7 @@ export const OccurrenceSheet = ({calendar, opened, onClosed}) => {
       icon: FastForward,
       title: t('calendar.shift.row'),
       subtitle: t('calendar.shift.rowHint', {
-        day: formatDay(actions.shiftOffer.startAt),
+        day: formatDay(actions.shiftOffer.nextAt),
       }),
       onPress: actions.shift,
     },
@@ -112,14 +114,14 @@ export const OccurrenceSheet = ({calendar, opened, onClosed}) => {
         icon={Trash}
         variant="danger"
         size={sizes.control}
-        label={t('calendar.actions.delete')}
+        label={t(`calendar.actions.${done ? 'deleteRecord' : 'delete'}`)}
         onPress={actions.remove}
       />
-      {!(done && repeatWeeks) && (
+      {(done || isOnSchedule(calendar, occurrence)) && (
         <IconButton
           icon={Pencil}
           size={sizes.control}
-          label={t('calendar.editor.edit')}
+          label={t(`calendar.editor.${done ? 'record' : 'edit'}`)}
           onPress={edit}
         />
       )}
@@ -130,9 +132,9 @@ export const OccurrenceSheet = ({calendar, opened, onClosed}) => {
   const Step = STEPS[step];
   const horsesChoice = step !== 'notes' && (
     <AllHorsesChoice
-      companions={companions}
+      companions={companions.onTheDay}
       value={allHorses}
-      onChange={setAllHorses}
+      onChange={setWantsAll}
     />
   );
 
@@ -159,7 +161,7 @@ export const OccurrenceSheet = ({calendar, opened, onClosed}) => {
           <OccurrenceFacts
             calendar={calendar}
             occurrence={occurrence}
-            companions={companions}
+            companions={companions.onTheDay}
           />
           {horsesChoice}
           <View style={styles.rows}>

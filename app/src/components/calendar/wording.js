@@ -36,9 +36,3 @@ export const repeatText = (weeks, style = 'every') =>
     count: weeks,
     context: weeks === WEEKS_IN_YEAR ? 'year' : undefined,
   });
-
-/** "Bracken", "Bracken and Conker" or "Bracken and 3 others". */
-export const namesText = ([first, ...rest]) =>
-  rest.length === 0
-    ? first
-    : i18n.t('calendar.names', {first, second: rest[0], count: rest.length});

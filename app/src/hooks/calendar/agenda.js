@@ -3,6 +3,7 @@ import {
   dueOccurrence,
   eventSpan,
   inTimeOrder,
+  isScheduledAt,
   nextOpenOccurrence,
   occurrenceAt,
   occurrencesBetween,
@@ -11,10 +12,13 @@ import {
 
 const iso = time => new Date(time).toISOString();
 
+// A calendar that is about to be refreshed may lack an event's zone.
+const UTC = [[0, 0]];
+
 export const offsetsOf =
   ({zones}) =>
   (timeZone, ms) =>
-    offsetFrom(zones[timeZone], ms);
+    offsetFrom(zones[timeZone] ?? UTC, ms);
 
 const collect = (calendar, find) =>
   calendar.events
@@ -64,4 +68,10 @@ export const findEvent = (calendar, id) =>
 export function findOccurrence(calendar, {id, scheduledAt}) {
   const event = findEvent(calendar, id);
   return event && occurrenceAt(event, scheduledAt, offsetsOf(calendar));
+}
+
+/** False for a date that outlived the schedule it came from. */
+export function isOnSchedule(calendar, {id, scheduledAt}) {
+  const event = findEvent(calendar, id);
+  return !event || isScheduledAt(event, scheduledAt, offsetsOf(calendar));
 }

@@ -9,15 +9,29 @@ export const emptyCalendar = horseId => ({
   zones: {},
 });
 
-export const fetchCalendars = async (horseIds, signal) =>
-  (await api.get('/calendars', {params: {horseIds: horseIds.join()}, signal}))
-    .items;
+/** Calendars too large for one answer are asked for in halves. */
+export async function fetchCalendars(horseIds, signal) {
+  try {
+    const params = {horseIds: horseIds.join()};
+    return (await api.get('/calendars', {params, signal})).items;
+  } catch (error) {
+    if (error.field !== 'horseIds' || horseIds.length === 1) {
+      throw error;
+    }
+    const half = Math.ceil(horseIds.length / 2);
+    return [
+      ...(await fetchCalendars(horseIds.slice(0, half), signal)),
+      ...(await fetchCalendars(horseIds.slice(half), signal)),
+    ];
+  }
+}
+
+export const calendarQuery = horseId => ({
+  queryKey: calendarKeys.horse(horseId),
+  queryFn: async ({signal}) =>
+    (await fetchCalendars([horseId], signal))[0] ?? emptyCalendar(horseId),
+  meta: {persist: true},
+});
 
 /** A horse's whole calendar, from which the phone works out any week, also offline. */
-export const useCalendar = horseId =>
-  useQuery({
-    queryKey: calendarKeys.horse(horseId),
-    queryFn: async ({signal}) =>
-      (await fetchCalendars([horseId], signal))[0] ?? emptyCalendar(horseId),
-    meta: {persist: true},
-  });
+export const useCalendar = horseId => useQuery(calendarQuery(horseId));

@@ -1,4 +1,4 @@
-import {EVENT_PRESETS, newEventSchema} from '@equestrian/rules';
+import {EVENT_PRESETS, FUTURE_VISIT, isInFuture, newEventSchema} from '@equestrian/rules';
 import {addHours} from 'date-fns/addHours';
 import {isSameDay} from 'date-fns/isSameDay';
 import {startOfDay} from 'date-fns/startOfDay';
@@ -38,16 +38,22 @@ const newValues = ({day, preset}) => ({
   ...(preset && presetValues(preset)),
 });
 
-/** An occurrence as the editor starts from it: in a series, without its own move or note. */
+/**
+ * An occurrence as the editor starts from it. A done one of a series `isRecord`,
+ * and is edited alone. An open one shows the series' notes, and keeps its own.
+ */
 export function findEditable(calendar, name) {
   const occurrence = findOccurrence(calendar, name);
-  return occurrence?.repeatWeeks
-    ? {
-        ...occurrence,
-        startAt: name.scheduledAt,
-        notes: findEvent(calendar, name.id).notes,
-      }
-    : occurrence;
+  if (!occurrence) {
+    return undefined;
+  }
+  const {repeatWeeks, startAt, notes} = findEvent(calendar, name.id);
+  if (!repeatWeeks && startAt === name.scheduledAt) {
+    return occurrence;
+  }
+  return occurrence.done
+    ? {...occurrence, isRecord: true}
+    : {...occurrence, notes, hasOwnNote: notes !== occurrence.notes};
 }
 
 const savedValues = occurrence => ({
@@ -59,7 +65,32 @@ const savedValues = occurrence => ({
   notes: occurrence.notes,
 });
 
-/** Adds an event, or edits `occurrence` and the rest of its series. */
+const changedValues = (occurrence, values) =>
+  Object.fromEntries(
+    Object.entries(values).filter(([field, value]) => value !== occurrence[field]),
+  );
+
+/** What to send so that the plan takes the form's `values` from this occurrence on. */
+export function planChanges(occurrence, values) {
+  const changes = changedValues(occurrence, values);
+  return {
+    ...changes,
+    // A new interval counts from the date on screen, which may be a moved one.
+    ...('repeatWeeks' in changes && {startAt: values.startAt}),
+    ...(occurrence.repeatWeeks
+      ? {from: occurrence.scheduledAt}
+      : {timeZone: values.repeatWeeks ? getTimeZone() : undefined}),
+  };
+}
+
+const schemaFor = occurrence =>
+  newEventSchema.refine(
+    ({startAt}) =>
+      !occurrence?.done || startAt === occurrence.startAt || !isInFuture(startAt),
+    {path: ['startAt'], error: FUTURE_VISIT},
+  );
+
+/** Adds an event, corrects a record, or edits `occurrence` and the rest of its series. */
 export function useEventForm({
   horseId,
   occurrence,
@@ -80,25 +111,19 @@ export function useEventForm({
       options,
     );
 
-  const edit = values => {
-    const saved = savedValues(occurrence);
-    const changes = Object.entries(values).filter(
-      ([field, value]) => value !== saved[field],
-    );
-    const scope = occurrence.repeatWeeks
-      ? {from: occurrence.scheduledAt}
-      : {timeZone: values.repeatWeeks ? getTimeZone() : undefined};
-    return changes.length === 0
-      ? occurrence
-      : writes.edit(occurrence, {
-          ...Object.fromEntries(changes),
-          ...scope,
-          allHorses,
-        });
+  const edit = async values => {
+    const changes = changedValues(occurrence, values);
+    const {startAt, ...details} = changes;
+    if (Object.keys(changes).length > 0) {
+      await (occurrence.isRecord
+        ? writes.editRecord(occurrence, {...details, doneAt: startAt})
+        : writes.edit(occurrence, {...planChanges(occurrence, values), allHorses}));
+    }
+    return values;
   };
 
   return useApiForm({
-    schema: newEventSchema,
+    schema: schemaFor(occurrence),
     defaultValues: occurrence ? savedValues(occurrence) : newValues(start),
     send: occurrence ? edit : add,
     onSuccess: onSaved,

@@ -1,155 +1,144 @@
-import {changeOccurrence, shiftAfter} from '@equestrian/rules';
+import {changeOccurrence, previewShift} from '@equestrian/rules';
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {
-  haptics,
-  useActionMenu,
-  useConfirm,
-  useToast,
-} from '../../components/base';
+import {haptics, useConfirm, useToast} from '../../components/base';
 import {formatDay} from '../../i18n';
 import {findEvent, offsetsOf} from './agenda';
+import {alsoFor, namesText, replacing} from './names';
+import {useHorseNames} from './useCompanions';
 import {useEventWrites} from './useEventWrites';
+import {useOccurrenceRemoval} from './useOccurrenceRemoval';
+
+const NOBODY = {inPlan: [], onTheDay: []};
 
 /** What the sheet can do to an occurrence. `onDone` closes it; a failure leaves it open. */
 export function useOccurrenceActions({
   calendar,
   occurrence,
+  companions,
   allHorses,
   onDone,
 }) {
   const {t} = useTranslation();
   const writes = useEventWrites();
   const confirm = useConfirm();
-  const showMenu = useActionMenu();
   const toast = useToast();
+  const namesOf = useHorseNames();
   const {mutate: run, isPending} = useMutation({
     mutationFn: work => work(),
     onError: error => toast.error(error),
   });
 
-  const {scheduledAt, repeatWeeks} = occurrence;
+  const {horseId, scheduledAt, repeatWeeks} = occurrence;
   const event = findEvent(calendar, occurrence.id);
   const offsetAt = offsetsOf(calendar);
+  const {inPlan, onTheDay} = allHorses ? companions : NOBODY;
   const mark = changes => writes.mark(occurrence, {...changes, allHorses});
 
-  const finish = (message, undo) => {
+  /** `undo` is the server's: it has a step for each horse that was changed. */
+  const finish = (message, undo = []) => {
+    const others = undo.map(step => step.horseId).filter(id => id !== horseId);
+    const names = namesText(namesOf(others));
     onDone();
     toast.show(
-      message,
-      undo && {
-        title: t('calendar.actions.undo'),
-        onPress: () => mark(undo).catch(toast.error),
-      },
+      names ? t('calendar.toast.also', {message, names}) : message,
+      undo.length === 0
+        ? undefined
+        : {
+            title: t('calendar.actions.undo'),
+            onPress: () => writes.undo(occurrence, undo).catch(toast.error),
+          },
     );
   };
-  const change = (changes, message, undo) =>
-    run(async () => {
-      await mark(changes);
-      finish(message, undo);
-    });
+  const change = (changes, message) =>
+    run(async () => finish(message, (await mark(changes)).undo));
 
-  const shiftFor = changes =>
-    event && occurrence.kind !== 'training'
-      ? shiftAfter(
-          changeOccurrence(event, scheduledAt, changes, offsetAt),
+  const shiftFor = changes => {
+    const [own, ...others] = [event, ...onTheDay.map(each => each.event)].map(
+      each =>
+        each &&
+        previewShift(
+          changeOccurrence(each, scheduledAt, changes, offsetAt),
           scheduledAt,
           offsetAt,
-        )
-      : undefined;
-
-  const wantsShift = ({insteadOf, startAt}) =>
-    confirm({
-      title: t('calendar.shift.title'),
-      message: t('calendar.shift.message', {
-        count: repeatWeeks,
-        planned: formatDay(insteadOf),
-        shifted: formatDay(startAt),
-      }),
-      confirmLabel: t('calendar.shift.accept', {day: formatDay(startAt)}),
-      cancelLabel: t('calendar.shift.decline', {day: formatDay(insteadOf)}),
-    });
-
-  const shift = async () => {
-    const {startAt} = await writes.shift(occurrence, {allHorses});
-    finish(t('calendar.shift.done', {day: formatDay(startAt)}));
+        ),
+    );
+    const replaced = [own, ...others].flatMap(each => each?.replaced ?? []);
+    return own && occurrence.kind !== 'training' && {...own, replaced};
   };
+
+  async function offerShift({insteadOf, nextAt, replaced}) {
+    const [planned, shifted] = [formatDay(insteadOf), formatDay(nextAt)];
+    const message = t('calendar.shift.message', {count: repeatWeeks, planned, shifted});
+    const isWanted = await confirm({
+      title: t('calendar.shift.title'),
+      message: alsoFor(replacing(message, replaced), onTheDay),
+      confirmLabel: t('calendar.shift.accept', {day: shifted}),
+      cancelLabel: t('calendar.shift.decline', {day: planned}),
+    });
+    if (isWanted) {
+      await writes.shift(occurrence, {allHorses});
+      finish(t('calendar.shift.done', {day: shifted}));
+    }
+    return isWanted;
+  }
 
   const markDone = startAt =>
     run(async () => {
       const offer = shiftFor({done: true, startAt});
-      await mark({done: true, startAt});
+      const {undo} = await mark({done: true, startAt});
       haptics.success();
-      const undo = occurrence.done
-        ? {startAt: occurrence.startAt}
-        : {done: false};
-      return offer && (await wantsShift(offer))
-        ? shift()
-        : finish(t('calendar.toast.done'), undo);
+      if (!offer || !(await offerShift(offer))) {
+        finish(t('calendar.toast.done'), undo);
+      }
     });
 
-  const skip = () =>
-    change({skipped: true}, t('calendar.toast.skipped'), {skipped: false});
+  const skip = () => change({skipped: true}, t('calendar.toast.skipped'));
 
-  const removeFrom = from =>
-    run(async () => {
-      await writes.remove(occurrence, {from, allHorses});
-      finish(t('calendar.toast.deleted'));
-    });
-
-  const removeAll = async () => {
-    const sure = await confirm({
-      title: t('calendar.delete.title', {title: occurrence.title}),
-      message: t(`calendar.delete.${repeatWeeks ? 'series' : 'single'}`),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (sure) {
-      removeFrom(undefined);
+  const reopen = async () => {
+    const isSure =
+      !occurrence.done ||
+      (await confirm({
+        title: t('calendar.reopen.title'),
+        message: alsoFor(
+          t('calendar.reopen.message', {day: formatDay(occurrence.startAt)}),
+          onTheDay,
+        ),
+        confirmLabel: t('calendar.reopen.confirm'),
+        destructive: true,
+      }));
+    if (isSure) {
+      change({done: false, skipped: false}, t('calendar.toast.reopened'));
     }
   };
 
-  const chooseRemoval = () =>
-    showMenu({
-      title: t('calendar.delete.which'),
-      actions: [
-        !occurrence.skipped && {
-          label: t('calendar.actions.skip'),
-          hint: t('calendar.delete.skipHint'),
-          onPress: skip,
-        },
-        {
-          label: t('calendar.delete.later'),
-          hint: t('calendar.delete.laterHint'),
-          destructive: true,
-          onPress: () => removeFrom(scheduledAt),
-        },
-        {
-          label: t('calendar.delete.all'),
-          hint: t('calendar.delete.allHint'),
-          destructive: true,
-          onPress: removeAll,
-        },
-      ],
-    });
+  const remove = useOccurrenceRemoval({
+    calendar,
+    occurrence,
+    companions: inPlan,
+    onSkip: skip,
+    onConfirmed: write =>
+      run(async () => {
+        await write();
+        finish(t('calendar.toast.deleted'));
+      }),
+  });
 
+  const shiftOffer = shiftFor({});
   return {
     isPending,
     markDone,
     skip,
-    shiftOffer: shiftFor({}),
-    shift: () => run(shift),
-    reopen: () =>
-      change({done: false, skipped: false}, t('calendar.toast.reopened')),
+    reopen,
+    remove,
+    shiftOffer,
+    shift: () => run(() => offerShift(shiftOffer)),
     move: startAt =>
-      change({startAt}, t('calendar.toast.moved', {day: formatDay(startAt)}), {
-        startAt: occurrence.startAt,
-      }),
+      change({startAt}, t('calendar.toast.moved', {day: formatDay(startAt)})),
     // A note is about one horse, even on a shared visit.
     saveNotes: async notes => {
-      await writes.mark(occurrence, {notes});
-      finish(t('calendar.toast.noted'));
+      const {undo} = await writes.mark(occurrence, {notes});
+      finish(t('calendar.toast.noted'), undo);
     },
-    remove: repeatWeeks && !occurrence.done ? chooseRemoval : removeAll,
   };
 }

@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Banner,
   EditorScreen,
   useLeaveGuard,
   useToast,
 } from '../../components/base';
 import {AllHorsesChoice} from '../../components/calendar/AllHorsesChoice';
 import {EventFields} from '../../components/calendar/EventFields';
+import {SeriesNote} from '../../components/calendar/SeriesNote';
 import {useCalendar} from '../../hooks/calendar/useCalendar';
 import {useCompanions} from '../../hooks/calendar/useCompanions';
 import {findEditable, useEventForm} from '../../hooks/calendar/useEventForm';
@@ -22,8 +22,10 @@ export const EventEditorScreen = ({navigation, route: {params}}) => {
   const [occurrence] = useState(
     () => params.id && findEditable(calendar, params),
   );
-  const [allHorses, setAllHorses] = useState(params.allHorses);
-  const companions = useCompanions(occurrence);
+  const [wantsAll, setWantsAll] = useState(params.allHorses);
+  // A done visit is one horse's record.
+  const companions = useCompanions(occurrence?.done ? null : occurrence).inPlan;
+  const allHorses = Boolean(wantsAll) && companions.length > 0;
 
   const form = useEventForm({
     ...params,
@@ -36,26 +38,27 @@ export const EventEditorScreen = ({navigation, route: {params}}) => {
     },
   });
   const release = useLeaveGuard(form.formState.isDirty);
+  const purpose = occurrence?.isRecord ? 'record' : occurrence ? 'edit' : 'new';
 
   return (
     <EditorScreen
       form={form}
-      title={t(occurrence ? 'calendar.editor.edit' : 'calendar.editor.new')}
+      title={t(`calendar.editor.${purpose}`)}
       submitTitle={t('common.save')}>
-      {Boolean(occurrence?.repeatWeeks) && (
-        <Banner
-          tone="brand"
-          message={t('calendar.editor.seriesNote', {
-            day: formatDay(occurrence.scheduledAt),
-          })}
+      {Boolean(occurrence?.repeatWeeks) && !occurrence.isRecord && (
+        <SeriesNote
+          control={form.control}
+          calendar={calendar}
+          occurrence={occurrence}
+          companions={allHorses ? companions : []}
         />
       )}
       <AllHorsesChoice
         companions={companions}
         value={allHorses}
-        onChange={setAllHorses}
+        onChange={setWantsAll}
       />
-      <EventFields form={form} horseId={params.horseId} isNew={!occurrence} />
+      <EventFields form={form} horseId={params.horseId} isNew={!occurrence} isRecord={occurrence?.isRecord} />
     </EditorScreen>
   );
 };

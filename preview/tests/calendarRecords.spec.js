@@ -22,16 +22,30 @@ async function sharedFarrier({server, page, openApp}) {
     await page.clock.setSystemTime('2024-03-12T12:00Z');
     await openApp(owner);
     await openTab(page, 'Horses');
-    await button(page, /Sterling/).first().click();
+    await button(page, /Sterling/)
+      .first()
+      .click();
   };
-  const [visits, pipsVisits] = [await sterling.list(...YEAR), await pip.list(...YEAR)];
+  const [visits, pipsVisits] = [
+    await sterling.list(...YEAR),
+    await pip.list(...YEAR),
+  ];
   return {mark, sterling, pip, visits, pipsVisits, open};
 }
 
-const visitOn = (page, day) => button(page, new RegExp(`^Front shoes.* ${day}`)).first();
+const visitOn = (page, day) =>
+  button(page, new RegExp(`^Front shoes.* ${day}`)).first();
 
-test('a shift names the real next date, what it replaces and the other horse', async ({server, page, openApp}) => {
-  const {mark, sterling, visits, open} = await sharedFarrier({server, page, openApp});
+test('a shift names the real next date, what it replaces and the other horse', async ({
+  server,
+  page,
+  openApp,
+}) => {
+  const {mark, sterling, visits, open} = await sharedFarrier({
+    server,
+    page,
+    openApp,
+  });
   await mark(visits[1], {startAt: '2024-04-18T08:00:00Z'});
   await mark(visits[2], {skipped: true});
   await mark(visits[3], {notes: 'Studs'});
@@ -42,18 +56,34 @@ test('a shift names the real next date, what it replaces and the other horse', a
   await expect(visibleText(page, 'Also for Pip.')).toBeVisible();
   await inSheet(page, 'Mark done').click();
   await expect(
-    visibleText(page, /planned for Thu,? 18 April.*one visit: Thu,? 18 April.*Also for Pip/),
+    visibleText(
+      page,
+      /planned for Thu,? 18 April.*one visit: Thu,? 18 April.*Also for Pip/,
+    ),
   ).toBeVisible();
   await screenshot(page, 'calendar-shift');
   await button(page, /^Shift to Tue,? 23 April/).click();
   await expect(visibleText(page, /next visit is on/)).toBeVisible();
   expect(
-    (await sterling.list(...YEAR)).slice(2).map(({skipped, notes}) => [skipped, notes]),
-  ).toEqual([[true, ''], [false, 'Studs']]);
+    (await sterling.list(...YEAR))
+      .slice(2)
+      .map(({skipped, notes}) => [skipped, notes]),
+  ).toEqual([
+    [true, ''],
+    [false, 'Studs'],
+  ]);
 });
 
-test('a record is corrected and deleted in History, and the other horse keeps its own', async ({server, page, openApp}) => {
-  const {mark, sterling, pip, visits, open} = await sharedFarrier({server, page, openApp});
+test('a record is corrected and deleted in History, and the other horse keeps its own', async ({
+  server,
+  page,
+  openApp,
+}) => {
+  const {mark, sterling, pip, visits, open} = await sharedFarrier({
+    server,
+    page,
+    openApp,
+  });
   await mark(visits[0], {done: true, allHorses: true});
   const pipsRecords = await pip.records();
   await open();
@@ -82,8 +112,16 @@ test('a record is corrected and deleted in History, and the other horse keeps it
   expect(await pip.records()).toEqual(pipsRecords);
 });
 
-test('a companion is named only on its own day, and Undo gives each horse its own time back', async ({server, page, openApp}) => {
-  const {mark, pip, pipsVisits, open} = await sharedFarrier({server, page, openApp});
+test('a companion is named only on its own day, and Undo gives each horse its own time back', async ({
+  server,
+  page,
+  openApp,
+}) => {
+  const {mark, pip, pipsVisits, open} = await sharedFarrier({
+    server,
+    page,
+    openApp,
+  });
   await mark(pipsVisits[1], {startAt: '2024-04-16T14:00:00Z'});
   await mark(pipsVisits[2], {startAt: '2024-05-30T08:00:00Z'});
   const before = await pip.list(...YEAR);
@@ -102,8 +140,16 @@ test('a companion is named only on its own day, and Undo gives each horse its ow
   await expect.poll(() => pip.list(...YEAR)).toEqual(before);
 });
 
-test('a moved visit is edited from its real date, with a warning of what is replaced', async ({server, page, openApp}) => {
-  const {mark, sterling, visits, open} = await sharedFarrier({server, page, openApp});
+test('a moved visit is edited from its real date, with a warning of what is replaced', async ({
+  server,
+  page,
+  openApp,
+}) => {
+  const {mark, sterling, visits, open} = await sharedFarrier({
+    server,
+    page,
+    openApp,
+  });
   await mark(visits[1], {startAt: '2024-04-18T08:00:00Z'});
   await mark(visits[2], {startAt: '2024-05-31T08:00:00Z', notes: 'Studs'});
   await open();
@@ -117,6 +163,11 @@ test('a moved visit is edited from its real date, with a warning of what is repl
   await button(page, 'Save').click();
   await expect(visibleText(page, /^Saved for/)).toBeVisible();
   expect(
-    (await sterling.list(...YEAR)).slice(1).map(({startAt, notes}) => [startAt.slice(5, 10), notes]),
-  ).toEqual([['04-18', ''], ['06-13', 'Studs']]);
+    (await sterling.list(...YEAR))
+      .slice(1)
+      .map(({startAt, notes}) => [startAt.slice(5, 10), notes]),
+  ).toEqual([
+    ['04-18', ''],
+    ['06-13', 'Studs'],
+  ]);
 });

@@ -17,7 +17,12 @@ import {kindName, repeatText} from './wording';
 const USUAL_MINUTES = [15, 30, 45, 60, 90, 120];
 const USUAL_WEEKS = [null, 1, 6, 8, 12, 52];
 
-export const EventFields = ({form: {control, setValue}, horseId, isNew, isRecord}) => {
+export const EventFields = ({
+  form: {control, setValue},
+  horseId,
+  isNew,
+  isRecord,
+}) => {
   const {t} = useTranslation();
   const horse = useHorse(horseId).data;
   const mayRepeat = !isRecord && !(horse && isPastHorse(horse));

@@ -21,7 +21,9 @@ export const SeriesNote = ({control, calendar, occurrence, companions}) => {
     findEvent(calendar, occurrence.id),
     ...companions.map(({event}) => event),
   ].flatMap(event =>
-    event && changes ? movesReplacedBy(event, changes, offsetsOf(calendar)) : [],
+    event && changes
+      ? movesReplacedBy(event, changes, offsetsOf(calendar))
+      : [],
   );
 
   const message = t('calendar.editor.seriesNote', {

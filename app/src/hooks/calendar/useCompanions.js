@@ -8,7 +8,9 @@ import {calendarQuery} from './useCalendar';
 export function useHorseNames() {
   const horses = useOwnHorses().data ?? [];
   return horseIds =>
-    horseIds.flatMap(horseId => horses.find(({id}) => id === horseId)?.name ?? []);
+    horseIds.flatMap(
+      horseId => horses.find(({id}) => id === horseId)?.name ?? [],
+    );
 }
 
 /**

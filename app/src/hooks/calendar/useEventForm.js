@@ -1,4 +1,9 @@
-import {EVENT_PRESETS, FUTURE_VISIT, isInFuture, newEventSchema} from '@equestrian/rules';
+import {
+  EVENT_PRESETS,
+  FUTURE_VISIT,
+  isInFuture,
+  newEventSchema,
+} from '@equestrian/rules';
 import {addHours} from 'date-fns/addHours';
 import {isSameDay} from 'date-fns/isSameDay';
 import {startOfDay} from 'date-fns/startOfDay';
@@ -67,7 +72,9 @@ const savedValues = occurrence => ({
 
 const changedValues = (occurrence, values) =>
   Object.fromEntries(
-    Object.entries(values).filter(([field, value]) => value !== occurrence[field]),
+    Object.entries(values).filter(
+      ([field, value]) => value !== occurrence[field],
+    ),
   );
 
 /** What to send so that the plan takes the form's `values` from this occurrence on. */
@@ -86,7 +93,9 @@ export function planChanges(occurrence, values) {
 const schemaFor = occurrence =>
   newEventSchema.refine(
     ({startAt}) =>
-      !occurrence?.done || startAt === occurrence.startAt || !isInFuture(startAt),
+      !occurrence?.done ||
+      startAt === occurrence.startAt ||
+      !isInFuture(startAt),
     {path: ['startAt'], error: FUTURE_VISIT},
   );
 
@@ -117,7 +126,10 @@ export function useEventForm({
     if (Object.keys(changes).length > 0) {
       await (occurrence.isRecord
         ? writes.editRecord(occurrence, {...details, doneAt: startAt})
-        : writes.edit(occurrence, {...planChanges(occurrence, values), allHorses}));
+        : writes.edit(occurrence, {
+            ...planChanges(occurrence, values),
+            allHorses,
+          }));
     }
     return values;
   };

@@ -69,7 +69,11 @@ export function useOccurrenceActions({
 
   async function offerShift({insteadOf, nextAt, replaced}) {
     const [planned, shifted] = [formatDay(insteadOf), formatDay(nextAt)];
-    const message = t('calendar.shift.message', {count: repeatWeeks, planned, shifted});
+    const message = t('calendar.shift.message', {
+      count: repeatWeeks,
+      planned,
+      shifted,
+    });
     const isWanted = await confirm({
       title: t('calendar.shift.title'),
       message: alsoFor(replacing(message, replaced), onTheDay),

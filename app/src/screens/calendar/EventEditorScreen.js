@@ -1,10 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  EditorScreen,
-  useLeaveGuard,
-  useToast,
-} from '../../components/base';
+import {EditorScreen, useLeaveGuard, useToast} from '../../components/base';
 import {AllHorsesChoice} from '../../components/calendar/AllHorsesChoice';
 import {EventFields} from '../../components/calendar/EventFields';
 import {SeriesNote} from '../../components/calendar/SeriesNote';
@@ -58,7 +54,12 @@ export const EventEditorScreen = ({navigation, route: {params}}) => {
         value={allHorses}
         onChange={setWantsAll}
       />
-      <EventFields form={form} horseId={params.horseId} isNew={!occurrence} isRecord={occurrence?.isRecord} />
+      <EventFields
+        form={form}
+        horseId={params.horseId}
+        isNew={!occurrence}
+        isRecord={occurrence?.isRecord}
+      />
     </EditorScreen>
   );
 };

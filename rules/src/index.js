@@ -3,6 +3,7 @@ export * from './common/images.js';
 export * from './common/search.js';
 export * from './common/text.js';
 export * from './accounts/index.js';
+export * from './activity/index.js';
 export * from './advisers/index.js';
 export * from './calendar/index.js';
 export * from './classes/index.js';

@@ -4,6 +4,7 @@ import {lock, sql} from './db/sql.js';
 import {overLimit} from './errors.js';
 import {authorise} from './features/auth/access.js';
 import {localRefusal} from './http/localOnly.js';
+import {turnsForEach} from './turns.js';
 
 const MAX_SOCKETS = 10;
 const TOKEN_WAIT_MS = 10_000;
@@ -24,6 +25,11 @@ export const announce = (db, userId, type, id) =>
   db.run(
     sql`select pg_notify('socket_event', ${JSON.stringify({userId, type, id})})`,
   );
+
+/** SQL that announces each of `users` to its own sockets, if it has any. */
+export const announcement = (type, users) => sql`
+  select pg_notify('socket_event', json_build_object('userId', user_id::text, 'type', ${type}::text, 'id', user_id::text)::text)
+  from sockets where user_id = any (array(${users}))`;
 
 const register = (database, id, viewer) =>
   database.transaction(async db => {
@@ -103,6 +109,23 @@ export async function serveSockets(httpServer, services, loaders) {
     }
   }
 
+  // One at a time for each type: counts then arrive in order, and news for
+  // thousands takes one database connection. An event still waiting covers its repeats.
+  const waiting = new Set();
+  const inTurn = turnsForEach(1);
+  function enqueue(payload) {
+    const event = JSON.parse(payload);
+    if (!waiting.has(payload)) {
+      waiting.add(payload);
+      inBackground(
+        inTurn(event.type, () => {
+          waiting.delete(payload);
+          return deliver(event);
+        }),
+      );
+    }
+  }
+
   const heartbeat = setInterval(() => {
     for (const connection of open.values()) {
       connection.answered
@@ -123,7 +146,7 @@ export async function serveSockets(httpServer, services, loaders) {
 
   await db.listen(
     {
-      socket_event: payload => inBackground(deliver(JSON.parse(payload))),
+      socket_event: enqueue,
       socket_ended: id => open.get(id)?.socket.close(CLOSE.unauthenticated),
     },
     closeAll,

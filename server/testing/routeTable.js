@@ -87,6 +87,13 @@ export const ROUTE_TABLE = [
   ['GET {news.mediaUrls.0}', MEMBERS],
   ['GET {xray.url}', PRIVATE],
 
+  ['GET /activity', SIGNED_IN],
+  ['GET /activity/unread', SIGNED_IN],
+  ['GET /activity/places', SIGNED_IN],
+  ['POST /activity/read', SIGNED_IN, {upTo: '1', place: 'class:1'}],
+  ['GET /activity/settings', SIGNED_IN],
+  ['PATCH /activity/settings', SIGNED_IN, {like: true}],
+
   ['GET /feed', SIGNED_IN],
   [
     'POST /posts',

@@ -15,6 +15,15 @@ export function columnsAndValues(fields) {
   return sql`(${join(columns)}) values (${join(entries.map(([, value]) => value))})`;
 }
 
+/** `a_b = $1 and c = $2` from `{aB, c}`. */
+export const columnsEqual = fields =>
+  join(
+    Object.entries(fields).map(
+      ([field, value]) => sql`${columnFor(field)} = ${value}`,
+    ),
+    ' and ',
+  );
+
 /** Sets the defined fields of one row; with none, does nothing. */
 export async function updateRow(db, table, id, fields) {
   const changes = defined(fields).map(

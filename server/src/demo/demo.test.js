@@ -39,6 +39,13 @@ test('its first account has something on every screen', async () => {
   ]) {
     assert.ok((await rider.get(list)).items.length > 0, list);
   }
+  const notices = await rider.all('/activity');
+  const times = notices.map(({createdAt}) => createdAt);
+  assert.deepEqual(times, times.toSorted().toReversed());
+  assert.deepEqual(
+    new Set(notices.filter(({read}) => !read).map(({kind}) => kind)),
+    new Set(['groupNews', 'classCancelled', 'like', 'comment']),
+  );
   const horses = await rider.all(`/users/${user.id}/horses`);
   const {pedigreeId} = horses.find(({name}) => name === 'Sterling');
   assert.ok((await rider.get(`/pedigree/${pedigreeId}`)).sire.sire.generated);

@@ -1,4 +1,5 @@
 import {accounts} from './accounts/index.js';
+import {activity} from './activity/index.js';
 import {advisers} from './advisers/index.js';
 import {auth} from './auth/index.js';
 import {calendar} from './calendar/index.js';
@@ -23,6 +24,7 @@ export const features = [
   auth,
   accounts,
   people,
+  activity,
   media,
   moderation,
   posts,

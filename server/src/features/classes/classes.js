@@ -4,6 +4,7 @@ import {columnsAndValues, sql} from '../../db/sql.js';
 import {conflict, forbidden} from '../../errors.js';
 import {refundRegistrations} from '../credits/ledger.js';
 import {holdTrainer} from '../credits/trainers.js';
+import {tellOfCallOff} from './notices.js';
 import {IS_REFUNDED, loadClass} from './read.js';
 
 /** The class as it is once every earlier change to it has committed. */
@@ -50,14 +51,16 @@ async function callOff(db, which) {
     where id in (select id from classes where ${which} and not cancelled order by id for no key update)
     returning id`,
   );
+  const classIds = lessons.map(({id}) => id);
   const registrations = await db.all(sql`
     update registrations r set status = 'cancelled',
       seated_at_call_off = status <> 'cancelled', refunded_by_call_off = not ${IS_REFUNDED}
-    where class_id = any (${lessons.map(({id}) => id)}::bigint[]) returning id`);
+    where class_id = any (${classIds}::bigint[]) returning id`);
   await refundRegistrations(
     db,
     registrations.map(({id}) => id),
   );
+  await tellOfCallOff(db, classIds);
 }
 
 export async function cancelClass(db, viewerId, id) {

@@ -3,6 +3,7 @@ import {conflict, forbidden, found} from '../../errors.js';
 import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {isRefundable, takesAttendance} from '../../rules.js';
 import {visiblePersonJson} from '../accounts/person.js';
+import {notify, retract} from '../activity/write.js';
 import {chargeRegistration, refundRegistrations} from '../credits/ledger.js';
 import {holdBoth} from '../people/hold.js';
 import {holdClass, refuseWhen, requireTrainer} from './classes.js';
@@ -49,6 +50,11 @@ export async function register(db, userId, classId) {
     insert into registrations (class_id, user_id, credits_paid)
     values (${classId}, ${userId}, ${lesson.priceCredits}) returning id, user_id, credits_paid`);
   await chargeRegistration(db, registration, trainerId);
+  await notify(db, 'registration', {
+    userId: trainerId,
+    actorId: userId,
+    classId,
+  });
   return loadRegistration(db, userId, registration.id);
 }
 
@@ -76,6 +82,9 @@ async function freeSeats(db, userId, which, {isTurnedAway = false} = {}) {
         .filter(seat => isTurnedAway || isRefundable(seat))
         .map(seat => seat.id),
     );
+  }
+  for (const {classId} of freed) {
+    await retract(db, 'registration', {actorId: userId, classId});
   }
   return freed;
 }

@@ -4,6 +4,7 @@ import {PAGE_ROWS, idBelow, toPage} from '../../http/paging.js';
 import {UNKNOWN_CURRENCY, canTeach} from '../../rules.js';
 import {holdPersonByHandle} from '../accounts/byHandle.js';
 import {visiblePersonJson} from '../accounts/person.js';
+import {notify} from '../activity/write.js';
 import {ENTRY_COLUMNS, creditPack} from './ledger.js';
 import {holdTrainer} from './trainers.js';
 
@@ -66,6 +67,11 @@ export async function recordSale(db, viewer, {handle, credits}) {
     userId: buyer.id,
     trainerId: viewer.id,
     credits,
+  });
+  await notify(db, 'credits', {
+    userId: buyer.id,
+    actorId: viewer.id,
+    details: {credits},
   });
   return {...entry, buyer};
 }

@@ -3,6 +3,7 @@ import {conflict, forbidden, found} from '../../errors.js';
 import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {holdPersonByHandle} from '../accounts/byHandle.js';
 import {personColumns} from '../accounts/person.js';
+import {notify, recount} from '../activity/write.js';
 import {notBlocked} from '../visibility/policy.js';
 import {requireRole} from './groups.js';
 
@@ -43,6 +44,11 @@ export async function addMember(db, viewerId, groupId, handle) {
       field: 'handle',
     });
   }
+  await notify(db, 'groupAdded', {
+    userId: person.id,
+    actorId: viewerId,
+    groupId,
+  });
   return {...person, ...membership};
 }
 
@@ -61,6 +67,7 @@ export async function removeMember(db, viewerId, groupId, userId) {
     ),
     'member',
   );
+  await recount(db, userId);
 }
 
 /** A block takes each of the two out of the other's groups. */

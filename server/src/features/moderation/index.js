@@ -87,8 +87,8 @@ const routes = [
     access: 'moderator',
     body: resolutionSchema,
     response: queuedReportSchema,
-    handle: ({db, services, params, body}) =>
-      resolveReport(db, services.features, params.id, body),
+    handle: ({db, services, viewer, params, body}) =>
+      resolveReport(db, services.features, viewer.id, params.id, body),
   },
 ];
 

@@ -1,6 +1,7 @@
 import {raw, sql} from '../../db/sql.js';
 import {found, invalid} from '../../errors.js';
 import {REPORT_TARGETS, reportedKinds} from '../../rules.js';
+import {notify, recountReaders} from '../activity/write.js';
 import {loadQueued, reportColumns} from './queue.js';
 import {CONTENT_COLUMNS, CONTENT_COPY, TARGETS} from './targets.js';
 
@@ -35,9 +36,30 @@ export async function fileReport(db, viewerId, report) {
 export const findReport = (db, id) =>
   db.one(sql`select ${reportColumns} from reports r where id = ${id}`);
 
+async function setHidden(db, moderatorId, target, hidden) {
+  const {kind, id, hiddenIn, notice, noticeField} = target;
+  const changed = await db.one(sql`
+    update ${raw(hiddenIn)} set hidden = ${hidden} where id = ${id} and hidden <> ${hidden}
+    returning ${raw(notice)}`);
+  if (changed && changed.userId !== moderatorId) {
+    await notify(db, 'moderation', {
+      ...changed,
+      details: {target: kind, hidden},
+    });
+  }
+  await recountReaders(db, {[noticeField]: id});
+}
+
 /** One decision settles every open report about the same thing, and lets go of what they kept. */
-export async function resolveReport(db, features, reportId, {hide}) {
-  const {kind, id, column, hiddenIn} = targetOf(await loadQueued(db, reportId));
+export async function resolveReport(
+  db,
+  features,
+  moderatorId,
+  reportId,
+  {hide},
+) {
+  const target = targetOf(await loadQueued(db, reportId));
+  const {kind, id, column, hiddenIn} = target;
   if (hide && !hiddenIn) {
     throw invalid(
       'hide',
@@ -45,9 +67,7 @@ export async function resolveReport(db, features, reportId, {hide}) {
     );
   }
   if (hide !== undefined && hiddenIn) {
-    await db.run(
-      sql`update ${raw(hiddenIn)} set hidden = ${hide} where id = ${id}`,
-    );
+    await setHidden(db, moderatorId, target, hide);
   }
   if (hide && kind === 'profile') {
     for (const feature of features) {

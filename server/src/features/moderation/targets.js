@@ -1,6 +1,7 @@
 // The four kinds of thing that can be reported. `visible` selects the author of
 // one that the viewer can see, and makes changes to it wait for the transaction.
-// `content` selects its `CONTENT_COLUMNS`, given the SQL of its id.
+// `content` selects its `CONTENT_COLUMNS`, given the SQL of its id. `notice` is
+// the columns of the notice to its author; others' notices name it in `noticeField`.
 import {sql} from '../../db/sql.js';
 import {canSeeComment, canSeePost, canSeeUser} from '../visibility/policy.js';
 
@@ -10,6 +11,8 @@ export const TARGETS = {
   post: {
     column: 'post_id',
     hiddenIn: 'posts',
+    notice: 'author_id as user_id, id as post_id',
+    noticeField: 'postId',
     visible: (viewerId, id) => sql`
       select author_id from posts p
       where id = ${id} and ${canSeePost(viewerId, 'p')} for share`,
@@ -21,6 +24,8 @@ export const TARGETS = {
   comment: {
     column: 'comment_id',
     hiddenIn: 'comments',
+    notice: 'author_id as user_id, post_id, id as comment_id',
+    noticeField: 'commentId',
     visible: (viewerId, id) => sql`
       select c.author_id from comments c join posts p on p.id = c.post_id
       where c.id = ${id} and ${canSeeComment(viewerId, 'c')}
@@ -33,6 +38,8 @@ export const TARGETS = {
   profile: {
     column: 'user_id',
     hiddenIn: 'users',
+    notice: 'id as user_id',
+    noticeField: 'actorId',
     visible: (viewerId, id) => sql`
       select id as author_id from users u
       where id = ${id} and ${canSeeUser(viewerId, 'u')} for share`,

@@ -1,5 +1,6 @@
 import {lock, raw, sql} from '../../db/sql.js';
 import {conflict, invalid} from '../../errors.js';
+import {notify, retract} from '../activity/write.js';
 import {requireVisibleUser} from '../visibility/policy.js';
 import {holdBothAlone, holdVisibleUser} from './hold.js';
 
@@ -26,9 +27,12 @@ export async function follow(db, viewerId, userId) {
       {code: 'follow_limit'},
     );
   }
-  await db.run(sql`
+  const isNew = await db.run(sql`
     insert into follows (follower_id, followee_id) values (${viewerId}, ${userId})
     on conflict do nothing`);
+  if (isNew) {
+    await notify(db, 'follow', {userId, actorId: viewerId});
+  }
 }
 
 export async function unfollow(db, viewerId, userId) {
@@ -36,6 +40,7 @@ export async function unfollow(db, viewerId, userId) {
   await db.run(
     sql`delete from follows where follower_id = ${viewerId} and followee_id = ${userId}`,
   );
+  await retract(db, 'follow', {userId, actorId: viewerId});
 }
 
 /** Works on someone who has blocked you too: your block must outlast theirs. */

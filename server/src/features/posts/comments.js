@@ -2,6 +2,7 @@ import {empty, sql} from '../../db/sql.js';
 import {forbidden, found} from '../../errors.js';
 import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {personJson} from '../accounts/person.js';
+import {notify, recountReaders} from '../activity/write.js';
 import {holdOwnAccount} from '../people/hold.js';
 import {canSeeComment, canSeePost} from '../visibility/policy.js';
 import {refuseIfHidden, requireVisiblePost} from './read.js';
@@ -27,10 +28,18 @@ export async function listComments(db, viewerId, postId, {cursor}) {
 // Holding the writer's account makes a block wait, and then find this comment.
 export async function addComment(db, viewerId, postId, {text}) {
   await holdOwnAccount(db, viewerId);
-  refuseIfHidden(await requireVisiblePost(db, viewerId, postId, {hold: true}));
-  return db.one(sql`
+  const post = await requireVisiblePost(db, viewerId, postId, {hold: true});
+  refuseIfHidden(post);
+  const comment = await db.one(sql`
     insert into comments as c (post_id, author_id, text) values (${postId}, ${viewerId}, ${text})
     returning ${commentColumns}`);
+  await notify(db, 'comment', {
+    userId: post.authorId,
+    actorId: viewerId,
+    postId,
+    commentId: comment.id,
+  });
+  return comment;
 }
 
 export const findComment = (db, viewerId, id) =>
@@ -52,4 +61,5 @@ export async function deleteComment(db, viewerId, id) {
     );
   }
   await db.run(sql`delete from comments where id = ${id}`);
+  await recountReaders(db, {commentId: id});
 }

@@ -44,13 +44,13 @@ export const loadPost = async (db, viewerId, postId) =>
   ).post;
 
 /**
- * The post's `{authorId, hidden}`, or 404. With `hold`, other writes to the post, and
- * its deletion, wait until this transaction ends.
+ * The post's `{authorId, hidden, likeCount}`, or 404. With `hold`, other writes to
+ * the post, and its deletion, wait until this transaction ends.
  */
 export const requireVisiblePost = async (db, viewerId, postId, {hold} = {}) =>
   found(
     await db.one(
-      sql`select p.author_id, p.hidden ${visiblePost(viewerId, postId)} ${hold ? sql`for no key update` : empty}`,
+      sql`select p.author_id, p.hidden, p.like_count ${visiblePost(viewerId, postId)} ${hold ? sql`for no key update` : empty}`,
     ),
     'post',
   );

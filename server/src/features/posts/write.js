@@ -3,6 +3,7 @@ import {bulk, columnsAndValues, sql, updateRow} from '../../db/sql.js';
 import {forbidden, found, invalid} from '../../errors.js';
 import {withdrawKey} from '../../http/idempotency.js';
 import {EMPTY_POST, hasContent, readLink} from '../../rules.js';
+import {notify, recountReaders, retract} from '../activity/write.js';
 import {attachPicture} from '../media/photos.js';
 import {ownsHorse} from '../visibility/horses.js';
 import {loadPost, refuseIfHidden, requireVisiblePost} from './read.js';
@@ -77,6 +78,9 @@ export async function createPost(db, authorId, fields) {
   );
   await addPhotos(db, authorId, id, mediaUrls, mediaAlts);
   await addTags(db, authorId, id, horseIds);
+  if (groupId) {
+    await notify(db, 'groupNews', {groupId, actorId: authorId, postId: id});
+  }
   return loadPost(db, authorId, id);
 }
 
@@ -123,14 +127,19 @@ export async function editPost(db, authorId, id, changes) {
   };
 }
 
+async function removePost(db, id) {
+  await db.run(sql`delete from posts where id = ${id}`);
+  await recountReaders(db, {postId: id});
+}
+
 export async function deletePost(db, authorId, id) {
   await holdOwnPost(db, authorId, id);
-  await db.run(sql`delete from posts where id = ${id}`);
+  await removePost(db, id);
 }
 
 export async function withdrawPost(db, viewer, key) {
   const id = await withdrawKey(db, viewer, '/posts', key);
-  await db.run(sql`delete from posts where id = ${id}`);
+  await removePost(db, id);
   return {id};
 }
 
@@ -141,16 +150,18 @@ export const sweepDeletedPosts = ({db}) =>
     delete from comments where post_id = any (array(select id from gone))`);
 
 export async function setLiked(db, viewerId, postId, liked) {
-  refuseIfHidden(await requireVisiblePost(db, viewerId, postId, {hold: true}));
-  await db.run(
+  const post = await requireVisiblePost(db, viewerId, postId, {hold: true});
+  refuseIfHidden(post);
+  const changed = await db.run(
     liked
       ? sql`insert into likes (user_id, post_id) values (${viewerId}, ${postId}) on conflict do nothing`
       : sql`delete from likes where user_id = ${viewerId} and post_id = ${postId}`,
   );
-  return {
-    liked,
-    ...(await db.one(sql`select like_count from posts where id = ${postId}`)),
-  };
+  if (changed) {
+    const notice = {userId: post.authorId, actorId: viewerId, postId};
+    await (liked ? notify : retract)(db, 'like', notice);
+  }
+  return {liked, likeCount: post.likeCount + (liked ? changed : -changed)};
 }
 
 export async function removeAllBy(db, userId) {

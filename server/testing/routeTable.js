@@ -144,6 +144,9 @@ export const ROUTE_TABLE = [
   ['DELETE /horses/{horse}', OWNER],
   ['GET /horses/{news.horseIds.0}/posts', UNLESS_BLOCKED],
   ['GET /horses/{horse}/relatives', UNLESS_BLOCKED],
+  ['PUT /horses/{horse}/follow', OTHERS],
+  ['DELETE /horses/{horse}/follow', UNLESS_BLOCKED],
+  ['GET /users/{owner}/followed-horses', UNLESS_BLOCKED],
 
   ['GET /pedigree?q=publicmar', SIGNED_IN],
   ['POST /pedigree', SIGNED_IN, {name: 'Old Dam', sex: 'mare'}],

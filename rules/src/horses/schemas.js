@@ -97,6 +97,7 @@ export const newHorseSchema = z.object({
   conditionScore: typedAs(readDigits, wholeNumber(1, 9)),
   story: optionalText(STORY_LIMIT),
   status: oneOf(HORSE_STATUSES).optional(),
+  private: z.boolean({error: 'Give true or false.'}).optional(),
   passportNumber: typedAs(
     readUeln,
     z.string({error: UELN_RULE}).regex(/^\d{3}[\dA-Z]{12}$/, UELN_RULE),

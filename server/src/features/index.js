@@ -8,6 +8,7 @@ import {credits} from './credits/index.js';
 import {feed} from './feed/index.js';
 import {groups} from './groups/index.js';
 import {health} from './health/index.js';
+import {horseFollows} from './horseFollows/index.js';
 import {horses} from './horses/index.js';
 import {media} from './media/index.js';
 import {moderation} from './moderation/index.js';
@@ -34,6 +35,7 @@ export const features = [
   advisers,
   rides,
   calendar,
+  horseFollows,
   horses,
   pedigree,
 ];

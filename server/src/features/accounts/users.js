@@ -1,6 +1,7 @@
 import {columnsAndValues, sql, updateRow} from '../../db/sql.js';
 import {conflict, found} from '../../errors.js';
 import {searchName} from '../../rules.js';
+import {visibleHorseFollows} from '../horseFollows/conditions.js';
 import {attachPicture} from '../media/photos.js';
 import {isFollowing} from '../people/relations.js';
 import {
@@ -26,6 +27,7 @@ export async function loadUser(db, viewerId, userId) {
           and ${notBlocked(viewerId, 'follower_id')}) as follower_count,
         (select count(*)::int from follows where follower_id = u.id
           and ${notBlocked(viewerId, 'followee_id')}) as following_count,
+        (select count(*)::int from ${visibleHorseFollows(viewerId, sql`u.id`)}) as followed_horse_count,
         (select count(*)::int from horses h
           where h.owner_id = u.id and ${canSeeHorse(viewerId, 'h')}) as horse_count,
         ${isFollowing(viewerId, 'u.id')} as following

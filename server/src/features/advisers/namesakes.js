@@ -12,7 +12,7 @@ const FOLDED_COUNTRY = '^ [a-z]{2,3}$';
  */
 export function findNamesakes(db, tree, generations) {
   const typed = ancestorSlots(tree, generations)
-    .filter(({entry}) => entry.source === 'user')
+    .filter(({entry}) => entry.source === 'user' && !entry.private)
     .map(({entry, path}) => ({
       name: foldForSearch(entry.name.replace(COUNTRY_SUFFIX, '')),
       born: entry.birthYear,

@@ -6,7 +6,8 @@ const routes = [
   {
     method: 'GET',
     path: '/feed',
-    summary: 'Every post by the accounts that you follow, newest first',
+    summary:
+      'Every post by an account or of a horse that you follow, newest first',
     query: timePageQuery,
     response: pageOf(postSchema),
     handle: ({db, viewer, query}) => loadFeed(db, viewer.id, query),

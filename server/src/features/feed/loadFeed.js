@@ -2,6 +2,7 @@ import {raw, sql} from '../../db/sql.js';
 import {PAGE_ROWS, olderThan} from '../../http/paging.js';
 import {selectPostRows, toPostPage} from '../posts/read.js';
 import {isPublicPost, notBlocked} from '../visibility/policy.js';
+import {withFollowedHorses} from './withFollowedHorses.js';
 
 // Passing over this many posts in time order costs under half of what it costs
 // to look up one account's newest post.
@@ -17,12 +18,12 @@ const NEWEST_FIRST = raw('order by created_at desc, id desc');
 const scanNewest = (followed, isCandidate) => sql`
   with followed as (${followed}),
   scanned as (
-    select id from (
+    select id, created_at from (
       select id, created_at, author_id from posts p where id > 0 and ${isCandidate} ${NEWEST_FIRST}
       limit (select count(*) * ${SCANNED_FOR_EACH_FOLLOW} from followed)) newest
     where (author_id in (select followee_id from followed)) is true
     ${NEWEST_FIRST} limit ${PAGE_ROWS})
-  select id from scanned where (select count(*) from scanned) = ${PAGE_ROWS}`;
+  select id, created_at from scanned where (select count(*) from scanned) = ${PAGE_ROWS}`;
 
 /**
  * The page, however rarely they write. Only the accounts with the newest posts
@@ -35,7 +36,7 @@ const askEachAuthor = (followed, isCandidate) => sql`
       select created_at, id from posts p
       where author_id = followee_id and ${isCandidate} ${NEWEST_FIRST} limit 1) head
     ${NEWEST_FIRST} limit ${PAGE_ROWS})
-  select id from (select followee_id from heads) authors, lateral (
+  select id, created_at from (select followee_id from heads) authors, lateral (
     select created_at, id from posts p
     where author_id = followee_id and ${isCandidate} and created_at >= (
       select case when count(*) = ${PAGE_ROWS} then min(created_at) else '-infinity' end from heads)
@@ -48,7 +49,17 @@ export async function loadFeed(db, viewerId, {cursor}) {
     select followee_id from follows
     where follower_id = ${viewerId} and ${notBlocked(viewerId, 'followee_id')}`;
   const isCandidate = sql`${isPublicPost('p')} and ${olderThan(cursor, 'p.created_at, p.id')}`;
-  const read = way => selectPostRows(db, viewerId, way(followed, isCandidate));
+  const read = way =>
+    selectPostRows(
+      db,
+      viewerId,
+      withFollowedHorses(
+        viewerId,
+        cursor,
+        way(followed, isCandidate),
+        way === askEachAuthor,
+      ),
+    );
 
   const scanned = await read(scanNewest);
   return toPostPage(scanned.length > 0 ? scanned : await read(askEachAuthor));

@@ -20,6 +20,7 @@ const entryFields = ({
   country,
   sireId,
   damId,
+  private: isPrivate,
 }) => ({
   name: registeredName ?? name,
   sex,
@@ -28,6 +29,7 @@ const entryFields = ({
   country,
   sireId,
   damId,
+  private: isPrivate,
 });
 
 /** A linked horse keeps its entry's sex and parents. `before` is the horse until now. */

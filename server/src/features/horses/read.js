@@ -1,14 +1,16 @@
 // Every Horse that leaves the server is made here, so its private fields are
 // withheld in one place.
-import {lookUp, sql} from '../../db/sql.js';
+import {lookUp, raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 import {findVisiblePerson, personColumns} from '../accounts/person.js';
+import {followsHorse, horseFollowerCount} from '../horseFollows/conditions.js';
 import {horsePhotoJson} from '../media/photos.js';
 import {horseRights} from '../visibility/horses.js';
-import {canSeeHorse} from '../visibility/policy.js';
+import {canSeeHorse, entryName, isPrivateEntry} from '../visibility/policy.js';
 import {unlinkedJson} from './setAside.js';
 
-const entryOf = (id, name, generated) => id && {id, name, generated};
+const entryOf = (id, name, generated, isPrivate = false) =>
+  id && {id, name, generated, private: isPrivate};
 
 function toHorse(row) {
   return {
@@ -23,6 +25,9 @@ function toHorse(row) {
     heightCm: row.heightCm,
     story: row.story,
     status: row.status,
+    private: row.private,
+    following: row.following,
+    followerCount: row.followerCount,
     photoUrl: row.photo?.url ?? null,
     photo: row.photo,
     pedigreeId: row.pedigreeId,
@@ -30,8 +35,8 @@ function toHorse(row) {
       row.baseName && entryOf(row.pedigreeId, row.baseName, row.generated),
     sireId: row.sireId,
     damId: row.damId,
-    sire: entryOf(row.sireId, row.sireName, row.sireGenerated),
-    dam: entryOf(row.damId, row.damName, row.damGenerated),
+    sire: entryOf(row.sireId, row.sireName, row.sireGenerated, row.sirePrivate),
+    dam: entryOf(row.damId, row.damName, row.damGenerated, row.damPrivate),
     canEdit: row.canEdit,
     canKeep: row.canKeep,
     ...(row.canEdit && {
@@ -45,6 +50,10 @@ function toHorse(row) {
 
 const entry = id => lookUp('pedigree_entries', `id = ${id}`);
 
+const parentColumns = (viewerId, role) => sql`
+  e.${raw(role)}_id, ${entryName(viewerId, role)} as ${raw(role)}_name,
+  ${raw(role)}.generated as ${raw(role)}_generated, ${isPrivateEntry(viewerId, role)} as ${raw(role)}_private`;
+
 /**
  * The Horses `h` that meet `condition` and that the viewer may see, without
  * their `owner`. Sorted before the joins, the rows stream out as they are made.
@@ -52,12 +61,12 @@ const entry = id => lookUp('pedigree_entries', `id = ${id}`);
 async function selectHorses(db, viewerId, condition, order) {
   const rows = await db.all(sql`
     select h.id, h.owner_id, h.name, h.registered_name, h.breed, h.sex, h.birth_year, h.colour, h.height_cm,
-      h.story, h.status, h.condition_score, h.passport_number, h.microchip_number,
+      h.story, h.status, h.private, h.condition_score, h.passport_number, h.microchip_number,
       ${horsePhotoJson('h')} as photo,
+      ${followsHorse(viewerId, 'h.id')} as following, ${horseFollowerCount(viewerId, 'h')} as follower_count,
       h.pedigree_id, case when e.source = 'base' then e.name end as base_name, e.generated,
       case when e.source = 'base' then ${unlinkedJson} end as unlinked,
-      e.sire_id, sire.name as sire_name, sire.generated as sire_generated,
-      e.dam_id, dam.name as dam_name, dam.generated as dam_generated, ${horseRights(viewerId, 'h')}
+      ${parentColumns(viewerId, 'sire')}, ${parentColumns(viewerId, 'dam')}, ${horseRights(viewerId, 'h')}
     from (select * from horses h where ${condition} and ${canSeeHorse(viewerId, 'h')} order by ${order}) h
     cross join ${entry('h.pedigree_id')} e
     left join ${entry('e.sire_id')} sire on true

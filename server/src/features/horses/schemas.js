@@ -9,7 +9,11 @@ const forOwner = schema =>
   schema.nullable().optional().describe('Only on your own horse');
 
 export const horsePhotoSchema = photoSchema
-  .extend({focusX: z.number(), focusY: z.number()})
+  .extend({
+    focusX: z.number(),
+    focusY: z.number(),
+    private: z.boolean().describe('Whether it needs the bearer token'),
+  })
   .meta({
     id: 'HorsePhoto',
     description: 'The focus, from 0 to 1, is the point that every crop keeps',
@@ -29,6 +33,9 @@ export const horseSchema = z
     heightCm: z.int().nullable(),
     story: z.string().nullable(),
     status: z.enum(HORSE_STATUSES),
+    private: z.boolean().describe('Only those who keep it can see it'),
+    following: z.boolean().describe('Whether you follow it'),
+    followerCount: z.int(),
     photoUrl: z.string().nullable(),
     photo: horsePhotoSchema.nullable(),
     pedigreeId: z.string(),

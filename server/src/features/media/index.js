@@ -52,7 +52,8 @@ const routes = [
   {
     method: 'GET',
     path: '/media/:key',
-    summary: 'A picture. X-rays and group photos need the bearer token.',
+    summary:
+      'A picture. X-rays and photos of groups and private horses need the bearer token.',
     access: 'optional',
     params: {key: z.uuid().lowercase()},
     query: z.object({size: oneOf(Object.keys(SIZES)).default('full')}),

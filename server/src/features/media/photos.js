@@ -42,7 +42,7 @@ export const photoJson = (column, extra) =>
 export const horsePhotoJson = horse =>
   photoJson(
     `${horse}.photo_key`,
-    `'focusX', ${horse}.photo_focus_x, 'focusY', ${horse}.photo_focus_y`,
+    `'focusX', ${horse}.photo_focus_x, 'focusY', ${horse}.photo_focus_y, 'private', ${horse}.private`,
   );
 
 export const findPhoto = async (db, key) =>

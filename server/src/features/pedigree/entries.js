@@ -68,6 +68,7 @@ export async function updateEntry(db, entry, changes) {
     name,
     breed,
     country,
+    private: changes.private,
     searchName: name && searchName(name),
   });
 }

@@ -11,7 +11,7 @@ import {
   yearClash,
   yearClashMessage,
 } from '../../rules.js';
-import {canSeeEntry} from '../visibility/policy.js';
+import {canSeeEntry, entryName} from '../visibility/policy.js';
 import {loadLine} from './ancestry.js';
 
 /**
@@ -21,17 +21,17 @@ import {loadLine} from './ancestry.js';
 export const lockParentage = db => lock(db, 'parentage');
 
 // A line is loaded without names, since it can hold thousands.
-const named = async (db, entry) => ({
+const named = async (db, userId, entry) => ({
   ...(await db.one(
-    sql`select name from pedigree_entries where id = ${entry.id}`,
+    sql`select ${entryName(userId, 'e')} as name from pedigree_entries e where id = ${entry.id}`,
   )),
   ...entry,
 });
 
-const explainClash = async (db, {ancestor, descendant}) =>
+const explainClash = async (db, userId, {ancestor, descendant}) =>
   yearClashMessage({
-    ancestor: await named(db, ancestor),
-    descendant: await named(db, descendant),
+    ancestor: await named(db, userId, ancestor),
+    descendant: await named(db, userId, descendant),
   });
 
 async function checkParent(db, userId, role, line, before) {
@@ -39,7 +39,7 @@ async function checkParent(db, userId, role, line, before) {
   const field = `${role}Id`;
   const isNew = entry[field] !== before[field];
   const parent = await db.one(sql`
-    select id, name, sex, birth_year from pedigree_entries e
+    select id, ${entryName(userId, 'e')} as name, sex, birth_year from pedigree_entries e
     where id = ${entry[field]} and (not ${isNew} or ${canSeeEntry(userId, 'e')})`);
   if (!parent) {
     throw invalid(field, `This ${role} is not available. Choose another.`);
@@ -55,7 +55,10 @@ async function checkParent(db, userId, role, line, before) {
   const hasNewYear = entry.birthYear && entry.birthYear !== before.birthYear;
   const clash = (isNew || hasNewYear) && yearClash(role, line);
   if (clash) {
-    throw invalid(isNew ? field : 'birthYear', await explainClash(db, clash));
+    throw invalid(
+      isNew ? field : 'birthYear',
+      await explainClash(db, userId, clash),
+    );
   }
 }
 
@@ -72,10 +75,10 @@ async function settleOffspring(db, userId, line, field) {
     const {foal, role, clash} = own;
     const direct =
       foal[`${role}Id`] === entry.id &&
-      parentProblem(role, entry, await named(db, foal));
+      parentProblem(role, entry, await named(db, userId, foal));
     throw direct
       ? invalid(field ?? direct.cause, direct.message)
-      : invalid(field ?? 'birthYear', await explainClash(db, clash));
+      : invalid(field ?? 'birthYear', await explainClash(db, userId, clash));
   }
   for (const role of new Set(links.map(link => link.role))) {
     const foals = links.filter(link => link.role === role);

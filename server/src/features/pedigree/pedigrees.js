@@ -10,21 +10,28 @@ import {
 } from '../../rules.js';
 import {givingWay} from '../../turns.js';
 import {canEditEntry, ownsHorse} from '../visibility/horses.js';
-import {canSeeEntry, canSeeHorse} from '../visibility/policy.js';
+import {
+  canSeeEntry,
+  canSeeHorse,
+  entryName,
+  isPrivateEntry,
+} from '../visibility/policy.js';
 import {loadAncestry} from './ancestry.js';
 
 /** The PedigreeEntry of each id that exists, in the order given. */
 export const loadEntries = (db, viewerId, ids) =>
   db.all(sql`
-    select e.id, e.name, e.sex, e.breed, e.birth_year, e.country, e.sire_id, e.dam_id,
-      (select name from pedigree_entries where id = e.sire_id) as sire_name,
-      (select name from pedigree_entries where id = e.dam_id) as dam_name,
-      e.source, e.generated, ${canEditEntry(viewerId, 'e')} as editable,
+    select e.id, ${entryName(viewerId, 'e')} as name, facts.*, e.sire_id, e.dam_id,
+      (select ${entryName(viewerId, 'sire')} from pedigree_entries sire where id = e.sire_id) as sire_name,
+      (select ${entryName(viewerId, 'dam')} from pedigree_entries dam where id = e.dam_id) as dam_name,
+      ${isPrivateEntry(viewerId, 'e')} as private, e.source, e.generated, ${canEditEntry(viewerId, 'e')} as editable,
       e.released and ${canEditEntry(viewerId, 'e')} as deleted,
       (select h.id from horses h where h.pedigree_id = e.id and ${canSeeHorse(viewerId, 'h')}
         order by ${ownsHorse(viewerId, 'h')} desc, h.id limit 1) as horse_id
     from unnest(${ids}::bigint[]) with ordinality wanted (id, place)
     join pedigree_entries e using (id)
+    left join lateral (
+      select e.sex, e.breed, e.birth_year, e.country where not ${isPrivateEntry(viewerId, 'e')}) facts on true
     order by place`);
 
 export const loadEntry = async (db, viewerId, id) =>

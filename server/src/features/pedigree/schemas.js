@@ -1,8 +1,19 @@
 import {z} from 'zod';
 import {SEXES} from '../../rules.js';
 
+const isPrivate = z
+  .boolean()
+  .describe(
+    'A horse that you may not see. It is named "Private", with no facts',
+  );
+
 export const parentSchema = z
-  .object({id: z.string(), name: z.string(), generated: z.boolean()})
+  .object({
+    id: z.string(),
+    name: z.string(),
+    generated: z.boolean(),
+    private: isPrivate,
+  })
   .meta({id: 'Parent'});
 
 export const entrySchema = z
@@ -12,7 +23,9 @@ export const entrySchema = z
     sex: z
       .enum(SEXES)
       .nullable()
-      .describe('Null only when a studbook does not record it'),
+      .describe(
+        'Null when a studbook does not record it, or the horse is private',
+      ),
     breed: z.string().nullable(),
     birthYear: z.int().nullable(),
     country: z.string().nullable(),
@@ -22,6 +35,7 @@ export const entrySchema = z
     damName: z.string().nullable(),
     source: z.enum(['base', 'user']),
     generated: z.boolean().describe('Made up for the demo: not a real horse'),
+    private: isPrivate.optional(),
     editable: z.boolean().describe('Whether you may change it'),
     deleted: z
       .boolean()

@@ -11,26 +11,31 @@ export const isFollowing = (viewerId, column) => sql`
   exists (select from follows
     where follower_id = ${viewerId} and followee_id = ${raw(column)})`;
 
+/** Call it after adding a follow, of an account or a horse. A refusal undoes that. */
+export async function refusePastFollowLimit(db, viewerId) {
+  await lock(db, `follows:${viewerId}`);
+  const {count} = await db.one(sql`
+    select (select count(*)::int from follows where follower_id = ${viewerId})
+      + (select count(*)::int from horse_follows where follower_id = ${viewerId}) as count`);
+  if (count > MAX_FOLLOWS) {
+    const limit = MAX_FOLLOWS.toLocaleString('en');
+    throw conflict(
+      `You can follow at most ${limit} accounts and horses. Unfollow one first.`,
+      {code: 'follow_limit'},
+    );
+  }
+}
+
 export async function follow(db, viewerId, userId) {
   if (userId === viewerId) {
     throw invalid(undefined, 'You cannot follow yourself.');
   }
   await holdVisibleUser(db, viewerId, userId);
-  await lock(db, `follows:${viewerId}`);
-  const {others} = await db.one(sql`
-    select count(*)::int as others from follows
-    where follower_id = ${viewerId} and followee_id <> ${userId}`);
-  if (others >= MAX_FOLLOWS) {
-    const limit = MAX_FOLLOWS.toLocaleString('en');
-    throw conflict(
-      `You can follow at most ${limit} accounts. Unfollow one first.`,
-      {code: 'follow_limit'},
-    );
-  }
   const isNew = await db.run(sql`
     insert into follows (follower_id, followee_id) values (${viewerId}, ${userId})
     on conflict do nothing`);
   if (isNew) {
+    await refusePastFollowLimit(db, viewerId);
     await notify(db, 'follow', {userId, actorId: viewerId});
   }
 }

@@ -1,7 +1,7 @@
 import {sql} from '../../db/sql.js';
 import {PAGE_ROWS, olderThan} from '../../http/paging.js';
 import {found} from '../../errors.js';
-import {requireVisibleHorse} from '../visibility/horses.js';
+import {canSeeHorseId, requireVisibleHorse} from '../visibility/horses.js';
 import {
   canSeePost,
   isMember,
@@ -28,7 +28,7 @@ function newestBy(viewerId, authorId, cursor) {
 
 const newestWithHorse = (viewerId, horseId, authorId, cursor) => sql`
   select post_id from post_horses tag
-  where horse_id = ${horseId} and ${olderThan(cursor, 'created_at, post_id')}
+  where horse_id = ${horseId} and ${canSeeHorseId(viewerId, horseId)} and ${olderThan(cursor, 'created_at, post_id')}
     and (select p.author_id = ${authorId} and (${isPublicPost('p')} or ${isOwnHiddenPost(viewerId, 'p')})
       from posts p where p.id = tag.post_id)
   order by created_at desc, post_id desc limit ${PAGE_ROWS}`;

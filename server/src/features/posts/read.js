@@ -3,7 +3,9 @@ import {conflict, found} from '../../errors.js';
 import {JsonText, jsonObject} from '../../http/JsonText.js';
 import {toPage} from '../../http/paging.js';
 import {personJson} from '../accounts/person.js';
+import {followsHorse} from '../horseFollows/conditions.js';
 import {horsePhotoJson, mediaUrlOf, photoJson} from '../media/photos.js';
+import {isFollowing} from '../people/relations.js';
 import {canSeeTag} from '../visibility/horses.js';
 import {canSeePost, visibleCommentCount} from '../visibility/policy.js';
 
@@ -18,6 +20,15 @@ const ofEachTag = (viewerId, value) =>
   sql`array(select ${value} from post_horses ph where ph.post_id = p.id
     and ${canSeeTag(viewerId, 'ph', 'p')} order by ph.position)`;
 
+// The first condition is asked once for a page, and spares most readers the rest.
+const followedJson = viewerId => sql`
+  case when exists (select from horse_follows where follower_id = ${viewerId}) and p.author_id <> ${viewerId} then (
+    select json_build_object('horseIds', json_agg(ph.horse_id::text order by ph.position),
+      'author', ${isFollowing(viewerId, 'p.author_id')})
+    from post_horses ph where ph.post_id = p.id
+      and case when ${followsHorse(viewerId, 'ph.horse_id')} then ${canSeeTag(viewerId, 'ph', 'p')} end
+    having count(*) > 0) end`;
+
 /** The Post in row `p`, as JSON. */
 const postJson = viewerId => sql`(
   select to_json(post) from (select
@@ -30,7 +41,8 @@ const postJson = viewerId => sql`(
     ${ofEachPhoto(photoJson('pp.media_key', "'alt', pp.alt"))} as photos,
     ${ofEachPhoto(mediaUrlOf('pp.media_key'))} as "mediaUrls",
     ${ofEachTag(viewerId, horseTag)} as horses,
-    ${ofEachTag(viewerId, raw('ph.horse_id::text'))} as "horseIds") post)`;
+    ${ofEachTag(viewerId, raw('ph.horse_id::text'))} as "horseIds",
+    ${followedJson(viewerId)} as followed) post)`;
 
 const visiblePost = (viewerId, postId) =>
   sql`from posts p where p.id = ${postId} and ${canSeePost(viewerId, 'p')}`;

@@ -21,6 +21,12 @@ export const postSchema = z
       }),
     ),
     horseIds: z.array(z.string()),
+    followed: z
+      .object({horseIds: z.array(z.string()), author: z.boolean()})
+      .nullable()
+      .describe(
+        'On another’s post that tags horses that you follow: which, and whether you follow its author too',
+      ),
     externalLink: z.string().nullable(),
     linkDomain: z.string().nullable().describe('In punycode'),
     groupId: z.string().nullable(),

@@ -2,14 +2,10 @@
 // is a condition on the horse's row. Arguments after the viewer are SQL names.
 import {empty, raw, sql} from '../../db/sql.js';
 import {forbidden, found} from '../../errors.js';
+import {keepsHorse, ownsHorse} from './keepers.js';
 import {canSeeHorse} from './policy.js';
 
-/** Edit, delete, tag and reorder it, read its private fields, and ask about its health. */
-export const ownsHorse = (viewerId, horse) =>
-  sql`${raw(horse)}.owner_id = ${viewerId}`;
-
-/** Look after it: read and write its calendar, and save rides to it. */
-export const keepsHorse = ownsHorse;
+export {keepsHorse, ownsHorse};
 
 /** A horse's own entry is its owner's, a typed one its typist's, and the base nobody's. */
 export const canEditEntry = (viewerId, entry) => sql`
@@ -20,9 +16,13 @@ export const canEditEntry = (viewerId, entry) => sql`
 /** Someone who is not signed in could see it, so its photo needs no more than its address. */
 export const isPublicHorse = horse => canSeeHorse(null, horse);
 
-/** Among the tags of a post that the viewer can see, and so whose author's horses they can. */
+/** `canSeeHorse` by one lookup, for an id or the SQL of one. */
+export const canSeeHorseId = (viewerId, id) =>
+  sql`(select ${canSeeHorse(viewerId, 'h')} from horses h where h.id = ${id})`;
+
+/** Among the tags of a post that the viewer can see, and so whose author's public horses they can. */
 export const canSeeTag = (viewerId, tag, post) => sql`
-  (select h.owner_id = ${raw(post)}.author_id or ${canSeeHorse(viewerId, 'h')}
+  (select h.owner_id = ${raw(post)}.author_id and not h.private or ${canSeeHorse(viewerId, 'h')}
     from horses h where h.id = ${raw(tag)}.horse_id)`;
 
 /** What a Horse tells the viewer of their rights. */

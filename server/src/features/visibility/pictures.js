@@ -1,16 +1,19 @@
 import {sql} from '../../db/sql.js';
 import {found, notFound, unauthenticated} from '../../errors.js';
 import {isPublicHorse} from './horses.js';
-import {canSeePost} from './policy.js';
+import {canSeeHorse, canSeePost} from './policy.js';
 
 const inPost = condition => sql`
   exists (select from post_photos pp join posts p on p.id = pp.post_id where pp.media_key = m.key and ${condition})`;
 
+const ofHorse = condition =>
+  sql`exists (select from horses h where h.photo_key = m.key and ${condition})`;
+
 /**
  * Whether a picture is public: its unguessable address is then enough. An X-ray
- * is for its uploader, a group's photo for members (and moderators, once it is
- * reported), and a hidden post's or profile's for nobody. Moderators see what an
- * open report keeps, even when it has left its post or profile.
+ * is for its uploader, a private horse's for its keepers, a group's for members
+ * (and moderators, once it is reported), and a hidden post's or profile's for nobody.
+ * Moderators see what an open report keeps, even when it has left its post or profile.
  */
 export async function requireVisiblePicture(db, viewer, key) {
   const viewerId = viewer?.id ?? null;
@@ -21,17 +24,20 @@ export async function requireVisiblePicture(db, viewer, key) {
     await db.one(sql`
       select purpose = 'xray' or ${inPost(sql`p.group_id is not null`)} as is_restricted,
         exists (select from report_photos where media_key = m.key) as is_reported,
+        ${ofHorse(sql`h.private`)} as is_private,
         ${inPost(sql`p.hidden`)}
           or purpose = 'photo' and (select hidden from users where id = m.owner_id) as is_hidden,
         ${inPost(sql`p.group_id is null`)}
-          or exists (select from horses h where photo_key = m.key and ${isPublicHorse('h')})
+          or ${ofHorse(isPublicHorse('h'))}
           or exists (select from users where avatar_key = m.key) as is_on_show,
-        purpose = 'xray' and owner_id = ${viewerId} or ${inPost(canSee)} as is_for_viewer
+        purpose = 'xray' and owner_id = ${viewerId} or ${inPost(canSee)}
+          or ${ofHorse(sql`h.private and ${canSeeHorse(viewerId, 'h')}`)} as is_for_viewer
       from media m where key = ${key}`),
     'picture',
   );
   const {isRestricted, isReported, isHidden, isOnShow, isForViewer} = picture;
-  if (!isHidden && (isOnShow || !(isRestricted || isReported))) {
+  const isWithheld = isRestricted || isReported || picture.isPrivate;
+  if (!isHidden && (isOnShow || !isWithheld)) {
     return {isPublic: true};
   }
   if ((isReported && isModerator) || (!isHidden && isForViewer)) {

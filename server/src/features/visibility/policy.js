@@ -2,6 +2,7 @@
 // takes its condition from here. Arguments after the viewer are SQL names.
 import {raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
+import {keepsHorse} from './keepers.js';
 
 /** The accounts that the viewer has blocked, and those that have blocked the viewer. */
 export const blockedAccounts = viewerId => sql`
@@ -28,12 +29,23 @@ export const notBlocked = (viewerId, column) =>
 export const canSeeUser = (viewerId, user) =>
   sql`not ${raw(user)}.deleted and ${isReachable(viewerId, `${user}.id`, `${user}.hidden`)}`;
 
-export const canSeeHorse = (viewerId, horse) =>
-  notBlocked(viewerId, `${horse}.owner_id`);
+export const canSeeHorse = (viewerId, horse) => sql`(
+  ${notBlocked(viewerId, `${horse}.owner_id`)}
+  and (not ${raw(horse)}.private or ${keepsHorse(viewerId, horse)}))`;
+
+/** The entry of a private horse, to all but its keepers or, once the horse is deleted, its last owner. */
+export const isPrivateEntry = (viewerId, entry) => sql`
+  (${raw(entry)}.private and not coalesce(
+    (select ${keepsHorse(viewerId, 'h')} from horses h where h.pedigree_id = ${raw(entry)}.id),
+    ${raw(entry)}.creator_id = ${viewerId}, false))`;
+
+/** An entry's name as the viewer may know it. */
+export const entryName = (viewerId, entry) =>
+  sql`case when ${isPrivateEntry(viewerId, entry)} then 'Private' else ${raw(entry)}.name end`;
 
 /** A horse's own pedigree entry is as visible as the horse. It still fills its slot in others' trees. */
 export const canSeeEntry = (viewerId, entry) => sql`
-  (${raw(entry)}.source = 'base' or not exists (
+  (${raw(entry)}.source = 'base' or not ${isPrivateEntry(viewerId, entry)} and not exists (
     select from horses h where h.pedigree_id = ${raw(entry)}.id and not ${canSeeHorse(viewerId, 'h')})
     and not exists (select from set_aside_entries where entry_id = ${raw(entry)}.id))`;
 

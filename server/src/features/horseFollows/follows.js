@@ -1,0 +1,57 @@
+import {sql} from '../../db/sql.js';
+import {invalid} from '../../errors.js';
+import {PAGE_ROWS, olderThan, toPage} from '../../http/paging.js';
+import {loadHorses} from '../horses/read.js';
+import {holdBoth} from '../people/hold.js';
+import {refusePastFollowLimit} from '../people/relations.js';
+import {ownsHorse, requireVisibleHorse} from '../visibility/horses.js';
+import {requireVisibleUser} from '../visibility/policy.js';
+import {visibleHorseFollows} from './conditions.js';
+
+export async function followHorse(db, viewerId, horseId) {
+  const {ownerId} = await requireVisibleHorse(db, viewerId, horseId);
+  await holdBoth(db, viewerId, ownerId);
+  const {canEdit} = await requireVisibleHorse(db, viewerId, horseId, {
+    hold: 'use',
+  });
+  if (canEdit) {
+    throw invalid(undefined, 'You cannot follow your own horse.');
+  }
+  const isNew = await db.run(sql`
+    insert into horse_follows (follower_id, horse_id) values (${viewerId}, ${horseId})
+    on conflict do nothing`);
+  if (isNew) {
+    await refusePastFollowLimit(db, viewerId);
+  }
+}
+
+export async function unfollowHorse(db, viewerId, horseId) {
+  await requireVisibleHorse(db, viewerId, horseId);
+  await db.run(
+    sql`delete from horse_follows where follower_id = ${viewerId} and horse_id = ${horseId}`,
+  );
+}
+
+export async function listFollowedHorses(db, viewerId, userId, {cursor}) {
+  await requireVisibleUser(db, viewerId, userId);
+  const rows = await db.all(sql`
+    select horse_id as id, created_at
+    from ${visibleHorseFollows(viewerId, userId)} and ${olderThan(cursor, 'created_at, horse_id')}
+    order by created_at desc, horse_id desc limit ${PAGE_ROWS}`);
+  const {items, nextCursor} = toPage(rows);
+  const ids = items.map(({id}) => id);
+  return {items: await loadHorses(db, viewerId, ids), nextCursor};
+}
+
+const endFollowsOfHorsesOf = (db, ownerId, followerId) =>
+  db.run(sql`
+    delete from horse_follows where follower_id = ${followerId}
+      and horse_id in (select id from horses h where ${ownsHorse(ownerId, 'h')})`);
+
+export async function endFollowsBetween(db, oneId, otherId) {
+  await endFollowsOfHorsesOf(db, oneId, otherId);
+  await endFollowsOfHorsesOf(db, otherId, oneId);
+}
+
+export const endFollowsBy = (db, userId) =>
+  db.run(sql`delete from horse_follows where follower_id = ${userId}`);

@@ -1,0 +1,39 @@
+import {pageOf, timePageQuery} from '../../http/paging.js';
+import {horseSchema} from '../horses/schemas.js';
+import {
+  endFollowsBetween,
+  endFollowsBy,
+  followHorse,
+  listFollowedHorses,
+  unfollowHorse,
+} from './follows.js';
+
+const routes = [
+  {
+    method: 'PUT',
+    path: '/horses/:id/follow',
+    summary: 'Follow a horse: your feed then holds the posts that tag it',
+    handle: ({db, viewer, params}) => followHorse(db, viewer.id, params.id),
+  },
+  {
+    method: 'DELETE',
+    path: '/horses/:id/follow',
+    summary: 'Stop following a horse',
+    handle: ({db, viewer, params}) => unfollowHorse(db, viewer.id, params.id),
+  },
+  {
+    method: 'GET',
+    path: '/users/:id/followed-horses',
+    summary: 'The horses that an account follows, latest first',
+    query: timePageQuery,
+    response: pageOf(horseSchema),
+    handle: ({db, viewer, params, query}) =>
+      listFollowedHorses(db, viewer.id, params.id, query),
+  },
+];
+
+export const horseFollows = {
+  routes,
+  onBlocked: endFollowsBetween,
+  onAccountDeleted: endFollowsBy,
+};

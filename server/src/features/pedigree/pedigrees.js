@@ -86,7 +86,9 @@ function nest(entries, id, generations) {
 /** The four-generation tree, with what every recorded generation says of it. */
 export async function loadPedigree(db, viewerId, id) {
   await requireVisibleEntry(db, viewerId, id);
+  const giveWay = givingWay();
   const ancestry = await loadAncestry(db, [id]);
+  await giveWay();
   const entries = await loadEntries(
     db,
     viewerId,
@@ -95,7 +97,7 @@ export async function loadPedigree(db, viewerId, id) {
   const tree = found(nest(byId(entries), id, TREE_GENERATIONS), 'pedigree');
   return {
     ...tree,
-    inbreeding: await inbreedingOf(ancestry, tree, givingWay()),
+    inbreeding: await inbreedingOf(ancestry, tree, giveWay),
     completeness: {
       ...completeness(tree),
       generations: generationCounter(ancestry)(id),

@@ -5,7 +5,7 @@ import {startTestServer} from '../testing/server.js';
 import {runDueChores} from './chores.js';
 import {sql} from './db/sql.js';
 
-test('the embedded database gets checkpoints, so its log does not grow for ever', async t => {
+test('the embedded database gets statistics, and checkpoints so that its log does not grow for ever', async t => {
   const {env, remove} = await createInstallation({embedded: true});
   const server = await startTestServer({env});
   t.after(() => server.stop().then(remove));
@@ -21,4 +21,10 @@ test('the embedded database gets checkpoints, so its log does not grow for ever'
     sql`select redo_lsn >= ${written}::text::pg_lsn as is_covered from pg_control_checkpoint()`,
   );
   assert.ok(isCovered);
+  assert.deepEqual(
+    await server.db.one(
+      sql`select reltuples from pg_class where relname = 'users'`,
+    ),
+    {reltuples: 1},
+  );
 });

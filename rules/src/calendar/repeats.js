@@ -92,9 +92,13 @@ export const addMs = (instant, ms) =>
 export const scheduledAfter = (event, time, offsetAt) =>
   scheduledTimes(event, addMs(time, 1), offsetAt).next().value;
 
-/** The scheduled time less than `days` away from `time`, if there is one. */
+/** The scheduled time nearest to `time`, if it is less than `days` away. */
 export function scheduledNear(event, time, days, offsetAt) {
-  const reach = days * DAY_MS;
-  const near = scheduledAfter(event, addMs(time, -reach), offsetAt);
-  return near < addMs(time, reach) ? near : undefined;
+  const {startAt, repeatWeeks, repeatUntil} = event;
+  const ms = Date.parse(time);
+  const intervals = (ms - Date.parse(startAt)) / (repeatWeeks * WEEK_MS);
+  const number = repeatWeeks ? Math.max(0, Math.round(intervals)) : 0;
+  const near = timeOfVisit(event, number, offsetAt);
+  const isNear = Math.abs(Date.parse(near) - ms) < days * DAY_MS;
+  return isNear && !(repeatUntil && near >= repeatUntil) ? near : undefined;
 }

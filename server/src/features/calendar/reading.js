@@ -1,8 +1,8 @@
-import {setImmediate} from 'node:timers/promises';
 import {isoTime, sql} from '../../db/sql.js';
 import {invalid} from '../../errors.js';
 import {JsonText, jsonObject} from '../../http/JsonText.js';
 import {CALENDAR_LIMITS, inTimeOrder, occurrencesBetween} from '../../rules.js';
+import {givingWay} from '../../turns.js';
 import {keepsHorse} from '../visibility/horses.js';
 import {MB, eventsJson, loadEvents} from './store.js';
 import {clockChanges, offsetAt} from './zones.js';
@@ -21,6 +21,7 @@ export async function listOccurrences(db, horseId, {from, to}) {
     db,
     sql`e.horse_id = ${horseId} and e.first_at < ${to} and (e.last_at is null or e.last_at >= ${from})`,
   );
+  const giveWay = givingWay();
   const occurrences = [];
   let bytes = 0;
   for (const event of events) {
@@ -33,9 +34,7 @@ export async function listOccurrences(db, horseId, {from, to}) {
         throw tooLong(`${mostOccurrences.toLocaleString('en')} occurrences`);
       }
     }
-    if (event.repeatWeeks) {
-      await setImmediate();
-    }
+    await giveWay();
   }
   return occurrences.sort(inTimeOrder);
 }
@@ -65,12 +64,13 @@ export async function listCalendars(db, ownerId, horseIds) {
         group by time_zone) zones) as first_years
     from ${asked}
     order by c.horse_id`);
+  const giveWay = givingWay();
   const items = [];
   for (const {events, firstYears, ...calendar} of calendars) {
     const zones = {};
     for (const [zone, year] of Object.entries(firstYears ?? {})) {
       zones[zone] = new JsonText(
-        JSON.stringify(await clockChanges(zone, year)),
+        JSON.stringify(await clockChanges(zone, year, giveWay)),
       );
       count(zones[zone].text.length);
     }

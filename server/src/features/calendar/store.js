@@ -1,4 +1,3 @@
-import {setImmediate} from 'node:timers/promises';
 import {isoTime, sql} from '../../db/sql.js';
 import {conflict} from '../../errors.js';
 import {
@@ -7,6 +6,7 @@ import {
   eventSpan,
   planOf,
 } from '../../rules.js';
+import {givingWay} from '../../turns.js';
 import {keepsHorse} from '../visibility/horses.js';
 import {offsetAt} from './zones.js';
 
@@ -16,6 +16,7 @@ const OTHER_HORSES = sql`
     where visit_id = e.visit_id and other.id <> e.id order by other.id) end`;
 
 export const MB = 1_000_000;
+const BATCH_LENGTH = MB / 4;
 
 const WITH_RECORDS = sql`
   case when e.exceptions = '[]' then e.exceptions else (
@@ -25,11 +26,10 @@ const WITH_RECORDS = sql`
     from jsonb_array_elements(e.exceptions) exception) end`;
 
 /**
- * A JSON array, in the rules' shape, of the events `e` that meet the condition.
+ * The events `e` that meet the condition, in the rules' shape.
  * A write needs `plansOnly`: neither the other horses nor the records' details.
  */
-export const eventsJson = (condition, {plansOnly} = {}) => sql`(
-  select coalesce(json_agg(event), '[]') from (
+const eventRows = (condition, {plansOnly} = {}) => sql`(
     select e.id::text, e.horse_id::text as "horseId", e.visit_id as "visitId", e.kind, e.title, e.notes,
       e.duration_min as "durationMin", e.created_by as "createdBy", e.time_zone as "timeZone",
       e.repeat_weeks as "repeatWeeks", ${plansOnly ? sql`e.exceptions` : WITH_RECORDS} as exceptions,
@@ -39,11 +39,18 @@ export const eventsJson = (condition, {plansOnly} = {}) => sql`(
       ${plansOnly ? sql`null` : OTHER_HORSES} as "withHorseIds"
     from horse_events e join calendars using (horse_id)
     where ${condition}
-    order by e.id) event)`;
+    order by e.id) event`;
 
+export const eventsJson = condition =>
+  sql`(select coalesce(json_agg(event), '[]') from ${eventRows(condition)})`;
+
+// A row each, so that a large answer is parsed piece by piece.
 export const loadEvents = async (db, condition, options) =>
-  (await db.one(sql`select ${eventsJson(condition, options)} as events`))
-    .events;
+  (
+    await db.all(
+      sql`select to_json(event) as event from ${eventRows(condition, options)}`,
+    )
+  ).map(({event}) => event);
 
 /** Begins a write to those of the horses that the owner has, and gives their calendars. */
 export const lockCalendars = (db, ownerId, horseIds) =>
@@ -96,17 +103,16 @@ function toRow(event) {
 
 /** `items.map(work)`, letting other requests run between the items. */
 export async function mapInTurns(items, work) {
+  const giveWay = givingWay();
   const results = [];
   for (const item of items) {
     results.push(work(item));
-    await setImmediate();
+    await giveWay();
   }
   return results;
 }
 
-/** Updates the plans that have an id and adds the others. Gives their ids, in order. */
-export async function saveEvents(db, events) {
-  const rows = await mapInTurns(events, toRow);
+async function writeRows(db, rows) {
   const saved = await db.all(sql`
     insert into horse_events (id, horse_id, visit_id, kind, title, notes, duration_min, created_by,
       start_at, time_zone, repeat_weeks, repeat_until, exceptions, first_at, last_at, due_at)
@@ -124,11 +130,27 @@ export async function saveEvents(db, events) {
         excluded.start_at, excluded.time_zone, excluded.repeat_weeks, excluded.repeat_until,
         excluded.exceptions, excluded.first_at, excluded.last_at, excluded.due_at)
     returning id`);
+  return saved.map(({id}) => id);
+}
+
+/** Updates the plans that have an id and adds the others. Gives their ids, in order. */
+export async function saveEvents(db, events) {
+  const ids = [];
+  const batch = [];
+  let length = 0;
+  for (const row of await mapInTurns(events, toRow)) {
+    batch.push(row);
+    length += row.length;
+    if (length > BATCH_LENGTH || ids.length + batch.length === events.length) {
+      ids.push(...(await writeRows(db, batch.splice(0))));
+      length = 0;
+    }
+  }
   await checkRoom(
     db,
     events.map(({horseId}) => horseId),
   );
-  return saved.map(({id}) => id);
+  return ids;
 }
 
 export const loadEventsById = (db, ids) =>

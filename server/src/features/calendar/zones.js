@@ -1,6 +1,5 @@
 // Asking `Intl` for an offset takes microseconds, and a calendar asks thousands
 // of times. So each zone's year is scanned once for its clock changes.
-import {setImmediate} from 'node:timers/promises';
 import {tzOffset} from '@date-fns/tz';
 import {invalid} from '../../errors.js';
 import {UNKNOWN_TIME_ZONE, offsetFrom} from '../../rules.js';
@@ -8,7 +7,6 @@ import {UNKNOWN_TIME_ZONE, offsetFrom} from '../../rules.js';
 const MINUTE_MS = 60_000;
 const SCAN_STEP_MS = 7 * 24 * 60 * MINUTE_MS;
 const YEARS_SENT_AHEAD = 10;
-const YEARS_IN_A_TURN = 4;
 
 const scanned = new Map();
 const yearOf = time => new Date(time).getUTCFullYear();
@@ -57,15 +55,13 @@ export function requireTimeZone(timeZone) {
 }
 
 /** The clock changes that a phone needs to work out repeats from `firstYear` on. */
-export async function clockChanges(timeZone, firstYear) {
+export async function clockChanges(timeZone, firstYear, giveWay) {
   const lastYear = Math.max(firstYear, yearOf(Date.now())) + YEARS_SENT_AHEAD;
   const changes = [];
   for (let year = firstYear; year <= lastYear; year += 1) {
     changes.push(...changesIn(timeZone, year));
     // A first scan of many years must not hold up other requests.
-    if (year % YEARS_IN_A_TURN === 0) {
-      await setImmediate();
-    }
+    await giveWay();
   }
   return changes.filter(
     ([, offset], index) => offset !== changes[index - 1]?.[1],

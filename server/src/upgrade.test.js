@@ -82,6 +82,15 @@ test('a request repeated across the upgrade creates nothing', async () => {
   }
 });
 
+test('an open report keeps what it is about', async () => {
+  const moderator = await signIn('mod');
+  const [{reported, content}] = await moderator.all('/reports');
+  assert.deepEqual(
+    [reported.text, reported.photos, content.edited],
+    [content.text, content.photos, false],
+  );
+});
+
 test('a deleted post’s words are in no table', async () => {
   const tables = await server.db.all(
     sql`select tablename as name from pg_tables where schemaname = 'public'`,

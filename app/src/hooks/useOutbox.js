@@ -21,7 +21,7 @@ export function useOutbox(kind) {
     lastSent,
     add: (payload, id) => outbox.add(kind, payload, id),
     retry: outbox.retry,
-    discard: outbox.discard,
+    discard: id => outbox.discard(id, kind),
     dismissSent: () => outbox.dismissSent(kind),
   };
 }

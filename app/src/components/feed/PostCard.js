@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Card} from '../base';
+import {Banner, Card} from '../base';
 import {usePostMenu} from './usePostMenu';
 import {spacing} from '../../theme';
 import {Byline} from './Byline';
@@ -16,6 +18,7 @@ import {PostText} from './PostText';
  * screen it is `full`, and takes `onComment` and `onDeleted`.
  */
 export const PostCard = memo(({post, full, onComment, onDeleted}) => {
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const showMenu = usePostMenu(post, onDeleted);
   const open = () => navigation.push('Post', {postId: post.id});
@@ -28,17 +31,27 @@ export const PostCard = memo(({post, full, onComment, onDeleted}) => {
       ) : (
         <View style={styles.noText} />
       )}
-      {post.photos.length > 0 && <PostPhotos post={post} />}
+      {post.photos.length > 0 && !post.hidden && <PostPhotos post={post} />}
       {post.horses.length > 0 && <HorseTags horses={post.horses} />}
       {Boolean(post.externalLink) && (
         <LinkTile url={post.externalLink} domain={post.linkDomain} />
       )}
-      <PostActions post={post} onComment={onComment ?? open} />
+      {post.hidden ? (
+        <Banner
+          icon={EyeOff}
+          title={t('feed.post.hiddenTitle')}
+          message={t('feed.post.hiddenMessage', {count: post.photos.length})}
+          style={styles.hidden}
+        />
+      ) : (
+        <PostActions post={post} onComment={onComment ?? open} />
+      )}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
   card: {paddingTop: spacing.md, paddingBottom: spacing.xs},
+  hidden: {marginVertical: spacing.md},
   noText: {height: spacing.sm},
 });

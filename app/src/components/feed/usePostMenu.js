@@ -11,7 +11,7 @@ import {deleteRecord} from '../../hooks/feed/deleteRecord';
 import {postRemoved} from '../../cache/posts';
 
 /** Returns the function that offers Edit and Delete on your own post, and Report on another's. */
-export function usePostMenu({id, authorId}, onDeleted) {
+export function usePostMenu({id, authorId, hidden}, onDeleted) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
@@ -46,7 +46,7 @@ export function usePostMenu({id, authorId}, onDeleted) {
     showMenu({
       actions: isOwn
         ? [
-            {
+            !hidden && {
               label: t('feed.post.edit'),
               icon: Pencil,
               onPress: () => navigation.push('Compose', {postId: id}),

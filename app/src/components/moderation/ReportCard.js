@@ -16,7 +16,9 @@ const DECISIONS = {
 
 const decisionsFor = ({status, content}, kind) =>
   [
-    kind !== 'reply' && (content.hidden ? 'restore' : 'hide'),
+    kind !== 'reply' &&
+      !content.deleted &&
+      (content.hidden ? 'restore' : 'hide'),
     status === 'open' && 'resolve',
   ].filter(Boolean);
 
@@ -65,7 +67,7 @@ export const ReportCard = ({report}) => {
             : t('moderation.queue.deletedReporter')}
         </Text>
       </View>
-      <ReportedContent content={content} />
+      <ReportedContent content={content} reported={report.reported} />
       {content.hidden && (
         <Badge
           tone="danger"

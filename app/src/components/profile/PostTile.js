@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Link from 'lucide-react-native/icons/link';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -33,9 +34,10 @@ const breakingAtDots = domain => domain.replaceAll('.', '.\u200B');
 export const PostTile = memo(({post}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {photos, linkDomain} = post;
+  const {photos, linkDomain, hidden} = post;
   const excerpt = openingOf(post);
   const summary = [
+    hidden && t('feed.post.hiddenTitle'),
     photos.length > 0 && t('profile.posts.photos', {count: photos.length}),
     excerpt || photos[0]?.alt || linkDomain,
   ];
@@ -47,6 +49,20 @@ export const PostTile = memo(({post}) => {
     onPress: () => navigation.push('Post', {postId: post.id}),
   };
 
+  if (hidden) {
+    return (
+      <Card {...target} dashed style={[styles.tile, styles.hiddenTile]}>
+        <Icon icon={EyeOff} size={22} tone="muted" />
+        <Text
+          centred
+          variant="chip"
+          tone="muted"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {t('profile.posts.hidden')}
+        </Text>
+      </Card>
+    );
+  }
   if (photos.length === 0) {
     return (
       <Card {...target} style={[styles.tile, styles.textTile]}>
@@ -109,6 +125,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   textTile: {justifyContent: 'space-between', padding: TEXT_PADDING - 1},
+  hiddenTile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.xs,
+  },
   text: {fontWeight: '700'},
   badge: {position: 'absolute', top: 6, left: 6, paddingHorizontal: spacing.sm},
   waiting: {flexDirection: 'row', flexWrap: 'wrap'},

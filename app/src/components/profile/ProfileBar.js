@@ -43,10 +43,9 @@ const OwnActions = () => {
 
 const VisitorMenu = ({user}) => {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const showMenu = useActionMenu();
   const report = useReport();
-  const block = useBlock(user, () => navigation.goBack());
+  const block = useBlock(user);
 
   const open = () =>
     showMenu({

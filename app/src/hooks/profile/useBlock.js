@@ -1,14 +1,30 @@
+import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {isGone} from '../../api/errors';
 import {api} from '../../api';
 import {authorBlocked} from '../../cache/posts';
-import {refreshWhereShown} from '../../cache/records';
+import {findRecord, refreshWhereShown} from '../../cache/records';
 import {useConfirm, useToast} from '../../components/base';
 import {warningsBeforeBlocking} from '../credits/creditWarnings';
 
-/** `start` asks, then blocks. */
-export function useBlock({id, displayName: name}, onBlocked) {
+/** Whose profile, post, horse or class a screen with these params shows. */
+const ownerOfScreen = (queryClient, {userId, postId, horseId, classId} = {}) =>
+  userId ??
+  findRecord(queryClient, 'posts', postId)?.authorId ??
+  findRecord(queryClient, 'horses', horseId)?.ownerId ??
+  findRecord(queryClient, 'classes', classId)?.trainerId;
+
+const withoutScreensOf = (queryClient, userId) => state => {
+  const routes = state.routes.filter(
+    ({params}) => ownerOfScreen(queryClient, params) !== userId,
+  );
+  return CommonActions.reset({...state, routes, index: routes.length - 1});
+};
+
+/** `start` asks, then blocks, and closes the screens of this stack that the block makes unavailable. */
+export function useBlock({id, displayName: name}) {
+  const navigation = useNavigation();
   const {t} = useTranslation();
   const queryClient = useQueryClient();
   const confirm = useConfirm();
@@ -16,6 +32,8 @@ export function useBlock({id, displayName: name}, onBlocked) {
   const block = useMutation({
     mutationFn: () => api.put(`/users/${id}/block`),
     onSuccess: () => {
+      // First, while the cache still knows whose they are.
+      navigation.dispatch(withoutScreensOf(queryClient, id));
       authorBlocked(queryClient, id);
       refreshWhereShown(queryClient, 'people', 'horses');
       toast.show(t('profile.block.done', {name}));
@@ -31,7 +49,7 @@ export function useBlock({id, displayName: name}, onBlocked) {
       destructive: true,
     });
     if (confirmed) {
-      block.mutate(undefined, {onSuccess: onBlocked});
+      block.mutate();
     }
   };
 

@@ -1,4 +1,5 @@
-import {i18n} from '../../i18n';
+import {isRefusal} from '../../api/errors';
+import {errorMessage, i18n} from '../../i18n';
 
 /** A draft as the API takes it. */
 export const postBody = ({text, photos, horseIds, externalLink, groupId}) => ({
@@ -10,6 +11,16 @@ export const postBody = ({text, photos, horseIds, externalLink, groupId}) => ({
   groupId,
 });
 
+const naming = (position, error) =>
+  isRefusal(error)
+    ? Object.assign(error, {
+        message: i18n.t('compose.photos.refused', {
+          position,
+          reason: errorMessage(error),
+        }),
+      })
+    : error;
+
 async function uploadPhotos(draft, {api, storage, saveProgress, showProgress}) {
   let {photos} = draft;
   const ownPhotos = photos.filter(photo => photo.file);
@@ -17,14 +28,17 @@ async function uploadPhotos(draft, {api, storage, saveProgress, showProgress}) {
     if (url) {
       continue;
     }
+    const position = photos.findIndex(photo => photo.file === file) + 1;
     // The phone would report a missing file as a lost signal, for ever.
     if (!(await storage.files.has(file))) {
-      throw new Error(i18n.t('compose.photos.missing'));
+      throw new Error(i18n.t('compose.photos.missing', {position}));
     }
-    const uploaded = await api.uploadImage(
-      {uri: storage.files.uriOf(file)},
-      {onProgress: part => showProgress((index + part) / ownPhotos.length)},
-    );
+    const uploaded = await api
+      .uploadImage(
+        {uri: storage.files.uriOf(file)},
+        {onProgress: part => showProgress((index + part) / ownPhotos.length)},
+      )
+      .catch(error => Promise.reject(naming(position, error)));
     photos = photos.map(photo =>
       photo.file === file ? {...photo, url: uploaded.url} : photo,
     );

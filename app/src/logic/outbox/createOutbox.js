@@ -82,7 +82,10 @@ export async function createOutbox({kinds, api, storage, queryClient}) {
         showProgress: progress => show(id, {progress}),
       });
     } catch (cause) {
-      if (mayPass(cause)) {
+      if (cause.code === 'earlier_try_gone') {
+        // It did arrive, and was then deleted from another phone.
+        await remove(item);
+      } else if (mayPass(cause)) {
         heldKinds.add(kind);
         show(id, {status: 'waiting', delay: cause.message});
       } else {
@@ -92,6 +95,10 @@ export async function createOutbox({kinds, api, storage, queryClient}) {
       return;
     }
     failures = 0;
+    // Discarded while its answer was on the way.
+    if (!find(id)) {
+      return;
+    }
     state.setState(({lastSent}) => ({
       lastSent: {...lastSent, [kind]: {id, result}},
     }));
@@ -140,27 +147,32 @@ export async function createOutbox({kinds, api, storage, queryClient}) {
   ];
   sendIfOnline();
 
+  /**
+   * Resolves to the item's id once it is safely stored. Giving the id of a
+   * refused item replaces it; that of any other listed item changes nothing.
+   */
+  async function add(kind, payload, id = uuid()) {
+    if (find(id) && find(id).status !== 'refused') {
+      return id;
+    }
+    lastPosition += 1;
+    const item = {id, kind, position: lastPosition, payload, error: null};
+    await store(item);
+    setItems(items => [
+      ...items.filter(other => other.id !== id),
+      asListed(item),
+    ]);
+    sendIfOnline();
+    return id;
+  }
+
+  const dismissSent = kind =>
+    state.setState(({lastSent}) => ({lastSent: {...lastSent, [kind]: null}}));
+
   return {
     state,
-
-    /**
-     * Resolves to the item's id once it is safely stored. Giving the id of a
-     * refused item replaces it; that of any other listed item changes nothing.
-     */
-    async add(kind, payload, id = uuid()) {
-      if (find(id) && find(id).status !== 'refused') {
-        return id;
-      }
-      lastPosition += 1;
-      const item = {id, kind, position: lastPosition, payload, error: null};
-      await store(item);
-      setItems(items => [
-        ...items.filter(other => other.id !== id),
-        asListed(item),
-      ]);
-      sendIfOnline();
-      return id;
-    },
+    add,
+    dismissSent,
 
     /** Tries at once, even if the server seemed out of reach. */
     async retry(id) {
@@ -170,15 +182,22 @@ export async function createOutbox({kinds, api, storage, queryClient}) {
       await sendNow();
     },
 
-    /** An item being sent stops at its next `saveProgress`. */
-    async discard(id) {
+    /**
+     * An item being sent stops at its next `saveProgress`. Since any try may have
+     * arrived, even while the user was deciding, its withdrawal is queued.
+     */
+    async discard(id, kind) {
+      const {withdrawnBy} = kinds[kind];
+      if (withdrawnBy) {
+        await add(withdrawnBy, {key: id});
+      }
+      if (state.getState().lastSent[kind]?.id === id) {
+        dismissSent(kind);
+      }
       if (find(id)) {
         await remove(find(id));
       }
     },
-
-    dismissSent: kind =>
-      state.setState(({lastSent}) => ({lastSent: {...lastSent, [kind]: null}})),
 
     stop() {
       stopped = true;

@@ -117,6 +117,18 @@ test('saved progress is where the next try starts', async () => {
   expect(tried()).toEqual(['whole', 'half']);
 });
 
+test('an item that arrived, and was deleted before its retry, just leaves', async () => {
+  send.mockRejectedValueOnce(
+    new ApiError({status: 404, code: 'earlier_try_gone'}),
+  );
+  const outbox = await open();
+  await outbox.add('post', 'gone');
+  await pass();
+
+  expect(listed(outbox)).toEqual([]);
+  expect(outbox.state.getState().lastSent).toEqual({});
+});
+
 test('an item discarded on its way stops there, and stays gone', async () => {
   const finish = jest.fn();
   send.mockImplementationOnce(async (_, {saveProgress}) => {
@@ -128,7 +140,7 @@ test('an item discarded on its way stops there, and stays gone', async () => {
   const id = await outbox.add('post', 'whole');
   await pass(500);
 
-  await outbox.discard(id);
+  await outbox.discard(id, 'post');
   await pass(500);
 
   expect(finish).not.toHaveBeenCalled();

@@ -49,7 +49,10 @@ export const PostScreen = ({navigation, route: {params}}) => {
   );
 
   return (
-    <Screen footer={post && <CommentBar form={form} inputRef={input} />}>
+    <Screen
+      footer={
+        post && !post.hidden && <CommentBar form={form} inputRef={input} />
+      }>
       <ScreenHeader back title={t('feed.post.title')} />
       <QueryState query={postQuery} skeleton={<PostSkeleton withPhoto />} inset>
         {() => (
@@ -74,19 +77,23 @@ export const PostScreen = ({navigation, route: {params}}) => {
                     navigation.isFocused() && navigation.goBack()
                   }
                 />
-                <SectionTitle
-                  title={t('feed.comments.title')}
-                  count={post.commentCount}
-                  style={styles.title}
-                />
+                {(!post.hidden || post.commentCount > 0) && (
+                  <SectionTitle
+                    title={t('feed.comments.title')}
+                    count={post.commentCount}
+                    style={styles.title}
+                  />
+                )}
               </>
             }
             empty={
-              <EmptyState
-                compact
-                title={t('feed.comments.emptyTitle')}
-                message={t('feed.comments.emptyMessage')}
-              />
+              !post.hidden && (
+                <EmptyState
+                  compact
+                  title={t('feed.comments.emptyTitle')}
+                  message={t('feed.comments.emptyMessage')}
+                />
+              )
             }
           />
         )}

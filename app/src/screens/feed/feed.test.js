@@ -228,6 +228,21 @@ describe('a card', () => {
 });
 
 describe('a post', () => {
+  test('keeps only what was typed while a comment was sending', async () => {
+    const {post} = await openFeedWith({text: 'Which saddle?'});
+    await press('Comment, 0 comments');
+    const input = await screen.findByLabelText('Add a comment');
+    const answer = network.delayAnswer(`POST /posts/${post.id}/comments`);
+    fireEvent.changeText(input, 'The brown one');
+    await press('Send');
+    await answer.arrived;
+
+    fireEvent.changeText(input, 'The brown one Or the ');
+    answer.release();
+
+    await waitFor(() => expect(input).toHaveDisplayValue('Or the'));
+  });
+
   test('shows at once from a list, which gets its like and comment', async () => {
     const {reader, post} = await openFeedWith({text: 'Which saddle?'});
     network.delayAnswer(`GET /posts/${post.id}`);

@@ -1,5 +1,8 @@
+import {postRemoved} from '../../../cache/posts';
+import {rideDeleted} from '../../../cache/rides';
 import {postKind} from './post';
 import {rideKind} from './ride';
+import {withdrawalKind} from './withdrawal';
 
 /**
  * What the outbox can send. A kind provides:
@@ -12,5 +15,11 @@ import {rideKind} from './ride';
  *   is tried again. Any other error marks it refused, with that message.
  * - `onSent(record, {queryClient})`, optional, to bring the cache up to date.
  * - `cleanUp(payload, {id, storage})`, optional, once it is sent or discarded.
+ * - `withdrawnBy`, optional: the kind that is queued, with `{key}`, on a discard.
  */
-export const outboxKinds = {post: postKind, ride: rideKind};
+export const outboxKinds = {
+  post: postKind,
+  postWithdrawal: withdrawalKind('/posts', postRemoved),
+  ride: rideKind,
+  rideWithdrawal: withdrawalKind('/rides', rideDeleted),
+};

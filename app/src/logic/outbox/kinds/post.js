@@ -10,5 +10,6 @@ export const postKind = {
       context,
     ),
   onSent: (post, {queryClient}) => postPublished(queryClient, post),
+  withdrawnBy: 'postWithdrawal',
   cleanUp: (_draft, {id, storage}) => removeDraft(storage, id),
 };

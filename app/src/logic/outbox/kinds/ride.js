@@ -13,5 +13,6 @@ export const rideKind = {
     );
   },
   onSent: (ride, {queryClient}) => rideSaved(queryClient, ride),
+  withdrawnBy: 'rideWithdrawal',
   cleanUp: (_summary, {id, storage}) => removePoints(storage, id),
 };

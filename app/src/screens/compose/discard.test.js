@@ -13,8 +13,9 @@ import {
   willPick,
 } from '../../../testing';
 
-const press = async (name, scope = screen) =>
+async function press(name, scope = screen) {
   fireEvent.press(await scope.findByRole('button', {name, disabled: false}));
+}
 const confirmDiscard = async () =>
   press('Discard', within(await screen.findByLabelText('Discard this post?')));
 const queuedItems = () =>

@@ -173,6 +173,20 @@ export const ROUTE_TABLE = [
   ['DELETE /records/{lateVisit.recordId}', PRIVATE],
   ['GET /calendars?horseIds={event.horseId}', SIGNED_IN],
   ['GET /calendars/care', SIGNED_IN],
+  [
+    'POST /ticks',
+    PRIVATE,
+    {
+      events: [{horseId: '{event.horseId}', eventId: '{event}'}],
+      scheduledAt: '{event.scheduledAt}',
+      doneAt: inDays(0),
+      kind: 'vet',
+      title: 'Dentist',
+      durationMin: 30,
+    },
+  ],
+  ['DELETE /ticks?key=unused&horseIds={event.horseId}', SIGNED_IN],
+  ['GET /diary/classes', SIGNED_IN],
 
   ['POST /rides', SIGNED_IN, rideOf(trotNorth(3))],
   // To a blocked account the horse is gone, and a ride on one syncs unlinked.

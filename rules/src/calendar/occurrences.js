@@ -11,12 +11,15 @@ export const isOpen = ({done, skipped}) => !done && !skipped;
 export const exceptionAt = (event, scheduledAt) =>
   event.exceptions.find(exception => exception.scheduledAt === scheduledAt);
 
+const startOf = ({doneAt, movedTo, scheduledAt}) =>
+  doneAt ?? movedTo ?? scheduledAt;
+
 function toOccurrence({exceptions, stoppedAt, ...event}, exception) {
   const {doneAt, movedTo, markId, skipped = false, ...own} = exception;
   return {
     ...event,
     ...own,
-    startAt: doneAt ?? movedTo ?? own.scheduledAt,
+    startAt: startOf(exception),
     done: Boolean(doneAt),
     skipped,
   };
@@ -55,9 +58,10 @@ export const inTimeOrder = (a, b) =>
 
 /** The event's occurrences that start from `from` until just before `to`, in no order. */
 export function occurrencesBetween(event, from, to, offsetAt) {
-  const found = exceptionalOccurrences(event).filter(
-    ({startAt}) => startAt >= from && startAt < to,
+  const exceptions = event.exceptions.filter(
+    each => startOf(each) >= from && startOf(each) < to,
   );
+  const found = exceptionalOccurrences({...event, exceptions});
   for (const occurrence of regularOccurrences(event, from, offsetAt)) {
     if (occurrence.startAt >= to) {
       break;
@@ -101,7 +105,7 @@ export function eventSpan({startAt, repeatWeeks, repeatUntil, exceptions}) {
   const times = [
     startAt,
     repeatUntil ?? startAt,
-    ...exceptions.map(each => each.doneAt ?? each.movedTo ?? each.scheduledAt),
+    ...exceptions.map(startOf),
   ].sort();
   return {
     firstAt: times[0],

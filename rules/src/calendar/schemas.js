@@ -7,6 +7,7 @@ export const EVENT_KINDS = ['training', 'vet', 'farrier'];
 export const CALENDAR_LIMITS = {
   title: 100,
   notes: 2000,
+  joinedNotes: 10_000,
   durationMin: 24 * 60,
   repeatWeeks: 52,
   rangeYears: 5,
@@ -100,3 +101,20 @@ export const recordChangesSchema = eventFields
   .partial();
 
 export const shiftSchema = z.object({scheduledAt: instantSchema, allHorses});
+
+const {horsesPerVisit} = CALENDAR_LIMITS;
+const tickedHorses = `Give 1 to ${horsesPerVisit} horses, each with its event.`;
+
+export const tickSchema = eventFields
+  .pick({kind: true, title: true, durationMin: true})
+  .extend({
+    events: z
+      .array(z.object({horseId: idSchema, eventId: idSchema}), {
+        error: tickedHorses,
+      })
+      .min(1, tickedHorses)
+      .max(horsesPerVisit, tickedHorses),
+    scheduledAt: instantSchema,
+    doneAt: instantSchema.describe('A time yet to come counts as now'),
+    note: notes.describe('Added to the visit’s notes'),
+  });

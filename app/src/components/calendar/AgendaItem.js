@@ -2,7 +2,7 @@ import {isSameDay} from 'date-fns/isSameDay';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../base';
-import {occurrenceKey} from '../../hooks/calendar/agenda';
+import {occurrenceKey} from '../../logic/calendar/agenda';
 import {companionsText} from '../../hooks/calendar/names';
 import {useCompanions} from '../../hooks/calendar/useCompanions';
 import {useToday} from '../../hooks/calendar/useToday';

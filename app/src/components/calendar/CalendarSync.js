@@ -1,7 +1,15 @@
+import {useQuery} from '@tanstack/react-query';
 import {useCalendarSync} from '../../hooks/calendar/useCalendarSync';
+import {diaryClassesQuery} from '../../hooks/calendar/useDiary';
+import {useRides} from '../../hooks/rides/useRides';
 
-/** A component of its own, so that each refresh draws nothing else again. */
+/**
+ * Keeps all that the diary shows on the phone. A component of its own, so that
+ * each refresh draws nothing else again.
+ */
 export const CalendarSync = () => {
   useCalendarSync();
+  useQuery(diaryClassesQuery);
+  useRides();
   return null;
 };

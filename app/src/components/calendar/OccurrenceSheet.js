@@ -12,7 +12,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, IconButton, ListRow, Sheet, useConfirmLeave} from '../base';
-import {findOccurrence, isOnSchedule} from '../../hooks/calendar/agenda';
+import {findOccurrence, isOnSchedule} from '../../logic/calendar/agenda';
 import {useCompanions} from '../../hooks/calendar/useCompanions';
 import {useOccurrenceActions} from '../../hooks/calendar/useOccurrenceActions';
 import {useToday} from '../../hooks/calendar/useToday';

@@ -2,7 +2,7 @@ import {eventChangesSchema, movesReplacedBy} from '@equestrian/rules';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../base';
-import {findEvent, offsetsOf} from '../../hooks/calendar/agenda';
+import {findEvent, offsetsOf} from '../../logic/calendar/agenda';
 import {replacing} from '../../hooks/calendar/names';
 import {planChanges} from '../../hooks/calendar/useEventForm';
 import {formatDay} from '../../i18n';

@@ -12,7 +12,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button, Icon, IconButton, Text, Touchable} from '../base';
-import {occurrencesIn} from '../../hooks/calendar/agenda';
+import {occurrencesIn} from '../../logic/calendar/agenda';
 import {weekOf} from '../../hooks/calendar/useAgenda';
 import {useToday} from '../../hooks/calendar/useToday';
 import {formatDateWith, formatDay, formatMonth} from '../../i18n';

@@ -4,7 +4,7 @@ import {api} from '../../api';
 import {refresh} from '../../cache/records';
 import {useConfirm} from '../../components/base';
 import {formatDay, formatTime} from '../../i18n';
-import {calendarKeys} from '../calendar/keys';
+import {calendarKeys} from '../../cache/calendar';
 import {THREADS, receiveMessage} from './useThread';
 
 const pathOf = reply => `/ai/messages/${reply.id}/schedule`;

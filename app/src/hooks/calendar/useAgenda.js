@@ -4,7 +4,12 @@ import {isSameMonth} from 'date-fns/isSameMonth';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {startOfWeek} from 'date-fns/startOfWeek';
 import {useMemo, useState} from 'react';
-import {occurrenceKey, occurrencesIn, overdueCare, upcoming} from './agenda';
+import {
+  occurrenceKey,
+  occurrencesIn,
+  overdueCare,
+  upcoming,
+} from '../../logic/calendar/agenda';
 import {useToday} from './useToday';
 
 // Enough to show a yearly booster's next date.

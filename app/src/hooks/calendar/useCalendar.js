@@ -1,6 +1,10 @@
 import {useQuery} from '@tanstack/react-query';
+import {useCallback, useMemo} from 'react';
 import {api} from '../../api';
-import {calendarKeys} from './keys';
+import {calendarKeys} from '../../cache/calendar';
+import {withTicks} from '../../logic/calendar/ticks';
+import {useOutbox} from '../useOutbox';
+import {useSaved} from '../useSaved';
 
 export const emptyCalendar = horseId => ({
   horseId,
@@ -26,12 +30,35 @@ export async function fetchCalendars(horseIds, signal) {
   }
 }
 
-export const calendarQuery = horseId => ({
+const calendarQuery = horseId => ({
   queryKey: calendarKeys.horse(horseId),
   queryFn: async ({signal}) =>
     (await fetchCalendars([horseId], signal))[0] ?? emptyCalendar(horseId),
   meta: {persist: true},
 });
 
+/** The ticks in the outbox that have not been refused, oldest first. */
+function useQueuedTicks() {
+  const {items} = useOutbox('tick');
+  return useMemo(
+    () => items.filter(item => !item.error).map(item => item.payload),
+    [items],
+  );
+}
+
 /** A horse's whole calendar, from which the phone works out any week, also offline. */
-export const useCalendar = horseId => useQuery(calendarQuery(horseId));
+export function useCalendar(horseId) {
+  const ticks = useQueuedTicks();
+  const select = useCallback(calendar => withTicks(calendar, ticks), [ticks]);
+  return useQuery({...calendarQuery(horseId), select});
+}
+
+/** A Map by horse id of the calendars on the phone. It makes no request. */
+export function useSavedCalendars() {
+  const saved = useSaved(calendarKeys.horses);
+  const ticks = useQueuedTicks();
+  return useMemo(
+    () => new Map(saved.map(each => [each.horseId, withTicks(each, ticks)])),
+    [saved, ticks],
+  );
+}

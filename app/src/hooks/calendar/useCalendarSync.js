@@ -2,7 +2,7 @@ import {CALENDAR_LIMITS} from '@equestrian/rules';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useRef} from 'react';
 import {useOwnHorses} from '../horses/useHorses';
-import {calendarKeys} from './keys';
+import {calendarKeys} from '../../cache/calendar';
 import {emptyCalendar, fetchCalendars} from './useCalendar';
 import {careQuery} from './useNextCare';
 

@@ -1,41 +1,49 @@
 import {sharesOccurrence} from '@equestrian/rules';
-import {useQueries} from '@tanstack/react-query';
-import {useOwnHorses} from '../horses/useHorses';
-import {offsetsOf} from './agenda';
-import {calendarQuery} from './useCalendar';
+import {useCallback, useMemo} from 'react';
+import {offsetsOf} from '../../logic/calendar/agenda';
+import {useKeptHorses} from '../horses/useKeptHorses';
+import {useSavedCalendars} from './useCalendar';
 
 /** A function from horse ids to those horses' names. */
 export function useHorseNames() {
-  const horses = useOwnHorses().data ?? [];
-  return horseIds =>
-    horseIds.flatMap(
-      horseId => horses.find(({id}) => id === horseId)?.name ?? [],
-    );
+  const horses = useKeptHorses();
+  return useMemo(() => {
+    const names = new Map(horses.map(({id, name}) => [id, name]));
+    return horseIds => horseIds.flatMap(id => names.get(id) ?? []);
+  }, [horses]);
 }
 
 /**
- * The other horses of an occurrence's visit, each as `{name, event}`: `inPlan`
- * share its schedule, and `onTheDay` this very occurrence.
+ * A function giving the other horses of an occurrence's visit, each as
+ * `{name, event}`: `inPlan` share its schedule, and `onTheDay` this very occurrence.
  */
-export function useCompanions(occurrence) {
+export function useCompanionsOf() {
   const namesOf = useHorseNames();
-  const {horseId, visitId, scheduledAt, withHorseIds = []} = occurrence ?? {};
-  const calendars = useQueries({
-    // The sync keeps them all fresh.
-    queries: (visitId ? [horseId, ...withHorseIds] : []).map(id => ({
-      ...calendarQuery(id),
-      enabled: false,
-    })),
-  }).map(({data}) => data);
-  const [own, ...others] = calendars.map(calendar =>
-    calendar?.events.find(event => event.visitId === visitId),
+  const calendars = useSavedCalendars();
+  return useCallback(
+    ({horseId, visitId, scheduledAt, withHorseIds} = {}) => {
+      const [own, ...others] = (visitId ? [horseId, ...withHorseIds] : []).map(
+        id =>
+          calendars.get(id)?.events.find(event => event.visitId === visitId),
+      );
+      const inPlan = others
+        .filter(event => own && event && !event.stoppedAt)
+        .flatMap(event =>
+          namesOf([event.horseId]).map(name => ({name, event})),
+        );
+      const onTheDay = inPlan.filter(({event}) =>
+        sharesOccurrence(
+          own,
+          event,
+          scheduledAt,
+          offsetsOf(calendars.get(horseId)),
+        ),
+      );
+      return {inPlan, onTheDay};
+    },
+    [calendars, namesOf],
   );
-
-  const inPlan = others
-    .filter(event => own && event && !event.stoppedAt)
-    .flatMap(event => namesOf([event.horseId]).map(name => ({name, event})));
-  const onTheDay = inPlan.filter(({event}) =>
-    sharesOccurrence(own, event, scheduledAt, offsetsOf(calendars[0])),
-  );
-  return {inPlan, onTheDay};
 }
+
+export const useCompanions = occurrence =>
+  useCompanionsOf()(occurrence ?? undefined);

@@ -11,7 +11,7 @@ import {startOfHour} from 'date-fns/startOfHour';
 import {getTimeZone} from 'react-native-localize';
 import {i18n} from '../../i18n';
 import {useApiForm} from '../useApiForm';
-import {findEvent, findOccurrence} from './agenda';
+import {findEvent, findOccurrence} from '../../logic/calendar/agenda';
 import {useEventWrites} from './useEventWrites';
 
 const USUAL_HOUR = 9;

@@ -2,7 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {api, isRefusal} from '../../api';
 import {refresh} from '../../cache/records';
-import {calendarKeys} from './keys';
+import {calendarKeys} from '../../cache/calendar';
 
 const mark = ({id, scheduledAt}, changes) =>
   api.patch(`/events/${id}/occurrences/${scheduledAt}`, changes);

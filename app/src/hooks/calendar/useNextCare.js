@@ -1,8 +1,11 @@
 import {useQuery} from '@tanstack/react-query';
+import {useMemo} from 'react';
 import {api} from '../../api';
-import {calendarKeys} from './keys';
-
-const NO_CARE = {};
+import {calendarKeys} from '../../cache/calendar';
+import {dueCare} from '../../logic/calendar/agenda';
+import {isTickedHere} from '../../logic/calendar/ticks';
+import {useSavedCalendars} from './useCalendar';
+import {useToday} from './useToday';
 
 /** `{horseId, revision, due}` for each of your horses. */
 export const careQuery = {
@@ -12,9 +15,22 @@ export const careQuery = {
   meta: {persist: true},
 };
 
-const byHorse = items =>
-  Object.fromEntries(items.map(({horseId, due}) => [horseId, due]));
-
 /** By horse id, the next due or overdue vet or farrier visit, for a CareRow. */
-export const useNextCare = () =>
-  useQuery({...careQuery, select: byHorse}).data ?? NO_CARE;
+export function useNextCare() {
+  const care = useQuery(careQuery).data;
+  const calendars = useSavedCalendars();
+  return useMemo(() => {
+    const dueOf = ({horseId, due}) => {
+      const calendar = calendars.get(horseId);
+      return [horseId, isTickedHere(calendar) ? dueCare(calendar)[0] : due];
+    };
+    return Object.fromEntries(care?.map(dueOf) ?? []);
+  }, [care, calendars]);
+}
+
+export function useHasOverdueCare() {
+  const today = useToday();
+  return Object.values(useNextCare()).some(
+    due => Date.parse(due?.startAt) < today,
+  );
+}

@@ -3,7 +3,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {haptics, useConfirm, useToast} from '../../components/base';
 import {formatDay} from '../../i18n';
-import {findEvent, offsetsOf} from './agenda';
+import {findEvent, offsetsOf} from '../../logic/calendar/agenda';
 import {alsoFor, namesText, replacing} from './names';
 import {useHorseNames} from './useCompanions';
 import {useEventWrites} from './useEventWrites';

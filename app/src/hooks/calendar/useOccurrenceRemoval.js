@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useActionMenu, useConfirm} from '../../components/base';
 import {formatDay} from '../../i18n';
-import {isOnSchedule} from './agenda';
+import {isOnSchedule} from '../../logic/calendar/agenda';
 import {useEventWrites} from './useEventWrites';
 import {alsoFor} from './names';
 

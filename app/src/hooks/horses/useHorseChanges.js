@@ -4,7 +4,7 @@ import {changeHorsesOf, horseKeys, inOrder} from '../../cache/horses';
 import {peopleKeys} from '../../cache/people';
 import {refresh, refreshWhereShown, removeRecord} from '../../cache/records';
 import {useSession} from '../../contexts/SessionContext';
-import {calendarKeys} from '../calendar/keys';
+import {calendarKeys} from '../../cache/calendar';
 import {deleteRecord} from '../feed/deleteRecord';
 
 function refreshHorse(queryClient, {id, ownerId}) {

@@ -6,12 +6,13 @@ import {usePagedQuery} from '../usePagedQuery';
 import {useRecordQuery} from '../useRecordQuery';
 
 /** One horse's rides, or without `horseId` all of yours, with their `totals`. */
-export function useRides(horseId) {
+export function useRides(horseId, options) {
   const query = usePagedQuery({
     queryKey: rideKeys.list(horseId),
     path: horseId ? `/horses/${horseId}/rides` : '/rides',
     meta: {persist: true, trim: onlyFirstPage},
     staleTime: 0,
+    ...options,
   });
   return {...query, totals: query.firstPage?.totals};
 }

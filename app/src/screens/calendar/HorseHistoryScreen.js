@@ -17,7 +17,7 @@ import {
 } from '../../components/calendar/AgendaItem';
 import {OccurrenceSheet} from '../../components/calendar/OccurrenceSheet';
 import {kindName} from '../../components/calendar/wording';
-import {history, overdueCare} from '../../hooks/calendar/agenda';
+import {history, overdueCare} from '../../logic/calendar/agenda';
 import {withMonths} from '../../hooks/calendar/useAgenda';
 import {useCalendar} from '../../hooks/calendar/useCalendar';
 import {useToday} from '../../hooks/calendar/useToday';

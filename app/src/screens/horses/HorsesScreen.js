@@ -20,7 +20,7 @@ import {HorseCard} from '../../components/horses/HorseCard';
 import {HorseFilters} from '../../components/horses/HorseFilters';
 import {HorseRow} from '../../components/horses/HorseRow';
 import {NextSteps} from '../../components/horses/NextSteps';
-import {calendarKeys} from '../../hooks/calendar/keys';
+import {calendarKeys} from '../../cache/calendar';
 import {useHorseList} from '../../hooks/horses/useHorseList';
 import {useOwnHorses} from '../../hooks/horses/useHorses';
 import {radii, spacing} from '../../theme';

@@ -43,7 +43,7 @@ function checkMayRepeat({repeatWeeks}, calendars) {
   }
 }
 
-const newEvent = (horseId, {timeZone, ...fields}) => ({
+export const newEvent = (horseId, {timeZone, ...fields}) => ({
   createdBy: 'user',
   exceptions: [],
   ...fields,

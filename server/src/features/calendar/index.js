@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {withdrawKey, withdrawalSchema} from '../../http/idempotency.js';
 import {pageOf, timePageQuery} from '../../http/paging.js';
 import {
   eventChangesSchema,
@@ -7,6 +8,7 @@ import {
   occurrenceChangesSchema,
   recordChangesSchema,
   shiftSchema,
+  tickSchema,
 } from '../../rules.js';
 import {requireKeptHorse} from '../visibility/horses.js';
 import {
@@ -28,7 +30,9 @@ import {
   occurrenceSchema,
   rangeQuery,
   recordSchema,
+  untickQuery,
 } from './schemas.js';
+import {takeBackTick, tickVisit} from './ticks.js';
 
 const listOf = item => z.object({items: z.array(item)});
 
@@ -97,6 +101,31 @@ const routes = [
     response: occurrenceSchema,
     handle: ({db, viewer, params, body}) =>
       shiftSeries(db, viewer.id, params.id, body),
+  },
+  {
+    method: 'POST',
+    path: '/ticks',
+    summary:
+      'Record a visit as done, even if it has since been shifted, deleted or ticked',
+    creates: (_context, id) => ({id}),
+    body: tickSchema,
+    response: z.object({id: z.string()}),
+    handle: ({db, viewer, body}) => tickVisit(db, viewer.id, body),
+  },
+  {
+    method: 'DELETE',
+    path: '/ticks',
+    summary:
+      'Take back a tick sent with this key, whether or not it has arrived yet',
+    query: untickQuery,
+    response: withdrawalSchema,
+    async handle({db, viewer, query}) {
+      const id = await withdrawKey(db, viewer, '/ticks', query.key);
+      if (id) {
+        await takeBackTick(db, viewer.id, id, query.horseIds);
+      }
+      return {id};
+    },
   },
   {
     method: 'GET',

@@ -31,6 +31,8 @@ async function withRecords(db, events, scheduledAt) {
   });
 }
 
+export const newMarkId = () => randomBytes(6).toString('base64url');
+
 /**
  * Changes one occurrence of each horse's event, and makes, corrects or deletes
  * its record. Gives, for each that changed, what would take that back.
@@ -39,7 +41,7 @@ export async function markOccurrences(db, userId, plans, scheduledAt, changes) {
   const events = await withRecords(db, plans, scheduledAt);
   const occurrenceOf = event => occurrenceAt(event, scheduledAt, offsetAt);
   const asked = occurrenceOf(events[0]);
-  const markId = randomBytes(6).toString('base64url');
+  const {markId = newMarkId()} = changes;
 
   const marks = events.map(event => {
     const before = occurrenceOf(event);

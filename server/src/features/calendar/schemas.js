@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {withdrawalQuery} from '../../http/idempotency.js';
 import {
   CALENDAR_LIMITS,
   EVENT_KINDS,
@@ -6,7 +7,7 @@ import {
   instantSchema,
 } from '../../rules.js';
 
-const {rangeYears, calendarsPerRequest} = CALENDAR_LIMITS;
+const {rangeYears, calendarsPerRequest, horsesPerVisit} = CALENDAR_LIMITS;
 
 const instant = z.iso.datetime();
 
@@ -129,11 +130,18 @@ export const deletionQuery = z.object({
   allHorses: z.stringbool({error: 'Give true or false.'}).optional(),
 });
 
-const tooManyHorses = `Give 1 to ${calendarsPerRequest} horse ids, with commas between.`;
+function horseIdList(most) {
+  const error = `Give 1 to ${most} horse ids, with commas between.`;
+  return z
+    .string({error})
+    .transform(ids => ids.split(','))
+    .pipe(z.array(idSchema).max(most, error));
+}
 
 export const calendarsQuery = z.object({
-  horseIds: z
-    .string({error: tooManyHorses})
-    .transform(ids => ids.split(','))
-    .pipe(z.array(idSchema).max(calendarsPerRequest, tooManyHorses)),
+  horseIds: horseIdList(calendarsPerRequest),
+});
+
+export const untickQuery = withdrawalQuery.extend({
+  horseIds: horseIdList(horsesPerVisit),
 });

@@ -7,7 +7,12 @@ import {
   createClass,
   removeClassesOf,
 } from './classes.js';
-import {listClasses, listTrainerClasses, loadClass} from './read.js';
+import {
+  listClasses,
+  listDiaryClasses,
+  listTrainerClasses,
+  loadClass,
+} from './read.js';
 import {
   cancelRegistration,
   cancelRegistrationsOf,
@@ -37,6 +42,16 @@ const routes = [
     query: timePageQuery.extend({when: oneOf(['upcoming', 'past']).optional()}),
     response: pageOf(classSchema),
     handle: ({db, viewer, query}) => listClasses(db, viewer.id, query),
+  },
+  {
+    method: 'GET',
+    path: '/diary/classes',
+    summary:
+      'The classes that you teach or hold a seat in, from five weeks ago on, 200 to a page',
+    query: timePageQuery,
+    response: pageOf(classSchema),
+    handle: ({db, viewer, query}) =>
+      listDiaryClasses(db, viewer.id, query.cursor),
   },
   {
     method: 'GET',

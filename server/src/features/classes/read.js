@@ -52,6 +52,12 @@ export const loadClass = async (db, viewerId, id) =>
     ),
   );
 
+const ownSeats = (viewerId, condition) => sql`
+  select c.id, c.start_at from registrations r
+  join classes c on c.id = r.class_id join users u on u.id = c.trainer_id
+  where r.user_id = ${viewerId} and ${condition}
+    and (r.status <> 'cancelled' or c.cancelled) and ${canSeeClass(viewerId)}`;
+
 /**
  * One page in time order, of the classes of some trainers and those that the
  * viewer holds a seat in. As in the feed, a first pass finds the trainers with
@@ -79,11 +85,7 @@ async function pageOfClasses(
           select trainer_id from (${trainers}) trainers (trainer_id), lateral (${nextOfTrainer} limit 1) nearest
           where ${notBlocked(viewerId, 'trainer_id')} ${order} limit ${PAGE_ROWS}
         ) trainers, lateral (${nextOfTrainer} limit ${PAGE_ROWS}) taught
-        union
-        select c.id, c.start_at from registrations r
-        join classes c on c.id = r.class_id join users u on u.id = c.trainer_id
-        where ${withOwnSeats} and r.user_id = ${viewerId} and ${isInRange}
-          and (r.status <> 'cancelled' or c.cancelled) and ${canSeeClass(viewerId)}
+        union ${ownSeats(viewerId, sql`${withOwnSeats} and ${isInRange}`)}
       ) candidates ${order} limit ${PAGE_ROWS}))
     ${order}`);
   return toPage(rows.map(toClass), row => [row.startAt, row.id]);
@@ -101,6 +103,25 @@ export function listClasses(db, viewerId, {when, cursor}) {
     isPast,
     cursor,
   });
+}
+
+const DIARY_PAGE = 200;
+
+/** The classes that the viewer teaches or holds a seat in, from five weeks ago on. */
+export async function listDiaryClasses(db, viewerId, cursor) {
+  const [startAt, id] = cursor ?? ['-infinity', '0'];
+  const isInRange = sql`
+    c.start_at > now() - interval '5 weeks'
+    and (c.start_at, c.id) > (${startAt}::text::timestamptz, ${id}::bigint)`;
+  const rows = await db.all(sql`
+    ${selectClasses(viewerId)}
+    where c.id = any (array(
+      select id from (
+        select c.id, c.start_at from classes c where c.trainer_id = ${viewerId} and ${isInRange}
+        union ${ownSeats(viewerId, isInRange)}
+      ) candidates order by start_at, id limit ${raw(String(DIARY_PAGE + 1))}))
+    order by start_at, id`);
+  return toPage(rows.map(toClass), row => [row.startAt, row.id], DIARY_PAGE);
 }
 
 export async function listTrainerClasses(db, viewerId, trainerId, cursor) {

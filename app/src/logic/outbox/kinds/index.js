@@ -3,6 +3,7 @@ import {rideDeleted} from '../../../cache/rides';
 import {postKind} from './post';
 import {rideKind} from './ride';
 import {withdrawalKind} from './withdrawal';
+import {tickKind} from './tick';
 
 /**
  * What the outbox can send. A kind provides:
@@ -22,4 +23,5 @@ export const outboxKinds = {
   postWithdrawal: withdrawalKind('/posts', postRemoved),
   ride: rideKind,
   rideWithdrawal: withdrawalKind('/rides', rideDeleted),
+  tick: tickKind,
 };

@@ -1,5 +1,6 @@
 // What the screens ask of a saved calendar. Days are the phone's own.
 import {
+  diaryEntries,
   dueOccurrence,
   eventSpan,
   inTimeOrder,
@@ -25,7 +26,11 @@ const collect = (calendar, find) =>
     .flatMap(event => find(event, offsetsOf(calendar)) ?? [])
     .sort(inTimeOrder);
 
-export const occurrenceKey = ({id, scheduledAt}) => `${id} ${scheduledAt}`;
+export {occurrenceKey} from '@equestrian/rules';
+
+/** The entries of `{calendars, classes, rides}` from `from` until just before `to`. */
+export const entriesIn = (sources, from, to) =>
+  diaryEntries(sources, {from: iso(from), to: iso(to)}, offsetsOf);
 
 export function occurrencesIn(calendar, from, to) {
   const range = [iso(from), iso(to)];
@@ -42,11 +47,23 @@ export function upcoming(calendar, from) {
   );
 }
 
-/** Vet and farrier visits whose day has passed, oldest first. */
+// One tick must not make a whole yard's care be worked out again.
+const knownCare = new WeakMap();
+
+/** The vet and farrier visits that the horse is waiting for, oldest first. */
+export function dueCare(calendar) {
+  if (!knownCare.has(calendar)) {
+    const due = collect(calendar, (event, offsetAt) =>
+      event.stoppedAt ? null : dueOccurrence(event, offsetAt),
+    );
+    knownCare.set(calendar, due);
+  }
+  return knownCare.get(calendar);
+}
+
+/** Those whose day has passed. */
 export const overdueCare = (calendar, today) =>
-  collect(calendar, (event, offsetAt) =>
-    event.stoppedAt ? null : dueOccurrence(event, offsetAt),
-  ).filter(({startAt}) => Date.parse(startAt) < today);
+  dueCare(calendar).filter(({startAt}) => Date.parse(startAt) < today);
 
 /** Whatever was done, or was planned before today, newest first. */
 export const history = (calendar, today) =>

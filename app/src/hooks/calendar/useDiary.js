@@ -1,0 +1,40 @@
+import {isPastHorse} from '@equestrian/rules';
+import {useMemo} from 'react';
+import {api} from '../../api';
+import {classKeys} from '../../cache/classes';
+import {useKeptHorses} from '../horses/useKeptHorses';
+import {useSaved} from '../useSaved';
+import {useSavedCalendars} from './useCalendar';
+
+/** The classes that you teach or have booked. A class's screen starts from these offline. */
+export const diaryClassesQuery = {
+  queryKey: classKeys.diary,
+  async queryFn({signal}) {
+    const classes = [];
+    let cursor;
+    do {
+      const page = await api.get('/diary/classes', {params: {cursor}, signal});
+      classes.push(...page.items);
+      cursor = page.nextCursor;
+    } while (cursor);
+    return classes;
+  },
+  meta: {persist: true},
+};
+
+/**
+ * What the diary is made of, from the phone's copy and with no request: the
+ * current `horses` that you keep, their `calendars` with queued ticks applied,
+ * and your `classes`. Pass it to `entriesIn`. It changes only when they do.
+ */
+export function useDiary() {
+  const kept = useKeptHorses();
+  const saved = useSavedCalendars();
+  const [classes] = useSaved(classKeys.diary);
+  return useMemo(() => {
+    const horses = kept.filter(horse => !isPastHorse(horse));
+    const calendars = horses.flatMap(({id}) => saved.get(id) ?? []);
+    const isWhole = Boolean(classes) && calendars.length === horses.length;
+    return {horses, calendars, classes, isWhole};
+  }, [kept, saved, classes]);
+}

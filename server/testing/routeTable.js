@@ -14,6 +14,7 @@ const only = (others, exceptions) => ({
   removed: others,
   stranger: others,
   follower: others,
+  formerOwner: others,
   owner: OK,
   ...exceptions,
 });
@@ -148,6 +149,16 @@ export const ROUTE_TABLE = [
   ['DELETE /horses/{horse}/follow', UNLESS_BLOCKED],
   ['GET /users/{owner}/followed-horses', UNLESS_BLOCKED],
 
+  ['DELETE /horses/{horse}/posts/{post}', OWNER],
+  ['GET /horses/{horse}/handover', OWNER],
+  ['POST /horses/{horse}/handover', OWNER, {handle: '{newcomer.handle}', includeRecords: true}],
+  // The offer is to the stranger, and is gone by the owner's turn.
+  ['POST /horses/{offer.horseId}/handover/accept', only(404, {stranger: OK, owner: 404})],
+  ['DELETE /horses/{horse}/handover', only(404, {owner: 404})],
+  ['DELETE /horses/{offer.horseId}/handover', only(404, {stranger: OK, owner: 404})],
+  ['PATCH /horses/{horse}/owners/me', only(404, {formerOwner: OK, owner: 404}), {nameHidden: true}],
+  ['GET /users/{owner}/former-horses', UNLESS_BLOCKED],
+
   ['GET /pedigree?q=publicmar', SIGNED_IN],
   ['POST /pedigree', SIGNED_IN, {name: 'Old Dam', sex: 'mare'}],
   ['GET /pedigree/{horse.pedigreeId}', UNLESS_BLOCKED],
@@ -168,7 +179,7 @@ export const ROUTE_TABLE = [
     PRIVATE,
     {scheduledAt: '{lateVisit.scheduledAt}'},
   ],
-  ['GET /horses/{lateVisit.horseId}/records', OWNER],
+  ['GET /horses/{lateVisit.horseId}/records', {...OWNER, formerOwner: OK}],
   ['PATCH /records/{lateVisit.recordId}', PRIVATE, {notes: 'Lost a shoe'}],
   ['DELETE /records/{lateVisit.recordId}', PRIVATE],
   ['GET /calendars?horseIds={event.horseId}', SIGNED_IN],

@@ -1,5 +1,6 @@
 import {sql} from '../src/db/sql.js';
 import {ask} from './advisers.js';
+import {handOver, offerTo} from './handovers.js';
 import {jpeg} from './pictures.js';
 import {rideOf, trotNorth} from './rides.js';
 
@@ -16,7 +17,8 @@ export const inDays = days =>
 
 /**
  * A centre and everyone who can stand in some relation to it. The follower is
- * also in its group; the removed member was, and does not follow it.
+ * also in its group; the removed member was, and does not follow it. Its horses
+ * came from the former owner.
  */
 export async function createCast(server, displayName = MARKS.public) {
   const owner = await server.signUp({type: 'centre', displayName});
@@ -27,6 +29,7 @@ export async function createCast(server, displayName = MARKS.public) {
     'blocked',
     'removed',
     'deleted',
+    'formerOwner',
     'moderator',
   ]) {
     cast[role] = await server.signUp();
@@ -58,14 +61,20 @@ const picture = await jpeg({width: 64, height: 48});
 const RECORDS = {
   photo: ({owner}) => owner.upload(picture),
   xray: ({owner}) => owner.upload(picture, 'xray'),
-  horse: async ({owner}, the) =>
-    owner.post('/horses', {
+  async horse({owner, formerOwner}, the) {
+    const foal = await formerOwner.post('/horses', {name: 'Foal', sex: 'mare'});
+    await handOver(formerOwner, owner, foal);
+    return owner.patch(`/horses/${foal.id}`, {
       name: MARKS.public,
-      sex: 'mare',
       conditionScore: 5,
       passportNumber: MARKS.passport,
       photoUrl: (await the.photo()).url,
-    }),
+    });
+  },
+  async offer({owner, stranger}) {
+    const horse = await owner.post('/horses', {name: 'For Sale', sex: 'mare'});
+    return offerTo(owner, stranger, horse);
+  },
   entry: ({owner}) =>
     owner.post('/pedigree', {name: 'Old Sire', sex: 'stallion'}),
   event: async ({owner}, the) =>

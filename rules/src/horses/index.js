@@ -1,5 +1,6 @@
 export * from './breeds.js';
 export * from './colours.js';
 export * from './facts.js';
+export * from './handover.js';
 export * from './height.js';
 export * from './schemas.js';

@@ -98,6 +98,10 @@ export const newHorseSchema = z.object({
   story: optionalText(STORY_LIMIT),
   status: oneOf(HORSE_STATUSES).optional(),
   private: z.boolean({error: 'Give true or false.'}).optional(),
+  bredByOwner: z
+    .boolean({error: 'Give true or false.'})
+    .optional()
+    .describe('Only before the horse’s first handover'),
   passportNumber: typedAs(
     readUeln,
     z.string({error: UELN_RULE}).regex(/^\d{3}[\dA-Z]{12}$/, UELN_RULE),

@@ -5,8 +5,10 @@ import {auth} from './auth/index.js';
 import {calendar} from './calendar/index.js';
 import {classes} from './classes/index.js';
 import {credits} from './credits/index.js';
+import {declines} from './declines/index.js';
 import {feed} from './feed/index.js';
 import {groups} from './groups/index.js';
+import {handovers} from './handovers/index.js';
 import {health} from './health/index.js';
 import {horseFollows} from './horseFollows/index.js';
 import {horses} from './horses/index.js';
@@ -18,7 +20,8 @@ import {posts} from './posts/index.js';
 import {rides} from './rides/index.js';
 
 // Routes match, and a deleted account is cleared, in this order. Classes come
-// before credits, which they refund, and horses before their pedigree entries.
+// before credits, which they refund, records before the past owners who kept
+// them, and horses before their pedigree entries.
 export const features = [
   feed,
   health,
@@ -36,6 +39,8 @@ export const features = [
   rides,
   calendar,
   horseFollows,
+  handovers,
+  declines,
   horses,
   pedigree,
 ];

@@ -15,6 +15,7 @@ const {public: ownersContent, members, owner, passport} = MARKS;
 const NEVER_SHOWN = {
   follower: [owner, passport],
   stranger: [owner, passport, members],
+  formerOwner: [owner, passport, members],
   removed: [owner, passport, members],
   blocked: [owner, passport, members, ownersContent],
 };

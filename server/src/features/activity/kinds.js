@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {sql} from '../../db/sql.js';
+import {isOfferedTo} from '../visibility/offers.js';
 import {canSeePost} from '../visibility/policy.js';
 
 const ITS_CLASS = sql`'class:' || n.class_id`;
@@ -32,6 +33,16 @@ export const KINDS = {
   credits: {details: {credits: z.int()}},
   groupAdded: {place: ITS_GROUP},
   groupNews: {place: ITS_GROUP},
+  horseOffered: {
+    details: {
+      includeRecords: z.boolean(),
+      expiresAt: z.iso.datetime(),
+    },
+    sees: {horse: viewerId => isOfferedTo(viewerId, 'h')},
+  },
+  offerAccepted: {},
+  offerDeclined: {},
+  horseHandedOver: {},
   moderation: {
     details: {
       target: z.enum(['post', 'comment', 'profile']),

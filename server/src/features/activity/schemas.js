@@ -31,7 +31,7 @@ export const noticeSchema = z
     actorCount: z.int(),
     ...subject('post', {text: excerpt, photo}),
     ...subject('comment', {text: excerpt}),
-    ...subject('horse', {name: z.string(), photo}),
+    ...subject('horse', {name: z.string(), following: z.boolean(), photo}),
     ...subject('class', {title: z.string(), startAt: z.iso.datetime()}),
     ...subject('group', {name: z.string()}),
     ...details.shape,

@@ -25,6 +25,7 @@ import {
 import {
   createThread,
   deleteThread,
+  detachThreads,
   listThreads,
   loadThread,
 } from './threads.js';
@@ -148,6 +149,7 @@ export const advisers = {
     }
     return services.adviser.stop;
   },
+  onHandedOver: detachThreads,
   async onAccountDeleted(db, userId) {
     await db.run(sql`delete from ai_threads where user_id = ${userId}`);
     await db.run(sql`delete from ai_usage where user_id = ${userId}`);

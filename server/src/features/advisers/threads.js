@@ -73,3 +73,7 @@ export async function deleteThread(db, userId, id) {
     'chat',
   );
 }
+
+/** The seller keeps her chats, which no longer read the horse's record. Anyone may ask about a pedigree. */
+export const detachThreads = (db, {horseId}) =>
+  db.run(sql`update ai_threads set horse_id = null where horse_id = ${horseId} and adviser <> 'pedigree'`);

@@ -19,6 +19,8 @@ import {
   updateEvent,
   updateOccurrence,
 } from './events.js';
+import {goesWithHorse, handOverCalendar} from './handover.js';
+import {deleteKeptRecordsOf} from './keptRecords.js';
 import {listCalendars, listCare, listOccurrences} from './reading.js';
 import {deleteRecord, listRecords, updateRecord} from './records.js';
 import {
@@ -130,13 +132,10 @@ const routes = [
   {
     method: 'GET',
     path: '/horses/:id/records',
-    summary: 'The done visits of your horse, newest first',
+    summary: 'The done visits of your horse, or those that you kept of a former one, newest first',
     query: timePageQuery,
     response: pageOf(recordSchema),
-    async handle({db, viewer, params, query}) {
-      await requireKeptHorse(db, viewer.id, params.id);
-      return listRecords(db, params.id, query.cursor);
-    },
+    handle: ({db, viewer, params, query}) => listRecords(db, viewer.id, params.id, query.cursor),
   },
   {
     method: 'PATCH',
@@ -171,5 +170,10 @@ const routes = [
   },
 ];
 
-// A deleted account's calendars go with its horses.
-export const calendar = {routes};
+export const calendar = {
+  routes,
+  goesWithHorse,
+  onHandedOver: handOverCalendar,
+  // Its calendars go with its horses.
+  onAccountDeleted: deleteKeptRecordsOf,
+};

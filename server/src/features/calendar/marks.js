@@ -26,7 +26,7 @@ async function withRecords(db, events, scheduledAt) {
   );
   return events.map(event => {
     const record = records.find(({horseId}) => horseId === event.horseId);
-    const {id, horseId, doneAt, ...details} = record ?? {};
+    const {id, horseId, doneAt, kept, ...details} = record ?? {};
     return extendException(event, scheduledAt, details);
   });
 }

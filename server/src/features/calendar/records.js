@@ -2,6 +2,8 @@ import {sql, updateRow} from '../../db/sql.js';
 import {found} from '../../errors.js';
 import {PAGE_ROWS, olderThan, toPage} from '../../http/paging.js';
 import {isEmptyEvent, withoutException} from '../../rules.js';
+import {findHorseRights, requireKeptHorse} from '../visibility/horses.js';
+import {deleteKeptRecord, isKeptBy, onceOwned} from './keptRecords.js';
 import {
   checkRoom,
   deleteEvents,
@@ -10,18 +12,32 @@ import {
   saveEvents,
 } from './store.js';
 
-const RECORDS = sql`select id, horse_id, kind, title, done_at, duration_min, notes from horse_records`;
+const RECORDS = sql`select id, horse_id, kind, title, done_at, duration_min, notes,
+  past_owner_id is not null as kept from horse_records`;
 
 export const loadRecords = async (db, ids) =>
   ids.length > 0
     ? db.all(sql`${RECORDS} where id = any(${ids}::bigint[])`)
     : [];
 
-export async function listRecords(db, horseId, cursor) {
+/** Which of a horse's records the viewer reads: its calendar's, and the originals that they kept. */
+async function readableRecords(db, viewerId, horseId) {
+  const inCalendar = sql`horse_id = ${horseId}`;
+  if (!(await onceOwned(db, viewerId, horseId))) {
+    await requireKeptHorse(db, viewerId, horseId);
+    return inCalendar;
+  }
+  const [horse] = await findHorseRights(db, viewerId, [horseId]);
+  const kept = isKeptBy(viewerId, horseId);
+  return horse?.canKeep ? sql`(${inCalendar} or ${kept})` : kept;
+}
+
+export async function listRecords(db, viewerId, horseId, cursor) {
+  const readable = await readableRecords(db, viewerId, horseId);
   const rows = await db.all(sql`
-    ${RECORDS} where horse_id = ${horseId} and ${olderThan(cursor, 'done_at, id')}
+    ${RECORDS} where ${readable} and ${olderThan(cursor, 'done_at, id')}
     order by done_at desc, id desc limit ${PAGE_ROWS}`);
-  return toPage(rows, ({doneAt, id}) => [doneAt, id]);
+  return toPage(rows.map(row => ({...row, horseId})), ({doneAt, id}) => [doneAt, id]);
 }
 
 /** Makes or corrects the record of each horse's done occurrence. Gives their ids by horse. */
@@ -73,6 +89,9 @@ export async function updateRecord(db, ownerId, id, changes) {
 
 /** In a series its date is open again. An event that happened once goes with it. */
 export async function deleteRecord(db, ownerId, id) {
+  if (await deleteKeptRecord(db, ownerId, id)) {
+ return;
+}
   const {event, visit} = await openRecord(db, ownerId, id);
   await deleteRecords(db, [id]);
   const rest = withoutException(event, visit.scheduledAt);

@@ -1,11 +1,12 @@
 import {sql} from '../../db/sql.js';
 import {invalid} from '../../errors.js';
 import {PAGE_ROWS, olderThan, toPage} from '../../http/paging.js';
+import {notify} from '../activity/write.js';
 import {loadHorses} from '../horses/read.js';
 import {holdBoth} from '../people/hold.js';
 import {refusePastFollowLimit} from '../people/relations.js';
 import {ownsHorse, requireVisibleHorse} from '../visibility/horses.js';
-import {requireVisibleUser} from '../visibility/policy.js';
+import {blockedAccounts, requireVisibleUser} from '../visibility/policy.js';
 import {visibleHorseFollows} from './conditions.js';
 
 export async function followHorse(db, viewerId, horseId) {
@@ -55,3 +56,14 @@ export async function endFollowsBetween(db, oneId, otherId) {
 
 export const endFollowsBy = (db, userId) =>
   db.run(sql`delete from horse_follows where follower_id = ${userId}`);
+
+/** Followers stay and are told, but for the buyer and those blocked with the buyer. */
+export async function handOverFollowers(db, {horseId, buyerId}) {
+  await db.run(sql`
+    delete from horse_follows where horse_id = ${horseId}
+      and (follower_id = ${buyerId} or follower_id in (${blockedAccounts(buyerId)}))`);
+  const followers = await db.all(
+    sql`select follower_id as user_id from horse_follows where horse_id = ${horseId}`,
+  );
+  await notify(db, 'horseHandedOver', followers.map(({userId}) => ({userId, actorId: buyerId, horseId})));
+}

@@ -4,6 +4,7 @@ import {
   endFollowsBetween,
   endFollowsBy,
   followHorse,
+  handOverFollowers,
   listFollowedHorses,
   unfollowHorse,
 } from './follows.js';
@@ -34,6 +35,7 @@ const routes = [
 
 export const horseFollows = {
   routes,
+  onHandedOver: handOverFollowers,
   onBlocked: endFollowsBetween,
   onAccountDeleted: endFollowsBy,
 };

@@ -1,7 +1,7 @@
 import {columnsAndValues, sql, updateRow} from '../../db/sql.js';
 import {invalid, overLimit} from '../../errors.js';
 import {MAX_HORSES, searchName} from '../../rules.js';
-import {attachPicture, mediaUrl} from '../media/photos.js';
+import {attachPicture, keyIn, mediaUrl} from '../media/photos.js';
 import {
   lockRecordsOf,
   releaseEntries,
@@ -11,6 +11,7 @@ import {lockParentage} from '../pedigree/links.js';
 import {loadEntry, requireEditableEntry} from '../pedigree/pedigrees.js';
 import {ownsHorse, requireOwnHorse} from '../visibility/horses.js';
 import {applyToEntry, chooseEntry} from './entry.js';
+import {breederClaim} from './owners.js';
 import {loadHorse} from './read.js';
 
 const CENTRE = 0.5;
@@ -20,14 +21,16 @@ const searchNameOf = ({name, registeredName}) =>
 
 /** The columns of `horses` for these fields. Parents and country are stored with its entry. */
 async function columnsFor(db, ownerId, fields, before = {}) {
-  const {photoUrl, focusX, focusY, sireId, damId, country, ...columns} = fields;
-  const photoKey = await attachPicture(db, ownerId, photoUrl, {
-    field: 'photoUrl',
-  });
-  const isNewPhoto = photoKey && mediaUrl(photoKey) !== before.photoUrl;
-  const focus = isNewPhoto ? CENTRE : undefined;
+  const {photoUrl, focusX, focusY, sireId, damId, country, bredByOwner, ...columns} = fields;
+  // The photo that it has may be a past owner's upload.
+  const isSamePhoto = photoUrl && mediaUrl(keyIn(photoUrl)) === (before.photoUrl ?? null);
+  const photoKey = isSamePhoto
+    ? undefined
+    : await attachPicture(db, ownerId, photoUrl, {field: 'photoUrl'});
+  const focus = photoKey ? CENTRE : undefined;
   return {
     ...columns,
+    bredByFirstOwner: breederClaim(bredByOwner, before),
     searchName: searchNameOf({...before, ...fields}),
     photoKey,
     photoFocusX: focusX ?? focus,
@@ -35,8 +38,8 @@ async function columnsFor(db, ownerId, fields, before = {}) {
   };
 }
 
-export async function createHorse(db, ownerId, fields) {
-  await lockRecordsOf(db, ownerId);
+/** The place for one more horse in an account's order, if it has room. The caller holds `lockRecordsOf`. */
+export async function nextPositionFor(db, ownerId) {
   const {count, position} = await db.one(sql`
     select count(*)::int, coalesce(max(position), 0) + 1 as position
     from horses where owner_id = ${ownerId}`);
@@ -46,6 +49,12 @@ export async function createHorse(db, ownerId, fields) {
       {code: 'horse_limit'},
     );
   }
+  return position;
+}
+
+export async function createHorse(db, ownerId, fields) {
+  await lockRecordsOf(db, ownerId);
+  const position = await nextPositionFor(db, ownerId);
   const pedigreeId = await chooseEntry(db, ownerId, fields);
   const {id} = await db.one(
     sql`insert into horses ${columnsAndValues({...(await columnsFor(db, ownerId, fields)), ownerId, position, pedigreeId})} returning id`,

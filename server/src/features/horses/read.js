@@ -7,6 +7,7 @@ import {followsHorse, horseFollowerCount} from '../horseFollows/conditions.js';
 import {horsePhotoJson} from '../media/photos.js';
 import {horseRights} from '../visibility/horses.js';
 import {canSeeHorse, entryName, isPrivateEntry} from '../visibility/policy.js';
+import {ownerColumns, ownersOf} from './owners.js';
 import {unlinkedJson} from './setAside.js';
 
 const entryOf = (id, name, generated, isPrivate = false) =>
@@ -37,6 +38,7 @@ function toHorse(row) {
     damId: row.damId,
     sire: entryOf(row.sireId, row.sireName, row.sireGenerated, row.sirePrivate),
     dam: entryOf(row.damId, row.damName, row.damGenerated, row.damPrivate),
+    ...ownersOf(row),
     canEdit: row.canEdit,
     canKeep: row.canKeep,
     ...(row.canEdit && {
@@ -66,7 +68,8 @@ async function selectHorses(db, viewerId, condition, order) {
       ${followsHorse(viewerId, 'h.id')} as following, ${horseFollowerCount(viewerId, 'h')} as follower_count,
       h.pedigree_id, case when e.source = 'base' then e.name end as base_name, e.generated,
       case when e.source = 'base' then ${unlinkedJson} end as unlinked,
-      ${parentColumns(viewerId, 'sire')}, ${parentColumns(viewerId, 'dam')}, ${horseRights(viewerId, 'h')}
+      ${parentColumns(viewerId, 'sire')}, ${parentColumns(viewerId, 'dam')}, ${horseRights(viewerId, 'h')},
+      ${ownerColumns(viewerId)}
     from (select * from horses h where ${condition} and ${canSeeHorse(viewerId, 'h')} order by ${order}) h
     cross join ${entry('h.pedigree_id')} e
     left join ${entry('e.sire_id')} sire on true

@@ -19,6 +19,21 @@ export const horsePhotoSchema = photoSchema
     description: 'The focus, from 0 to 1, is the point that every crop keeps',
   });
 
+const ownerSchema = z
+  .object({
+    id: z.string().nullable(),
+    handle: z.string().nullable(),
+    displayName: z.string().nullable(),
+    fromYear: z
+      .int()
+      .describe('For a first owner who did not breed it, when the page began'),
+    toYear: z.int().nullable(),
+  })
+  .meta({
+    id: 'HorseOwner',
+    description: 'One who hid their name, or is deleted or blocked, has only years',
+  });
+
 export const horseSchema = z
   .object({
     id: z.string(),
@@ -46,6 +61,9 @@ export const horseSchema = z
     damId: z.string().nullable(),
     sire: parentSchema.nullable(),
     dam: parentSchema.nullable(),
+    owners: z.array(ownerSchema).describe('From the first to the present one'),
+    bredBy: ownerSchema.nullable(),
+    bredByOwner: z.boolean().describe('Whether its present owner bred it'),
     canEdit: z.boolean().describe('Whether you may edit, delete and tag it'),
     canKeep: z
       .boolean()

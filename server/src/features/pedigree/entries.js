@@ -27,13 +27,17 @@ export async function insertEntry(db, creatorId, fields) {
   return id;
 }
 
-export async function typeEntry(db, creatorId, fields) {
-  await lockRecordsOf(db, creatorId);
+export async function countTypedEntries(db, creatorId) {
   const {typed} = await db.one(sql`
     select (select count(*)::int from pedigree_entries where creator_id = ${creatorId})
       - (select count(*)::int from horses h join pedigree_entries e on e.id = h.pedigree_id
           where h.owner_id = ${creatorId} and e.source = 'user') as typed`);
-  if (typed >= MAX_TYPED_ENTRIES) {
+  return typed;
+}
+
+export async function typeEntry(db, creatorId, fields) {
+  await lockRecordsOf(db, creatorId);
+  if ((await countTypedEntries(db, creatorId)) >= MAX_TYPED_ENTRIES) {
     throw overLimit(
       `An account can type ${MAX_TYPED_ENTRIES.toLocaleString('en')} pedigree entries, and yours has.`,
       {code: 'entry_limit'},

@@ -1,6 +1,7 @@
 import {pageOf} from '../../http/paging.js';
 import {newEntrySchema} from '../../rules.js';
 import {deleteTypedEntry, releaseEntriesOf, typeEntry} from './entries.js';
+import {handOverEntries} from './handover.js';
 import {loadEntry, loadPedigree} from './pedigrees.js';
 import {entrySchema, pedigreeSchema} from './schemas.js';
 import {entrySearchQuery, searchEntries} from './search.js';
@@ -45,4 +46,4 @@ const routes = [
   },
 ];
 
-export const pedigree = {routes, onAccountDeleted: releaseEntriesOf};
+export const pedigree = {routes, onAccountDeleted: releaseEntriesOf, onHandedOver: handOverEntries};

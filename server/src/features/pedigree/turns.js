@@ -39,4 +39,6 @@ export const inTurnToEdit = writing(body =>
 
 export const inTurnToDelete = writing(() => true);
 
+export const inTurnToHandOver = inTurnToDelete;
+
 export const inTurnToRead = ({viewer}, work) => afterOwnReads(viewer.id, work);

@@ -8,10 +8,10 @@ import {
   signUpTrainer,
 } from '../../../testing/classes.js';
 import {onPostgres} from '../../../testing/database.js';
-import {eventually} from '../../../testing/expect.js';
 import {reportProfile} from '../../../testing/moderators.js';
+import {overlap} from '../../../testing/overlap.js';
 import {startTestServer} from '../../../testing/server.js';
-import {raw, sql} from '../../db/sql.js';
+import {sql} from '../../db/sql.js';
 
 // Each tie gives its request, and names the table that it writes.
 const TIES = {
@@ -94,28 +94,6 @@ describe('on two servers', {skip: !onPostgres}, async () => {
     ],
   };
 
-  const untilWaiting = count =>
-    eventually(async () =>
-      assert.equal(
-        await other.db.run(sql`
-          select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`),
-        count,
-      ),
-    );
-
-  /** Stalls `first` at its write to `table`, and lets it go on once `second` is waiting too. */
-  async function overlap(table, first, second) {
-    const answers = await one.db.transaction(async db => {
-      await db.run(sql`lock table ${raw(table)} in share mode`);
-      const stalled = first();
-      await untilWaiting(1);
-      const waiting = second();
-      await untilWaiting(2);
-      return [stalled, waiting];
-    });
-    return Promise.all(answers);
-  }
-
   async function race(tie, prepareEnding) {
     const centre = await signUpTrainer(one, {type: 'centre'});
     const rider = await signUpPupil(one, centre);
@@ -135,7 +113,7 @@ describe('on two servers', {skip: !onPostgres}, async () => {
     for (const tie of ties) {
       test(`${ending} waits for a ${tie} under way, and leaves no tie`, async () => {
         const {centre, rider, send, end} = await race(tie, prepareEnding);
-        const [{status}] = await overlap(TIES[tie].table, send, end);
+        const [{status}] = await overlap(one, TIES[tie].table, send, end);
         assert.ok(status < 300);
         assert.deepEqual(await tiesLeft(centre, rider), []);
       });
@@ -145,7 +123,7 @@ describe('on two servers', {skip: !onPostgres}, async () => {
   for (const tie of BETWEEN_TWO) {
     test(`a ${tie} waits for a block under way, and is refused`, async () => {
       const {send, end} = await race(tie, endings['the rider’s block'][1]);
-      const [, {status}] = await overlap('blocks', end, send);
+      const [, {status}] = await overlap(one, 'blocks', end, send);
       assert.equal(status, 404);
     });
   }

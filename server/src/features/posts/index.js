@@ -16,6 +16,7 @@ import {
 import {listGroupPosts, listHorsePosts, listUserPosts} from './lists.js';
 import {loadPost} from './read.js';
 import {commentSchema, likeSchema, postSchema} from './schemas.js';
+import {removeTagsBetween, removeTagsBlockedByBuyer, untagPost} from './tags.js';
 import {
   createPost,
   deletePost,
@@ -129,6 +130,12 @@ const routes = [
       listHorsePosts(db, viewer.id, params.id, query),
   },
   {
+    method: 'DELETE',
+    path: '/horses/:id/posts/:postId',
+    summary: 'Take a post off your horse’s page, by removing its tag',
+    handle: ({db, viewer, params}) => untagPost(db, viewer.id, params.id, params.postId),
+  },
+  {
     method: 'GET',
     path: '/groups/:id/posts',
     summary: 'A group’s news, newest first; for its members',
@@ -143,4 +150,6 @@ export const posts = {
   routes,
   chores: [{name: 'deleted posts', everySeconds: 60, run: sweepDeletedPosts}],
   onAccountDeleted: removeAllBy,
+  onBlocked: removeTagsBetween,
+  onHandedOver: removeTagsBlockedByBuyer,
 };

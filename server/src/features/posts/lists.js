@@ -7,6 +7,7 @@ import {
   isMember,
   isOwnHiddenPost,
   isPublicPost,
+  notBlocked,
   requireVisibleUser,
 } from '../visibility/policy.js';
 import {pageOfPosts} from './read.js';
@@ -26,10 +27,10 @@ function newestBy(viewerId, authorId, cursor) {
     : shown;
 }
 
-const newestWithHorse = (viewerId, horseId, authorId, cursor) => sql`
+const newestWithHorse = (viewerId, horseId, byAuthor, cursor) => sql`
   select post_id from post_horses tag
   where horse_id = ${horseId} and ${canSeeHorseId(viewerId, horseId)} and ${olderThan(cursor, 'created_at, post_id')}
-    and (select p.author_id = ${authorId} and (${isPublicPost('p')} or ${isOwnHiddenPost(viewerId, 'p')})
+    and (select ${byAuthor} and (${isPublicPost('p')} or ${isOwnHiddenPost(viewerId, 'p')})
       from posts p where p.id = tag.post_id)
   order by created_at desc, post_id desc limit ${PAGE_ROWS}`;
 
@@ -39,17 +40,17 @@ export async function listUserPosts(db, viewerId, userId, {horseId, cursor}) {
     db,
     viewerId,
     horseId
-      ? newestWithHorse(viewerId, horseId, userId, cursor)
+      ? newestWithHorse(viewerId, horseId, sql`p.author_id = ${userId}`, cursor)
       : newestBy(viewerId, userId, cursor),
   );
 }
 
 export async function listHorsePosts(db, viewerId, horseId, {cursor}) {
-  const {ownerId} = await requireVisibleHorse(db, viewerId, horseId);
+  await requireVisibleHorse(db, viewerId, horseId);
   return pageOfPosts(
     db,
     viewerId,
-    newestWithHorse(viewerId, horseId, ownerId, cursor),
+    newestWithHorse(viewerId, horseId, notBlocked(viewerId, 'p.author_id'), cursor),
   );
 }
 

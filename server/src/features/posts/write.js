@@ -7,6 +7,7 @@ import {notify, recountReaders, retract} from '../activity/write.js';
 import {attachPicture} from '../media/photos.js';
 import {ownsHorse} from '../visibility/horses.js';
 import {loadPost, refuseIfHidden, requireVisiblePost} from './read.js';
+import {removeTagsOfFormerHorses} from './tags.js';
 
 const columnsOf = ({text, externalLink}) => ({
   text: text === null ? '' : text,
@@ -110,9 +111,10 @@ export async function editPost(db, authorId, id, changes) {
     await db.run(sql`delete from post_photos where post_id = ${id}`);
     await addPhotos(db, authorId, id, urls, mediaAlts ?? urls.map(keptAlt));
   }
+  const formerIds = await removeTagsOfFormerHorses(db, authorId, id);
   if (horseIds) {
     await db.run(sql`delete from post_horses where post_id = ${id}`);
-    await addTags(db, authorId, id, horseIds);
+    await addTags(db, authorId, id, horseIds.filter(each => !formerIds.includes(each)));
   }
 
   const after = await loadPost(db, authorId, id);

@@ -12,6 +12,7 @@ import {
   changeRideHorse,
   createRide,
   deleteRide,
+  detachRides,
   getRide,
   listRides,
 } from './rides.js';
@@ -98,6 +99,7 @@ const routes = [
 
 export const rides = {
   routes,
+  onHandedOver: detachRides,
   onAccountDeleted: (db, userId) =>
     db.run(sql`delete from rides where user_id = ${userId}`),
 };

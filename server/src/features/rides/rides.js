@@ -3,10 +3,13 @@ import {columnsAndValues, empty, sql} from '../../db/sql.js';
 import {forbidden, found, notFound} from '../../errors.js';
 import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {findHorseRights, requireKeptHorse} from '../visibility/horses.js';
+import {canSeeHorse} from '../visibility/policy.js';
 
 // Moving time is by the satellites' clock, and may not pass the phone's.
 const FIGURES = sql`
-  id, user_id, horse_id, (select name from horses where id = horse_id) as horse_name,
+  id, user_id, horse_id,
+  (select name from horses h where h.id = coalesce(horse_id, former_horse_id)
+    and ${canSeeHorse(sql`rides.user_id`, 'h')}) as horse_name,
   started_at, ended_at, duration_sec, distance_m,
   least(moving_sec, duration_sec) as moving_sec`;
 
@@ -66,7 +69,7 @@ export async function changeRideHorse(db, userId, rideId, horseId) {
     await requireKeptHorse(db, userId, horseId, {hold: 'use'});
   }
   await db.run(
-    sql`update rides set horse_id = ${horseId} where id = ${rideId}`,
+    sql`update rides set horse_id = ${horseId}, former_horse_id = null where id = ${rideId}`,
   );
   return getRide(db, userId, rideId);
 }
@@ -79,3 +82,7 @@ export async function deleteRide(db, userId, rideId) {
     throw notFound('ride');
   }
 }
+
+/** They stay with their riders, and keep only the horse's name. */
+export const detachRides = (db, {horseId}) =>
+  db.run(sql`update rides set horse_id = null, former_horse_id = horse_id where horse_id = ${horseId}`);

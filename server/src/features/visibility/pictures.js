@@ -1,6 +1,7 @@
 import {sql} from '../../db/sql.js';
 import {found, notFound, unauthenticated} from '../../errors.js';
 import {isPublicHorse} from './horses.js';
+import {isOfferedTo} from './offers.js';
 import {canSeeHorse, canSeePost} from './policy.js';
 
 const inPost = condition => sql`
@@ -8,6 +9,11 @@ const inPost = condition => sql`
 
 const ofHorse = condition =>
   sql`exists (select from horses h where h.photo_key = m.key and ${condition})`;
+
+// A horse's photo goes by its present owner, who may not have uploaded it.
+const IS_HOLDER_HIDDEN = sql`coalesce(
+  (select bool_and(u.hidden) from horses h join users u on u.id = h.owner_id where h.photo_key = m.key),
+  (select hidden from users where id = m.owner_id))`;
 
 /**
  * Whether a picture is public: its unguessable address is then enough. An X-ray
@@ -26,12 +32,12 @@ export async function requireVisiblePicture(db, viewer, key) {
         exists (select from report_photos where media_key = m.key) as is_reported,
         ${ofHorse(sql`h.private`)} as is_private,
         ${inPost(sql`p.hidden`)}
-          or purpose = 'photo' and (select hidden from users where id = m.owner_id) as is_hidden,
+          or purpose = 'photo' and ${IS_HOLDER_HIDDEN} as is_hidden,
         ${inPost(sql`p.group_id is null`)}
           or ${ofHorse(isPublicHorse('h'))}
           or exists (select from users where avatar_key = m.key) as is_on_show,
         purpose = 'xray' and owner_id = ${viewerId} or ${inPost(canSee)}
-          or ${ofHorse(sql`h.private and ${canSeeHorse(viewerId, 'h')}`)} as is_for_viewer
+          or ${ofHorse(sql`h.private and (${canSeeHorse(viewerId, 'h')} or ${isOfferedTo(viewerId, 'h')})`)} as is_for_viewer
       from media m where key = ${key}`),
     'picture',
   );

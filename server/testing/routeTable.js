@@ -151,12 +151,26 @@ export const ROUTE_TABLE = [
 
   ['DELETE /horses/{horse}/posts/{post}', OWNER],
   ['GET /horses/{horse}/handover', OWNER],
-  ['POST /horses/{horse}/handover', OWNER, {handle: '{newcomer.handle}', includeRecords: true}],
+  [
+    'POST /horses/{horse}/handover',
+    OWNER,
+    {handle: '{newcomer.handle}', includeRecords: true},
+  ],
   // The offer is to the stranger, and is gone by the owner's turn.
-  ['POST /horses/{offer.horseId}/handover/accept', only(404, {stranger: OK, owner: 404})],
+  [
+    'POST /horses/{offer.horseId}/handover/accept',
+    only(404, {stranger: OK, owner: 404}),
+  ],
   ['DELETE /horses/{horse}/handover', only(404, {owner: 404})],
-  ['DELETE /horses/{offer.horseId}/handover', only(404, {stranger: OK, owner: 404})],
-  ['PATCH /horses/{horse}/owners/me', only(404, {formerOwner: OK, owner: 404}), {nameHidden: true}],
+  [
+    'DELETE /horses/{offer.horseId}/handover',
+    only(404, {stranger: OK, owner: 404}),
+  ],
+  [
+    'PATCH /horses/{horse}/owners/me',
+    only(404, {formerOwner: OK, owner: 404}),
+    {nameHidden: true},
+  ],
   ['GET /users/{owner}/former-horses', UNLESS_BLOCKED],
 
   ['GET /pedigree?q=publicmar', SIGNED_IN],

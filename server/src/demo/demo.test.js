@@ -58,3 +58,24 @@ test('its first account has something on every screen', async () => {
     ),
   );
 });
+
+test('a foal has changed hands, and its breeder follows it', async () => {
+  const {credential} = (await demoAccounts()).find(
+    ({handle}) => handle === 'demo_fernhollow',
+  );
+  const {accessToken, user} = await server.anonymous.post('/auth/session', {
+    provider: 'local',
+    credential,
+  });
+  const breeder = server.clientFor(accessToken);
+  const [{horse}] = await breeder.all(`/users/${user.id}/former-horses`);
+  assert.deepEqual(
+    [horse.bredBy.id, horse.owner.handle, horse.following],
+    [user.id, 'demo_priya', true],
+  );
+  assert.ok(
+    (await breeder.all('/feed')).some(({followed}) =>
+      followed?.horseIds.includes(horse.id),
+    ),
+  );
+});

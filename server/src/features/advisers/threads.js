@@ -76,4 +76,6 @@ export async function deleteThread(db, userId, id) {
 
 /** The seller keeps her chats, which no longer read the horse's record. Anyone may ask about a pedigree. */
 export const detachThreads = (db, {horseId}) =>
-  db.run(sql`update ai_threads set horse_id = null where horse_id = ${horseId} and adviser <> 'pedigree'`);
+  db.run(
+    sql`update ai_threads set horse_id = null where horse_id = ${horseId} and adviser <> 'pedigree'`,
+  );

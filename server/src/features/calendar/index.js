@@ -132,10 +132,12 @@ const routes = [
   {
     method: 'GET',
     path: '/horses/:id/records',
-    summary: 'The done visits of your horse, or those that you kept of a former one, newest first',
+    summary:
+      'The done visits of your horse, or those that you kept of a former one, newest first',
     query: timePageQuery,
     response: pageOf(recordSchema),
-    handle: ({db, viewer, params, query}) => listRecords(db, viewer.id, params.id, query.cursor),
+    handle: ({db, viewer, params, query}) =>
+      listRecords(db, viewer.id, params.id, query.cursor),
   },
   {
     method: 'PATCH',

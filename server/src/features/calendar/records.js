@@ -37,7 +37,10 @@ export async function listRecords(db, viewerId, horseId, cursor) {
   const rows = await db.all(sql`
     ${RECORDS} where ${readable} and ${olderThan(cursor, 'done_at, id')}
     order by done_at desc, id desc limit ${PAGE_ROWS}`);
-  return toPage(rows.map(row => ({...row, horseId})), ({doneAt, id}) => [doneAt, id]);
+  return toPage(
+    rows.map(row => ({...row, horseId})),
+    ({doneAt, id}) => [doneAt, id],
+  );
 }
 
 /** Makes or corrects the record of each horse's done occurrence. Gives their ids by horse. */
@@ -90,8 +93,8 @@ export async function updateRecord(db, ownerId, id, changes) {
 /** In a series its date is open again. An event that happened once goes with it. */
 export async function deleteRecord(db, ownerId, id) {
   if (await deleteKeptRecord(db, ownerId, id)) {
- return;
-}
+    return;
+  }
   const {event, visit} = await openRecord(db, ownerId, id);
   await deleteRecords(db, [id]);
   const rest = withoutException(event, visit.scheduledAt);

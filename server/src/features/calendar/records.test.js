@@ -37,6 +37,7 @@ test('records list newest first, in pages, and outlast their series', async () =
     doneAt: visits[20].startAt,
     durationMin: 60,
     notes: 'Studs',
+    kept: false,
   });
 
   await owner.patch(`/events/${id}`, {title: 'Trim', repeatWeeks: 3});

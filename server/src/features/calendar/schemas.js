@@ -52,8 +52,16 @@ export const markedSchema = occurrenceSchema.extend({
 });
 
 export const recordSchema = details
-  .extend({id: z.string(), horseId: z.string(), doneAt: instant,
- kept: z.boolean().describe('An original that you kept at a handover; it can only be deleted')})
+  .extend({
+    id: z.string(),
+    horseId: z.string(),
+    doneAt: instant,
+    kept: z
+      .boolean()
+      .describe(
+        'An original that you kept at a handover; it can only be deleted',
+      ),
+  })
   .meta({id: 'HorseRecord'});
 
 /** The calendar's part of what goes with a handover. */
@@ -62,7 +70,16 @@ export const handedOverCare = {
     .array(details.extend({doneAt: instant}))
     .describe('Vet and farrier visits, newest first'),
   dueCare: z.array(
-    event.pick({kind: true, title: true, durationMin: true, notes: true, startAt: true, timeZone: true, repeatWeeks: true, repeatUntil: true}),
+    event.pick({
+      kind: true,
+      title: true,
+      durationMin: true,
+      notes: true,
+      startAt: true,
+      timeZone: true,
+      repeatWeeks: true,
+      repeatUntil: true,
+    }),
   ),
 };
 

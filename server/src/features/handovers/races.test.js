@@ -42,54 +42,93 @@ const RIVALS = {
   },
   // While one offer is open, another is refused before it writes.
   'offers it to another': {
-    request: ({horse, other}) => ['POST', offerPath(horse), {handle: other.handle, includeRecords: true}],
+    request: ({horse, other}) => [
+      'POST',
+      offerPath(horse),
+      {handle: other.handle, includeRecords: true},
+    ],
     late: 403,
   },
 };
 
-describe('accepting on one server while, on another, the seller', {skip: !onPostgres}, async () => {
-  const one = await startTestServer();
-  // A process of its own, since servers in one process queue for parentage together.
-  const second = await startCommand(['local', '--bare'], {...one.env, LOG_LEVEL: 'info'});
-  after(() => second.stop().finally(one.stop));
+describe(
+  'accepting on one server while, on another, the seller',
+  {skip: !onPostgres},
+  async () => {
+    const one = await startTestServer();
+    // A process of its own, since servers in one process queue for parentage together.
+    const second = await startCommand(['local', '--bare'], {
+      ...one.env,
+      LOG_LEVEL: 'info',
+    });
+    after(() => second.stop().finally(one.stop));
 
-  async function race({request}) {
-    const [seller, buyer, other] = [await one.signUp(), await one.signUp(), await one.signUp()];
-    const horse = await seller.post('/horses', {name: 'Acorn', sex: 'stallion'});
-    await offerTo(seller, buyer, horse, true);
-    const sale = {seller, buyer, other, horse, path: `/horses/${horse.id}`};
-    const elsewhere = createClient(second.url, {token: seller.accessToken});
-    return {
-      ...sale,
-      accept: () => buyer.request('POST', `${offerPath(horse)}/accept`),
-      rival: () => elsewhere.request(...request(sale)),
-    };
-  }
+    async function race({request}) {
+      const [seller, buyer, other] = [
+        await one.signUp(),
+        await one.signUp(),
+        await one.signUp(),
+      ];
+      const horse = await seller.post('/horses', {
+        name: 'Acorn',
+        sex: 'stallion',
+      });
+      await offerTo(seller, buyer, horse, true);
+      const sale = {seller, buyer, other, horse, path: `/horses/${horse.id}`};
+      const elsewhere = createClient(second.url, {token: seller.accessToken});
+      return {
+        ...sale,
+        accept: () => buyer.request('POST', `${offerPath(horse)}/accept`),
+        rival: () => elsewhere.request(...request(sale)),
+      };
+    }
 
-  async function assertOwner({horse}, owner) {
-    const owners = await one.db.all(sql`
+    async function assertOwner({horse}, owner) {
+      const owners = await one.db.all(sql`
       select h.owner_id, e.creator_id from horses h join pedigree_entries e on e.id = h.pedigree_id
       where h.id = ${horse.id} and not e.released`);
-    assert.deepEqual(owners, owner ? [{ownerId: owner.id, creatorId: owner.id}] : []);
-    assert.equal(await one.db.run(sql`select from horse_offers where horse_id = ${horse.id}`), 0);
-  }
-
-  for (const [deed, rival] of Object.entries(RIVALS)) {
-    test(`${deed}, too late`, async () => {
-      const sale = await race(rival);
-      const answers = await overlap(one, 'past_owners', sale.accept, sale.rival);
-      assert.deepEqual(answers.map(({status}) => status), [200, rival.late]);
-      await assertOwner(sale, sale.buyer);
-    });
-
-    if (rival.table) {
-      test(`${deed}, just before`, async () => {
-        const sale = await race(rival);
-        const [first, {status}] = await overlap(one, rival.table, sale.rival, sale.accept);
-        assert.ok(first.status < 300);
-        assert.equal(status, rival.winner === 'buyer' ? 200 : 404);
-        await assertOwner(sale, sale[rival.winner]);
-      });
+      assert.deepEqual(
+        owners,
+        owner ? [{ownerId: owner.id, creatorId: owner.id}] : [],
+      );
+      assert.equal(
+        await one.db.run(
+          sql`select from horse_offers where horse_id = ${horse.id}`,
+        ),
+        0,
+      );
     }
-  }
-});
+
+    for (const [deed, rival] of Object.entries(RIVALS)) {
+      test(`${deed}, too late`, async () => {
+        const sale = await race(rival);
+        const answers = await overlap(
+          one,
+          'past_owners',
+          sale.accept,
+          sale.rival,
+        );
+        assert.deepEqual(
+          answers.map(({status}) => status),
+          [200, rival.late],
+        );
+        await assertOwner(sale, sale.buyer);
+      });
+
+      if (rival.table) {
+        test(`${deed}, just before`, async () => {
+          const sale = await race(rival);
+          const [first, {status}] = await overlap(
+            one,
+            rival.table,
+            sale.rival,
+            sale.accept,
+          );
+          assert.ok(first.status < 300);
+          assert.equal(status, rival.winner === 'buyer' ? 200 : 404);
+          await assertOwner(sale, sale[rival.winner]);
+        });
+      }
+    }
+  },
+);

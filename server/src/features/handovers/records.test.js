@@ -3,7 +3,12 @@ import {after, test} from 'node:test';
 import {ask, startChat} from '../../../testing/advisers.js';
 import {yardOn} from '../../../testing/calendar.js';
 import {assertRefused} from '../../../testing/expect.js';
-import {accept, handOver, offerPath, offerTo} from '../../../testing/handovers.js';
+import {
+  accept,
+  handOver,
+  offerPath,
+  offerTo,
+} from '../../../testing/handovers.js';
 import {rideOf, trotNorth} from '../../../testing/rides.js';
 import {startTestServer} from '../../../testing/server.js';
 import {inDays} from '../../../testing/world.js';
@@ -14,42 +19,84 @@ const server = await startTestServer();
 after(server.stop);
 
 async function saleWithHistory() {
-  const {owner: seller, horses: [horse, companion]} = await yardOn(server, 'Conker');
+  const {
+    owner: seller,
+    horses: [horse, companion],
+  } = await yardOn(server, 'Conker');
   const done = (kind, title, days) =>
-    horse.add({kind, title, notes: `${title} note`, startAt: inDays(days), repeatWeeks: null, done: true});
+    horse.add({
+      kind,
+      title,
+      notes: `${title} note`,
+      startAt: inDays(days),
+      repeatWeeks: null,
+      done: true,
+    });
   const jab = await done('vet', 'Flu', -30);
   await done('training', 'Flatwork', -20);
   await horse.add({kind: 'training', title: 'Hack', startAt: inDays(1)});
-  const shoeing = await horse.add({startAt: inDays(5), withHorseIds: [companion.id]});
+  const shoeing = await horse.add({
+    startAt: inDays(5),
+    withHorseIds: [companion.id],
+  });
   const recordsFor = account => account.all(`/horses/${horse.id}/records`);
-  return {seller, buyer: await server.signUp(), horse, companion, jab, shoeing, done, recordsFor};
+  return {
+    seller,
+    buyer: await server.signUp(),
+    horse,
+    companion,
+    jab,
+    shoeing,
+    done,
+    recordsFor,
+  };
 }
 
 const titles = items => items.map(({title}) => title);
 
 test('the buyer gets copies of exactly what was listed at the offer', async () => {
-  const {seller, buyer, horse, jab, shoeing, done, recordsFor} = await saleWithHistory();
+  const {seller, buyer, horse, jab, shoeing, done, recordsFor} =
+    await saleWithHistory();
   await seller.patch(`/horses/${horse.id}`, {status: 'sold'});
   const {available} = await seller.get(offerPath(horse));
-  assert.deepEqual([titles(available.records), titles(available.dueCare)], [['Flu'], ['Front shoes']]);
-  assert.deepEqual((await offerTo(seller, buyer, horse, true)).contents, available);
+  assert.deepEqual(
+    [titles(available.records), titles(available.dueCare)],
+    [['Flu'], ['Front shoes']],
+  );
+  assert.deepEqual(
+    (await offerTo(seller, buyer, horse, true)).contents,
+    available,
+  );
   await done('vet', 'Later', -1);
   await seller.patch(`/records/${jab.recordId}`, {notes: 'Changed since'});
   await accept(buyer, horse);
 
   const [copy, ...rest] = await recordsFor(buyer);
-  assert.deepEqual([copy.title, copy.notes, copy.doneAt, rest], ['Flu', 'Flu note', jab.startAt, []]);
-  const {items} = await buyer.get(`${horse.path}?from=${inDays(-60)}&to=${inDays(50)}`);
+  assert.deepEqual(
+    [copy.title, copy.notes, copy.doneAt, rest],
+    ['Flu', 'Flu note', jab.startAt, []],
+  );
+  const {items} = await buyer.get(
+    `${horse.path}?from=${inDays(-60)}&to=${inDays(50)}`,
+  );
   assert.deepEqual(titles(items), ['Flu', 'Front shoes', 'Front shoes']);
-  assert.deepEqual([items[0].done, items[1].startAt, items[1].withHorseIds], [true, shoeing.startAt, []]);
+  assert.deepEqual(
+    [items[0].done, items[1].startAt, items[1].withHorseIds],
+    [true, shoeing.startAt, []],
+  );
   await buyer.patch(`/records/${copy.id}`, {notes: 'Mine now'});
   await buyer.delete(`/records/${copy.id}`);
-  assert.deepEqual(titles(await recordsFor(seller)), ['Later', 'Flatwork', 'Flu']);
+  assert.deepEqual(titles(await recordsFor(seller)), [
+    'Later',
+    'Flatwork',
+    'Flu',
+  ]);
 });
 
 test('without records the calendar starts empty, and her other horses’ stop naming it', async () => {
   const {seller, buyer, horse, companion, recordsFor} = await saleWithHistory();
-  const calendarOf = async (account, {id}) => (await account.get(`/calendars?horseIds=${id}`)).items[0];
+  const calendarOf = async (account, {id}) =>
+    (await account.get(`/calendars?horseIds=${id}`)).items[0];
   const before = await calendarOf(seller, companion);
   await handOver(seller, buyer, horse, false);
   assert.deepEqual(await recordsFor(buyer), []);
@@ -62,7 +109,10 @@ test('without records the calendar starts empty, and her other horses’ stop na
 
 test('nothing that the buyer does removes her originals, which only she can delete', async () => {
   const {seller, buyer, horse, jab, recordsFor} = await saleWithHistory();
-  const originals = (await recordsFor(seller)).map(each => ({...each, kept: true}));
+  const originals = (await recordsFor(seller)).map(each => ({
+    ...each,
+    kept: true,
+  }));
   await handOver(seller, buyer, horse, true);
   await assertRefused(buyer.request('DELETE', `/records/${jab.recordId}`), 404);
   for (const act of [
@@ -75,33 +125,54 @@ test('nothing that the buyer does removes her originals, which only she can dele
     await sweepPastOwners(server);
     assert.deepEqual(await recordsFor(seller), originals);
     const [former] = await seller.all(`/users/${seller.id}/former-horses`);
-    assert.deepEqual([former.name, former.horse, former.recordCount], ['Sterling', null, 2]);
+    assert.deepEqual(
+      [former.name, former.horse, former.recordCount],
+      ['Sterling', null, 2],
+    );
   }
   await seller.delete(`/records/${jab.recordId}`);
   assert.deepEqual(titles(await recordsFor(seller)), ['Flatwork']);
   await seller.delete('/users/me');
-  assert.equal(await server.db.run(sql`select from horse_records where id = ${originals[0].id}`), 0);
+  assert.equal(
+    await server.db.run(
+      sql`select from horse_records where id = ${originals[0].id}`,
+    ),
+    0,
+  );
 });
 
 test('a horse that comes back shows its calendar’s records beside her originals', async () => {
   const {seller, buyer, horse, recordsFor} = await saleWithHistory();
   await handOver(seller, buyer, horse, true);
   await handOver(buyer, seller, horse, true);
-  assert.deepEqual((await recordsFor(seller)).map(({title, kept}) => [title, kept]),
-    [['Flatwork', true], ['Flu', false], ['Flu', true]]);
+  assert.deepEqual(
+    (await recordsFor(seller)).map(({title, kept}) => [title, kept]),
+    [
+      ['Flatwork', true],
+      ['Flu', false],
+      ['Flu', true],
+    ],
+  );
 });
 
 test('rides and chats stay hers, and no longer reach the horse', async () => {
   const {seller, buyer, horse} = await saleWithHistory();
-  const ride = await seller.post('/rides', rideOf(trotNorth(5), {horseId: horse.id}));
+  const ride = await seller.post(
+    '/rides',
+    rideOf(trotNorth(5), {horseId: horse.id}),
+  );
   const chat = await startChat(seller, 'coach', horse);
   const {reply} = await ask(seller, chat, 'Plan his month.');
   await handOver(seller, buyer, horse, true);
   assert.deepEqual(await buyer.all(`/horses/${horse.id}/rides`), []);
-  const nameOnRide = async () => (await seller.get(`/rides/${ride.id}`)).horseName;
+  const nameOnRide = async () =>
+    (await seller.get(`/rides/${ride.id}`)).horseName;
   assert.equal(await nameOnRide(), 'Sterling');
   for (const method of ['GET', 'POST', 'DELETE']) {
-    await assertRefused(seller.request(method, `/ai/messages/${reply.id}/schedule`), 404);
+    await assertRefused(
+      seller.request(method, `/ai/messages/${reply.id}/schedule`),
+      404,
+    );
   }
   await buyer.patch(`/horses/${horse.id}`, {private: true});
   assert.equal(await nameOnRide(), null);

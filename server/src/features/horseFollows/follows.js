@@ -65,5 +65,9 @@ export async function handOverFollowers(db, {horseId, buyerId}) {
   const followers = await db.all(
     sql`select follower_id as user_id from horse_follows where horse_id = ${horseId}`,
   );
-  await notify(db, 'horseHandedOver', followers.map(({userId}) => ({userId, actorId: buyerId, horseId})));
+  await notify(
+    db,
+    'horseHandedOver',
+    followers.map(({userId}) => ({userId, actorId: buyerId, horseId})),
+  );
 }

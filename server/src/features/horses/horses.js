@@ -21,9 +21,19 @@ const searchNameOf = ({name, registeredName}) =>
 
 /** The columns of `horses` for these fields. Parents and country are stored with its entry. */
 async function columnsFor(db, ownerId, fields, before = {}) {
-  const {photoUrl, focusX, focusY, sireId, damId, country, bredByOwner, ...columns} = fields;
+  const {
+    photoUrl,
+    focusX,
+    focusY,
+    sireId,
+    damId,
+    country,
+    bredByOwner,
+    ...columns
+  } = fields;
   // The photo that it has may be a past owner's upload.
-  const isSamePhoto = photoUrl && mediaUrl(keyIn(photoUrl)) === (before.photoUrl ?? null);
+  const isSamePhoto =
+    photoUrl && mediaUrl(keyIn(photoUrl)) === (before.photoUrl ?? null);
   const photoKey = isSamePhoto
     ? undefined
     : await attachPicture(db, ownerId, photoUrl, {field: 'photoUrl'});

@@ -31,7 +31,8 @@ const ownerSchema = z
   })
   .meta({
     id: 'HorseOwner',
-    description: 'One who hid their name, or is deleted or blocked, has only years',
+    description:
+      'One who hid their name, or is deleted or blocked, has only years',
   });
 
 export const horseSchema = z

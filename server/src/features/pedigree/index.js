@@ -46,4 +46,8 @@ const routes = [
   },
 ];
 
-export const pedigree = {routes, onAccountDeleted: releaseEntriesOf, onHandedOver: handOverEntries};
+export const pedigree = {
+  routes,
+  onAccountDeleted: releaseEntriesOf,
+  onHandedOver: handOverEntries,
+};

@@ -16,7 +16,11 @@ import {
 import {listGroupPosts, listHorsePosts, listUserPosts} from './lists.js';
 import {loadPost} from './read.js';
 import {commentSchema, likeSchema, postSchema} from './schemas.js';
-import {removeTagsBetween, removeTagsBlockedByBuyer, untagPost} from './tags.js';
+import {
+  removeTagsBetween,
+  removeTagsBlockedByBuyer,
+  untagPost,
+} from './tags.js';
 import {
   createPost,
   deletePost,
@@ -133,7 +137,8 @@ const routes = [
     method: 'DELETE',
     path: '/horses/:id/posts/:postId',
     summary: 'Take a post off your horse’s page, by removing its tag',
-    handle: ({db, viewer, params}) => untagPost(db, viewer.id, params.id, params.postId),
+    handle: ({db, viewer, params}) =>
+      untagPost(db, viewer.id, params.id, params.postId),
   },
   {
     method: 'GET',

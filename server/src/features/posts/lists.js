@@ -50,7 +50,12 @@ export async function listHorsePosts(db, viewerId, horseId, {cursor}) {
   return pageOfPosts(
     db,
     viewerId,
-    newestWithHorse(viewerId, horseId, notBlocked(viewerId, 'p.author_id'), cursor),
+    newestWithHorse(
+      viewerId,
+      horseId,
+      notBlocked(viewerId, 'p.author_id'),
+      cursor,
+    ),
   );
 }
 

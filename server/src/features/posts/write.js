@@ -114,7 +114,12 @@ export async function editPost(db, authorId, id, changes) {
   const formerIds = await removeTagsOfFormerHorses(db, authorId, id);
   if (horseIds) {
     await db.run(sql`delete from post_horses where post_id = ${id}`);
-    await addTags(db, authorId, id, horseIds.filter(each => !formerIds.includes(each)));
+    await addTags(
+      db,
+      authorId,
+      id,
+      horseIds.filter(each => !formerIds.includes(each)),
+    );
   }
 
   const after = await loadPost(db, authorId, id);

@@ -85,4 +85,6 @@ export async function deleteRide(db, userId, rideId) {
 
 /** They stay with their riders, and keep only the horse's name. */
 export const detachRides = (db, {horseId}) =>
-  db.run(sql`update rides set horse_id = null, former_horse_id = horse_id where horse_id = ${horseId}`);
+  db.run(
+    sql`update rides set horse_id = null, former_horse_id = horse_id where horse_id = ${horseId}`,
+  );

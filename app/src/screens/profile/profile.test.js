@@ -37,12 +37,13 @@ test('a profile asks for its three parts at once, and meanwhile shows what the l
   await yard.patch('/users/me', {bio: 'Connemara crosses'});
   await renderScreen(await createAccount(), 'Search');
   type('Search people and horses', displayName);
-  const row = await button(new RegExp(`^${displayName}, `));
   const answers = ['', '/horses', '/posts'].map(part =>
     network.delayAnswer(`GET /users/${yard.id}${part}`),
   );
 
-  fireEvent.press(row);
+  // Found and pressed in one step: the typed search soon replaces the first list's rows.
+  const name = new RegExp(`^${displayName}, `);
+  await waitFor(() => fireEvent.press(screen.getByRole('button', {name})));
 
   await act(() => Promise.all(answers.map(answer => answer.arrived)));
   expect(screen.getByRole('heading', {name: displayName})).toBeTruthy();

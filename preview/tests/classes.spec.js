@@ -104,13 +104,12 @@ test('Acceptance 12: a centre creates a group and invites a handle, who sees its
   await page.getByRole('textbox').first().fill('The school is shut on Friday.');
   await button(page, 'Publish').click();
   await page.getByRole('tab', {name: 'Members'}).click();
-  await button(page, 'Invite a member').click();
-  await field(page, 'Handle').fill('nobody_at_all');
-  await inSheet(page, 'Invite').click();
-  await expectText(page, 'Nobody here is called @nobody_at_all.');
-  await screenshot(page, 'group-invite');
-  await field(page, 'Handle').fill(rider.handle);
-  await inSheet(page, 'Invite').click();
+  await button(page, 'Invite members').click();
+  await page.getByRole('searchbox').fill('nobody_at_all');
+  await expectText(page, 'Nobody to invite by that name');
+  await page.getByRole('searchbox').fill(rider.handle);
+  await page.getByRole('checkbox', {name: /^Lena Marsh/}).click();
+  await button(page, 'Invite 1 person').click();
   await expectText(page, '2 members');
 
   const member = await open(await openApp(rider), 'Groups', /^Liveries/);
@@ -134,7 +133,7 @@ test('a trainer prices packs and announces a class, and a rider buys a pack on t
   const trainer = await server.signUp({type: 'trainer'});
   const rider = await signUpPupil(server, trainer, {credits: 0});
 
-  const own = await open(await openApp(trainer), 'Credits', /^Sell credits/);
+  const own = await open(await openApp(trainer), 'Credits', 'Packs and sales');
   await button(own, 'Set prices').click();
   await field(own, 'Currency').fill('gbp');
   await field(own, 'Price of 5 credits').fill('92.505');
@@ -165,7 +164,8 @@ test('a trainer prices packs and announces a class, and a rider buys a pack on t
   await button(page, 'Register').click();
   await expectText(page, 'You have 2 credits');
 
-  await button(own, 'Cancel class').click();
+  await button(own, 'More').click();
+  await inSheet(own, 'Cancel class').click();
   await inSheet(own, 'Cancel and refund').click();
   await expectText(own, 'This class has been cancelled.');
   await pullToRefresh(page);

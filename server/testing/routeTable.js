@@ -246,11 +246,13 @@ export const ROUTE_TABLE = [
   ['POST /classes', TEACHERS, lesson],
   ['GET /classes', SIGNED_IN],
   ['GET /classes/{lesson}', UNLESS_BLOCKED],
+  ['PATCH /classes/{lesson}', OWNER, {location: 'Outdoor arena'}],
   ['POST /classes/{lesson}/cancel', OWNER],
   ['GET /users/{lesson.trainerId}/classes', UNLESS_BLOCKED],
   [
     'POST /classes/{lesson}/register',
     only(403, {blocked: 404, follower: OK, owner: 403}),
+    {priceCredits: 0},
   ],
   [
     'DELETE /classes/{seat.classId}/register',
@@ -272,6 +274,8 @@ export const ROUTE_TABLE = [
   ['GET /credit-packs', SIGNED_IN],
   ['POST /credit-sales', TEACHERS, {handle: '{newcomer.handle}', credits: 5}],
   ['GET /credit-sales', TEACHERS],
+  ['DELETE /credit-sales/{sale}', PRIVATE],
+  ['GET /pupils?q=rider', TEACHERS],
   ['GET /wallets', SIGNED_IN],
   ['GET /wallets/{owner}', UNLESS_BLOCKED],
   ['POST /wallets/{seller}/purchases', OTHERS, {credits: 5}],
@@ -287,6 +291,14 @@ export const ROUTE_TABLE = [
   ['GET /groups/{group}/members', MEMBERS],
   ['POST /groups/{group}/members', ADMIN, {handle: '{newcomer.handle}'}],
   ['DELETE /groups/{group}/members/{member}', ADMIN],
+  ['PATCH /groups/{spareGroup}', ADMIN, {name: 'Pony club'}],
+  ['DELETE /groups/{spareGroup}', ADMIN],
+  ['GET /groups/{group}/candidates', ADMIN],
+  ['POST /groups/{group}/invitations', ADMIN, {userIds: ['{newcomer}']}],
+  ['GET /group-invitations', SIGNED_IN],
+  // The owner is a member already, so accepting only gives it the group.
+  ['POST /group-invitations/{askingGroup}/accept', MEMBERS],
+  ['DELETE /group-invitations/{askingGroup}', SIGNED_IN],
 ];
 
 /** Makes the records that a row names, and gives its request with their values in place. */

@@ -151,6 +151,24 @@ const RECORDS = {
     await owner.post(`/groups/${group.id}/members`, {handle: newcomer.handle});
     return newcomer;
   },
+  sale: async ({owner}, the) =>
+    owner.post('/credit-sales', {
+      handle: (await the.newcomer()).handle,
+      credits: 5,
+    }),
+  async spareGroup({owner, follower}) {
+    const group = await owner.post('/groups', {name: 'Volunteers'});
+    await owner.post(`/groups/${group.id}/members`, {handle: follower.handle});
+    return group;
+  },
+  async askingGroup({owner, follower}, the) {
+    const group = await the.spareGroup();
+    await follower.delete(`/groups/${group.id}/members/${follower.id}`);
+    await owner.post(`/groups/${group.id}/invitations`, {
+      userIds: [follower.id],
+    });
+    return group;
+  },
   owner: ({owner}) => owner,
   group: ({group}) => group,
   newcomer: (_cast, _the, server) => server.signUp(),

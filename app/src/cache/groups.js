@@ -10,10 +10,13 @@ export const groupKeys = {
 export const memberKeys = {
   all: ['members'],
   ofGroup: groupId => ['members', groupId],
+  candidates: (groupId, q) => ['members', 'candidates', groupId, q],
 };
 
+export const invitationKeys = {all: ['groupInvitations']};
+
 export const refreshGroups = queryClient =>
-  refresh(queryClient, groupKeys.all, memberKeys.all);
+  refresh(queryClient, groupKeys.all, memberKeys.all, invitationKeys.all);
 
 export function groupLeft(queryClient, groupId) {
   queryClient.removeQueries({queryKey: postKeys.group(groupId)});

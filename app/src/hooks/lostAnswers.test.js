@@ -36,13 +36,13 @@ const FORMS = {
     };
   },
   class: () => ({
-    useForm: () => useClassForm(nothing),
+    useForm: () => useClassForm({}, nothing),
     field: 'title',
     others: {location: 'Arena'},
     path: '/classes',
   }),
   group: () => ({
-    useForm: () => useGroupForm(nothing),
+    useForm: () => useGroupForm(undefined, nothing),
     field: 'name',
     path: '/groups',
   }),

@@ -161,6 +161,14 @@ export const SCREENS = [
     local: true,
   },
   {name: 'ClassEditor', as: 'centre', shows: 'Price in credits', local: true},
+  {
+    name: 'ClassEditor',
+    view: 'edit',
+    as: 'centre',
+    params: lesson,
+    shows: 'Riders who have booked',
+  },
+  {name: 'Pupils', as: 'centre', shows: 'Priya Nair'},
   {name: 'Wallets', shows: 'Marguerite Delorme'},
   {
     name: 'Wallet',
@@ -197,6 +205,7 @@ export const SCREENS = [
     local: true,
   },
   {name: 'GroupEditor', as: 'centre', shows: 'Description', local: true},
+  {name: 'GroupInvite', as: 'centre', params: group, shows: 'Your followers'},
 ];
 
 const newRider = demo => ({userId: demo.accounts.newRider.id});
@@ -271,6 +280,13 @@ export const EMPTY_SCREENS = [
     as: 'newCentre',
     params: bareHorse,
     shows: 'Nothing on record yet',
+  },
+  {name: 'Pupils', as: 'newCentre', shows: 'No riders have credits yet'},
+  {
+    name: 'GroupInvite',
+    as: 'newCentre',
+    params: demo => ({groupId: demo.bare.group.id}),
+    shows: 'No followers to invite',
   },
   {name: 'CreditSales', as: 'newCentre', shows: 'No packs sold yet'},
   {

@@ -163,16 +163,9 @@ export const SHEETS = [
   {
     view: 'record-sale',
     sheet: 'SaleSheet',
-    on: 'CreditSales',
-    steps: [tap('Record a sale')],
+    on: 'Pupils',
+    steps: [tap(/^Priya Nair/)],
     shows: 'Credits in the pack',
-  },
-  {
-    view: 'invite',
-    sheet: 'InviteSheet',
-    on: 'Group-members',
-    steps: [tap('Invite a member')],
-    shows: 'Handle',
   },
   {
     view: 'ride-horse',

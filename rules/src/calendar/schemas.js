@@ -31,6 +31,11 @@ export const EVENT_PRESETS = {
 
 export const UNKNOWN_TIME_ZONE = 'Give a time zone such as Europe/London.';
 
+// Whether the zone exists is the server's to say: a phone's list may be older.
+export const timeZoneSchema = z
+  .string({error: UNKNOWN_TIME_ZONE})
+  .regex(/^[a-z][\w+/-]{0,63}$/i, UNKNOWN_TIME_ZONE);
+
 const flag = z.boolean({error: 'Give true or false.'}).optional();
 
 const notes = text(CALENDAR_LIMITS.notes)
@@ -45,11 +50,7 @@ const eventFields = z.object({
   durationMin: wholeNumber(1, CALENDAR_LIMITS.durationMin),
   notes,
   repeatWeeks: wholeNumber(1, CALENDAR_LIMITS.repeatWeeks).nullish(),
-  // Whether the zone exists is the server's to say: a phone's list may be older.
-  timeZone: z
-    .string({error: UNKNOWN_TIME_ZONE})
-    .regex(/^[a-z][\w+/-]{0,63}$/i, UNKNOWN_TIME_ZONE)
-    .nullish(),
+  timeZone: timeZoneSchema.nullish(),
   done: flag.describe('Of the first occurrence'),
 });
 

@@ -4,6 +4,8 @@ import {parsePrice, priceToDecimal} from './money.js';
 
 export const PACK_SIZES = [5, 10, 20];
 
+export const UNDO_SALE_MINUTES = 15;
+
 export const UNKNOWN_CURRENCY = 'Give a currency code such as GBP, EUR or USD.';
 
 const packSize = z.literal(PACK_SIZES, {

@@ -46,6 +46,7 @@ export {SubmitButton} from './SubmitButton';
 export {Text} from './Text';
 export {TextTabs} from './TextTabs';
 export {Touchable} from './Touchable';
+export {WaitingEditor} from './WaitingEditor';
 export {haptics} from './haptics';
 export {useLargeText} from './useLargeText';
 export {useLeaveGuard} from './useLeaveGuard';

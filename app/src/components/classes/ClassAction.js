@@ -2,15 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../base';
 import {
-  useCancelClass,
   useCancelRegistration,
   useRegister,
 } from '../../hooks/classes/useClassActions';
 import {standingOf} from './standing';
 
-/** The one thing that the viewer can do about a class that lies ahead. */
+/** The one thing that the viewer can do about a class. */
 export const ClassAction = ({lesson, isOwn}) => {
-  const Action = isOwn ? CancelClass : RIDER_ACTIONS[standingOf(lesson).state];
+  const Action = isOwn ? Edit : RIDER_ACTIONS[standingOf(lesson).state];
   return <Action lesson={lesson} />;
 };
 
@@ -56,15 +55,13 @@ const CancelRegistration = ({lesson}) => {
   );
 };
 
-const CancelClass = ({lesson}) => {
+const Edit = ({lesson}) => {
   const {t} = useTranslation();
-  const {start, isPending} = useCancelClass(lesson);
+  const navigation = useNavigation();
   return (
     <Button
-      variant="danger"
-      title={t('classes.callOff.action')}
-      loading={isPending}
-      onPress={start}
+      title={t('classes.edit')}
+      onPress={() => navigation.push('ClassEditor', {classId: lesson.id})}
     />
   );
 };

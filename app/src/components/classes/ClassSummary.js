@@ -67,8 +67,29 @@ export const ClassSummary = ({lesson, isOwn}) => {
         </View>
       </DarkPanel>
       <Ending lesson={lesson} isOwn={isOwn} />
+      {lesson.registration?.refundUntil && <Changed lesson={lesson} />}
       <Facts lesson={lesson} isOwn={isOwn} />
+      {Boolean(lesson.description) && (
+        <Card>
+          <Text tone="long">{lesson.description}</Text>
+        </Card>
+      )}
     </View>
+  );
+};
+
+const Changed = ({lesson}) => {
+  const {t} = useTranslation();
+  return (
+    <Banner
+      title={t('classes.detail.changed')}
+      message={
+        lesson.registration.creditsPaid > 0 &&
+        t('classes.detail.changedRefund', {
+          deadline: formatDayAndTime(refundDeadline(lesson)),
+        })
+      }
+    />
   );
 };
 
@@ -132,7 +153,9 @@ const Facts = ({lesson, isOwn}) => {
           title={t('classes.detail.balance', {
             credits: creditsText(lesson.balance),
           })}
-          subtitle={isAhead(lesson) && refundRule}
+          subtitle={
+            isAhead(lesson) && !lesson.registration?.refundUntil && refundRule
+          }
           onPress={() => navigation.push('Wallet', {trainerId})}
         />
       )}

@@ -16,6 +16,7 @@ export function standingOf({registration, status}) {
 
 export const isAhead = ({status}) => status === 'open' || status === 'full';
 
-/** A rider who has been marked as attended can no longer cancel. */
+/** A rider who has been marked as attended can no longer cancel. After a change, others can for longer. */
 export const hasAction = lesson =>
-  isAhead(lesson) && standingOf(lesson).state !== 'attended';
+  Boolean(lesson.registration?.refundUntil) ||
+  (isAhead(lesson) && standingOf(lesson).state !== 'attended');

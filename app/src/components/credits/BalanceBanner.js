@@ -8,12 +8,22 @@ import {creditsText, creditsUnit, nameOf} from '../../logic/credits/wording';
 // With less room than this, the balance goes beneath.
 const MIN_NAME_WIDTH = 130;
 
-export const BalanceBanner = ({wallet: {trainer, balance}, clue, onPress}) => {
+export const BalanceBanner = ({
+  wallet: {trainer, balance, owed},
+  clue,
+  onPress,
+}) => {
   const {t} = useTranslation();
   const flexBasis = MIN_NAME_WIDTH * useWindowDimensions().fontScale;
   const target = onPress && {
     onPress,
-    label: [nameOf(trainer), clue, creditsText(balance)]
+    label: [
+      nameOf(trainer),
+      clue,
+      owed > 0
+        ? t('credits.pupils.owed', {credits: creditsText(owed)})
+        : creditsText(balance),
+    ]
       .filter(Boolean)
       .join(', '),
   };
@@ -21,7 +31,9 @@ export const BalanceBanner = ({wallet: {trainer, balance}, clue, onPress}) => {
     <DarkPanel style={styles.panel} {...target}>
       <View style={[styles.name, {flexBasis}]}>
         <Text variant="overline" tone="muted">
-          {t('credits.wallets.creditsWith')}
+          {t(
+            owed > 0 ? 'credits.wallets.owedBy' : 'credits.wallets.creditsWith',
+          )}
         </Text>
         <Text variant="cardTitle" numberOfLines={2}>
           {nameOf(trainer)}

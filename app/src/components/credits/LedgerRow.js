@@ -9,6 +9,7 @@ export const LedgerRow = ({
   title,
   detail,
   divided,
+  action,
 }) => (
   <>
     {divided && <Divider />}
@@ -20,6 +21,7 @@ export const LedgerRow = ({
           {(delta > 0 ? '+' : '−') + formatNumber(Math.abs(delta))}
         </Text>
       }
+      action={action}
       style={styles.row}
     />
   </>

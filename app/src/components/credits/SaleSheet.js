@@ -1,57 +1,37 @@
-import {PACK_SIZES} from '@equestrian/rules';
-import {useController, useWatch} from 'react-hook-form';
+import {PACK_SIZES, UNDO_SALE_MINUTES} from '@equestrian/rules';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {
-  FieldFrame,
-  HandleField,
-  Segments,
-  SubmitButton,
-  Text,
-  useToast,
-} from '../base';
-import {useBuyer, useSaleForm} from '../../hooks/credits/useSelling';
-import {SheetFrame} from '../base/overlays/SheetFrame';
+import {FieldFrame, Segments, SubmitButton, Text} from '../base';
+import {useSaleForm} from '../../hooks/credits/useSelling';
 import {creditsText} from '../../logic/credits/wording';
+import {SheetFrame} from '../base/overlays/SheetFrame';
 
 const SIZES = PACK_SIZES.map(value => ({value, label: String(value)}));
 
-export const SaleSheet = ({answer, sheet}) => {
+/** Records a sale to `buyer`, and answers with it. */
+export const SaleSheet = ({buyer, answer, sheet}) => {
   const {t} = useTranslation();
-  const toast = useToast();
-  const form = useSaleForm(sale => {
-    answer(sale);
-    toast.show(
-      t('credits.sales.done', {
-        credits: creditsText(sale.delta),
-        name: sale.buyer.displayName,
-      }),
-    );
-  });
+  const form = useSaleForm(answer, buyer.handle);
   const {field: size} = useController({control: form.control, name: 'credits'});
-  const buyer = useBuyer(useWatch({control: form.control, name: 'handle'}));
+  const formError = form.formError ?? form.formState.errors.handle?.message;
 
   return (
     <SheetFrame
       {...sheet}
-      title={t('credits.sales.record')}
+      overline={t('credits.sales.record')}
+      title={buyer.displayName}
       footer={
         <SubmitButton
-          form={form}
-          title={t('credits.sales.confirm', {
-            credits: creditsText(size.value),
-          })}
+          form={{...form, formError}}
+          title={t('credits.sales.confirm', {credits: creditsText(size.value)})}
         />
       }>
-      <Text tone="muted">{t('credits.sales.note')}</Text>
-      <HandleField
-        control={form.control}
-        label={t('credits.sales.handle')}
-        hint={
-          buyer
-            ? t('credits.sales.buyer', {name: buyer.displayName})
-            : t('credits.sales.buyerUnknown')
-        }
-      />
+      <Text tone="muted">
+        {t('credits.sales.note', {
+          handle: buyer.handle,
+          minutes: UNDO_SALE_MINUTES,
+        })}
+      </Text>
       <FieldFrame label={t('credits.sales.pack')}>
         <Segments
           label={t('credits.sales.pack')}

@@ -1,14 +1,14 @@
+import {useNavigation} from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import {useTranslation} from 'react-i18next';
 import {Badge, Button, FloatingButton} from '../base';
 import {useMembers, useRemoveMember} from '../../hooks/groups/useGroups';
-import {showDialog} from '../base/overlays/store';
 import {PeopleList} from '../profile/PeopleList';
 import {PersonRow} from '../profile/PersonRow';
-import {InviteSheet} from './InviteSheet';
 
 export const GroupMembers = ({group, header, onRefresh}) => {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const members = useMembers(group.id);
   const isAdmin = group.role === 'admin';
 
@@ -38,7 +38,7 @@ export const GroupMembers = ({group, header, onRefresh}) => {
         <FloatingButton
           icon={UserPlus}
           title={t('groups.invite.title')}
-          onPress={() => showDialog(InviteSheet, {groupId: group.id})}
+          onPress={() => navigation.push('GroupInvite', {groupId: group.id})}
         />
       )}
     </>

@@ -1,3 +1,4 @@
+import {canTeach} from '@equestrian/rules';
 import {useNavigation} from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Users from 'lucide-react-native/icons/users';
@@ -5,6 +6,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../base';
+import {useSession} from '../../contexts/SessionContext';
 import {spacing} from '../../theme';
 
 const ICONS = {Classes: CalendarDays, Wallets: Wallet, Groups: Users};
@@ -13,6 +15,7 @@ const ICONS = {Classes: CalendarDays, Wallets: Wallet, Groups: Users};
 export const ProfileShortcuts = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const instead = canTeach(useSession().user) ? {Wallets: 'Pupils'} : {};
 
   return (
     <View style={styles.row}>
@@ -23,7 +26,7 @@ export const ProfileShortcuts = () => {
           variant="quiet"
           icon={icon}
           title={t(`profile.shortcuts.${screen}`)}
-          onPress={() => navigation.push(screen)}
+          onPress={() => navigation.push(instead[screen] ?? screen)}
           style={styles.shortcut}
         />
       ))}

@@ -23,7 +23,7 @@ function useClassWrite(options) {
   });
 }
 
-export function useRegister({id, trainerId, following}) {
+export function useRegister({id, trainerId, following, priceCredits}) {
   const {t} = useTranslation();
   const queryClient = useQueryClient();
   const toast = useToast();
@@ -34,7 +34,7 @@ export function useRegister({id, trainerId, following}) {
         authorFollowed(queryClient);
         refresh(queryClient, peopleKeys.profiles);
       }
-      return api.post(`/classes/${id}/register`);
+      return api.post(`/classes/${id}/register`, {priceCredits});
     },
     onSuccess: () => toast.show(t('classes.register.done')),
   });

@@ -7,7 +7,7 @@ export const creditKeys = {
   wallet: trainerId => ['credits', 'wallet', trainerId],
   packs: ['credits', 'packs'],
   sales: ['credits', 'sales'],
-  buyer: handle => ['credits', 'buyer', handle],
+  pupils: q => ['credits', 'pupils', q],
   purchase: purchaseId => ['purchases', purchaseId],
 };
 

@@ -1,14 +1,16 @@
 import {
   PACK_SIZES,
-  handleSchema,
   newSaleSchema,
   priceToDecimal,
   typedPricesSchema,
 } from '@equestrian/rules';
-import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
 import {getCurrencies} from 'react-native-localize';
 import {api} from '../../api';
 import {refresh} from '../../cache/records';
+import {useConfirm, useToast} from '../../components/base';
+import {creditsText, nameOf} from '../../logic/credits/wording';
 import {useApiForm} from '../useApiForm';
 import {usePagedQuery} from '../usePagedQuery';
 import {creditKeys} from './keys';
@@ -17,6 +19,14 @@ export const useOwnPacks = () =>
   useQuery({
     queryKey: creditKeys.packs,
     queryFn: ({signal}) => api.get('/credit-packs', {signal}),
+  });
+
+export const usePupils = q =>
+  usePagedQuery({
+    queryKey: creditKeys.pupils(q),
+    path: '/pupils',
+    params: {q},
+    staleTime: 0,
   });
 
 export const useSales = () =>
@@ -46,26 +56,48 @@ export function usePricesForm({currency, packs}, onSaved) {
   });
 }
 
-export function useSaleForm(onRecorded) {
+export function useSaleForm(onRecorded, handle = '') {
   const queryClient = useQueryClient();
   return useApiForm({
     schema: newSaleSchema,
-    defaultValues: {handle: '', credits: PACK_SIZES[0]},
+    defaultValues: {handle, credits: PACK_SIZES[0]},
     send: (values, options) =>
       api.post('/credit-sales', values, options).finally(() => {
-        refresh(queryClient, creditKeys.sales);
+        refresh(queryClient, creditKeys.all);
       }),
     onSuccess: onRecorded,
   });
 }
 
-/** Whose handle this is, so that a slip is seen before a stranger gets the credits. */
-export function useBuyer(typed) {
-  const handle = handleSchema.safeParse(typed).data;
-  return useQuery({
-    queryKey: creditKeys.buyer(handle),
-    queryFn: ({signal}) => api.get('/users', {params: {q: handle}, signal}),
-    select: ({items}) => items.find(person => person.handle === handle),
-    enabled: Boolean(handle),
-  }).data;
+/** `start(sale)` asks, then takes its credits back. */
+export function useUndoSale() {
+  const {t} = useTranslation();
+  const queryClient = useQueryClient();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const {mutate, isPending} = useMutation({
+    mutationFn: ({id}) => api.delete(`/credit-sales/${id}`),
+    onSuccess: () => toast.show(t('credits.undo.done')),
+    onError: error => toast.error(error),
+    onSettled: () => {
+      refresh(queryClient, creditKeys.all);
+    },
+  });
+
+  const start = async sale => {
+    const confirmed = await confirm({
+      title: t('credits.undo.question'),
+      message: t('credits.undo.message', {
+        credits: creditsText(sale.delta),
+        name: nameOf(sale.buyer),
+      }),
+      confirmLabel: t('credits.undo.confirm'),
+      cancelLabel: t('credits.undo.keep'),
+      destructive: true,
+    });
+    if (confirmed) {
+      mutate(sale);
+    }
+  };
+  return {start, isPending};
 }

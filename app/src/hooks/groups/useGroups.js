@@ -1,16 +1,20 @@
-import {invitationSchema, newGroupSchema} from '@equestrian/rules';
+import {newGroupSchema} from '@equestrian/rules';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
+import {isGone} from '../../api/errors';
 import {
   groupKeys,
   groupLeft,
   memberKeys,
   refreshGroups,
 } from '../../cache/groups';
+import {changeRecord} from '../../cache/records';
 import {useConfirm, useToast} from '../../components/base';
 import {useSession} from '../../contexts/SessionContext';
 import {useApiForm} from '../useApiForm';
+import {useChanges} from '../useChanges';
 import {usePagedQuery} from '../usePagedQuery';
 import {useRecordQuery} from '../useRecordQuery';
 
@@ -31,42 +35,38 @@ export const useMembers = groupId =>
     path: `/groups/${groupId}/members`,
   });
 
-function useCreatingForm(path, schema, defaultValues, onCreated) {
+/** Edits `group`, or without one creates a group. */
+export function useGroupForm(group, onSaved) {
   const queryClient = useQueryClient();
-  return useApiForm({
-    schema,
-    defaultValues,
-    send: (values, options) => api.post(path, values, options),
-    onSuccess: record => {
+  const [fields] = useState({
+    name: group?.name ?? '',
+    description: group?.description ?? '',
+  });
+  const changesOf = useChanges(fields);
+  const form = useApiForm({
+    schema: newGroupSchema,
+    defaultValues: fields,
+    send: (values, options) =>
+      group
+        ? api.patch(`/groups/${group.id}`, changesOf(values, form.getValues()))
+        : api.post('/groups', values, options),
+    onSuccess: saved => {
       refreshGroups(queryClient);
-      onCreated(record);
+      changeRecord(queryClient, 'groups', saved.id, () => saved);
+      onSaved(saved);
     },
   });
+  return form;
 }
 
-export const useGroupForm = onCreated =>
-  useCreatingForm(
-    '/groups',
-    newGroupSchema,
-    {name: '', description: ''},
-    onCreated,
-  );
-
-export const useInvitationForm = (groupId, onAdded) =>
-  useCreatingForm(
-    `/groups/${groupId}/members`,
-    invitationSchema,
-    {handle: ''},
-    onAdded,
-  );
-
-function useEndMembership(groupId, userId, question, onSuccess) {
+function useConfirmedDelete(path, question, onSuccess) {
   const confirm = useConfirm();
   const toast = useToast();
   const {mutate, isPending} = useMutation({
-    mutationFn: () => api.delete(`/groups/${groupId}/members/${userId}`),
+    mutationFn: () => api.delete(path),
     onSuccess,
-    onError: error => toast.error(error),
+    // An earlier try, whose answer was lost, may have done it.
+    onError: error => (isGone(error) ? onSuccess() : toast.error(error)),
   });
   const start = async () => {
     if (await confirm({...question, destructive: true})) {
@@ -85,21 +85,28 @@ export function useRemoveMember({groupId, userId, displayName: name}) {
     message: t('groups.remove.message'),
     confirmLabel: t('common.remove'),
   };
-  return useEndMembership(groupId, userId, question, () =>
-    refreshGroups(queryClient),
+  return useConfirmedDelete(
+    `/groups/${groupId}/members/${userId}`,
+    question,
+    () => refreshGroups(queryClient),
   );
 }
 
-/** `start` asks, then leaves. */
-export function useLeaveGroup({id, name}, onLeft) {
+/** `start` asks, then leaves the group, or as its admin closes it. */
+export function useLeaveOrClose({id, name, role}, onLeft) {
   const {t} = useTranslation();
   const queryClient = useQueryClient();
+  const {user} = useSession();
+  const [way, path] =
+    role === 'admin'
+      ? ['close', `/groups/${id}`]
+      : ['leave', `/groups/${id}/members/${user.id}`];
   const question = {
-    title: t('groups.leave.question', {name}),
-    message: t('groups.leave.message'),
-    confirmLabel: t('groups.leave.confirm'),
+    title: t(`groups.${way}.question`, {name}),
+    message: t(`groups.${way}.message`),
+    confirmLabel: t(`groups.${way}.confirm`),
   };
-  return useEndMembership(id, useSession().user.id, question, () => {
+  return useConfirmedDelete(path, question, () => {
     onLeft();
     groupLeft(queryClient, id);
   });

@@ -28,6 +28,11 @@ export const classesRoutes = [
       require('../../screens/credits/WalletScreen').WalletScreen,
   },
   {
+    name: 'Pupils',
+    getComponent: () =>
+      require('../../screens/credits/PupilsScreen').PupilsScreen,
+  },
+  {
     name: 'CreditSales',
     getComponent: () =>
       require('../../screens/credits/CreditSalesScreen').CreditSalesScreen,

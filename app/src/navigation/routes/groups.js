@@ -16,4 +16,10 @@ export const groupsRoutes = [
       require('../../screens/groups/GroupEditorScreen').GroupEditorScreen,
     options: MODAL,
   },
+  {
+    name: 'GroupInvite',
+    getComponent: () =>
+      require('../../screens/groups/GroupInviteScreen').GroupInviteScreen,
+    options: MODAL,
+  },
 ];

@@ -8,6 +8,7 @@ import {
   usePullToRefresh,
 } from '../../components/base';
 import {ClassAction} from '../../components/classes/ClassAction';
+import {ClassMenu} from '../../components/classes/ClassMenu';
 import {ClassSummary} from '../../components/classes/ClassSummary';
 import {Registrants} from '../../components/classes/Registrants';
 import {hasAction} from '../../components/classes/standing';
@@ -28,7 +29,11 @@ export const ClassScreen = ({route}) => {
         lesson &&
         hasAction(lesson) && <ClassAction lesson={lesson} isOwn={isOwn} />
       }>
-      <ScreenHeader back title={t('classes.detail.title')} />
+      <ScreenHeader
+        back
+        title={t('classes.detail.title')}
+        actions={isOwn && <ClassMenu lesson={lesson} />}
+      />
       {isOwn ? (
         <Registrants
           lesson={lesson}

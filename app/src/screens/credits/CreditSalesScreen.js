@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   EmptyState,
-  FloatingButton,
   PagedList,
   QueryState,
   Screen,
@@ -10,21 +9,13 @@ import {
   SectionTitle,
   Text,
 } from '../../components/base';
-import {LedgerRow} from '../../components/credits/LedgerRow';
 import {PackTiles} from '../../components/credits/PackTiles';
-import {SaleSheet} from '../../components/credits/SaleSheet';
-import {nameOf, paymentText} from '../../logic/credits/wording';
-import {showDialog} from '../../components/base/overlays/store';
+import {SaleRow} from '../../components/credits/SaleRow';
 import {useOwnPacks, useSales} from '../../hooks/credits/useSelling';
 import {spacing} from '../../theme';
 
 const renderSale = ({item, index}) => (
-  <LedgerRow
-    entry={item}
-    title={nameOf(item.buyer)}
-    detail={paymentText(item)}
-    divided={index > 0}
-  />
+  <SaleRow sale={item} divided={index > 0} />
 );
 
 export const CreditSalesScreen = ({navigation}) => {
@@ -37,7 +28,6 @@ export const CreditSalesScreen = ({navigation}) => {
       <ScreenHeader back title={t('credits.sales.title')} />
       <PagedList
         compact
-        floatingButton
         query={sales}
         gap={0}
         renderItem={renderSale}
@@ -65,10 +55,6 @@ export const CreditSalesScreen = ({navigation}) => {
           </View>
         }
         empty={<EmptyState compact title={t('credits.sales.none')} />}
-      />
-      <FloatingButton
-        title={t('credits.sales.record')}
-        onPress={() => showDialog(SaleSheet)}
       />
     </Screen>
   );

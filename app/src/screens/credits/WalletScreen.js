@@ -42,9 +42,14 @@ export const WalletScreen = ({navigation, route}) => {
   const renderEntry = ({item, index}) => (
     <LedgerRow
       entry={item}
-      title={t(`credits.wallet.reasons.${item.reason}`, {
-        day: item.classStartAt && formatDay(item.classStartAt),
-      })}
+      title={t(
+        item.undoesId
+          ? 'credits.undo.entry'
+          : `credits.wallet.reasons.${item.reason}`,
+        {
+          day: item.classStartAt && formatDay(item.classStartAt),
+        },
+      )}
       detail={item.reason === 'purchase' ? paymentText(item) : item.classTitle}
       divided={index > 0}
     />

@@ -1,26 +1,18 @@
-import {canTeach} from '@equestrian/rules';
-import Tag from 'lucide-react-native/icons/tag';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {
-  Card,
   EmptyState,
-  ListRow,
   PagedList,
   Screen,
   ScreenHeader,
 } from '../../components/base';
 import {BalanceBanner} from '../../components/credits/BalanceBanner';
-import {useSession} from '../../contexts/SessionContext';
 import {useWallets} from '../../hooks/credits/useWallets';
 import {walletClue} from '../../logic/credits/wording';
-import {spacing} from '../../theme';
 
 export const WalletsScreen = ({navigation}) => {
   const {t} = useTranslation();
   const wallets = useWallets();
-  const sells = canTeach(useSession().user);
 
   return (
     <Screen>
@@ -36,18 +28,6 @@ export const WalletsScreen = ({navigation}) => {
             }
           />
         )}
-        header={
-          sells && (
-            <Card flush style={styles.selling}>
-              <ListRow
-                icon={Tag}
-                title={t('credits.sales.title')}
-                subtitle={t('credits.sales.subtitle')}
-                onPress={() => navigation.push('CreditSales')}
-              />
-            </Card>
-          )
-        }
         empty={
           <EmptyState
             icon={Wallet}
@@ -63,7 +43,3 @@ export const WalletsScreen = ({navigation}) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  selling: {marginBottom: spacing.md},
-});

@@ -1,21 +1,49 @@
 import {TEXT_LIMITS} from '@equestrian/rules';
 import {useTranslation} from 'react-i18next';
-import {EditorScreen, FormField, useLeaveGuard} from '../../components/base';
-import {useGroupForm} from '../../hooks/groups/useGroups';
+import {
+  EditorScreen,
+  FormField,
+  WaitingEditor,
+  useLeaveGuard,
+} from '../../components/base';
+import {useGroup, useGroupForm} from '../../hooks/groups/useGroups';
 
-export const GroupEditorScreen = ({navigation}) => {
+/** Edits `groupId`, or without one creates a group. */
+export const GroupEditorScreen = ({navigation, route}) => {
+  const groupId = route.params?.groupId;
   const {t} = useTranslation();
-  const form = useGroupForm(({id}) => {
+  const query = useGroup(groupId);
+  const title = t(groupId ? 'groups.editor.editTitle' : 'groups.editor.title');
+
+  if (groupId && !query.data) {
+    return <WaitingEditor title={title} query={query} />;
+  }
+  return (
+    <GroupForm
+      title={title}
+      group={query.data}
+      onSaved={({id}) =>
+        groupId
+          ? navigation.goBack()
+          : navigation.replace('Group', {groupId: id})
+      }
+    />
+  );
+};
+
+const GroupForm = ({title, group, onSaved}) => {
+  const {t} = useTranslation();
+  const form = useGroupForm(group, saved => {
     allowLeaving();
-    navigation.replace('Group', {groupId: id});
+    onSaved(saved);
   });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
   return (
     <EditorScreen
       form={form}
-      title={t('groups.editor.title')}
-      submitTitle={t('groups.editor.create')}>
+      title={title}
+      submitTitle={t(group ? 'common.save' : 'groups.editor.create')}>
       <FormField
         control={form.control}
         name="name"

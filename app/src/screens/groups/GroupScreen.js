@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isGone} from '../../api/errors';
 import {
-  Button,
   OfflineBanner,
   QueryState,
   Screen,
@@ -11,29 +10,26 @@ import {
   Text,
   TextTabs,
 } from '../../components/base';
+import {GroupActions} from '../../components/groups/GroupActions';
 import {GroupMembers} from '../../components/groups/GroupMembers';
 import {GroupNews} from '../../components/groups/GroupNews';
 import {groupLine} from '../../components/groups/groupLine';
-import {useGroup, useLeaveGroup} from '../../hooks/groups/useGroups';
+import {useGroup} from '../../hooks/groups/useGroups';
 import {spacing} from '../../theme';
 
 const TABS = {news: GroupNews, members: GroupMembers};
 
-export const GroupScreen = ({navigation, route}) => {
+export const GroupScreen = ({route}) => {
   const query = useGroup(route.params.groupId);
   const [tab, setTab] = useState('news');
   const Tab = TABS[tab];
-  const canLeave = query.data?.role === 'member' && !isGone(query.error);
+  const isShown = query.data && !isGone(query.error);
 
   return (
     <Screen>
       <ScreenHeader
         back
-        actions={
-          canLeave && (
-            <LeaveButton group={query.data} onLeft={navigation.goBack} />
-          )
-        }
+        actions={isShown && <GroupActions group={query.data} />}
       />
       <QueryState inset query={query}>
         {group => (
@@ -73,20 +69,6 @@ const Heading = ({group, tab, onTab}) => {
         onChange={onTab}
       />
     </View>
-  );
-};
-
-const LeaveButton = ({group, onLeft}) => {
-  const {t} = useTranslation();
-  const {start, isPending} = useLeaveGroup(group, onLeft);
-  return (
-    <Button
-      small
-      variant="white"
-      title={t('groups.leave.action')}
-      loading={isPending}
-      onPress={start}
-    />
   );
 };
 

@@ -12,15 +12,18 @@ import {
   Screen,
   ScreenHeader,
 } from '../../components/base';
+import {Invitations} from '../../components/groups/Invitations';
 import {groupLine} from '../../components/groups/groupLine';
 import {useSession} from '../../contexts/SessionContext';
 import {useGroups} from '../../hooks/groups/useGroups';
+import {useInvitations} from '../../hooks/groups/useInvitations';
 import {spacing} from '../../theme';
 
 export const GroupsScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {user} = useSession();
   const groups = useGroups();
+  const invitations = useInvitations();
   const canCreate = canCreateGroups(user);
 
   const renderGroup = ({item}) => (
@@ -41,6 +44,8 @@ export const GroupsScreen = ({navigation}) => {
         query={groups}
         gap={spacing.sm}
         renderItem={renderGroup}
+        header={<Invitations groups={invitations.items} />}
+        onRefresh={() => Promise.all([groups.refetch(), invitations.refetch()])}
         floatingButton={canCreate}
         empty={
           <EmptyState

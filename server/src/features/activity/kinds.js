@@ -30,8 +30,16 @@ export const KINDS = {
     sees: {actor: () => sql`true`},
   },
   registration: {place: ITS_CLASS},
-  credits: {details: {credits: z.int()}},
+  credits: {
+    details: {credits: z.int().describe('Negative for an undone sale')},
+  },
   groupAdded: {place: ITS_GROUP},
+  groupInvited: {
+    sees: {
+      group: viewerId => sql`exists (
+        select from group_leavers where group_id = g.id and user_id = ${viewerId} and asked_at is not null)`,
+    },
+  },
   groupNews: {place: ITS_GROUP},
   horseOffered: {
     details: {

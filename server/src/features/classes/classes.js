@@ -1,7 +1,9 @@
 // Seats change only under the lock of their class's row, taken after any
 // account's and before any wallet's.
-import {columnsAndValues, sql} from '../../db/sql.js';
-import {conflict, forbidden} from '../../errors.js';
+import {sql} from '../../db/sql.js';
+import {conflict, forbidden, invalid} from '../../errors.js';
+import {UNKNOWN_TIME_ZONE, addDaysInZone} from '../../rules.js';
+import {offsetAt, requireTimeZone} from '../calendar/zones.js';
 import {refundRegistrations} from '../credits/ledger.js';
 import {holdTrainer} from '../credits/trainers.js';
 import {tellOfCallOff} from './notices.js';
@@ -31,15 +33,38 @@ export function refuseWhen({status}, statuses) {
   }
 }
 
+function weeklyStarts({startAt, weeks = 1, timeZone}) {
+  if (timeZone) {
+    requireTimeZone(timeZone);
+  } else if (weeks > 1) {
+    throw invalid('timeZone', UNKNOWN_TIME_ZONE);
+  }
+  return Array.from({length: weeks}, (_, week) =>
+    addDaysInZone(startAt, week * 7, timeZone, offsetAt),
+  );
+}
+
+/** Announces a class for each of its `weeks`, and gives the first. */
 export async function createClass(db, viewer, fields) {
   await holdTrainer(
     db,
     viewer.id,
     'Only trainers and centres can announce a class.',
   );
-  const {id} = await db.one(
-    sql`insert into classes ${columnsAndValues({trainerId: viewer.id, ...fields})} returning id`,
-  );
+  const {
+    title,
+    description = '',
+    durationMin,
+    location,
+    capacity,
+    priceCredits,
+  } = fields;
+  const {id} = await db.one(sql`
+    with made as (
+      insert into classes (trainer_id, title, description, start_at, duration_min, location, capacity, price_credits)
+      select ${viewer.id}, ${title}, ${description}, start_at, ${durationMin}, ${location}, ${capacity}, ${priceCredits}
+      from unnest(${weeklyStarts(fields)}::timestamptz[]) start_at returning id, start_at)
+    select id from made order by start_at limit 1`);
   return loadClass(db, viewer.id, id);
 }
 
@@ -78,7 +103,7 @@ export const callOffClassesOf = (db, trainerId) =>
 export async function removeClassesOf(db, trainerId) {
   await callOffClassesOf(db, trainerId);
   await db.run(sql`
-    update classes c set location = '',
+    update classes c set location = '', description = '',
       title = case when exists (select from registrations where class_id = c.id) then title else '' end
     where trainer_id = ${trainerId}`);
 }

@@ -100,6 +100,7 @@ test('a trainer’s cancellation refunds every payment once, a late canceller’
     status: 'cancelled',
     creditsPaid: 2,
     refunded: true,
+    refundUntil: null,
   });
   await assertRefused(rider.request('POST', seat(lesson)), 409, {
     code: 'class_cancelled',

@@ -1,6 +1,13 @@
 import {z} from 'zod';
 import {idPageQuery, pageOf, timePageQuery} from '../../http/paging.js';
-import {attendanceSchema, newClassSchema, oneOf} from '../../rules.js';
+import {
+  attendanceSchema,
+  classChangesSchema,
+  newClassSchema,
+  newRegistrationSchema,
+  oneOf,
+} from '../../rules.js';
+import {changeClass} from './changes.js';
 import {
   callOffClassesOf,
   cancelClass,
@@ -28,7 +35,8 @@ const routes = [
   {
     method: 'POST',
     path: '/classes',
-    summary: 'Announce a class; for trainers and centres',
+    summary:
+      'Announce a class, or one a week and get the first; for trainers and centres',
     creates: ({db, viewer}, id) => loadClass(db, viewer.id, id),
     body: newClassSchema,
     response: classSchema,
@@ -70,17 +78,29 @@ const routes = [
     handle: ({db, viewer, params}) => loadClass(db, viewer.id, params.id),
   },
   {
+    method: 'PATCH',
+    path: '/classes/:id',
+    summary: 'Change your class before it starts, and tell those who booked',
+    body: classChangesSchema,
+    response: classSchema,
+    handle: ({db, viewer, params, body}) =>
+      changeClass(db, viewer.id, params.id, body),
+  },
+  {
     method: 'POST',
     path: '/classes/:id/register',
     summary: 'Take a seat and pay its credits; for the trainer’s followers',
     creates: ({db, viewer}, id) => loadRegistration(db, viewer.id, id),
+    body: newRegistrationSchema,
     response: registrationSchema,
-    handle: ({db, viewer, params}) => register(db, viewer.id, params.id),
+    handle: ({db, viewer, params, body}) =>
+      register(db, viewer.id, params.id, body),
   },
   {
     method: 'DELETE',
     path: '/classes/:id/register',
-    summary: 'Give up your seat, with a refund until 24 hours before the start',
+    summary:
+      'Give up your seat, with a refund until 24 hours before the start, or its refundUntil',
     query: z.object({
       onlyIf: oneOf(['refunded'])
         .optional()

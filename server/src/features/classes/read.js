@@ -1,4 +1,4 @@
-import {raw, sql} from '../../db/sql.js';
+import {isoTime, raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {classStatus} from '../../rules.js';
@@ -11,14 +11,20 @@ import {notBlocked, requireVisibleUser} from '../visibility/policy.js';
 export const IS_REFUNDED = sql`
   exists (select from credit_txns where registration_id = r.id and reason = 'refund')`;
 
+/** SQL: the registration `r` can be cancelled with a refund, since its class changed. */
+export const IS_RELEASED = sql`(r.status = 'registered' and coalesce(r.refund_until >= now(), false))`;
+
+export const REFUND_UNTIL = sql`case when ${IS_RELEASED} then ${isoTime('r.refund_until')} end`;
+
 const selectClasses = viewerId => sql`
-  select c.id, c.trainer_id, c.title, c.start_at, c.duration_min, c.location, c.capacity,
+  select c.id, c.trainer_id, c.title, c.description, c.start_at, c.duration_min, c.location, c.capacity,
     c.price_credits, c.cancelled, c.capacity - c.seats_taken as seats_left,
     ${visiblePersonJson(viewerId, 'c.trainer_id')} as trainer,
     ${isFollowing(viewerId, 'c.trainer_id')} as following,
     coalesce((select balance from wallets
       where user_id = ${viewerId} and trainer_id = c.trainer_id), 0) as balance,
-    (select json_build_object('status', r.status, 'creditsPaid', r.credits_paid, 'refunded', ${IS_REFUNDED})
+    (select json_build_object('status', r.status, 'creditsPaid', r.credits_paid, 'refunded', ${IS_REFUNDED},
+        'refundUntil', ${REFUND_UNTIL})
       from registrations r where r.user_id = ${viewerId} and r.class_id = c.id
       order by r.id desc limit 1) as registration,
     (select coalesce(sum(credits_paid), 0)::int from registrations

@@ -7,11 +7,12 @@ import {notify, retract} from '../activity/write.js';
 import {chargeRegistration, refundRegistrations} from '../credits/ledger.js';
 import {holdBoth} from '../people/hold.js';
 import {holdClass, refuseWhen, requireTrainer} from './classes.js';
-import {IS_REFUNDED, loadClass} from './read.js';
+import {IS_REFUNDED, IS_RELEASED, REFUND_UNTIL, loadClass} from './read.js';
 
 const selectRegistrations = viewerId => sql`
   select r.id, r.class_id, r.user_id, r.status, r.credits_paid, r.created_at,
-    ${IS_REFUNDED} as refunded, ${visiblePersonJson(viewerId, 'r.user_id')} as "user"
+    ${IS_REFUNDED} as refunded, ${REFUND_UNTIL} as refund_until,
+    ${visiblePersonJson(viewerId, 'r.user_id')} as "user"
   from registrations r`;
 
 export const loadRegistration = (db, viewerId, id) =>
@@ -20,7 +21,7 @@ export const loadRegistration = (db, viewerId, id) =>
 const holdsSeat = ({registration}) =>
   registration !== null && registration.status !== 'cancelled';
 
-export async function register(db, userId, classId) {
+export async function register(db, userId, classId, {priceCredits}) {
   const {trainerId} = found(
     await db.one(sql`select trainer_id from classes where id = ${classId}`),
     'class',
@@ -42,6 +43,12 @@ export async function register(db, userId, classId) {
     });
   }
   refuseWhen(lesson, ['full', 'past']);
+  if (priceCredits !== undefined && priceCredits !== lesson.priceCredits) {
+    throw conflict(
+      'The price of this class has changed, so nothing was booked. Check it, and register again.',
+      {code: 'price_changed'},
+    );
+  }
 
   await db.run(
     sql`update classes set seats_taken = seats_taken + 1 where id = ${classId}`,
@@ -59,19 +66,19 @@ export async function register(db, userId, classId) {
 }
 
 /**
- * Frees a rider's seats in the future classes `c` that `which` picks; gives the
- * registrations. One who `isTurnedAway` did not choose it, so is refunded however late.
+ * Frees a rider's seats in the classes `c` that `which` picks, future or changed;
+ * gives the registrations. One who `isTurnedAway` did not choose it, so is refunded however late.
  */
 async function freeSeats(db, userId, which, {isTurnedAway = false} = {}) {
   const seats = sql`r.class_id = c.id and r.user_id = ${userId}
     and (r.status = 'registered' or r.status = 'attended' and ${isTurnedAway})
-    and c.start_at > now() and ${which}`;
+    and (c.start_at > now() or ${IS_RELEASED}) and ${which}`;
   await db.run(
     sql`select from classes c, registrations r where ${seats} order by c.id for no key update of c`,
   );
   const freed = await db.all(sql`
     update registrations r set status = 'cancelled' from classes c where ${seats}
-    returning r.id, r.class_id, c.start_at`);
+    returning r.id, r.class_id, r.refund_until, c.start_at`);
   if (freed.length > 0) {
     await db.run(sql`
       update classes set seats_taken = seats_taken - 1
@@ -79,7 +86,7 @@ async function freeSeats(db, userId, which, {isTurnedAway = false} = {}) {
     await refundRegistrations(
       db,
       freed
-        .filter(seat => isTurnedAway || isRefundable(seat))
+        .filter(seat => isTurnedAway || seat.refundUntil || isRefundable(seat))
         .map(seat => seat.id),
     );
   }

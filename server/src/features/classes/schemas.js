@@ -6,6 +6,12 @@ const seatSchema = z.object({
   status: z.enum(['registered', 'cancelled', 'attended']),
   creditsPaid: z.int(),
   refunded: z.boolean(),
+  refundUntil: z.iso
+    .datetime()
+    .nullable()
+    .describe(
+      'After a change of time or place, until when you can cancel with a refund',
+    ),
 });
 
 export const registrationSchema = seatSchema
@@ -28,6 +34,7 @@ export const classSchema = z
       'With a blank name and handle once the account is deleted or hidden',
     ),
     title: z.string(),
+    description: z.string(),
     startAt: z.iso.datetime(),
     durationMin: z.int(),
     location: z.string(),

@@ -7,14 +7,8 @@ import {
   packPricesSchema,
 } from '../../rules.js';
 import {countCommitments} from './commitments.js';
-import {
-  listSales,
-  loadPacks,
-  loadSale,
-  pricePacks,
-  recordSale,
-  removePacks,
-} from './packs.js';
+import {loadPacks, pricePacks, removePacks} from './packs.js';
+import {listPupils, pupilsQuery} from './pupils.js';
 import {
   RETURN_PATH,
   checkOpenPurchases,
@@ -23,10 +17,12 @@ import {
   recordPurchase,
   startPayment,
 } from './purchases.js';
+import {listSales, loadSale, recordSale, undoSale} from './sales.js';
 import {
   commitmentsSchema,
   listedWalletSchema,
   packsSchema,
+  pupilSchema,
   purchaseSchema,
   saleSchema,
   unspentSchema,
@@ -71,6 +67,21 @@ const routes = [
     query: idPageQuery,
     response: pageOf(saleSchema),
     handle: ({db, viewer, query}) => listSales(db, viewer, query.cursor),
+  },
+  {
+    method: 'DELETE',
+    path: '/credit-sales/:id',
+    summary:
+      'Undo your sale in person, within 15 minutes and before the rider books',
+    handle: ({db, viewer, params}) => undoSale(db, viewer.id, params.id),
+  },
+  {
+    method: 'GET',
+    path: '/pupils',
+    summary: 'Each rider’s balance with you, by name; for trainers and centres',
+    query: pupilsQuery,
+    response: pageOf(pupilSchema),
+    handle: ({db, viewer, query}) => listPupils(db, viewer, query),
   },
   {
     method: 'GET',

@@ -3,7 +3,7 @@
 import {sql} from '../../db/sql.js';
 import {conflict} from '../../errors.js';
 
-export const ENTRY_COLUMNS = sql`t.id, t.wallet_id, t.delta, t.reason, t.payment_ref, t.created_at,
+export const ENTRY_COLUMNS = sql`t.id, t.wallet_id, t.delta, t.reason, t.payment_ref, t.undoes_id, t.created_at,
   (select price_minor from purchases where payment_id = t.payment_ref) as price_minor,
   (select currency from purchases where payment_id = t.payment_ref) as currency`;
 
@@ -22,23 +22,37 @@ export async function creditPack(
     on conflict do nothing returning ${ENTRY_COLUMNS}`);
 }
 
-export async function chargeRegistration(db, registration, trainerId) {
-  const {id, userId, creditsPaid} = registration;
-  if (creditsPaid === 0) {
-    return;
-  }
-  const isCharged = await db
-    .run(
-      sql`
-      insert into credit_txns (wallet_id, delta, reason, registration_id)
-      select id, ${-creditsPaid}, 'registration', ${id} from wallets
-      where user_id = ${userId} and trainer_id = ${trainerId}`,
-    )
+/** Whether `insert` added its row. After an overdraft the transaction can only be abandoned. */
+const debit = (db, insert) =>
+  db
+    .run(insert)
     .catch(error =>
       error.constraint === 'wallets_never_negative'
         ? false
         : Promise.reject(error),
     );
+
+/** Takes a sale's credits back, if the wallet still holds them. */
+export const reverseSale = (db, {id, walletId, delta}) =>
+  debit(
+    db,
+    sql`
+    insert into credit_txns (wallet_id, delta, reason, undoes_id)
+    values (${walletId}, ${-delta}, 'purchase', ${id})`,
+  );
+
+export async function chargeRegistration(db, registration, trainerId) {
+  const {id, userId, creditsPaid} = registration;
+  if (creditsPaid === 0) {
+    return;
+  }
+  const isCharged = await debit(
+    db,
+    sql`
+    insert into credit_txns (wallet_id, delta, reason, registration_id)
+    select id, ${-creditsPaid}, 'registration', ${id} from wallets
+    where user_id = ${userId} and trainer_id = ${trainerId}`,
+  );
   if (!isCharged) {
     throw conflict(
       'You have too few credits with this trainer. Buy a pack first.',

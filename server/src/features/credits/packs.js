@@ -1,16 +1,9 @@
 import {bulk, lock, sql} from '../../db/sql.js';
-import {forbidden, invalid} from '../../errors.js';
-import {PAGE_ROWS, idBelow, toPage} from '../../http/paging.js';
+import {invalid} from '../../errors.js';
 import {UNKNOWN_CURRENCY, canTeach} from '../../rules.js';
-import {holdPersonByHandle} from '../accounts/byHandle.js';
-import {visiblePersonJson} from '../accounts/person.js';
-import {notify} from '../activity/write.js';
-import {ENTRY_COLUMNS, creditPack} from './ledger.js';
-import {holdTrainer} from './trainers.js';
+import {NOT_A_SELLER, holdTrainer} from './trainers.js';
 
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
-
-const NOT_A_SELLER = 'Only trainers and centres sell credits.';
 
 /** What a trainer has on sale. One who has become a rider sells nothing. */
 export async function loadPacks(db, trainer) {
@@ -55,42 +48,4 @@ export async function pricePacks(db, payments, viewer, {currency, packs}) {
     );
   }
   return loadPacks(db, viewer);
-}
-
-export async function recordSale(db, viewer, {handle, credits}) {
-  const buyer = await holdPersonByHandle(db, viewer.id, handle);
-  await holdTrainer(db, viewer.id, NOT_A_SELLER);
-  if (buyer.id === viewer.id) {
-    throw invalid('handle', 'You cannot sell credits to yourself.');
-  }
-  const entry = await creditPack(db, {
-    userId: buyer.id,
-    trainerId: viewer.id,
-    credits,
-  });
-  await notify(db, 'credits', {
-    userId: buyer.id,
-    actorId: viewer.id,
-    details: {credits},
-  });
-  return {...entry, buyer};
-}
-
-export const loadSale = (db, trainerId, id) =>
-  db.one(sql`
-    select ${ENTRY_COLUMNS}, ${visiblePersonJson(trainerId, 'w.user_id')} as buyer
-    from credit_txns t join wallets w on w.id = t.wallet_id where t.id = ${id}`);
-
-export async function listSales(db, viewer, cursor) {
-  if (!canTeach(viewer)) {
-    throw forbidden(NOT_A_SELLER);
-  }
-  const rows = await db.all(sql`
-    select ${ENTRY_COLUMNS}, ${visiblePersonJson(viewer.id, 't.user_id')} as buyer
-    from (
-      select t.*, w.user_id from wallets w join credit_txns t on t.wallet_id = w.id
-      where w.trainer_id = ${viewer.id} and t.reason = 'purchase' and ${idBelow(cursor, 't.id')}
-      order by t.id desc limit ${PAGE_ROWS}) t
-    order by t.id desc`);
-  return toPage(rows, row => [row.id]);
 }

@@ -11,13 +11,25 @@ const entrySchema = z.object({
   delta: z.int(),
   reason: z.enum(['purchase', 'registration', 'refund']),
   paymentRef: z.string().nullable().describe('Only for a pack bought by card'),
+  undoesId: z
+    .string()
+    .nullable()
+    .describe(
+      'On a purchase with a negative delta, the sale that it takes back',
+    ),
   priceMinor: z.int().nullable().describe('What was paid by card'),
   currency: z.string().nullable(),
   createdAt: z.iso.datetime(),
 });
 
 export const saleSchema = entrySchema
-  .extend({buyer: formerOrPresent})
+  .extend({
+    buyer: formerOrPresent,
+    undoableUntil: z.iso
+      .datetime()
+      .nullable()
+      .describe('Null if it cannot be undone'),
+  })
   .meta({id: 'Sale'});
 
 export const packsSchema = z.object({
@@ -42,21 +54,42 @@ export const purchaseSchema = z
   })
   .meta({id: 'Purchase'});
 
+const amounts = {
+  balance: z.int(),
+  owed: z
+    .int()
+    .describe(
+      'The balance, once a block, deletion or hiding parts the two; else 0',
+    ),
+};
+
 const balanceSchema = z.object({
   userId: z.string(),
   trainerId: z.string(),
   trainer: formerOrPresent,
-  balance: z.int(),
+  ...amounts,
 });
 
-export const listedWalletSchema = balanceSchema.extend({
-  id: z.string(),
+const listing = {
+  id: z.string().describe('The wallet’s'),
   lastClass: z
     .object({title: z.string(), startAt: z.iso.datetime()})
     .nullable()
-    .describe('The one that you booked last'),
+    .describe('The one booked last'),
   changedAt: z.iso.datetime().describe('The time of its latest entry'),
-});
+};
+
+export const listedWalletSchema = balanceSchema.extend(listing);
+
+export const pupilSchema = z
+  .object({
+    ...listing,
+    userId: z.string(),
+    user: formerOrPresent,
+    ...amounts,
+    booked: z.int().describe('Further credits, paid for classes to come'),
+  })
+  .meta({id: 'Pupil'});
 
 export const walletSchema = balanceSchema
   .extend({

@@ -9,18 +9,27 @@ import {mispaidPurchase, pendingPurchase} from './purchases.js';
 const HISTORY_PAGE = 50;
 const HISTORY_ROWS = raw(String(HISTORY_PAGE + 1));
 
+/** SQL: what tells the wallet `w` from others once the other side's name is gone. */
+export const WALLET_CLUES = sql`
+  (select json_build_object('title', c.title, 'startAt', ${isoTime('c.start_at')})
+    from registrations r join classes c on c.id = r.class_id
+    where r.user_id = w.user_id and c.trainer_id = w.trainer_id and c.title <> ''
+    order by r.id desc limit 1) as last_class,
+  (select created_at from credit_txns where wallet_id = w.id order by id desc limit 1) as changed_at`;
+
+/** A balance is owed once the other side is out of reach, since it can no longer be spent. */
+export const owedOf = (balance, otherSide) => (otherSide ? 0 : balance);
+
 export async function listWallets(db, viewerId, cursor) {
   const rows = await db.all(sql`
     select w.id, w.user_id, w.trainer_id, w.balance,
-      ${visiblePersonJson(viewerId, 'w.trainer_id')} as trainer,
-      (select json_build_object('title', c.title, 'startAt', ${isoTime('c.start_at')})
-        from registrations r join classes c on c.id = r.class_id
-        where r.user_id = w.user_id and c.trainer_id = w.trainer_id and c.title <> ''
-        order by r.id desc limit 1) as last_class,
-      (select created_at from credit_txns where wallet_id = w.id order by id desc limit 1) as changed_at
+      ${visiblePersonJson(viewerId, 'w.trainer_id')} as trainer, ${WALLET_CLUES}
     from wallets w where w.user_id = ${viewerId} and ${idBelow(cursor, 'w.id')}
     order by w.id desc limit ${PAGE_ROWS}`);
-  return toPage(rows, row => [row.id]);
+  return toPage(
+    rows.map(row => ({...row, owed: owedOf(row.balance, row.trainer)})),
+    row => [row.id],
+  );
 }
 
 async function loadHistory(db, walletId, cursor) {
@@ -56,6 +65,7 @@ export async function loadWallet({db, payments}, viewerId, trainerId, cursor) {
     trainerId,
     trainer,
     balance,
+    owed: owedOf(balance, trainer),
     ...(await loadHistory(db, id, cursor)),
     ...prices,
     cardPayment: cardPaymentOf(payments, prices),

@@ -1,8 +1,9 @@
-import {sql} from '../../db/sql.js';
+import {sql, updateRow} from '../../db/sql.js';
 import {forbidden, found} from '../../errors.js';
 import {PAGE_ROWS, olderThan, toPage} from '../../http/paging.js';
 import {canCreateGroups} from '../../rules.js';
 import {personJson} from '../accounts/person.js';
+import {deleteNotices} from '../activity/write.js';
 import {notBlocked} from '../visibility/policy.js';
 
 const visibleGroups = viewerId => sql`
@@ -24,6 +25,16 @@ export const requireRole = async (db, viewerId, groupId) =>
     ),
     'group',
   ).role;
+
+export async function requireAdmin(db, viewerId, groupId, act) {
+  if ((await requireRole(db, viewerId, groupId)) !== 'admin') {
+    throw forbidden(`Only the group’s admin can ${act}.`);
+  }
+}
+
+/** Joining, leaving and closing take turns on this lock, taken after any account's. */
+export const holdGroup = (db, groupId) =>
+  db.run(sql`select from groups where id = ${groupId} for no key update`);
 
 export const loadGroup = async (db, viewerId, groupId) =>
   found(
@@ -50,7 +61,22 @@ export async function createGroup(db, viewer, {name, description}) {
   return loadGroup(db, viewer.id, id);
 }
 
+export async function changeGroup(db, viewerId, groupId, changes) {
+  await requireAdmin(db, viewerId, groupId, 'change it');
+  await updateRow(db, 'groups', groupId, changes);
+  return loadGroup(db, viewerId, groupId);
+}
+
+/** Its news and members go with it. */
+export async function closeGroup(db, viewerId, groupId) {
+  await holdGroup(db, groupId);
+  await requireAdmin(db, viewerId, groupId, 'close it');
+  await deleteNotices(db, sql`group_id = ${groupId}`);
+  await db.run(sql`delete from groups where id = ${groupId}`);
+}
+
 export async function closeGroupsOf(db, userId) {
   await db.run(sql`delete from groups where centre_id = ${userId}`);
   await db.run(sql`delete from group_members where user_id = ${userId}`);
+  await db.run(sql`delete from group_leavers where user_id = ${userId}`);
 }

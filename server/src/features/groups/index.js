@@ -1,36 +1,43 @@
 import {z} from 'zod';
 import {pageOf, timePageQuery} from '../../http/paging.js';
-import {invitationSchema, newGroupSchema} from '../../rules.js';
-import {personSchema} from '../accounts/schemas.js';
-import {closeGroupsOf, createGroup, listGroups, loadGroup} from './groups.js';
+import {searchCursor} from '../../http/searchByRank.js';
 import {
+  TEXT_LIMITS,
+  groupChangesSchema,
+  invitationSchema,
+  invitationsSchema,
+  newGroupSchema,
+  text,
+} from '../../rules.js';
+import {
+  changeGroup,
+  closeGroup,
+  closeGroupsOf,
+  createGroup,
+  listGroups,
+  loadGroup,
+} from './groups.js';
+import {
+  acceptInvitation,
   addMember,
+  declineInvitation,
+  invite,
+  listCandidates,
+  listInvitations,
+} from './invitations.js';
+import {
   findMember,
   listMembers,
   removeMember,
   separateMembers,
 } from './members.js';
-
-const membership = {
-  role: z.enum(['admin', 'member']),
-  joinedAt: z.iso.datetime(),
-};
-
-const groupSchema = z
-  .object({
-    id: z.string(),
-    centreId: z.string(),
-    centre: personSchema,
-    name: z.string(),
-    description: z.string(),
-    memberCount: z.int(),
-    ...membership,
-  })
-  .meta({id: 'Group', description: 'With your own role in it'});
-
-const memberSchema = personSchema
-  .extend({groupId: z.string(), userId: z.string(), ...membership})
-  .meta({id: 'Member'});
+import {
+  askingGroupSchema,
+  candidateSchema,
+  groupSchema,
+  invitedSchema,
+  memberSchema,
+} from './schemas.js';
 
 const routes = [
   {
@@ -58,6 +65,21 @@ const routes = [
     handle: ({db, viewer, params}) => loadGroup(db, viewer.id, params.id),
   },
   {
+    method: 'PATCH',
+    path: '/groups/:id',
+    summary: 'Rename or describe a group; for its admin',
+    body: groupChangesSchema,
+    response: groupSchema,
+    handle: ({db, viewer, params, body}) =>
+      changeGroup(db, viewer.id, params.id, body),
+  },
+  {
+    method: 'DELETE',
+    path: '/groups/:id',
+    summary: 'Close a group, which deletes its news; for its admin',
+    handle: ({db, viewer, params}) => closeGroup(db, viewer.id, params.id),
+  },
+  {
     method: 'GET',
     path: '/groups/:id/members',
     summary: 'A group’s members, in order of joining; for its members',
@@ -83,6 +105,53 @@ const routes = [
     summary: 'Remove a member, or leave',
     handle: ({db, viewer, params}) =>
       removeMember(db, viewer.id, params.id, params.userId),
+  },
+  {
+    method: 'GET',
+    path: '/groups/:id/candidates',
+    summary:
+      'Your followers who are not members, or anyone by name; for the admin',
+    query: z.object({
+      q: text(TEXT_LIMITS.name).optional(),
+      cursor: searchCursor,
+    }),
+    response: pageOf(candidateSchema),
+    handle: ({db, viewer, params, query}) =>
+      listCandidates(db, viewer.id, params.id, query),
+  },
+  {
+    method: 'POST',
+    path: '/groups/:id/invitations',
+    summary:
+      'Add several members at once, and ask back those who left; for the admin',
+    body: invitationsSchema,
+    response: invitedSchema,
+    handle: ({db, viewer, params, body}) =>
+      invite(db, viewer.id, params.id, body.userIds),
+  },
+  {
+    method: 'GET',
+    path: '/group-invitations',
+    summary: 'The groups that you left and are asked back to, latest first',
+    query: timePageQuery,
+    response: pageOf(askingGroupSchema),
+    handle: ({db, viewer, query}) =>
+      listInvitations(db, viewer.id, query.cursor),
+  },
+  {
+    method: 'POST',
+    path: '/group-invitations/:groupId/accept',
+    summary: 'Agree to rejoin a group',
+    response: groupSchema,
+    handle: ({db, viewer, params}) =>
+      acceptInvitation(db, viewer.id, params.groupId),
+  },
+  {
+    method: 'DELETE',
+    path: '/group-invitations/:groupId',
+    summary: 'Decline to rejoin a group',
+    handle: ({db, viewer, params}) =>
+      declineInvitation(db, viewer.id, params.groupId),
   },
 ];
 

@@ -1,11 +1,10 @@
 import {sql} from '../../db/sql.js';
 import {conflict, forbidden, found} from '../../errors.js';
 import {PAGE_ROWS, toPage} from '../../http/paging.js';
-import {holdPersonByHandle} from '../accounts/byHandle.js';
 import {personColumns} from '../accounts/person.js';
-import {notify, recount} from '../activity/write.js';
+import {recount} from '../activity/write.js';
 import {notBlocked} from '../visibility/policy.js';
-import {requireRole} from './groups.js';
+import {holdGroup, requireRole} from './groups.js';
 
 const START = ['-infinity', '0'];
 
@@ -30,29 +29,8 @@ export const findMember = (db, viewerId, groupId, userId) =>
     from group_members m join users u on u.id = m.user_id
     where m.group_id = ${groupId} and m.user_id = ${userId} and ${notBlocked(viewerId, 'm.user_id')}`);
 
-export async function addMember(db, viewerId, groupId, handle) {
-  if ((await requireRole(db, viewerId, groupId)) !== 'admin') {
-    throw forbidden('Only the group’s admin can invite members.');
-  }
-  const person = await holdPersonByHandle(db, viewerId, handle);
-  const membership = await db.one(sql`
-    insert into group_members (group_id, user_id, role) values (${groupId}, ${person.id}, 'member')
-    on conflict do nothing returning group_id, user_id, role, joined_at`);
-  if (!membership) {
-    throw conflict(`@${handle} is already a member.`, {
-      code: 'already_member',
-      field: 'handle',
-    });
-  }
-  await notify(db, 'groupAdded', {
-    userId: person.id,
-    actorId: viewerId,
-    groupId,
-  });
-  return {...person, ...membership};
-}
-
 export async function removeMember(db, viewerId, groupId, userId) {
+  await holdGroup(db, groupId);
   const isAdmin = (await requireRole(db, viewerId, groupId)) === 'admin';
   const isLeaving = userId === viewerId;
   if (isAdmin && isLeaving) {
@@ -67,12 +45,22 @@ export async function removeMember(db, viewerId, groupId, userId) {
     ),
     'member',
   );
+  if (isLeaving) {
+    await db.run(
+      sql`insert into group_leavers (group_id, user_id) values (${groupId}, ${userId})`,
+    );
+  }
   await recount(db, userId);
 }
 
-/** A block takes each of the two out of the other's groups. */
-export const separateMembers = (db, oneId, otherId) =>
-  db.run(sql`
-    delete from group_members m using groups g
-    where g.id = m.group_id
-      and (g.centre_id, m.user_id) in ((${oneId}, ${otherId}), (${otherId}, ${oneId}))`);
+/** A block takes each of the two out of the other's groups. The blocker has thereby left. */
+export async function separateMembers(db, blockerId, blockedId) {
+  const isBetween = sql`g.id = m.group_id
+    and (g.centre_id, m.user_id) in ((${blockerId}, ${blockedId}), (${blockedId}, ${blockerId}))`;
+  await db.run(
+    sql`update group_leavers m set asked_at = null from groups g where ${isBetween}`,
+  );
+  await db.run(sql`
+    with ended as (delete from group_members m using groups g where ${isBetween} returning m.group_id, m.user_id)
+    insert into group_leavers (group_id, user_id) select * from ended where user_id = ${blockerId}`);
+}

@@ -14,9 +14,11 @@ const lockAccounts = (db, ids, strength) =>
 export const holdOwnAccount = async (db, viewerId) =>
   (await lockAccounts(db, [viewerId], sql`share`))[0];
 
-/** Holds both accounts, whatever their state. Check visibility in a later statement. */
+/** Holds these accounts, whatever their state. Check visibility in a later statement. */
+export const holdAccounts = (db, ids) => lockAccounts(db, ids, sql`share`);
+
 export const holdBoth = (db, viewerId, userId) =>
-  lockAccounts(db, [viewerId, userId], sql`share`);
+  holdAccounts(db, [viewerId, userId]);
 
 /** `requireVisibleUser`, with an answer that stays true until the transaction ends. */
 export async function holdVisibleUser(db, viewerId, userId) {

@@ -6,7 +6,7 @@ import {canSeeUser} from '../visibility/policy.js';
 import {rowColumns} from './lists.js';
 
 /** The ways to match, best first. Folding leaves no wildcard in what was typed. */
-function matchesFor(typed) {
+export function matchesFor(typed) {
   const handle = sql`handle = ${handleSchema.safeParse(typed).data ?? ''}`;
   const {phrase: name, words} = readSearch(typed);
   if (!name) {

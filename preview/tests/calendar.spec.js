@@ -62,15 +62,18 @@ test('a late farrier visit offers to shift the series, for every horse of the vi
   const owner = await server.signUp();
   const sterling = await horseWithCalendar(owner);
   const bracken = await horseWithCalendar(owner, 'Bracken');
-  await sterling.add({withHorseIds: [bracken.id]});
-  await page.clock.setSystemTime('2027-03-11T12:00Z');
+  await sterling.add({
+    startAt: '2021-03-02T09:00:00Z',
+    withHorseIds: [bracken.id],
+  });
+  await page.clock.setSystemTime('2021-03-11T12:00Z');
   await openApp(owner);
   await openHorse(page, 'Sterling');
 
   await button(page, /^Overdue.*9 days overdue/).click();
   await expectAccessible(page);
   await inSheet(page, 'Mark done').click();
-  await pickDate(page, 'When was it done', '2027-03-09');
+  await pickDate(page, 'When was it done', '2021-03-09');
   await inSheet(page, 'Mark done').click();
   await button(page, /^Shift to Tue,? 20 April/).click();
   await expect(visibleText(page, /next visit is on/)).toBeVisible();

@@ -45,3 +45,7 @@ export async function yardOn(server, ...others) {
     owner.patch(occurrencePath(occurrence), changes);
   return {owner, mark, horse: horses[0], horses};
 }
+
+/** Only a visit that has come can be done on its planned day. The database's clock is unaffected. */
+export const makeFixedDatesPast = mock =>
+  mock.timers.enable({apis: ['Date'], now: Date.UTC(2077, 0)});

@@ -88,7 +88,7 @@ const RECORDS = {
   async lateVisit({owner}, the) {
     const {id, scheduledAt} = await the.event();
     return owner.patch(`/events/${id}/occurrences/${scheduledAt}`, {
-      startAt: inDays(9),
+      startAt: inDays(-1),
       done: true,
     });
   },

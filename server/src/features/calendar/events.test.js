@@ -1,12 +1,18 @@
 import assert from 'node:assert/strict';
-import {after, test} from 'node:test';
-import {FARRIER, occurrencePath, yardOn} from '../../../testing/calendar.js';
+import {after, mock, test} from 'node:test';
+import {
+  FARRIER,
+  occurrencePath,
+  yardOn,
+  makeFixedDatesPast,
+} from '../../../testing/calendar.js';
 import {assertRefused} from '../../../testing/expect.js';
 import {startTestServer} from '../../../testing/server.js';
 import {CALENDAR_LIMITS} from '../../rules.js';
 import {addCoachEvents} from './events.js';
 import {loadEventsById, saveEvents} from './store.js';
 
+makeFixedDatesPast(mock);
 const server = await startTestServer();
 after(server.stop);
 
@@ -161,7 +167,9 @@ test('a horse rescheduled on its own leaves the visit', async () => {
 
 test('a sold horse stops repeating and keeps its history', async () => {
   const {owner, horse} = await yard();
-  const daysAway = days => new Date(Date.now() + days * 864e5).toISOString();
+  // By the database's clock.
+  const daysAway = days =>
+    new Date(performance.timeOrigin + days * 864e5).toISOString();
   await horse.add({startAt: daysAway(-10), repeatWeeks: 1, done: true});
   const doneFlags = async () =>
     (await horse.list(daysAway(-30), daysAway(15))).map(({done}) => done);

@@ -42,18 +42,27 @@ export async function markOccurrences(db, userId, plans, scheduledAt, changes) {
   const occurrenceOf = event => occurrenceAt(event, scheduledAt, offsetAt);
   const asked = occurrenceOf(events[0]);
   const {markId = newMarkId()} = changes;
+  // A visit ticked ahead of its plan, with no date given, was done now.
+  const isEarly = changes.done && !asked.done && isInFuture(asked.startAt);
+  const startAt =
+    changes.startAt ?? (isEarly ? new Date().toISOString() : undefined);
 
   const marks = events.map(event => {
     const before = occurrenceOf(event);
     // A note for several horses does not replace one horse's own.
     const hasOwnNote = ![asked.notes, event.notes].includes(before.notes);
-    const own = {...changes, markId, ...(hasOwnNote && {notes: undefined})};
+    const own = {
+      ...changes,
+      startAt,
+      markId,
+      ...(hasOwnNote && {notes: undefined}),
+    };
     const marked = changeOccurrence(event, scheduledAt, own, offsetAt);
     return {before, marked, after: occurrenceOf(marked)};
   });
   const [{after: result}] = marks;
-  const hadHappened = asked.done && !isInFuture(asked.startAt);
-  if (hadHappened && result.done && isInFuture(result.startAt)) {
+  const isNewDate = !asked.done || asked.startAt !== result.startAt;
+  if (result.done && isNewDate && isInFuture(result.startAt)) {
     throw invalid('startAt', FUTURE_VISIT);
   }
 

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
-import {after, test} from 'node:test';
+import {after, mock, test} from 'node:test';
 import {tzOffset} from '@date-fns/tz';
 import fc from 'fast-check';
 import {
   FARRIER,
   horseWithCalendar,
   occurrencePath,
+  makeFixedDatesPast,
 } from '../../../testing/calendar.js';
 import {assertRefused} from '../../../testing/expect.js';
 import {startTestServer} from '../../../testing/server.js';
@@ -14,6 +15,7 @@ import {inTimeOrder, occurrencesBetween, offsetFrom} from '../../rules.js';
 import {addCoachEvents} from './events.js';
 import {offsetAt} from './zones.js';
 
+makeFixedDatesPast(mock);
 const server = await startTestServer();
 after(server.stop);
 

@@ -1,9 +1,14 @@
 import assert from 'node:assert/strict';
-import {after, test} from 'node:test';
-import {occurrencePath, yardOn} from '../../../testing/calendar.js';
+import {after, mock, test} from 'node:test';
+import {
+  occurrencePath,
+  yardOn,
+  makeFixedDatesPast,
+} from '../../../testing/calendar.js';
 import {assertRefused} from '../../../testing/expect.js';
 import {startTestServer} from '../../../testing/server.js';
 
+makeFixedDatesPast(mock);
 const server = await startTestServer();
 after(server.stop);
 

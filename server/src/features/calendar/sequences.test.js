@@ -1,11 +1,16 @@
 // Random sequences of every calendar action, on three horses that share visits.
 import assert from 'node:assert/strict';
-import {after, test} from 'node:test';
+import {after, mock, test} from 'node:test';
 import fc from 'fast-check';
-import {occurrencePath, yardOn} from '../../../testing/calendar.js';
+import {
+  occurrencePath,
+  yardOn,
+  makeFixedDatesPast,
+} from '../../../testing/calendar.js';
 import {startTestServer} from '../../../testing/server.js';
 import {addMs} from '../../rules.js';
 
+makeFixedDatesPast(mock);
 const server = await startTestServer();
 after(server.stop);
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
-import {yardOn} from '../../../testing/calendar.js';
+import {occurrencePath, yardOn} from '../../../testing/calendar.js';
 import {assertRefused} from '../../../testing/expect.js';
 import {startTestServer} from '../../../testing/server.js';
 
@@ -125,6 +125,22 @@ test('taking back a second tick, or one still on its way, removes and makes noth
   await tick({}, 'second');
   await untick('second');
   assert.equal((await horse.records()).length, 1);
+});
+
+test('marking a coming visit done dates it now, and a future date is refused', async () => {
+  const {owner, horse, mark} = await yardOn(server);
+  const visit = await horse.add({startAt: '2099-01-06T09:00:00Z'});
+  await assertRefused(
+    owner.request('PATCH', occurrencePath(visit), {
+      done: true,
+      startAt: visit.startAt,
+    }),
+    400,
+    {field: 'startAt'},
+  );
+  const {startAt, undo} = await mark(visit, {done: true});
+  assert.ok(Math.abs(Date.parse(startAt) - Date.now()) < 60_000);
+  assert.equal((await mark(visit, undo[0].changes)).startAt, visit.startAt);
 });
 
 test('a tick from a clock that is ahead is dated now', async () => {

@@ -17,6 +17,7 @@ export const SHOWS = {
   members: {people: member => member},
   reports: {people: report => [report.reporter, report.content.author]},
   credits: {people: ({trainer, buyer, user}) => [trainer, buyer, user]},
+  notices: {people: notice => notice.actors, horses: namedOnly},
   pedigree: {horses: namedOnly},
   rides: {horses: namedOnly},
   advisers: {horses: namedOnly},

@@ -18,8 +18,8 @@ const SessionContext = createContext(null);
 
 /**
  * `{status, user, signOut, updateUser, forgetAccount}` and, while
- * signed in, the account's `storage` and `outbox`. `status` is 'loading',
- * 'signedOut', 'needsProfile' or 'signedIn'.
+ * signed in, the account's `storage`, `outbox` and `socket`. `status` is
+ * 'loading', 'signedOut', 'needsProfile' or 'signedIn'.
  */
 export const useSession = () => useContext(SessionContext);
 
@@ -40,6 +40,7 @@ export const SessionProvider = ({children}) => {
       user: account ? user : null,
       storage: account?.storage,
       outbox: account?.outbox,
+      socket: account?.socket,
       signOut,
       updateUser,
       /** For after the server has deleted the account: leaves nothing here. */

@@ -1,4 +1,5 @@
 import {apiFor} from '../api/client';
+import {openSocket} from '../api/socket';
 import {beginFeedVisit} from '../cache/feed';
 import {createQueryClient} from '../cache/queryClient';
 import {createOutbox} from '../logic/outbox/createOutbox';
@@ -20,13 +21,16 @@ export async function openAccount(session, user) {
     storage,
     queryClient,
   });
+  const socket = openSocket();
 
   return {
     session,
     storage,
     queryClient,
     outbox,
+    socket,
     close() {
+      socket.close();
       outbox.stop();
       stopPersisting();
       queryClient.clear();

@@ -4,19 +4,21 @@ import {api} from '../api';
 import {pagesOf, recordsIn} from '../cache/shapes';
 import {useRefreshOnReturn} from './useRefreshOnReturn';
 
+export const pagedQuery = ({path, params, ...options}) => ({
+  queryFn: ({pageParam, signal}) =>
+    api.get(path, {params: {...params, cursor: pageParam}, signal}),
+  initialPageParam: null,
+  getNextPageParam: page => page.nextCursor,
+  ...options,
+});
+
 /**
  * An infinite query over a route that answers `{items, nextCursor}`. Takes
  * `path`, `params` and any query option; adds the flat `items`, and the
  * `firstPage` for whatever else the route answers.
  */
-export function usePagedQuery({path, params, ...options}) {
-  const query = useInfiniteQuery({
-    queryFn: ({pageParam, signal}) =>
-      api.get(path, {params: {...params, cursor: pageParam}, signal}),
-    initialPageParam: null,
-    getNextPageParam: page => page.nextCursor,
-    ...options,
-  });
+export function usePagedQuery(options) {
+  const query = useInfiniteQuery(pagedQuery(options));
   const items = useMemo(() => recordsIn(query.data), [query.data]);
   const [firstPage, secondPage] = pagesOf(query.data);
   // Reloading costs a request for each page, which only a list that is never fresh is worth.

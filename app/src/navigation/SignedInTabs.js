@@ -1,4 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {ActivitySync} from '../components/activity/ActivitySync';
 import {CalendarSync} from '../components/calendar/CalendarSync';
 import {TabBar} from './TabBar';
 import {TABS} from './tabs';
@@ -10,6 +11,7 @@ const renderTabBar = props => <TabBar {...props} />;
 
 export const SignedInTabs = () => (
   <>
+    <ActivitySync />
     <CalendarSync />
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       {TABS.map(({name, root}) => (

@@ -1,8 +1,10 @@
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {UnreadMark} from '../components/activity/UnreadMark';
 import {Avatar, Text, Touchable} from '../components/base';
 import {useSession} from '../contexts/SessionContext';
+import {useIsMarked} from '../hooks/activity/useUnread';
 import {colors, sizes, spacing} from '../theme';
 import {hidesTabBar} from './routes';
 import {TABS} from './tabs';
@@ -46,6 +48,7 @@ const Tab = ({tab: {root, icon: Glyph}, selected, onPress}) => {
   const {t} = useTranslation();
   const {user} = useSession();
   const label = t(`common.tabs.${root}`);
+  const isMarked = useIsMarked() && !Glyph;
   const color = selected ? colors.onDark : colors.tabIdle;
 
   return (
@@ -53,6 +56,7 @@ const Tab = ({tab: {root, icon: Glyph}, selected, onPress}) => {
       role="tab"
       label={label}
       aria-selected={selected}
+      accessibilityHint={isMarked ? t('activity.mark') : undefined}
       // The bar can't grow with the font, so iOS enlarges a tab that is held.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
@@ -61,7 +65,10 @@ const Tab = ({tab: {root, icon: Glyph}, selected, onPress}) => {
       {Glyph ? (
         <Glyph aria-hidden size={ICON_SIZE} color={color} />
       ) : (
-        <Avatar person={user} size={ICON_SIZE} />
+        <View>
+          <Avatar person={user} size={ICON_SIZE} />
+          <UnreadMark style={styles.mark} />
+        </View>
       )}
       <Text
         variant="tab"
@@ -95,6 +102,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 1,
     paddingTop: spacing.xs,
+  },
+  mark: {
+    top: -3,
+    right: -6,
+    borderColor: colors.tabBar,
+    backgroundColor: colors.onDarkBrand,
   },
   selected: {fontWeight: '700'},
 });

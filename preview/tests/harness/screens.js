@@ -40,6 +40,8 @@ export const SCREENS = [
     shows: 'All 9 horses',
     local: true,
   },
+  {name: 'Activity', shows: '3 credits refunded', saved: true, rounds: 3},
+  {name: 'NoticeSettings', shows: 'New followers'},
   {name: 'Search', shows: 'Kwame Boateng'},
   {
     name: 'Search',
@@ -248,6 +250,7 @@ export const EMPTY_SCREENS = [
     params: demo => ({...newRider(demo), list: 'following'}),
     shows: 'Not following anyone yet',
   },
+  {name: 'Activity', shows: 'No activity yet'},
   {name: 'Blocked', shows: 'Nobody is blocked'},
   {name: 'Classes', shows: 'No classes coming up'},
   {name: 'Wallets', shows: 'No credits yet'},

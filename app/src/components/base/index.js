@@ -43,6 +43,7 @@ export {ShortenedText} from './ShortenedText';
 export {Skeleton} from './Skeleton';
 export {Spinner} from './Spinner';
 export {SubmitButton} from './SubmitButton';
+export {SwitchRow} from './SwitchRow';
 export {Text} from './Text';
 export {TextTabs} from './TextTabs';
 export {Touchable} from './Touchable';

@@ -2,7 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {isSameDay} from 'date-fns/isSameDay';
 import {isSameMonth} from 'date-fns/isSameMonth';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {UnreadMark} from '../activity/UnreadMark';
 import {Text} from '../base';
 import {formatMonth, formatTime} from '../../i18n';
 import {colors, spacing} from '../../theme';
@@ -50,15 +51,18 @@ export const ClassRow = ({lesson, after, hideTrainer}) => {
           {formatMonth(startAt)}
         </Text>
       )}
-      <CalendarRow
-        date={startAt}
-        hideDate={Boolean(after) && isSameDay(startAt, after)}
-        title={lesson.title}
-        subtitle={subtitle}
-        color={BARS[state] ?? colors.line}
-        state={ROW_STATES[state]}
-        onPress={() => navigation.push('Class', {classId: lesson.id})}
-      />
+      <View>
+        <CalendarRow
+          date={startAt}
+          hideDate={Boolean(after) && isSameDay(startAt, after)}
+          title={lesson.title}
+          subtitle={subtitle}
+          color={BARS[state] ?? colors.line}
+          state={ROW_STATES[state]}
+          onPress={() => navigation.push('Class', {classId: lesson.id})}
+        />
+        <UnreadMark type="class" id={lesson.id} />
+      </View>
     </>
   );
 };

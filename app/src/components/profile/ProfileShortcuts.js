@@ -5,11 +5,13 @@ import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {UnreadMark} from '../activity/UnreadMark';
 import {Button} from '../base';
 import {useSession} from '../../contexts/SessionContext';
 import {spacing} from '../../theme';
 
 const ICONS = {Classes: CalendarDays, Wallets: Wallet, Groups: Users};
+const MARKS = {Classes: 'class', Groups: 'group'};
 
 /** The ways from your own profile to your classes, credits and groups. */
 export const ProfileShortcuts = () => {
@@ -20,15 +22,17 @@ export const ProfileShortcuts = () => {
   return (
     <View style={styles.row}>
       {Object.entries(ICONS).map(([screen, icon]) => (
-        <Button
-          key={screen}
-          small
-          variant="quiet"
-          icon={icon}
-          title={t(`profile.shortcuts.${screen}`)}
-          onPress={() => navigation.push(instead[screen] ?? screen)}
-          style={styles.shortcut}
-        />
+        <View key={screen} style={styles.place}>
+          <Button
+            small
+            variant="quiet"
+            icon={icon}
+            title={t(`profile.shortcuts.${screen}`)}
+            onPress={() => navigation.push(instead[screen] ?? screen)}
+            style={styles.shortcut}
+          />
+          {MARKS[screen] && <UnreadMark type={MARKS[screen]} />}
+        </View>
       ))}
     </View>
   );
@@ -36,5 +40,6 @@ export const ProfileShortcuts = () => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
-  shortcut: {flexGrow: 1, paddingHorizontal: spacing.sm},
+  place: {flexGrow: 1},
+  shortcut: {paddingHorizontal: spacing.sm},
 });

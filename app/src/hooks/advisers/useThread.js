@@ -1,7 +1,7 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {api} from '../../api';
-import {keepSocketOpen} from '../../api/socket';
+import {useSession} from '../../contexts/SessionContext';
 import {THREAD_LISTS} from './useThreads';
 
 const POLL_MS = 2000;
@@ -37,13 +37,14 @@ export function receiveMessage(queryClient, message) {
 /** A thread, kept current by the socket or, when that fails, by polling. */
 export function useThread(id) {
   const queryClient = useQueryClient();
+  const {socket} = useSession();
   const [live, setLive] = useState(false);
 
   useEffect(() => {
     if (!id) {
       return undefined;
     }
-    return keepSocketOpen(({type, message}) => {
+    return socket.subscribe(({type, message}) => {
       setLive(type !== 'closed');
       if (type === 'ready') {
         queryClient.invalidateQueries({queryKey: threadKey(id)});
@@ -51,7 +52,7 @@ export function useThread(id) {
         receiveMessage(queryClient, message);
       }
     });
-  }, [id, queryClient]);
+  }, [id, socket, queryClient]);
 
   return useQuery({
     queryKey: threadKey(id),

@@ -1,3 +1,4 @@
+import activity from './activity.json';
 import advisers from './advisers.json';
 import auth from './auth.json';
 import calendar from './calendar.json';
@@ -16,6 +17,7 @@ import profile from './profile.json';
 import rides from './rides.json';
 
 export const en = {
+  activity,
   advisers,
   auth,
   calendar,

@@ -1,3 +1,4 @@
+import {activityRoutes} from './activity';
 import {advisersRoutes} from './advisers';
 import {calendarRoutes} from './calendar';
 import {classesRoutes} from './classes';
@@ -11,6 +12,7 @@ import {ridesRoutes} from './rides';
 
 /** Each is `{name, getComponent, options}`; a screen's code loads when it is first shown. */
 export const routes = [
+  ...activityRoutes,
   ...advisersRoutes,
   ...calendarRoutes,
   ...classesRoutes,

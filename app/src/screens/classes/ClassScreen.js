@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {isGone} from '../../api/errors';
+import {classKeys, registrationKeys} from '../../cache/classes';
 import {
   QueryState,
   Screen,
@@ -13,11 +14,19 @@ import {ClassSummary} from '../../components/classes/ClassSummary';
 import {Registrants} from '../../components/classes/Registrants';
 import {hasAction} from '../../components/classes/standing';
 import {useSession} from '../../contexts/SessionContext';
+import {useReadPlace} from '../../hooks/activity/useUnread';
 import {useClass} from '../../hooks/classes/useClasses';
 
 export const ClassScreen = ({route}) => {
   const {t} = useTranslation();
-  const query = useClass(route.params.classId);
+  const {classId} = route.params;
+  const query = useClass(classId);
+  useReadPlace(
+    'class',
+    classId,
+    classKeys.one(classId),
+    registrationKeys.ofClass(classId),
+  );
   const refreshControl = usePullToRefresh(query.refetch);
   const lesson = isGone(query.error) ? undefined : query.data;
   const isOwn = useSession().user.id === lesson?.trainerId;

@@ -1,6 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Bell} from '../../components/activity/Bell';
 import {
   FloatingButton,
   IconButton,
@@ -21,11 +22,14 @@ export const FeedScreen = ({navigation}) => {
       <ScreenHeader
         title={t('common.tabs.Feed')}
         actions={
-          <IconButton
-            icon={Search}
-            label={t('common.search')}
-            onPress={() => navigation.push('Search')}
-          />
+          <>
+            <IconButton
+              icon={Search}
+              label={t('common.search')}
+              onPress={() => navigation.push('Search')}
+            />
+            <Bell />
+          </>
         }>
         <NewPostsPill
           count={newCount}

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {isGone} from '../../api/errors';
+import {postKeys} from '../../cache/posts';
 import {
   OfflineBanner,
   QueryState,
@@ -14,13 +15,16 @@ import {GroupActions} from '../../components/groups/GroupActions';
 import {GroupMembers} from '../../components/groups/GroupMembers';
 import {GroupNews} from '../../components/groups/GroupNews';
 import {groupLine} from '../../components/groups/groupLine';
+import {useReadPlace} from '../../hooks/activity/useUnread';
 import {useGroup} from '../../hooks/groups/useGroups';
 import {spacing} from '../../theme';
 
 const TABS = {news: GroupNews, members: GroupMembers};
 
 export const GroupScreen = ({route}) => {
-  const query = useGroup(route.params.groupId);
+  const {groupId} = route.params;
+  const query = useGroup(groupId);
+  useReadPlace('group', groupId, postKeys.group(groupId));
   const [tab, setTab] = useState('news');
   const Tab = TABS[tab];
   const isShown = query.data && !isGone(query.error);

@@ -2,6 +2,7 @@ import {canCreateGroups} from '@equestrian/rules';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {UnreadMark} from '../../components/activity/UnreadMark';
 import {
   Avatar,
   Card,
@@ -34,6 +35,7 @@ export const GroupsScreen = ({navigation}) => {
         subtitle={groupLine(item)}
         onPress={() => navigation.push('Group', {groupId: item.id})}
       />
+      <UnreadMark type="group" id={item.id} style={styles.mark} />
     </Card>
   );
 
@@ -69,5 +71,6 @@ export const GroupsScreen = ({navigation}) => {
 };
 
 const styles = StyleSheet.create({
+  mark: {top: spacing.sm, right: spacing.sm},
   card: {paddingVertical: spacing.xs},
 });

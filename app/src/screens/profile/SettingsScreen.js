@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -40,6 +41,13 @@ export const SettingsScreen = ({navigation}) => {
             subtitle={personLine(user)}
             onPress={() => navigation.push('EditProfile')}
             style={styles.identity}
+          />
+          <ListRow
+            divided
+            icon={Bell}
+            title={t('activity.settings.title')}
+            subtitle={t('activity.settings.hint')}
+            onPress={() => navigation.push('NoticeSettings')}
           />
         </Card>
         <Group title={t('profile.settings.safety')}>

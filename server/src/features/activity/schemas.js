@@ -29,7 +29,11 @@ export const noticeSchema = z
       .array(personSchema.extend({following: z.boolean()}))
       .describe('The newest three at most'),
     actorCount: z.int(),
-    ...subject('post', {text: excerpt, photo}),
+    ...subject('post', {
+      text: excerpt,
+      photo,
+      isPublic: z.boolean().describe('If not, its photo needs your token'),
+    }),
     ...subject('comment', {text: excerpt}),
     ...subject('horse', {name: z.string(), following: z.boolean(), photo}),
     ...subject('class', {title: z.string(), startAt: z.iso.datetime()}),

@@ -9,6 +9,7 @@ import {
   canSeeHorse,
   canSeePost,
   canSeeUser,
+  isPublicPost,
 } from '../visibility/policy.js';
 import {KINDS} from './kinds.js';
 
@@ -22,7 +23,7 @@ export const SUBJECTS = {
   post: {
     from: sql`posts p where p.id`,
     sees: viewerId => sql`not p.hidden and ${canSeePost(viewerId, 'p')}`,
-    shows: sql`'text', ${excerptOf('p.text')}, 'photo', (
+    shows: sql`'text', ${excerptOf('p.text')}, 'isPublic', ${isPublicPost('p')}, 'photo', (
       select ${photoJson('pp.media_key')} from post_photos pp
       where pp.post_id = p.id order by pp.position limit 1)`,
   },

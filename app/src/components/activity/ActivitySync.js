@@ -1,0 +1,6 @@
+import {useActivitySync} from '../../hooks/activity/useActivitySync';
+
+export const ActivitySync = () => {
+  useActivitySync();
+  return null;
+};

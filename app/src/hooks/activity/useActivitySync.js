@@ -1,0 +1,48 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import {activityKeys, countChanged} from '../../cache/activity';
+import {refresh} from '../../cache/records';
+import {useSession} from '../../contexts/SessionContext';
+import {reloadNotices} from './useNotices';
+
+const PAUSE_MS = 1000;
+
+/** Keeps the count, the marks and the newest notices current. A burst of events reloads them once a second. */
+export function useActivitySync() {
+  const queryClient = useQueryClient();
+  const {socket} = useSession();
+
+  useEffect(() => {
+    let isDue = false;
+    let isBusy = false;
+    let timer;
+    let isStopped = false;
+
+    async function reloadIfDue() {
+      isBusy = isDue && !isStopped;
+      isDue = false;
+      if (isBusy) {
+        await Promise.all([
+          refresh(queryClient, activityKeys.unread),
+          reloadNotices(queryClient),
+        ]);
+        timer = setTimeout(reloadIfDue, PAUSE_MS);
+      }
+    }
+
+    const unsubscribe = socket.subscribe(({type, count}) => {
+      if (type === 'activity') {
+        countChanged(queryClient, count);
+      }
+      isDue ||= type === 'activity' || type === 'ready';
+      if (!isBusy) {
+        reloadIfDue();
+      }
+    });
+    return () => {
+      isStopped = true;
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [socket, queryClient]);
+}

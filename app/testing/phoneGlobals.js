@@ -49,9 +49,17 @@ class UploadRequest {
   }
 }
 
+/** As on a phone, an error that nobody listens for is not thrown. */
+class PhoneWebSocket extends WebSocket {
+  constructor(url) {
+    super(url);
+    this.on('error', () => {});
+  }
+}
+
 export const phoneGlobals = {
   fetch: phoneFetch,
   FormData: PhoneFormData,
   XMLHttpRequest: UploadRequest,
-  WebSocket,
+  WebSocket: PhoneWebSocket,
 };

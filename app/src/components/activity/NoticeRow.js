@@ -31,7 +31,7 @@ export const NoticeRow = ({notice, isNew}) => {
     context: context?.(notice),
     who: whoOf(notice, t),
     subject: notice.class?.title ?? (notice.horse ?? notice.group)?.name,
-    credits: notice.credits,
+    credits: Math.abs(notice.credits),
   });
   const line = detail?.(notice, t);
   const when = joinFacts([

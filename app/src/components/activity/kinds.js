@@ -60,6 +60,7 @@ export const KINDS = {
   registration: {icon: CalendarCheck, ...aboutClass},
   credits: {
     icon: Wallet,
+    context: ({credits}) => (credits < 0 ? 'undone' : undefined),
     opens: ({actors}) => ['Wallet', {trainerId: actors[0].id}],
   },
   groupAdded: {icon: Users, opens: ({groupId}) => ['Group', {groupId}]},

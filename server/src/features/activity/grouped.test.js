@@ -130,6 +130,21 @@ test('a like shows its post, a follow whether you follow back, and your own acts
   );
 });
 
+test('a post with no photo shows its horse’s, unless that is private', async () => {
+  const [owner, ana] = await signUpMany(2);
+  const {url: photoUrl} = await owner.upload(await jpeg());
+  const horse = await owner.post('/horses', {
+    name: 'Pip',
+    sex: 'mare',
+    photoUrl,
+  });
+  const {id} = await owner.post('/posts', {text: 'Hack', horseIds: [horse.id]});
+  await ana.put(`/posts/${id}/like`);
+  assert.equal((await noticesOf(owner))[0].post.photo.url, photoUrl);
+  await owner.patch(`/horses/${horse.id}`, {private: true});
+  assert.equal((await noticesOf(owner))[0].post.photo, null);
+});
+
 test('notices and the likes in a row go after 90 days', async () => {
   const [owner, ana, ben] = await signUpMany(3);
   const path = await PATHS.like(owner);

@@ -1,9 +1,10 @@
 // What a notice `n` can be about, each in a column of its name and `_id`. A
 // notice is shown only while its reader can see every one that it names.
-import {isoTime, join, raw, sql} from '../../db/sql.js';
+import {isoTime, join, lookUp, raw, sql} from '../../db/sql.js';
 import {followsHorse} from '../horseFollows/conditions.js';
 import {horsePhotoJson, photoJson} from '../media/photos.js';
 import {canSeeClass} from '../visibility/classes.js';
+import {isPublicHorse} from '../visibility/horses.js';
 import {
   canSeeComment,
   canSeeHorse,
@@ -15,6 +16,11 @@ import {KINDS} from './kinds.js';
 
 const excerptOf = column => raw(`left(${column}, 200)`);
 
+const POST_PHOTO = sql`coalesce(
+  (select ${photoJson('pp.media_key')} from post_photos pp where pp.post_id = p.id order by pp.position limit 1),
+  (select ${horsePhotoJson('h')} from post_horses tag, ${lookUp('horses', 'id = tag.horse_id')} h
+    where tag.post_id = p.id and h.photo_key is not null and ${isPublicHorse('h')} order by tag.position limit 1))`;
+
 export const SUBJECTS = {
   actor: {
     from: sql`users u where u.id`,
@@ -23,9 +29,7 @@ export const SUBJECTS = {
   post: {
     from: sql`posts p where p.id`,
     sees: viewerId => sql`not p.hidden and ${canSeePost(viewerId, 'p')}`,
-    shows: sql`'text', ${excerptOf('p.text')}, 'isPublic', ${isPublicPost('p')}, 'photo', (
-      select ${photoJson('pp.media_key')} from post_photos pp
-      where pp.post_id = p.id order by pp.position limit 1)`,
+    shows: sql`'text', ${excerptOf('p.text')}, 'isPublic', ${isPublicPost('p')}, 'photo', ${POST_PHOTO}`,
   },
   comment: {
     from: sql`comments c where c.id`,

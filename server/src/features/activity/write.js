@@ -102,6 +102,10 @@ export const deleteNotices = (db, which) =>
     with gone as (delete from notices where ${which} returning user_id, group_id)
     ${newCountFor(readersOf(sql`gone`))}`);
 
+/** Deletes the notices of every kind with these fields, as when their subject is deleted. */
+export const retractAll = (db, fields) =>
+  deleteNotices(db, columnsEqual(fields));
+
 /** Undoes `notify`: takes back the notices of this kind that have these fields. */
 export function retract(db, kind, fields) {
   const {userId, actorId} = fields;
@@ -110,5 +114,5 @@ export function retract(db, kind, fields) {
         db,
         columnsEqual({userId, actorId, topic: topicOf(kind, fields)}),
       )
-    : deleteNotices(db, columnsEqual({kind, ...fields}));
+    : retractAll(db, {kind, ...fields});
 }

@@ -2,7 +2,7 @@ import {empty, sql} from '../../db/sql.js';
 import {forbidden, found} from '../../errors.js';
 import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {personJson} from '../accounts/person.js';
-import {notify, recountReaders} from '../activity/write.js';
+import {notify, retractAll} from '../activity/write.js';
 import {holdOwnAccount} from '../people/hold.js';
 import {canSeeComment, canSeePost} from '../visibility/policy.js';
 import {refuseIfHidden, requireVisiblePost} from './read.js';
@@ -61,5 +61,5 @@ export async function deleteComment(db, viewerId, id) {
     );
   }
   await db.run(sql`delete from comments where id = ${id}`);
-  await recountReaders(db, {commentId: id});
+  await retractAll(db, {commentId: id});
 }

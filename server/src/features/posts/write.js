@@ -3,7 +3,7 @@ import {bulk, columnsAndValues, sql, updateRow} from '../../db/sql.js';
 import {forbidden, found, invalid} from '../../errors.js';
 import {withdrawKey} from '../../http/idempotency.js';
 import {EMPTY_POST, hasContent, readLink} from '../../rules.js';
-import {notify, recountReaders, retract} from '../activity/write.js';
+import {notify, retract, retractAll} from '../activity/write.js';
 import {attachPicture} from '../media/photos.js';
 import {ownsHorse} from '../visibility/horses.js';
 import {loadPost, refuseIfHidden, requireVisiblePost} from './read.js';
@@ -136,7 +136,7 @@ export async function editPost(db, authorId, id, changes) {
 
 async function removePost(db, id) {
   await db.run(sql`delete from posts where id = ${id}`);
-  await recountReaders(db, {postId: id});
+  await retractAll(db, {postId: id});
 }
 
 export async function deletePost(db, authorId, id) {

@@ -64,6 +64,7 @@ export const KINDS = {
     opens: ({actors}) => ['Wallet', {trainerId: actors[0].id}],
   },
   groupAdded: {icon: Users, opens: ({groupId}) => ['Group', {groupId}]},
+  groupInvited: {icon: Users, opens: () => ['Groups']},
   groupNews: {icon: Megaphone, ...aboutPost},
   moderation: {
     icon: Shield,

@@ -1,6 +1,6 @@
 // What a notice `n` can be about, each in a column of its name and `_id`. A
 // notice is shown only while its reader can see every one that it names.
-import {isoTime, join, lookUp, raw, sql} from '../../db/sql.js';
+import {isoTime, join, raw, sql} from '../../db/sql.js';
 import {followsHorse} from '../horseFollows/conditions.js';
 import {horsePhotoJson, photoJson} from '../media/photos.js';
 import {canSeeClass} from '../visibility/classes.js';
@@ -18,7 +18,7 @@ const excerptOf = column => raw(`left(${column}, 200)`);
 
 const POST_PHOTO = sql`coalesce(
   (select ${photoJson('pp.media_key')} from post_photos pp where pp.post_id = p.id order by pp.position limit 1),
-  (select ${horsePhotoJson('h')} from post_horses tag, ${lookUp('horses', 'id = tag.horse_id')} h
+  (select ${horsePhotoJson('h')} from post_horses tag join horses h on h.id = tag.horse_id
     where tag.post_id = p.id and h.photo_key is not null and ${isPublicHorse('h')} order by tag.position limit 1))`;
 
 export const SUBJECTS = {

@@ -4,6 +4,8 @@ alter table horses add private boolean not null default false;
 -- and the entry stays for its foals.
 alter table pedigree_entries add private boolean not null default false;
 
+create index on notices (horse_id) where horse_id is not null;
+
 create table horse_follows (
   follower_id bigint not null references users,
   horse_id bigint not null references horses on delete cascade,

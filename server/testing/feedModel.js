@@ -2,10 +2,11 @@
 // which know nothing of indexes or passes, and compares every page.
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
-import {hide, insertPosts} from './posts.js';
+import {hide, idsOf, insertPosts, tagPosts} from './posts.js';
 
 const ACCOUNTS = 5;
 const READERS = 2;
+const HORSES = 7;
 const PAGE_SIZE = 20;
 
 const newestFirst = (a, b) => b.time - a.time || b.id - a.id;
@@ -13,6 +14,28 @@ const pair = (from, to) => `${from.id}>${to.id}`;
 
 const isBlocked = ({blocks}, a, b) =>
   blocks.has(pair(a, b)) || blocks.has(pair(b, a));
+
+const canSee = (model, reader, horse) =>
+  horse.owner === reader ||
+  (!horse.private && !isBlocked(model, reader, horse.owner));
+
+const followedIn = (model, reader, post) =>
+  post.horses.filter(
+    horse => horse.followers.has(reader) && canSee(model, reader, horse),
+  );
+
+const isInFeed = (model, reader, post) =>
+  !post.restore &&
+  post.author !== reader &&
+  !isBlocked(model, reader, post.author) &&
+  (model.follows.has(pair(reader, post.author)) ||
+    followedIn(model, reader, post).length > 0);
+
+/** Mostly all of the author's horses, or else those that the bits of `number` pick. */
+const tagsFor = ({horses}, author, number) =>
+  horses
+    .filter(({owner}) => owner === author)
+    .filter((_horse, place) => number % 3 === 0 || (number >> place) & 1);
 
 const ACTIONS = {
   async follow(model, {reader, author}) {
@@ -27,12 +50,33 @@ const ACTIONS = {
     await reader.request('DELETE', `/users/${author.id}/follow`);
     follows.delete(pair(reader, author));
   },
-  async block({blocks, follows}, {reader, author, number}) {
+  async followHorse(model, {reader, horse}) {
+    const {status} = await reader.request('PUT', `/horses/${horse.id}/follow`);
+    const isAllowed = horse.owner !== reader && canSee(model, reader, horse);
+    assert.equal(status < 300, isAllowed);
+    if (isAllowed) {
+      horse.followers.add(reader);
+    }
+  },
+  async unfollowHorse(model, {reader, horse}) {
+    await reader.request('DELETE', `/horses/${horse.id}/follow`);
+    if (canSee(model, reader, horse)) {
+      horse.followers.delete(reader);
+    }
+  },
+  async switchPrivacy(_model, {horse}) {
+    horse.private = !horse.private;
+    await horse.owner.patch(`/horses/${horse.id}`, {private: horse.private});
+  },
+  async block({blocks, follows, horses}, {reader, author, number}) {
     const [from, to] = number % 2 ? [reader, author] : [author, reader];
     if ((await from.request('PUT', `/users/${to.id}/block`)).status < 300) {
       blocks.add(pair(from, to));
       follows.delete(pair(from, to));
       follows.delete(pair(to, from));
+      for (const {owner, followers} of horses) {
+        followers.delete(owner === from ? to : owner === to && from);
+      }
     }
   },
   async unblock({blocks}, {reader, author}) {
@@ -44,18 +88,25 @@ const ACTIONS = {
       blocks.delete(pair(from, to));
     }
   },
-  async publish({posts}, {author}) {
-    const {id, text, createdAt} = await author.post('/posts', {text: 'New'});
-    posts.push({id, text, author, time: Date.parse(createdAt)});
+  async publish(model, {author, number}) {
+    const horses = tagsFor(model, author, number);
+    const {id, text, createdAt} = await author.post('/posts', {
+      text: 'New',
+      horseIds: idsOf(horses),
+    });
+    model.posts.push({id, text, author, horses, time: Date.parse(createdAt)});
   },
-  async burst({posts, db}, {author, number}) {
+  async burst(model, {author, number}) {
+    const {posts, db} = model;
     const time = Date.UTC(2026, 0, 1 + (number % 3));
     const at = new Date(time).toISOString();
     const rows = await insertPosts(db, author.id, 1 + (number % 25), {
       at,
       step: '0',
     });
-    posts.push(...rows.map(row => ({...row, author, time})));
+    const horses = tagsFor(model, author, number);
+    await tagPosts(db, rows, idsOf(horses));
+    posts.push(...rows.map(row => ({...row, author, horses, time})));
   },
   async edit(_model, {post, number}) {
     post.text = `Edited ${number}`;
@@ -76,20 +127,34 @@ const ACTIONS = {
   async read(model, {reader}) {
     const place = model.places.get(reader);
     const left = model.posts
-      .filter(
-        post => !post.restore && model.follows.has(pair(reader, post.author)),
-      )
+      .filter(post => isInFeed(model, reader, post))
       .filter(post => !place || newestFirst(place.last, post) < 0)
       .sort(newestFirst);
     const page = await reader.get(`/feed?cursor=${place?.cursor ?? ''}`);
 
-    const summary = post => `${post.id} by ${post.author.id}: ${post.text}`;
+    const summary = (post, tags, followed = []) =>
+      `${post.id} by ${post.author.id}: ${post.text}, tags ${tags}, for ${followed}`;
+    const seenIn = post =>
+      post.horses.filter(horse => canSee(model, reader, horse));
     assert.deepEqual(
-      page.items.map(summary),
-      left.slice(0, PAGE_SIZE).map(summary),
+      page.items.map(post =>
+        summary(post, post.horseIds, post.followed?.horseIds),
+      ),
+      left
+        .slice(0, PAGE_SIZE)
+        .map(post =>
+          summary(
+            post,
+            idsOf(seenIn(post)),
+            idsOf(followedIn(model, reader, post)),
+          ),
+        ),
     );
     assert.equal(page.nextCursor !== null, left.length > PAGE_SIZE);
-    model.laterPages += place ? 1 : 0;
+    model.read.laterPages += place ? 1 : 0;
+    model.read.forHorseAlone += page.items.filter(
+      post => post.followed?.author === false,
+    ).length;
     model.places.set(
       reader,
       page.nextCursor && {cursor: page.nextCursor, last: left[PAGE_SIZE - 1]},
@@ -97,7 +162,14 @@ const ACTIONS = {
   },
 };
 
-const WEIGHTS = {read: 10, follow: 4, burst: 3, publish: 2, delete: 2};
+const WEIGHTS = {
+  read: 14,
+  follow: 3,
+  followHorse: 4,
+  burst: 3,
+  publish: 2,
+  delete: 2,
+};
 
 export const stepsOf = length =>
   fc.array(
@@ -116,23 +188,37 @@ export const stepsOf = length =>
     {minLength: length, maxLength: length},
   );
 
-/** Resolves to the number of pages that were read past the first. */
-export async function playFeedModel(server, moderator, steps) {
+/** Adds to `read` the `laterPages` past the first, and the posts that came `forHorseAlone`. */
+export async function playFeedModel(server, moderator, steps, read) {
   const accounts = await Promise.all(
     Array.from({length: ACCOUNTS}, () => server.signUp()),
+  );
+  const horses = await Promise.all(
+    Array.from({length: HORSES}, async (_, place) => {
+      const owner = accounts[place % ACCOUNTS];
+      const {id} = await owner.post('/horses', {name: 'Acorn', sex: 'mare'});
+      return {id, owner, private: false, followers: new Set()};
+    }),
   );
   const model = {
     db: server.db,
     moderator,
+    horses,
     posts: [],
     follows: new Set(),
     blocks: new Set(),
     places: new Map(),
-    laterPages: 0,
+    read,
   };
   const opening = accounts.flatMap((_account, author) => [
     {action: 'burst', reader: 0, author, number: 15 + author},
     {action: 'follow', reader: author % READERS, author, number: 0},
+    {
+      action: 'followHorse',
+      reader: (author + 1) % READERS,
+      author,
+      number: author,
+    },
   ]);
 
   for (const {action, reader, author, number} of [...opening, ...steps]) {
@@ -140,9 +226,9 @@ export async function playFeedModel(server, moderator, steps) {
     await ACTIONS[action](model, {
       reader: accounts[reader],
       author: accounts[author],
+      horse: horses[number % HORSES],
       post: visible[number % visible.length],
       number,
     });
   }
-  return model.laterPages;
 }

@@ -18,6 +18,14 @@ export const insertPosts = (
     from generate_series(1, ${count}::int) n
     returning id, text`);
 
+/** Tags each of these inserted posts with all of these horses. */
+export const tagPosts = (db, posts, horseIds) =>
+  db.run(sql`
+    insert into post_horses (post_id, created_at, horse_id, position)
+    select id, created_at, horse_id, position
+    from posts, unnest(${horseIds}::bigint[]) with ordinality tag (horse_id, position)
+    where id = any (${idsOf(posts)}::bigint[])`);
+
 export async function signUpModerator(server) {
   const moderator = await server.signUp();
   await server.db.run(

@@ -96,6 +96,7 @@ export const ROUTE_TABLE = [
   ['PATCH /activity/settings', SIGNED_IN, {like: true}],
 
   ['GET /feed', SIGNED_IN],
+  ['GET /feed/horses', SIGNED_IN],
   [
     'POST /posts',
     SIGNED_IN,

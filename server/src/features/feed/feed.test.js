@@ -109,14 +109,17 @@ test('more followed accounts than a page holds, with many ties, lose no post', a
   assert.deepEqual(idsOf(await reader.all('/feed')), idsOf(expected));
 });
 
-test('paging agrees with a plain model through follows, edits, deletes, blocks and hides', async () => {
+test('paging agrees with a plain model through follows of accounts and horses, privacy, edits, deletes, blocks and hides', async () => {
   const moderator = await signUpModerator(server);
-  let laterPages = 0;
+  const read = {laterPages: 0, forHorseAlone: 0};
   await fc.assert(
-    fc.asyncProperty(stepsOf(120), async steps => {
-      laterPages += await playFeedModel(server, moderator, steps);
-    }),
+    fc.asyncProperty(stepsOf(150), steps =>
+      playFeedModel(server, moderator, steps, read),
+    ),
     {seed: 2027, numRuns: 4, endOnFailure: true},
   );
-  assert.ok(laterPages > 30, `only ${laterPages} pages were read by cursor`);
+  assert.ok(
+    read.laterPages > 30 && read.forHorseAlone > 300,
+    JSON.stringify(read),
+  );
 });

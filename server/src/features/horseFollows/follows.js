@@ -44,6 +44,11 @@ export async function listFollowedHorses(db, viewerId, userId, {cursor}) {
   return {items: await loadHorses(db, viewerId, ids), nextCursor};
 }
 
+export const listFollowedHorseIds = (db, viewerId) =>
+  db.one(
+    sql`select array(select horse_id::text from ${visibleHorseFollows(viewerId, viewerId)}) as horse_ids`,
+  );
+
 const endFollowsOfHorsesOf = (db, ownerId, followerId) =>
   db.run(sql`
     delete from horse_follows where follower_id = ${followerId}

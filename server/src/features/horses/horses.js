@@ -1,6 +1,7 @@
 import {columnsAndValues, sql, updateRow} from '../../db/sql.js';
 import {invalid, overLimit} from '../../errors.js';
 import {MAX_HORSES, searchName} from '../../rules.js';
+import {recountReaders} from '../activity/write.js';
 import {attachPicture, keyIn, mediaUrl} from '../media/photos.js';
 import {
   lockRecordsOf,
@@ -87,6 +88,9 @@ export async function updateHorse(db, ownerId, id, sent) {
     id,
     await columnsFor(db, ownerId, changes, before),
   );
+  if (changes.private === !before.private) {
+    await recountReaders(db, {horseId: id});
+  }
   return loadHorse(db, ownerId, id);
 }
 

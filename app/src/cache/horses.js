@@ -5,6 +5,7 @@ export const horseKeys = {
   ofUser: userId => ['horses', 'user', userId],
   one: horseId => ['horses', 'one', horseId],
   search: query => ['horses', 'search', query],
+  followed: userId => ['horses', 'followed', userId],
   family: horseId => ['horses', 'family', horseId],
 };
 

@@ -50,17 +50,40 @@ export function postRemoved(queryClient, postId) {
   }
 }
 
-/** Brings the author's older posts into the feed, at their places. */
-export const authorFollowed = queryClient =>
-  refresh(queryClient, postKeys.feed);
+/** Brings the older posts of an account or horse into the feed, at their places. */
+export const followBegan = queryClient => refresh(queryClient, postKeys.feed);
 
-/** Takes the author out of the feed, and so out of its saved copy. */
-export function authorUnfollowed(queryClient, userId) {
-  changeRecords(queryClient, postKeys.feed, post =>
-    post.authorId === userId ? null : post,
-  );
+/** Keeps in the feed, and so in its saved copy, only the posts that `end` leaves a reason. */
+function followEnded(queryClient, concerns, end) {
+  changeRecords(queryClient, postKeys.feed, post => {
+    if (!concerns(post)) {
+      return post;
+    }
+    const followed = end(post.followed ?? {horseIds: []});
+    if (followed.horseIds.length > 0) {
+      return {...post, followed};
+    }
+    return followed.author ? {...post, followed: null} : null;
+  });
   refresh(queryClient, postKeys.feed);
 }
+
+export const authorUnfollowed = (queryClient, userId) =>
+  followEnded(
+    queryClient,
+    post => post.authorId === userId,
+    followed => ({...followed, author: false}),
+  );
+
+export const horseUnfollowed = (queryClient, horseId) =>
+  followEnded(
+    queryClient,
+    post => post.followed?.horseIds.includes(horseId),
+    ({author, horseIds}) => ({
+      author,
+      horseIds: horseIds.filter(id => id !== horseId),
+    }),
+  );
 
 export function authorBlocked(queryClient, userId) {
   removeRecords(queryClient, 'posts', post => post.authorId === userId);

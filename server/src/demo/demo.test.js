@@ -47,6 +47,7 @@ test('its first account has something on every screen', async () => {
     new Set(['groupNews', 'classCancelled', 'like', 'comment']),
   );
   const horses = await rider.all(`/users/${user.id}/horses`);
+  assert.ok(horses.some(horse => horse.private));
   const {pedigreeId} = horses.find(({name}) => name === 'Sterling');
   assert.ok((await rider.get(`/pedigree/${pedigreeId}`)).sire.sire.generated);
   const [{id}] = await rider.all('/ai/threads?adviser=coach');

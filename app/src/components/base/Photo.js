@@ -22,7 +22,7 @@ export function photoSource(photo, size, authorised) {
   const uri = absoluteUrl(
     size === 'full' ? photo.url : `${photo.url}?size=${size}`,
   );
-  return authorised
+  return authorised || photo.private
     ? {uri, headers: authHeaders(uri), cache: NOT_KEPT}
     : {uri, cache: KEPT};
 }

@@ -8,7 +8,10 @@ import {EmptyState} from '../base';
 export const EmptyFeed = ({search}) => {
   const {t} = useTranslation();
   const {data: reader} = useUser(useSession().user.id);
-  const reason = reader.followingCount > 0 ? 'quiet' : 'empty';
+  const reason =
+    reader.followingCount > 0 || reader.followedHorseCount > 0
+      ? 'quiet'
+      : 'empty';
   return (
     <EmptyState
       icon={RiderIcon}

@@ -20,7 +20,7 @@ import {SavedFeedBanner} from './SavedFeedBanner';
 const HOLD_PLACE = {autoscrollToTopThreshold: AT_TOP};
 
 const renderRow = ({item}) =>
-  item === CAUGHT_UP ? <CaughtUpLine /> : <PostCard post={item} />;
+  item === CAUGHT_UP ? <CaughtUpLine /> : <PostCard inFeed post={item} />;
 
 /** With `resume`, it opens where the reader last was. */
 export const FeedList = ({query, resume}) => {

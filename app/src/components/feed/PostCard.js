@@ -7,6 +7,7 @@ import {Banner, Card} from '../base';
 import {usePostMenu} from './usePostMenu';
 import {spacing} from '../../theme';
 import {Byline} from './Byline';
+import {FollowedHorseLine} from './FollowedHorseLine';
 import {HorseTags} from './HorseTags';
 import {LinkTile} from './LinkTile';
 import {PostActions} from './PostActions';
@@ -17,7 +18,7 @@ import {PostText} from './PostText';
  * In a list, a card shortens its text and opens its post. On the post's own
  * screen it is `full`, and takes `onComment` and `onDeleted`.
  */
-export const PostCard = memo(({post, full, onComment, onDeleted}) => {
+export const PostCard = memo(({post, inFeed, full, onComment, onDeleted}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const showMenu = usePostMenu(post, onDeleted);
@@ -25,6 +26,7 @@ export const PostCard = memo(({post, full, onComment, onDeleted}) => {
 
   return (
     <Card role="article" testID={`post-${post.id}`} style={styles.card}>
+      {inFeed && post.followed && <FollowedHorseLine post={post} />}
       <Byline record={post} onMenu={showMenu} />
       {post.text ? (
         <PostText post={post} full={full} onOpen={open} />

@@ -24,6 +24,7 @@ import {BreedingFields} from './BreedingFields';
 import {ConditionField} from './ConditionField';
 import {BirthYearField, FieldPair, NameField, SexField} from './factFields';
 import {PhotoField} from './PhotoField';
+import {PrivacyField} from './PrivacyField';
 import {SuggestingField} from './SuggestingField';
 
 /** Every field of the editor, with the two that are required before the rest. */
@@ -67,6 +68,7 @@ export const HorseFields = ({form, horse, scrollRef}) => {
         limit={STORY_LIMIT}
       />
       <StatusField control={control} />
+      <PrivacyField control={control} />
 
       <Heading title={t('horses.editor.breeding')} />
       <BreedingFields form={form} horse={horse} scrollRef={scrollRef} />

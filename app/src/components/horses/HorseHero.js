@@ -8,6 +8,7 @@ import {colors, radii, spacing} from '../../theme';
 import {Sentence} from '../pedigree/Sentence';
 import {breedingKey, entryName} from '../pedigree/wording';
 import {horseDescription, statusWord} from './horseFacts';
+import {HorseFollowers} from './HorseFollowers';
 import {ShareHorseButton} from './ShareHorseButton';
 import {useIsCramped} from './useIsCramped';
 
@@ -51,6 +52,7 @@ export const HorseHero = ({horse, tag, style}) => {
           {horse && <ShareHorseButton horse={horse} />}
         </View>
         {horse ? <Facts horse={horse} /> : <Skeleton width="70%" />}
+        {horse && <HorseFollowers horse={horse} />}
       </View>
     </DarkPanel>
   );
@@ -119,7 +121,9 @@ const Age = ({horse: {birthYear, status}}) => {
 
 const ParentLink = ({parent}) => {
   const navigation = useNavigation();
-  return (
+  return parent.private ? (
+    parent.name
+  ) : (
     <Text
       role="link"
       variant="row"

@@ -9,7 +9,9 @@ import {PersonRow} from '../profile/PersonRow';
 import {useIsCramped} from './useIsCramped';
 
 /** Whose horse it is, with Follow; or for the owner, the way to their own view of it. */
-export const HorseOwner = ({horse: {id, owner, status, canKeep}}) => {
+export const HorseOwner = ({
+  horse: {id, owner, status, canKeep, private: isPrivate},
+}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const cramped = useIsCramped();
@@ -21,7 +23,9 @@ export const HorseOwner = ({horse: {id, owner, status, canKeep}}) => {
         <Banner
           tone="brand"
           icon={Eye}
-          message={t('horses.page.asVisitor')}
+          message={t(
+            isPrivate ? 'horses.privacy.noVisitors' : 'horses.page.asVisitor',
+          )}
           action={{
             title: t('horses.page.manage'),
             onPress: () =>

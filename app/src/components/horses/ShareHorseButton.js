@@ -6,7 +6,7 @@ import {absoluteUrl} from '../../api';
 import {horseBreeding} from '../pedigree/wording';
 import {horseFacts} from './horseFacts';
 
-/** A horse has no page on the web, so its public facts and photo are what travel. */
+/** A horse has no page on the web, so its public facts and photo are what travel. A private one has neither. */
 export const ShareHorseButton = ({horse}) => {
   const {t} = useTranslation();
   const toast = useToast();
@@ -25,7 +25,7 @@ export const ShareHorseButton = ({horse}) => {
       failOnCancel: false,
     }).catch(() => toast.error(t('horses.page.shareFailed')));
 
-  return (
+  return horse.private ? null : (
     <IconButton
       icon={ShareIcon}
       label={t('horses.page.share', {name: horse.name})}

@@ -24,9 +24,12 @@ export const horseFacts = (horse, {breed = true, height = false} = {}) =>
     height && horse.heightCm && formatHeight(horse.heightCm),
   ]);
 
-/** "Retired", "Sold" or "Deceased"; null for a horse in work. */
-export const statusWord = ({status}) =>
-  status === 'active' ? null : i18n.t(`horses.status.${status}`);
+/** "Sold", "Private · Retired"; null for a public horse in work. */
+export const statusWord = ({status, private: isPrivate}) =>
+  joinFacts([
+    isPrivate && i18n.t('horses.privacy.private'),
+    status !== 'active' && i18n.t(`horses.status.${status}`),
+  ]) || null;
 
 /** "Dun Connemara cross mare" */
 export function horseDescription(horse) {

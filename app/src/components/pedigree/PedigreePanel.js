@@ -11,6 +11,7 @@ import {
   Skeleton,
   Text,
   useActionMenu,
+  useToast,
 } from '../base';
 import {SparklesIcon} from '../../assets/icons';
 import {useSetParent} from '../../hooks/pedigree/useEntryChanges';
@@ -61,15 +62,21 @@ const Ancestry = ({tree, readOnly}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const showMenu = useActionMenu();
+  const toast = useToast();
   const setParent = useSetParent();
   const [filling, setFilling] = useState(null);
   const slots = treeSlots(tree, {readOnly});
   const generated = generatedShare(tree);
 
-  const open = slot =>
-    slot.entry
-      ? navigation.push('Pedigree', {pedigreeId: slot.entry.id})
-      : setFilling(slot);
+  const open = slot => {
+    if (!slot.entry) {
+      setFilling(slot);
+    } else if (slot.entry.private) {
+      toast.show(t('horses.privacy.ancestor'));
+    } else {
+      navigation.push('Pedigree', {pedigreeId: slot.entry.id});
+    }
+  };
 
   const menuRow = slot =>
     (slot.entry || slot.fillable) && {

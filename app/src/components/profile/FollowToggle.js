@@ -2,20 +2,33 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../base';
 import {useFollow} from '../../hooks/profile/useFollow';
 
-/** Follow or Following, for a `person` whose record says which. */
-export const FollowToggle = ({person, variant = 'blue', ...props}) => {
+/** A Button that reads Follow or Following, for the person or horse called `name`. */
+export const FollowStateButton = ({
+  name,
+  following,
+  variant = 'blue',
+  ...props
+}) => {
   const {t} = useTranslation();
-  const toggle = useFollow(person);
-  const state = person.following ? 'following' : 'follow';
+  const state = following ? 'following' : 'follow';
 
   return (
     <Button
       small
-      variant={person.following ? 'white' : variant}
+      variant={following ? 'white' : variant}
       title={t(`profile.${state}.title`)}
-      label={t(`profile.${state}.label`, {name: person.displayName})}
-      onPress={toggle}
+      label={t(`profile.${state}.label`, {name})}
       {...props}
     />
   );
 };
+
+/** For a `person` whose record says whether you follow. */
+export const FollowToggle = ({person, ...props}) => (
+  <FollowStateButton
+    name={person.displayName}
+    following={person.following}
+    onPress={useFollow(person)}
+    {...props}
+  />
+);

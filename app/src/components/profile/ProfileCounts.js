@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button, Skeleton, Text, Touchable} from '../base';
 import {formatCount} from '../../i18n';
 import {radii, sizes, spacing} from '../../theme';
+import {followCounts} from './followCounts';
 import {FollowToggle} from './FollowToggle';
 
 // The three then still share a line on the narrowest phone.
@@ -26,7 +27,7 @@ export const ProfileCounts = ({userId, user, isOwn}) => {
         />
         <Count
           name="following"
-          count={user?.followingCount}
+          count={followCounts(user).following}
           onPress={open('following')}
         />
       </View>

@@ -5,7 +5,7 @@ import {api} from '../../api';
 import {refresh} from '../../cache/records';
 import {useConfirm, useToast} from '../../components/base';
 import {refreshClassesAndCredits} from '../credits/keys';
-import {authorFollowed} from '../../cache/posts';
+import {followBegan} from '../../cache/posts';
 import {peopleKeys} from '../../cache/people';
 
 /** Never optimistic: it is pending until the screen shows what the server holds. */
@@ -31,7 +31,7 @@ export function useRegister({id, trainerId, following, priceCredits}) {
     mutationFn: async () => {
       if (!following) {
         await api.put(`/users/${trainerId}/follow`);
-        authorFollowed(queryClient);
+        followBegan(queryClient);
         refresh(queryClient, peopleKeys.profiles);
       }
       return api.post(`/classes/${id}/register`, {priceCredits});

@@ -4,6 +4,7 @@ import {isGone} from '../../api/errors';
 import {withLaterChanges} from '../../cache/records';
 import {
   EMPTY_FEED,
+  markStale,
   mayBeNew,
   mergeFromTop,
   mergePage,
@@ -18,13 +19,19 @@ import {
 const heldFeed = ({client, queryKey}) =>
   revealIfBare(client.getQueryData(queryKey) ?? EMPTY_FEED);
 
-async function readPage(after, signal) {
-  const {items, nextCursor} = await api
-    .get('/feed', {params: {cursor: after && cursorAfter(after)}, signal})
-    // The feed is never gone: a proxy's 404 must not hide the saved posts.
+// The feed is never gone: a proxy's 404 must not hide the saved posts.
+const get = (path, options) =>
+  api
+    .get(path, options)
     .catch(error =>
       Promise.reject(isGone(error) ? new Error(error.message) : error),
     );
+
+async function readPage(after, signal) {
+  const {items, nextCursor} = await get('/feed', {
+    params: {cursor: after && cursorAfter(after)},
+    signal,
+  });
   return {after, items, floor: nextCursor && placeOf(items.at(-1))};
 }
 
@@ -79,8 +86,23 @@ const readOlder = (context, {items}) =>
     wantsOlder: false,
   }));
 
+/** A horse that went private, or whose owner blocked the reader, may have posts at any depth. */
+async function checkFollowedHorses(context) {
+  const {client, queryKey, signal} = context;
+  const {items, isStale, wantsOlder} = heldFeed(context);
+  const held = items.flatMap(post => post.followed?.horseIds ?? []);
+  if (held.length === 0 || isStale || wantsOlder) {
+    return;
+  }
+  const followed = new Set((await get('/feed/horses', {signal})).horseIds);
+  if (held.some(id => !followed.has(id))) {
+    client.setQueryData(queryKey, markStale(heldFeed(context)));
+  }
+}
+
 /** The feed's query function. What it reads is decided by the held feed alone. */
 export async function readFeed(context) {
+  await checkFollowedHorses(context);
   const before = heldFeed(context);
   const isPaging = before.wantsOlder && before.items.length > 0;
   if (isPaging) {

@@ -3,7 +3,7 @@ import {QueryObserver} from '@tanstack/react-query';
 import fc from 'fast-check';
 import {api} from '../../api';
 import {beginFeedVisit, saveReadingPlace, stepFeed} from '../../cache/feed';
-import {authorFollowed, postKeys} from '../../cache/posts';
+import {followBegan, postKeys} from '../../cache/posts';
 import {createQueryClient} from '../../cache/queryClient';
 import {rewrite} from '../../cache/records';
 import {
@@ -55,7 +55,7 @@ function createWorld() {
     poll,
     scroll,
     readAt,
-    invalidate: () => authorFollowed(queryClient),
+    invalidate: () => followBegan(queryClient),
     rows: () => toView(feed()).rows,
     shown: () => world.rows().filter(row => row !== CAUGHT_UP),
     newCount: () => toView(feed()).newCount,

@@ -28,6 +28,7 @@ export const valuesOf = (horse = {}) => ({
   colour: horse.colour ?? '',
   story: horse.story ?? '',
   status: horse.status ?? 'active',
+  private: horse.private ?? false,
   registeredName: horse.registeredName ?? '',
   pedigreeId: horse.baseEntry?.id ?? null,
   sireId: horse.sireId ?? null,

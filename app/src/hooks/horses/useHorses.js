@@ -42,6 +42,14 @@ export function useHorseTag(horseId) {
   );
 }
 
+export const useFollowedHorses = userId =>
+  usePagedQuery({
+    queryKey: horseKeys.followed(userId),
+    path: `/users/${userId}/followed-horses`,
+    // It is opened from a count, and must agree with it.
+    staleTime: 0,
+  });
+
 /** Relatives that have a page, closest first, and their `total`. */
 export function useFamily(horseId) {
   const query = usePagedQuery({

@@ -1,12 +1,17 @@
 import Users from 'lucide-react-native/icons/users';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
+  Chip,
+  ChipRow,
   EmptyState,
   Screen,
   ScreenHeader,
   Segments,
 } from '../../components/base';
+import {FollowedHorses} from '../../components/horses/FollowedHorses';
+import {followCounts} from '../../components/profile/followCounts';
 import {PeopleList} from '../../components/profile/PeopleList';
 import {useSession} from '../../contexts/SessionContext';
 import {useFollowList} from '../../hooks/profile/usePeople';
@@ -14,52 +19,69 @@ import {useUser} from '../../hooks/profile/useUser';
 import {formatCount} from '../../i18n';
 import {spacing} from '../../theme';
 
-const COUNTS = {followers: 'followerCount', following: 'followingCount'};
-
 export const FollowsScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const {userId, list} = route.params;
   const isOwn = useSession().user.id === userId;
   const profile = useUser(userId);
   const people = useFollowList(userId, list);
-  const user = profile.data;
+  const [kind, setKind] = useState('people');
+  const counts = followCounts(profile.data);
+
+  const counted = (title, name) =>
+    counts[name] > 0 ? `${title} ${formatCount(counts[name])}` : title;
 
   return (
     <Screen surface="white">
-      <ScreenHeader back title={user?.displayName} />
+      <ScreenHeader back title={profile.data?.displayName} />
       <Segments
         label={t('profile.follows.lists')}
         value={list}
         onChange={chosen => navigation.setParams({list: chosen})}
-        options={Object.entries(COUNTS).map(([value, count]) => ({
+        options={['followers', 'following'].map(value => ({
           value,
-          label: [
-            t(`profile.counts.${value}`),
-            user?.[count] > 0 && formatCount(user[count]),
-          ]
-            .filter(Boolean)
-            .join(' '),
+          label: counted(t(`profile.counts.${value}`), value),
         }))}
         style={styles.lists}
       />
-      <PeopleList
-        key={list}
-        query={people}
-        onRefresh={() => Promise.all([people.refetch(), profile.refetch()])}
-        empty={
-          <EmptyState
-            icon={Users}
-            title={t(`profile.follows.${list}.title`)}
-            message={isOwn && t(`profile.follows.${list}.own`)}
-            action={
-              isOwn && {
-                title: t('profile.findPeople'),
-                onPress: () => navigation.push('Search'),
+      {list === 'following' && (
+        <ChipRow wrap style={styles.lists}>
+          {['people', 'horses'].map(value => (
+            <Chip
+              key={value}
+              title={counted(t(`horses.follow.kinds.${value}`), value)}
+              selected={kind === value}
+              onPress={() => setKind(value)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {list === 'following' && kind === 'horses' ? (
+        <FollowedHorses
+          userId={userId}
+          isOwn={isOwn}
+          onRefresh={profile.refetch}
+        />
+      ) : (
+        <PeopleList
+          key={list}
+          query={people}
+          onRefresh={() => Promise.all([people.refetch(), profile.refetch()])}
+          empty={
+            <EmptyState
+              icon={Users}
+              title={t(`profile.follows.${list}.title`)}
+              message={isOwn && t(`profile.follows.${list}.own`)}
+              action={
+                isOwn && {
+                  title: t('profile.findPeople'),
+                  onPress: () => navigation.push('Search'),
+                }
               }
-            }
-          />
-        }
-      />
+            />
+          }
+        />
+      )}
     </Screen>
   );
 };

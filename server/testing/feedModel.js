@@ -31,11 +31,11 @@ const isInFeed = (model, reader, post) =>
   (model.follows.has(pair(reader, post.author)) ||
     followedIn(model, reader, post).length > 0);
 
-/** Mostly all of the author's horses, or else those that the bits of `number` pick. */
+/** Mostly all of the author's horses, or else some or none, as `number` picks. */
 const tagsFor = ({horses}, author, number) =>
   horses
     .filter(({owner}) => owner === author)
-    .filter((_horse, place) => number % 3 === 0 || (number >> place) & 1);
+    .filter((_horse, place) => number % 3 === 0 || (number + place) % 2 === 0);
 
 const ACTIONS = {
   async follow(model, {reader, author}) {

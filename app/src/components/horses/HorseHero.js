@@ -121,7 +121,7 @@ const Age = ({horse: {birthYear, status}}) => {
 
 const ParentLink = ({parent}) => {
   const navigation = useNavigation();
-  return parent.private ? (
+  return parent.withheld ? (
     parent.name
   ) : (
     <Text

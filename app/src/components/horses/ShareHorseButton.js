@@ -6,6 +6,8 @@ import {absoluteUrl} from '../../api';
 import {horseBreeding} from '../pedigree/wording';
 import {horseFacts} from './horseFacts';
 
+const ifPublic = parent => (parent?.private ? null : parent);
+
 /** A horse has no page on the web, so its public facts and photo are what travel. A private one has neither. */
 export const ShareHorseButton = ({horse}) => {
   const {t} = useTranslation();
@@ -16,7 +18,7 @@ export const ShareHorseButton = ({horse}) => {
       message: [
         horse.name,
         horseFacts(horse, {height: true}),
-        horseBreeding(horse),
+        horseBreeding({sire: ifPublic(horse.sire), dam: ifPublic(horse.dam)}),
         horse.photo && absoluteUrl(horse.photo.url),
         t('horses.page.shareFooter', {handle: horse.owner.handle}),
       ]

@@ -71,7 +71,7 @@ const Ancestry = ({tree, readOnly}) => {
   const open = slot => {
     if (!slot.entry) {
       setFilling(slot);
-    } else if (slot.entry.private) {
+    } else if (slot.entry.withheld) {
       toast.show(t('horses.privacy.ancestor'));
     } else {
       navigation.push('Pedigree', {pedigreeId: slot.entry.id});

@@ -176,6 +176,16 @@ describe('the public page', () => {
     });
   });
 
+  test('shares a foal without the name of its private dam', async () => {
+    const [owner, dam] = await yard({name: 'Tansy', private: true});
+    const foal = await owner.post('/horses', {name: 'Fudge', sex: 'mare', damId: dam.pedigreeId});
+    await renderScreen(owner, 'Horse', {horseId: foal.id});
+    await press('Share Fudge');
+    expect(Share.open.mock.lastCall[0].message).toBe(
+      `Fudge\nMare\nWith @${owner.handle} on Equestrian`,
+    );
+  });
+
   test('offers Retry after a fault, and says when the horse has gone', async () => {
     const [owner, maple] = await yard({name: 'Maple'});
     await renderApp(await createAccount());

@@ -12,7 +12,7 @@ const FOLDED_COUNTRY = '^ [a-z]{2,3}$';
  */
 export function findNamesakes(db, tree, generations) {
   const typed = ancestorSlots(tree, generations)
-    .filter(({entry}) => entry.source === 'user' && !entry.private)
+    .filter(({entry}) => entry.source === 'user' && !entry.withheld)
     .map(({entry, path}) => ({
       name: foldForSearch(entry.name.replace(COUNTRY_SUFFIX, '')),
       born: entry.birthYear,

@@ -88,7 +88,7 @@ test('it is "Private" in a foal’s tree, with no facts, even once deleted', asy
   const damFor = async viewer => {
     const {dam} = await viewer.get(`/pedigree/${foal.pedigreeId}`);
     const {name, sex, breed, birthYear, horseId} = dam;
-    return [name, dam.private, sex, breed, birthYear, horseId, dam.sire.name];
+    return [name, dam.withheld, sex, breed, birthYear, horseId, dam.sire.name];
   };
   const withheld = ['Private', true, null, null, null, null, 'Old Sire'];
 

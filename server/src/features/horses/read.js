@@ -10,8 +10,14 @@ import {canSeeHorse, entryName, isPrivateEntry} from '../visibility/policy.js';
 import {ownerColumns, ownersOf} from './owners.js';
 import {unlinkedJson} from './setAside.js';
 
-const entryOf = (id, name, generated, isPrivate = false) =>
-  id && {id, name, generated, private: isPrivate};
+const parentIn = (row, role) =>
+  row[`${role}Id`] && {
+    id: row[`${role}Id`],
+    name: row[`${role}Name`],
+    generated: row[`${role}Generated`],
+    private: row[`${role}Private`],
+    withheld: row[`${role}Withheld`],
+  };
 
 function toHorse(row) {
   return {
@@ -32,12 +38,11 @@ function toHorse(row) {
     photoUrl: row.photo?.url ?? null,
     photo: row.photo,
     pedigreeId: row.pedigreeId,
-    baseEntry:
-      row.baseName && entryOf(row.pedigreeId, row.baseName, row.generated),
+    baseEntry: row.baseName && {id: row.pedigreeId, name: row.baseName, generated: row.generated, private: false, withheld: false},
     sireId: row.sireId,
     damId: row.damId,
-    sire: entryOf(row.sireId, row.sireName, row.sireGenerated, row.sirePrivate),
-    dam: entryOf(row.damId, row.damName, row.damGenerated, row.damPrivate),
+    sire: parentIn(row, 'sire'),
+    dam: parentIn(row, 'dam'),
     ...ownersOf(row),
     canEdit: row.canEdit,
     canKeep: row.canKeep,
@@ -54,7 +59,8 @@ const entry = id => lookUp('pedigree_entries', `id = ${id}`);
 
 const parentColumns = (viewerId, role) => sql`
   e.${raw(role)}_id, ${entryName(viewerId, role)} as ${raw(role)}_name,
-  ${raw(role)}.generated as ${raw(role)}_generated, ${isPrivateEntry(viewerId, role)} as ${raw(role)}_private`;
+  ${raw(role)}.generated as ${raw(role)}_generated, ${raw(role)}.private as ${raw(role)}_private,
+  ${isPrivateEntry(viewerId, role)} as ${raw(role)}_withheld`;
 
 /**
  * The Horses `h` that meet `condition` and that the viewer may see, without

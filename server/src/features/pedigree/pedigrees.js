@@ -24,7 +24,7 @@ export const loadEntries = (db, viewerId, ids) =>
     select e.id, ${entryName(viewerId, 'e')} as name, facts.*, e.sire_id, e.dam_id,
       (select ${entryName(viewerId, 'sire')} from pedigree_entries sire where id = e.sire_id) as sire_name,
       (select ${entryName(viewerId, 'dam')} from pedigree_entries dam where id = e.dam_id) as dam_name,
-      ${isPrivateEntry(viewerId, 'e')} as private, e.source, e.generated, ${canEditEntry(viewerId, 'e')} as editable,
+      ${isPrivateEntry(viewerId, 'e')} as withheld, e.source, e.generated, ${canEditEntry(viewerId, 'e')} as editable,
       e.released and ${canEditEntry(viewerId, 'e')} as deleted,
       (select h.id from horses h where h.pedigree_id = e.id and ${canSeeHorse(viewerId, 'h')}
         order by ${ownsHorse(viewerId, 'h')} desc, h.id limit 1) as horse_id

@@ -1,10 +1,10 @@
 import {z} from 'zod';
 import {SEXES} from '../../rules.js';
 
-const isPrivate = z
+const withheld = z
   .boolean()
   .describe(
-    'A horse that you may not see. It is named "Private", with no facts',
+    'A private horse that you may not see. It is named "Private", with no facts',
   );
 
 export const parentSchema = z
@@ -12,7 +12,7 @@ export const parentSchema = z
     id: z.string(),
     name: z.string(),
     generated: z.boolean(),
-    private: isPrivate,
+    private: z.boolean(), withheld,
   })
   .meta({id: 'Parent'});
 
@@ -24,7 +24,7 @@ export const entrySchema = z
       .enum(SEXES)
       .nullable()
       .describe(
-        'Null when a studbook does not record it, or the horse is private',
+        'Null when a studbook does not record it, or it is withheld',
       ),
     breed: z.string().nullable(),
     birthYear: z.int().nullable(),
@@ -35,7 +35,7 @@ export const entrySchema = z
     damName: z.string().nullable(),
     source: z.enum(['base', 'user']),
     generated: z.boolean().describe('Made up for the demo: not a real horse'),
-    private: isPrivate.optional(),
+    withheld: withheld.optional(),
     editable: z.boolean().describe('Whether you may change it'),
     deleted: z
       .boolean()

@@ -2,6 +2,7 @@
 // which know nothing of indexes or passes, and compares every page.
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
+import {accept, offerPath} from './handovers.js';
 import {hide, idsOf, insertPosts, tagPosts} from './posts.js';
 
 const ACCOUNTS = 5;
@@ -37,6 +38,19 @@ const tagsFor = ({horses}, author, number) =>
     .filter(({owner}) => owner === author)
     .filter((_horse, place) => number % 3 === 0 || (number + place) % 2 === 0);
 
+function removeTag(posts, horse) {
+  for (const post of posts) {
+    post.horses = post.horses.filter(tagged => tagged !== horse);
+  }
+}
+
+/** Those who have a block with its owner lose their follow of the horse, and their tags. */
+function partFromBlocked(model, horse) {
+  const isParted = account => isBlocked(model, account, horse.owner);
+  horse.followers = new Set([...horse.followers].filter(each => !isParted(each)));
+  removeTag(model.posts.filter(({author}) => isParted(author)), horse);
+}
+
 const ACTIONS = {
   async follow(model, {reader, author}) {
     const {status} = await reader.request('PUT', `/users/${author.id}/follow`);
@@ -68,15 +82,30 @@ const ACTIONS = {
     horse.private = !horse.private;
     await horse.owner.patch(`/horses/${horse.id}`, {private: horse.private});
   },
-  async block({blocks, follows, horses}, {reader, author, number}) {
+  async handOver(model, {author: buyer, horse}) {
+    const {status} = await horse.owner.request('POST', offerPath(horse), {handle: buyer.handle, includeRecords: false});
+    const isAllowed = buyer !== horse.owner && !isBlocked(model, buyer, horse.owner);
+    assert.equal(status < 300, isAllowed);
+    if (isAllowed) {
+      await accept(buyer, horse);
+      horse.owner = buyer;
+      horse.followers.delete(buyer);
+      partFromBlocked(model, horse);
+    }
+  },
+  async untag(_model, {post}) {
+    const [horse] = post.horses;
+    await horse?.owner.delete(`/horses/${horse.id}/posts/${post.id}`);
+    removeTag([post], horse);
+  },
+  async block(model, {reader, author, number}) {
+    const {blocks, follows, horses} = model;
     const [from, to] = number % 2 ? [reader, author] : [author, reader];
     if ((await from.request('PUT', `/users/${to.id}/block`)).status < 300) {
       blocks.add(pair(from, to));
       follows.delete(pair(from, to));
       follows.delete(pair(to, from));
-      for (const {owner, followers} of horses) {
-        followers.delete(owner === from ? to : owner === to && from);
-      }
+      horses.forEach(horse => partFromBlocked(model, horse));
     }
   },
   async unblock({blocks}, {reader, author}) {
@@ -111,6 +140,7 @@ const ACTIONS = {
   async edit(_model, {post, number}) {
     post.text = `Edited ${number}`;
     await post.author.patch(`/posts/${post.id}`, {text: post.text});
+    post.horses = post.horses.filter(({owner}) => owner === post.author);
   },
   async delete({posts}, {post}) {
     await post.author.delete(`/posts/${post.id}`);
@@ -152,6 +182,7 @@ const ACTIONS = {
     );
     assert.equal(page.nextCursor !== null, left.length > PAGE_SIZE);
     model.read.laterPages += place ? 1 : 0;
+    model.read.fromPastOwners += left.slice(0, PAGE_SIZE).filter(post => followedIn(model, reader, post).some(({owner}) => owner !== post.author)).length;
     model.read.forHorseAlone += page.items.filter(
       post => post.followed?.author === false,
     ).length;
@@ -165,7 +196,7 @@ const ACTIONS = {
 const WEIGHTS = {
   read: 14,
   follow: 3,
-  followHorse: 4,
+  followHorse: 4, handOver: 2,
   burst: 3,
   publish: 2,
   delete: 2,
@@ -188,7 +219,7 @@ export const stepsOf = length =>
     {minLength: length, maxLength: length},
   );
 
-/** Adds to `read` the `laterPages` past the first, and the posts that came `forHorseAlone`. */
+/** Adds to `read` the `laterPages` past the first, and the posts that came `forHorseAlone` or `fromPastOwners`. */
 export async function playFeedModel(server, moderator, steps, read) {
   const accounts = await Promise.all(
     Array.from({length: ACCOUNTS}, () => server.signUp()),

@@ -109,9 +109,9 @@ test('more followed accounts than a page holds, with many ties, lose no post', a
   assert.deepEqual(idsOf(await reader.all('/feed')), idsOf(expected));
 });
 
-test('paging agrees with a plain model through follows of accounts and horses, privacy, edits, deletes, blocks and hides', async () => {
+test('paging agrees with a plain model through follows of accounts and horses, handovers, privacy, edits, deletes, blocks and hides', async () => {
   const moderator = await signUpModerator(server);
-  const read = {laterPages: 0, forHorseAlone: 0};
+  const read = {laterPages: 0, forHorseAlone: 0, fromPastOwners: 0};
   await fc.assert(
     fc.asyncProperty(stepsOf(150), steps =>
       playFeedModel(server, moderator, steps, read),
@@ -119,7 +119,7 @@ test('paging agrees with a plain model through follows of accounts and horses, p
     {seed: 2027, numRuns: 4, endOnFailure: true},
   );
   assert.ok(
-    read.laterPages > 30 && read.forHorseAlone > 300,
+    read.laterPages > 30 && read.forHorseAlone > 300 && read.fromPastOwners > 100,
     JSON.stringify(read),
   );
 });

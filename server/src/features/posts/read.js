@@ -1,4 +1,4 @@
-import {empty, isoTime, raw, sql} from '../../db/sql.js';
+import {empty, isoTime, sql} from '../../db/sql.js';
 import {conflict, found} from '../../errors.js';
 import {JsonText, jsonObject} from '../../http/JsonText.js';
 import {toPage} from '../../http/paging.js';
@@ -6,28 +6,20 @@ import {personJson} from '../accounts/person.js';
 import {followsHorse} from '../horseFollows/conditions.js';
 import {horsePhotoJson, mediaUrlOf, photoJson} from '../media/photos.js';
 import {isFollowing} from '../people/relations.js';
-import {canSeeTag} from '../visibility/horses.js';
-import {canSeePost, visibleCommentCount} from '../visibility/policy.js';
-
-const horseTag = sql`(
-  select json_build_object('id', h.id::text, 'name', h.name, 'photo', ${horsePhotoJson('h')})
-  from horses h where h.id = ph.horse_id)`;
+import {canSeeHorse, canSeePost, visibleCommentCount} from '../visibility/policy.js';
 
 const ofEachPhoto = value =>
   sql`array(select ${value} from post_photos pp where pp.post_id = p.id order by pp.position)`;
 
-const ofEachTag = (viewerId, value) =>
-  sql`array(select ${value} from post_horses ph where ph.post_id = p.id
-    and ${canSeeTag(viewerId, 'ph', 'p')} order by ph.position)`;
-
-// The first condition is asked once for a page, and spares most readers the rest.
-const followedJson = viewerId => sql`
-  case when exists (select from horse_follows where follower_id = ${viewerId}) and p.author_id <> ${viewerId} then (
-    select json_build_object('horseIds', json_agg(ph.horse_id::text order by ph.position),
-      'author', ${isFollowing(viewerId, 'p.author_id')})
-    from post_horses ph where ph.post_id = p.id
-      and case when ${followsHorse(viewerId, 'ph.horse_id')} then ${canSeeTag(viewerId, 'ph', 'p')} end
-    having count(*) > 0) end`;
+/** One row about the tags of `p` that the viewer can see, in one pass over them. */
+const tagsOfPost = viewerId => sql`
+  select coalesce(json_agg(horse), '[]') as horses, coalesce(json_agg(id), '[]') as ids,
+    json_agg(id) filter (where is_followed) as followed_ids
+  from (
+    select h.id::text, ${followsHorse(viewerId, 'h.id')} as is_followed,
+      json_build_object('id', h.id::text, 'name', h.name, 'photo', ${horsePhotoJson('h')}) as horse
+    from post_horses ph join horses h on h.id = ph.horse_id
+    where ph.post_id = p.id and ${canSeeHorse(viewerId, 'h')} order by ph.position) tag`;
 
 /** The Post in row `p`, as JSON. */
 const postJson = viewerId => sql`(
@@ -40,9 +32,10 @@ const postJson = viewerId => sql`(
     (select ${personJson('u')} from users u where u.id = p.author_id) as author,
     ${ofEachPhoto(photoJson('pp.media_key', "'alt', pp.alt"))} as photos,
     ${ofEachPhoto(mediaUrlOf('pp.media_key'))} as "mediaUrls",
-    ${ofEachTag(viewerId, horseTag)} as horses,
-    ${ofEachTag(viewerId, raw('ph.horse_id::text'))} as "horseIds",
-    ${followedJson(viewerId)} as followed) post)`;
+    tags.horses, tags.ids as "horseIds",
+    case when followed_ids is not null and p.author_id <> ${viewerId} then json_build_object(
+      'horseIds', followed_ids, 'author', ${isFollowing(viewerId, 'p.author_id')}) end as followed
+    from (${tagsOfPost(viewerId)}) tags) post)`;
 
 const visiblePost = (viewerId, postId) =>
   sql`from posts p where p.id = ${postId} and ${canSeePost(viewerId, 'p')}`;

@@ -20,11 +20,6 @@ export const isPublicHorse = horse => canSeeHorse(null, horse);
 export const canSeeHorseId = (viewerId, id) =>
   sql`(select ${canSeeHorse(viewerId, 'h')} from horses h where h.id = ${id})`;
 
-/** Among the tags of a post that the viewer can see, and so whose author's public horses they can. */
-export const canSeeTag = (viewerId, tag, post) => sql`
-  (select h.owner_id = ${raw(post)}.author_id and not h.private or ${canSeeHorse(viewerId, 'h')}
-    from horses h where h.id = ${raw(tag)}.horse_id)`;
-
 /** What a Horse tells the viewer of their rights. */
 export const horseRights = (viewerId, horse) => sql`
   ${ownsHorse(viewerId, horse)} as can_edit, ${keepsHorse(viewerId, horse)} as can_keep`;

@@ -47,8 +47,13 @@ function removeTag(posts, horse) {
 /** Those who have a block with its owner lose their follow of the horse, and their tags. */
 function partFromBlocked(model, horse) {
   const isParted = account => isBlocked(model, account, horse.owner);
-  horse.followers = new Set([...horse.followers].filter(each => !isParted(each)));
-  removeTag(model.posts.filter(({author}) => isParted(author)), horse);
+  horse.followers = new Set(
+    [...horse.followers].filter(each => !isParted(each)),
+  );
+  removeTag(
+    model.posts.filter(({author}) => isParted(author)),
+    horse,
+  );
 }
 
 const ACTIONS = {
@@ -83,8 +88,12 @@ const ACTIONS = {
     await horse.owner.patch(`/horses/${horse.id}`, {private: horse.private});
   },
   async handOver(model, {author: buyer, horse}) {
-    const {status} = await horse.owner.request('POST', offerPath(horse), {handle: buyer.handle, includeRecords: false});
-    const isAllowed = buyer !== horse.owner && !isBlocked(model, buyer, horse.owner);
+    const {status} = await horse.owner.request('POST', offerPath(horse), {
+      handle: buyer.handle,
+      includeRecords: false,
+    });
+    const isAllowed =
+      buyer !== horse.owner && !isBlocked(model, buyer, horse.owner);
     assert.equal(status < 300, isAllowed);
     if (isAllowed) {
       await accept(buyer, horse);
@@ -182,7 +191,13 @@ const ACTIONS = {
     );
     assert.equal(page.nextCursor !== null, left.length > PAGE_SIZE);
     model.read.laterPages += place ? 1 : 0;
-    model.read.fromPastOwners += left.slice(0, PAGE_SIZE).filter(post => followedIn(model, reader, post).some(({owner}) => owner !== post.author)).length;
+    model.read.fromPastOwners += left
+      .slice(0, PAGE_SIZE)
+      .filter(post =>
+        followedIn(model, reader, post).some(
+          ({owner}) => owner !== post.author,
+        ),
+      ).length;
     model.read.forHorseAlone += page.items.filter(
       post => post.followed?.author === false,
     ).length;
@@ -196,7 +211,8 @@ const ACTIONS = {
 const WEIGHTS = {
   read: 14,
   follow: 3,
-  followHorse: 4, handOver: 2,
+  followHorse: 4,
+  handOver: 2,
   burst: 3,
   publish: 2,
   delete: 2,

@@ -34,7 +34,10 @@ function privateRecordsOf(cast) {
   // From other records, so that no post shares its photo.
   const {horse: publicHorse} = recordsOf(cast, server);
   async function makePrivate({id}) {
-    const horse = await cast.owner.patch(`/horses/${id}`, {name: NAME, private: true});
+    const horse = await cast.owner.patch(`/horses/${id}`, {
+      name: NAME,
+      private: true,
+    });
     secrets.push(...secretsOf(horse));
     return horse;
   }
@@ -44,18 +47,22 @@ function privateRecordsOf(cast) {
 }
 
 const KEEPERS = ['owner', 'sharer'];
-// An open invitation shows the horse's name and photo, in its notice.
-const INVITED = 'invited';
+// An invitation's notice shows the horse, and an adviser's reply that its owner reports may name it.
+const MAY_KNOW = [...KEEPERS, 'invited', 'moderator'];
 
 // The horse on offer is another.
 const isAboutHorse = (line, body) =>
-  /\{horse\b|(?<!offer)\.horseId/.test(line.split('?')[0] + JSON.stringify(body));
+  /\{horse\b|(?<!offer)\.horseId/.test(
+    line.split('?')[0] + JSON.stringify(body),
+  );
 
 /** Whoever gets what a stranger does, asking about the horse, now gets what a blocked account does. */
 const whenPrivate = ([line, expected, body]) =>
   Object.entries(expected).map(([role, answer]) => [
     role,
-    isAboutHorse(line, body) && !KEEPERS.includes(role) && answer === expected.stranger
+    isAboutHorse(line, body) &&
+    !KEEPERS.includes(role) &&
+    answer === expected.stranger
       ? expected.blocked
       : answer,
   ]);
@@ -79,7 +86,7 @@ for (const row of ROUTE_TABLE) {
     for (const [role, expected] of whenPrivate(row)) {
       const answer = await cast[role].request(method, path, body);
       assert.equal(answer.status < 300 ? 'ok' : answer.status, expected, role);
-      if (![...KEEPERS, INVITED].includes(role)) {
+      if (!MAY_KNOW.includes(role)) {
         assert.deepEqual(secretsIn(answer.body, secrets), [], role);
       }
     }

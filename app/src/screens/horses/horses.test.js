@@ -178,7 +178,11 @@ describe('the public page', () => {
 
   test('shares a foal without the name of its private dam', async () => {
     const [owner, dam] = await yard({name: 'Tansy', private: true});
-    const foal = await owner.post('/horses', {name: 'Fudge', sex: 'mare', damId: dam.pedigreeId});
+    const foal = await owner.post('/horses', {
+      name: 'Fudge',
+      sex: 'mare',
+      damId: dam.pedigreeId,
+    });
     await renderScreen(owner, 'Horse', {horseId: foal.id});
     await press('Share Fudge');
     expect(Share.open.mock.lastCall[0].message).toBe(

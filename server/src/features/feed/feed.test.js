@@ -119,7 +119,9 @@ test('paging agrees with a plain model through follows of accounts and horses, h
     {seed: 2027, numRuns: 4, endOnFailure: true},
   );
   assert.ok(
-    read.laterPages > 30 && read.forHorseAlone > 300 && read.fromPastOwners > 100,
+    read.laterPages > 30 &&
+      read.forHorseAlone > 300 &&
+      read.fromPastOwners > 100,
     JSON.stringify(read),
   );
 });

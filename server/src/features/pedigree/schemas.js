@@ -12,7 +12,8 @@ export const parentSchema = z
     id: z.string(),
     name: z.string(),
     generated: z.boolean(),
-    private: z.boolean(), withheld,
+    private: z.boolean(),
+    withheld,
   })
   .meta({id: 'Parent'});
 
@@ -23,9 +24,7 @@ export const entrySchema = z
     sex: z
       .enum(SEXES)
       .nullable()
-      .describe(
-        'Null when a studbook does not record it, or it is withheld',
-      ),
+      .describe('Null when a studbook does not record it, or it is withheld'),
     breed: z.string().nullable(),
     birthYear: z.int().nullable(),
     country: z.string().nullable(),

@@ -6,7 +6,11 @@ import {personJson} from '../accounts/person.js';
 import {followsHorse} from '../horseFollows/conditions.js';
 import {horsePhotoJson, mediaUrlOf, photoJson} from '../media/photos.js';
 import {isFollowing} from '../people/relations.js';
-import {canSeeHorse, canSeePost, visibleCommentCount} from '../visibility/policy.js';
+import {
+  canSeeHorse,
+  canSeePost,
+  visibleCommentCount,
+} from '../visibility/policy.js';
 
 const ofEachPhoto = value =>
   sql`array(select ${value} from post_photos pp where pp.post_id = p.id order by pp.position)`;

@@ -15,6 +15,9 @@ const only = (others, exceptions) => ({
   stranger: others,
   follower: others,
   formerOwner: others,
+  formerSharer: others,
+  invited: others,
+  sharer: others,
   owner: OK,
   ...exceptions,
 });
@@ -27,6 +30,9 @@ const MEMBERS = only(404, {follower: OK});
 const ADMIN = only(404, {follower: 403});
 const OWNER = only(403, {blocked: 404});
 const PRIVATE = only(404);
+const KEEPERS = {...OWNER, sharer: OK};
+const KEEPERS_PRIVATE = {...PRIVATE, sharer: OK};
+const MAKER = {...PRIVATE, sharer: 403};
 const TEACHERS = only(403);
 const MODERATORS = only(403, {owner: 403, moderator: OK});
 const everyoneGets = status =>
@@ -150,6 +156,20 @@ export const ROUTE_TABLE = [
   ['DELETE /horses/{horse}/follow', UNLESS_BLOCKED],
   ['GET /users/{owner}/followed-horses', UNLESS_BLOCKED],
 
+  ['GET /horses/{horse}/sharers', KEEPERS],
+  ['POST /horses/{horse}/sharers', OWNER, {handle: '{newcomer.handle}'}],
+  [
+    'PUT /horses/{horse}/sharers/me',
+    only(404, {invited: OK, sharer: OK, owner: 404}),
+  ],
+  // Each has gone by the owner's turn.
+  ['DELETE /horses/{horse}/sharers/{sharer}', {...KEEPERS, owner: 404}],
+  [
+    'DELETE /horses/{horse}/sharers/{invited}',
+    {...OWNER, invited: OK, owner: 404},
+  ],
+  ['GET /users/me/shared-horses', SIGNED_IN],
+
   ['DELETE /horses/{horse}/posts/{post}', OWNER],
   ['GET /horses/{horse}/handover', OWNER],
   [
@@ -180,28 +200,39 @@ export const ROUTE_TABLE = [
   ['PATCH /pedigree/{entry}', only(403), {country: 'IE'}],
   ['DELETE /pedigree/{entry}', only(403)],
 
-  ['GET /horses/{event.horseId}/events', OWNER],
-  ['POST /horses/{horse}/events', OWNER, event],
-  ['PATCH /events/{event}', PRIVATE, {durationMin: 45}],
-  ['DELETE /events/{event}', PRIVATE],
+  ['GET /horses/{event.horseId}/events', KEEPERS],
+  ['POST /horses/{horse}/events', KEEPERS, event],
+  ['PATCH /events/{event}', MAKER, {durationMin: 45}],
+  ['PATCH /events/{sharersEvent}', KEEPERS_PRIVATE, {durationMin: 50}],
+  ['DELETE /events/{event}', MAKER],
   [
     'PATCH /events/{event}/occurrences/{event.scheduledAt}',
-    PRIVATE,
+    MAKER,
+    {skipped: true},
+  ],
+  [
+    'PATCH /events/{event}/occurrences/{event.scheduledAt}',
+    KEEPERS_PRIVATE,
     {done: true},
   ],
   [
     'POST /events/{lateVisit}/shift',
-    PRIVATE,
+    MAKER,
     {scheduledAt: '{lateVisit.scheduledAt}'},
   ],
-  ['GET /horses/{lateVisit.horseId}/records', {...OWNER, formerOwner: OK}],
-  ['PATCH /records/{lateVisit.recordId}', PRIVATE, {notes: 'Lost a shoe'}],
-  ['DELETE /records/{lateVisit.recordId}', PRIVATE],
+  ['GET /horses/{lateVisit.horseId}/records', {...KEEPERS, formerOwner: OK}],
+  ['PATCH /records/{lateVisit.recordId}', MAKER, {notes: 'Lost a shoe'}],
+  [
+    'PATCH /records/{sharersEvent.recordId}',
+    KEEPERS_PRIVATE,
+    {notes: 'Went well'},
+  ],
+  ['DELETE /records/{lateVisit.recordId}', MAKER],
   ['GET /calendars?horseIds={event.horseId}', SIGNED_IN],
   ['GET /calendars/care', SIGNED_IN],
   [
     'POST /ticks',
-    PRIVATE,
+    KEEPERS_PRIVATE,
     {
       events: [{horseId: '{event.horseId}', eventId: '{event}'}],
       scheduledAt: '{event.scheduledAt}',
@@ -215,15 +246,16 @@ export const ROUTE_TABLE = [
   ['GET /diary/classes', SIGNED_IN],
 
   ['POST /rides', SIGNED_IN, rideOf(trotNorth(3))],
-  // To a blocked account the horse is gone, and a ride on one syncs unlinked.
+  // To a blocked account the horse is gone, and a ride on one syncs unlinked, as a former sharer's does.
   [
     'POST /rides',
-    only(403, {blocked: OK}),
+    only(403, {blocked: OK, formerSharer: OK, sharer: OK}),
     rideOf(trotNorth(3), {horseId: '{horse}'}),
   ],
   ['DELETE /rides?key=unsent-ride', SIGNED_IN],
   ['GET /rides', SIGNED_IN],
-  ['GET /horses/{ride.horseId}/rides', OWNER],
+  ['GET /horses/{ride.horseId}/rides', KEEPERS],
+  ['GET /rides/{sharersRide}', {...KEEPERS_PRIVATE, owner: 404}],
   ['GET /rides/{ride}', PRIVATE],
   ['PATCH /rides/{ride}', PRIVATE, {horseId: null}],
   ['DELETE /rides/{ride}', PRIVATE],

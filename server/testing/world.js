@@ -3,11 +3,13 @@ import {ask} from './advisers.js';
 import {handOver, offerTo} from './handovers.js';
 import {jpeg} from './pictures.js';
 import {rideOf, trotNorth} from './rides.js';
+import {invite, share} from './sharers.js';
 
 /** Text that marks who may read what holds it. */
 export const MARKS = {
   public: 'Publicmark',
   members: 'Membermark',
+  keepers: 'Keepermark',
   owner: 'Ownermark',
   passport: '372414009876543',
 };
@@ -18,7 +20,8 @@ export const inDays = days =>
 /**
  * A centre and everyone who can stand in some relation to it. The follower is
  * also in its group; the removed member was, and does not follow it. Its horses
- * came from the former owner.
+ * came from the former owner; the sharer has accepted them, the invited has yet
+ * to answer, and the former sharer was removed.
  */
 export async function createCast(server, displayName = MARKS.public) {
   const owner = await server.signUp({type: 'centre', displayName});
@@ -30,6 +33,9 @@ export async function createCast(server, displayName = MARKS.public) {
     'removed',
     'deleted',
     'formerOwner',
+    'sharer',
+    'invited',
+    'formerSharer',
     'moderator',
   ]) {
     cast[role] = await server.signUp();
@@ -61,9 +67,13 @@ const picture = await jpeg({width: 64, height: 48});
 const RECORDS = {
   photo: ({owner}) => owner.upload(picture),
   xray: ({owner}) => owner.upload(picture, 'xray'),
-  async horse({owner, formerOwner}, the) {
+  async horse({owner, formerOwner, sharer, invited, formerSharer}, the) {
     const foal = await formerOwner.post('/horses', {name: 'Foal', sex: 'mare'});
     await handOver(formerOwner, owner, foal);
+    await share(owner, sharer, foal);
+    await invite(owner, invited, foal);
+    await share(owner, formerSharer, foal);
+    await owner.delete(`/horses/${foal.id}/sharers/${formerSharer.id}`);
     return owner.patch(`/horses/${foal.id}`, {
       name: MARKS.public,
       conditionScore: 5,
@@ -80,7 +90,7 @@ const RECORDS = {
   event: async ({owner}, the) =>
     owner.post(`/horses/${(await the.horse()).id}/events`, {
       kind: 'farrier',
-      title: MARKS.owner,
+      title: MARKS.keepers,
       startAt: inDays(2),
       durationMin: 60,
       repeatWeeks: 6,
@@ -92,6 +102,21 @@ const RECORDS = {
       done: true,
     });
   },
+  sharersEvent: async ({sharer}, the) =>
+    sharer.post(`/horses/${(await the.horse()).id}/events`, {
+      kind: 'training',
+      title: MARKS.keepers,
+      startAt: inDays(-1),
+      durationMin: 45,
+      done: true,
+    }),
+  sharersRide: async ({sharer}, the) =>
+    sharer.post(
+      '/rides',
+      rideOf(trotNorth(5), {horseId: (await the.horse()).id}),
+    ),
+  sharer: ({sharer}) => sharer,
+  invited: ({invited}) => invited,
   post: async ({owner}, the) =>
     owner.post('/posts', {
       text: MARKS.public,

@@ -40,7 +40,9 @@ export function changeOccurrence(event, scheduledAt, changes, offsetAt) {
 
 /** An exception as a plan stores it: without what belongs to a record. */
 export const planOf = exception =>
-  exception.doneAt && exception.kind ? omit(exception, DETAILS) : exception;
+  exception.doneAt && exception.kind
+    ? omit(exception, [...DETAILS, 'madeById'])
+    : exception;
 
 /**
  * Whether another horse's event shares this occurrence: both are open on one

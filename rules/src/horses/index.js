@@ -4,3 +4,4 @@ export * from './facts.js';
 export * from './handover.js';
 export * from './height.js';
 export * from './schemas.js';
+export * from './sharers.js';

@@ -18,6 +18,7 @@ import {pedigree} from './pedigree/index.js';
 import {people} from './people/index.js';
 import {posts} from './posts/index.js';
 import {rides} from './rides/index.js';
+import {sharers} from './sharers/index.js';
 
 // Routes match, and a deleted account is cleared, in this order. Classes come
 // before credits, which they refund, records before the past owners who kept
@@ -36,6 +37,7 @@ export const features = [
   classes,
   credits,
   advisers,
+  sharers,
   rides,
   calendar,
   horseFollows,

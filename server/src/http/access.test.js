@@ -11,13 +11,17 @@ after(server.stop);
 const sharedCast = await createCast(server);
 const covered = new Set();
 
-const {public: ownersContent, members, owner, passport} = MARKS;
+const {public: ownersContent, members, keepers, owner, passport} = MARKS;
+const NOT_FOR_STRANGERS = [owner, passport, keepers, members];
 const NEVER_SHOWN = {
-  follower: [owner, passport],
-  stranger: [owner, passport, members],
-  formerOwner: [owner, passport, members],
-  removed: [owner, passport, members],
-  blocked: [owner, passport, members, ownersContent],
+  follower: [owner, passport, keepers],
+  sharer: [owner, passport, members],
+  stranger: NOT_FOR_STRANGERS,
+  invited: NOT_FOR_STRANGERS,
+  formerSharer: NOT_FOR_STRANGERS,
+  formerOwner: NOT_FOR_STRANGERS,
+  removed: NOT_FOR_STRANGERS,
+  blocked: [...NOT_FOR_STRANGERS, ownersContent],
 };
 
 // So that lists have something to give away.

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {sql} from '../../db/sql.js';
+import {isInvitedTo} from '../visibility/keepers.js';
 import {isOfferedTo} from '../visibility/offers.js';
 import {canSeePost} from '../visibility/policy.js';
 
@@ -41,6 +42,11 @@ export const KINDS = {
     },
   },
   groupNews: {place: ITS_GROUP},
+  sharerInvited: {sees: {horse: viewerId => isInvitedTo(viewerId, 'h')}},
+  sharerAccepted: {},
+  sharerDeclined: {},
+  sharerLeft: {},
+  sharerRemoved: {},
   horseOffered: {
     details: {
       includeRecords: z.boolean(),

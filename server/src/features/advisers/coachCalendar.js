@@ -24,7 +24,7 @@ const isAsProposed = (occurrence, proposed) =>
  * has moved it or written on it.
  */
 export async function loadCalendar(db, horseId, clock) {
-  const occurrences = await listOccurrences(db, horseId, {
+  const occurrences = await listOccurrences(db, null, horseId, {
     from: planTime(clock, -DAYS_BACK),
     to: planTime(clock, LAST_PLAN_DAY + 2),
   });

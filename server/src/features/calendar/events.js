@@ -15,14 +15,16 @@ import {
   shiftAfter,
   withoutException,
 } from '../../rules.js';
-import {markOccurrences} from './marks.js';
-import {deleteRecords} from './records.js';
+import {markAsKeeper} from './marks.js';
+import {deleteRecords, loadRecords} from './records.js';
+import {touchCalendarsOf} from './revisions.js';
+import {plannable, requireCorrectable} from './rights.js';
 import {
   MB,
   checkRoom,
   deleteEvents,
+  findEvent,
   loadEvents,
-  loadEventsById,
   lockCalendars,
   mapInTurns,
   saveEvents,
@@ -43,8 +45,9 @@ function checkMayRepeat({repeatWeeks}, calendars) {
   }
 }
 
-export const newEvent = (horseId, {timeZone, ...fields}) => ({
+export const newEvent = (addedById, horseId, {timeZone, ...fields}) => ({
   createdBy: 'user',
+  addedById,
   exceptions: [],
   ...fields,
   horseId,
@@ -53,8 +56,8 @@ export const newEvent = (horseId, {timeZone, ...fields}) => ({
 });
 
 /** An occurrence of the event: by default its first. */
-export async function findOccurrence(db, id, scheduledAt) {
-  const [event] = await loadEventsById(db, [id]);
+export async function findOccurrence(db, userId, id, scheduledAt) {
+  const event = await findEvent(db, userId, id);
   return (
     event &&
     (occurrenceAt(event, scheduledAt ?? event.startAt, offsetAt) ??
@@ -63,35 +66,38 @@ export async function findOccurrence(db, id, scheduledAt) {
   );
 }
 
-export async function addEvent(db, ownerId, horseId, body) {
+export async function addEvent(db, userId, horseId, body) {
   const {withHorseIds = [], done, ...fields} = body;
   requireTimeZone(fields.timeZone ?? undefined);
   const horseIds = [...new Set([horseId, ...withHorseIds])];
-  const calendars = await lockCalendars(db, ownerId, horseIds);
+  const calendars = await lockCalendars(db, userId, horseIds);
   if (calendars.length < horseIds.length) {
     throw horseIds.length > 1
-      ? invalid('withHorseIds', 'Choose from your own horses.')
+      ? invalid(
+          'withHorseIds',
+          'Choose from your own horses and those shared with you.',
+        )
       : notFound('horse');
   }
   checkMayRepeat(fields, calendars);
   const visitId = horseIds.length > 1 ? randomUUID() : null;
-  const events = horseIds.map(id => newEvent(id, {...fields, visitId}));
+  const events = horseIds.map(id => newEvent(userId, id, {...fields, visitId}));
   const ids = await saveEvents(db, events);
   if (done) {
     const saved = events.map((event, index) => ({...event, id: ids[index]}));
-    await markOccurrences(db, ownerId, saved, fields.startAt, {done});
+    await markAsKeeper(db, userId, saved, fields.startAt, {done});
   }
-  return findOccurrence(db, ids[0]);
+  return findOccurrence(db, userId, ids[0]);
 }
 
 /** Adds the Coach's `[{title, startAt, durationMin, notes}]` as training events, and gives their ids. */
-export async function addCoachEvents(db, ownerId, horseId, proposed) {
-  const [calendar] = await lockCalendars(db, ownerId, [horseId]);
+export async function addCoachEvents(db, userId, horseId, proposed) {
+  const [calendar] = await lockCalendars(db, userId, [horseId]);
   found(calendar, 'horse');
   return saveEvents(
     db,
     proposed.map(({title, startAt, durationMin, notes}) =>
-      newEvent(horseId, {
+      newEvent(userId, horseId, {
         kind: 'training',
         createdBy: 'coachAi',
         title,
@@ -103,21 +109,25 @@ export async function addCoachEvents(db, ownerId, horseId, proposed) {
   );
 }
 
-/** Locks the owner's event and gives it, followed by the rest of its visit if `allHorses`. */
-async function openEvents(db, ownerId, id, allHorses) {
+/** Locks the event and gives it, followed if `allHorses` by those of its visit whose horses the user keeps. */
+async function openEvents(db, userId, id, allHorses) {
   const inVisit = sql`e.id = any(array(
     select id from horse_events where visit_id = (select visit_id from horse_events where id = ${id})
   ) || ${id}::bigint)`;
-  // The others' calendars name this horse, so they change with it.
-  const members = await db.all(
-    sql`select horse_id, bytes from horse_events e where ${inVisit}`,
+  const everyone = await db.all(
+    sql`select id, horse_id, bytes from horse_events e where ${inVisit}`,
   );
-  const calendars = await lockCalendars(
-    db,
-    ownerId,
-    members.map(({horseId}) => horseId),
+  const horsesOf = rows => rows.map(({horseId}) => horseId);
+  const kept = horsesOf(await lockCalendars(db, userId, horsesOf(everyone)));
+  const members = everyone.filter(({horseId}) => kept.includes(horseId));
+  found(
+    members.some(each => each.id === id),
+    'event',
   );
-  found(calendars[0], 'event');
+  if (members.length < everyone.length) {
+    // The others' calendars name this horse, so they change with it.
+    await touchCalendarsOf(db, horsesOf(everyone));
+  }
   const bytes = members.reduce((sum, each) => sum + each.bytes, 0);
   const isShared = allHorses && members.length > 1;
   if (isShared && bytes > CALENDAR_LIMITS.sharedChangeMb * MB) {
@@ -126,7 +136,10 @@ async function openEvents(db, ownerId, id, allHorses) {
       'These events hold too many notes to change together. Change one horse at a time.',
     );
   }
-  const events = await loadEvents(db, isShared ? inVisit : sql`e.id = ${id}`, {
+  const reached = isShared
+    ? sql`${inVisit} and e.horse_id = any(${kept}::bigint[])`
+    : sql`e.id = ${id}`;
+  const events = await loadEvents(db, reached, {
     plansOnly: true,
   });
   const event = found(
@@ -135,6 +148,10 @@ async function openEvents(db, ownerId, id, allHorses) {
   );
   return [event, ...events.filter(each => each !== event && !each.stoppedAt)];
 }
+
+/** `openEvents`, for a change of plan. */
+const openPlans = async (db, userId, id, allHorses) =>
+  plannable(db, userId, await openEvents(db, userId, id, allHorses));
 
 /** The record of an event that happens once, and is done. */
 const onlyRecordOf = event =>
@@ -174,14 +191,14 @@ async function editPlans(db, events, changesFor) {
   return parts.map(([edited]) => edited);
 }
 
-export async function updateEvent(db, ownerId, id, body) {
+export async function updateEvent(db, userId, id, body) {
   const {allHorses, done, ...fields} = body;
   const changes = {
     ...fields,
     timeZone: requireTimeZone(fields.timeZone ?? undefined),
   };
   const events = plannedFor(
-    await openEvents(db, ownerId, id, allHorses),
+    await openPlans(db, userId, id, allHorses),
     changes.from,
   );
   checkMayRepeat(
@@ -192,22 +209,21 @@ export async function updateEvent(db, ownerId, id, body) {
 
   const [first] = edited;
   const mark = (those, marks) =>
-    markOccurrences(db, ownerId, those, first.startAt, marks);
+    markAsKeeper(db, userId, those, first.startAt, marks);
   const hasFirst = isScheduledAt(first, first.startAt, offsetAt);
   if (done !== undefined && hasFirst) {
     await mark(sharing(edited, first.startAt), {done});
   }
   // An event that happens once is its own occurrence, so editing it corrects that too.
   if (!events[0].repeatWeeks) {
-    const [saved] = await loadEventsById(db, [id]);
-    await mark([saved], fields);
+    await mark([await findEvent(db, userId, id)], fields);
   }
-  return findOccurrence(db, id);
+  return findOccurrence(db, userId, id);
 }
 
-export async function shiftSeries(db, ownerId, id, {scheduledAt, allHorses}) {
+export async function shiftSeries(db, userId, id, {scheduledAt, allHorses}) {
   const shiftOf = event => shiftAfter(event, scheduledAt, offsetAt);
-  const events = await openEvents(db, ownerId, id, allHorses);
+  const events = await openPlans(db, userId, id, allHorses);
   if (!shiftOf(events[0])) {
     throw conflict(
       'A series shifts from its latest visit, when that was done on another day than planned.',
@@ -215,24 +231,23 @@ export async function shiftSeries(db, ownerId, id, {scheduledAt, allHorses}) {
     );
   }
   await editPlans(db, sharing(events, scheduledAt).filter(shiftOf), shiftOf);
-  return findOccurrence(db, id);
+  return findOccurrence(db, userId, id);
 }
 
-export async function updateOccurrence(db, ownerId, id, scheduledAt, body) {
+export async function updateOccurrence(db, userId, id, scheduledAt, body) {
   const {allHorses, ...changes} = body;
-  const events = await openEvents(db, ownerId, id, allHorses);
+  const events = await openEvents(db, userId, id, allHorses);
   if (!occurrenceAt(events[0], scheduledAt, offsetAt)) {
     throw outOfDate();
   }
-  const reached = sharing(events, scheduledAt);
-  const undo = await markOccurrences(
+  const undo = await markAsKeeper(
     db,
-    ownerId,
-    reached,
+    userId,
+    sharing(events, scheduledAt),
     scheduledAt,
     changes,
   );
-  return {...(await findOccurrence(db, id, scheduledAt)), undo};
+  return {...(await findOccurrence(db, userId, id, scheduledAt)), undo};
 }
 
 function leftAfterDeleting(event, from) {
@@ -246,8 +261,8 @@ function leftAfterDeleting(event, from) {
 }
 
 /** Deletes what is planned, or with `from` what is planned from there on. A series' done visits stay. */
-export async function deleteEvent(db, ownerId, id, {from, allHorses}) {
-  const opened = await openEvents(db, ownerId, id, allHorses);
+export async function deleteEvent(db, userId, id, {from, allHorses}) {
+  const opened = await openPlans(db, userId, id, allHorses);
   const [event] = opened;
   const stray =
     from && !isScheduledAt(event, from, offsetAt) && exceptionAt(event, from);
@@ -260,7 +275,9 @@ export async function deleteEvent(db, ownerId, id, {from, allHorses}) {
     .filter(each => !isEmptyEvent(each));
 
   if (!isStray && onlyRecordOf(event)) {
-    await deleteRecords(db, [onlyRecordOf(event)]);
+    const [record] = await loadRecords(db, [onlyRecordOf(event)]);
+    await requireCorrectable(db, userId, record);
+    await deleteRecords(db, [record.id]);
   }
   const gone = events.filter(each => !kept.some(left => left.id === each.id));
   await deleteEvents(db, gone);

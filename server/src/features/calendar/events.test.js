@@ -10,7 +10,7 @@ import {assertRefused} from '../../../testing/expect.js';
 import {startTestServer} from '../../../testing/server.js';
 import {CALENDAR_LIMITS} from '../../rules.js';
 import {addCoachEvents} from './events.js';
-import {loadEventsById, saveEvents} from './store.js';
+import {findEvent, saveEvents} from './store.js';
 
 makeFixedDatesPast(mock);
 const server = await startTestServer();
@@ -234,7 +234,7 @@ test('a series with 1,000 records takes no more, and can still undo one', async 
     ).toISOString(),
   });
   const limit = CALENDAR_LIMITS.exceptionsPerEvent;
-  const [event] = await loadEventsById(server.db, [id]);
+  const event = await findEvent(server.db, owner.id, id);
   const exceptions = Array.from({length: limit - 1}, (_, number) => ({
     scheduledAt: week(number).scheduledAt,
     skipped: true,

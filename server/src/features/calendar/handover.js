@@ -116,6 +116,7 @@ export async function handOverCalendar(db, handover) {
       ...event,
       horseId,
       createdBy: 'user',
+      addedById: buyerId,
     })),
   );
 }

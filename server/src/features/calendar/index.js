@@ -21,8 +21,10 @@ import {
 } from './events.js';
 import {goesWithHorse, handOverCalendar} from './handover.js';
 import {deleteKeptRecordsOf} from './keptRecords.js';
+import {forgetMaker} from './makers.js';
 import {listCalendars, listCare, listOccurrences} from './reading.js';
 import {deleteRecord, listRecords, updateRecord} from './records.js';
+import {touchCalendarsBetween} from './revisions.js';
 import {
   calendarSchema,
   calendarsQuery,
@@ -47,14 +49,14 @@ const routes = [
     response: listOf(occurrenceSchema),
     async handle({db, viewer, params, query}) {
       await requireKeptHorse(db, viewer.id, params.id);
-      return {items: await listOccurrences(db, params.id, query)};
+      return {items: await listOccurrences(db, viewer.id, params.id, query)};
     },
   },
   {
     method: 'POST',
     path: '/horses/:id/events',
     summary: 'Add an event, for one horse or several',
-    creates: ({db}, id) => findOccurrence(db, id),
+    creates: ({db, viewer}, id) => findOccurrence(db, viewer.id, id),
     body: newEventSchema,
     response: occurrenceSchema,
     async handle({db, viewer, params, body}) {
@@ -177,5 +179,9 @@ export const calendar = {
   goesWithHorse,
   onHandedOver: handOverCalendar,
   // Its calendars go with its horses.
-  onAccountDeleted: deleteKeptRecordsOf,
+  async onAccountDeleted(db, userId) {
+    await deleteKeptRecordsOf(db, userId);
+    await forgetMaker(db, userId);
+  },
+  onBlocked: touchCalendarsBetween,
 };

@@ -5,10 +5,12 @@ import {
   changeOccurrence,
   exceptionAt,
   isInFuture,
+  mayPlan,
   occurrenceAt,
   undoOf,
 } from '../../rules.js';
 import {deleteRecords, loadRecords, saveRecords} from './records.js';
+import {keepersOf, markable} from './rights.js';
 import {saveEvents} from './store.js';
 import {offsetAt} from './zones.js';
 
@@ -26,7 +28,7 @@ async function withRecords(db, events, scheduledAt) {
   );
   return events.map(event => {
     const record = records.find(({horseId}) => horseId === event.horseId);
-    const {id, horseId, doneAt, kept, ...details} = record ?? {};
+    const {id, horseId, doneAt, ...details} = record ?? {};
     return extendException(event, scheduledAt, details);
   });
 }
@@ -85,5 +87,24 @@ export async function markOccurrences(db, userId, plans, scheduledAt, changes) {
   return marks.flatMap(({before, after}) => {
     const undo = undoOf(before, after);
     return undo ? {id: after.id, horseId: after.horseId, changes: undo} : [];
+  });
+}
+
+/** `markOccurrences`, as far as the user's rights go. */
+export async function markAsKeeper(db, userId, plans, scheduledAt, changes) {
+  const keeperOf = await keepersOf(db, userId, plans);
+  const events = markable(
+    keeperOf,
+    await withRecords(db, plans, scheduledAt),
+    scheduledAt,
+    changes,
+  );
+  const undo = await markOccurrences(db, userId, events, scheduledAt, changes);
+  return undo.map(step => {
+    const event = events.find(({id}) => id === step.id);
+    // A sharer who ticked a skipped visit may open it again, but not skip it.
+    return mayPlan(keeperOf(event), event)
+      ? step
+      : {...step, changes: {...step.changes, skipped: undefined}};
   });
 }

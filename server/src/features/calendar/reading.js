@@ -4,6 +4,7 @@ import {JsonText, jsonObject} from '../../http/JsonText.js';
 import {CALENDAR_LIMITS, inTimeOrder, occurrencesBetween} from '../../rules.js';
 import {givingWay} from '../../turns.js';
 import {keepsHorse} from '../visibility/horses.js';
+import {makersJson} from './makers.js';
 import {MB, eventsJson, loadEvents} from './store.js';
 import {clockChanges, offsetAt} from './zones.js';
 
@@ -14,12 +15,13 @@ const tooLong = size =>
 
 /**
  * A horse's occurrences from `from` until just before `to` (ISO strings in UTC),
- * in time order, skipped ones included. The caller checks who owns the horse.
+ * in time order, skipped ones included. The caller checks who keeps the horse.
  */
-export async function listOccurrences(db, horseId, {from, to}) {
+export async function listOccurrences(db, viewerId, horseId, {from, to}) {
   const events = await loadEvents(
     db,
     sql`e.horse_id = ${horseId} and e.first_at < ${to} and (e.last_at is null or e.last_at >= ${from})`,
+    {viewerId},
   );
   const giveWay = givingWay();
   const occurrences = [];
@@ -40,9 +42,9 @@ export async function listOccurrences(db, horseId, {from, to}) {
 }
 
 /** Whole calendars, as the phone keeps them. Others' horses are left out. */
-export async function listCalendars(db, ownerId, horseIds) {
+export async function listCalendars(db, viewerId, horseIds) {
   const asked = sql`calendars c join horses h on h.id = c.horse_id
-    where ${keepsHorse(ownerId, 'h')} and c.horse_id = any(${horseIds}::bigint[])`;
+    where ${keepsHorse(viewerId, 'h')} and c.horse_id = any(${horseIds}::bigint[])`;
   const sizes = await db.all(sql`select c.bytes from ${asked}`);
   let bytes = 0;
   const count = more => {
@@ -57,7 +59,8 @@ export async function listCalendars(db, ownerId, horseIds) {
   sizes.forEach(size => count(size.bytes));
 
   const calendars = await db.all(sql`
-    select c.horse_id, c.revision, ${eventsJson(sql`e.horse_id = c.horse_id`)}::text as events,
+    select c.horse_id, c.revision, ${eventsJson(viewerId, sql`e.horse_id = c.horse_id`)}::text as events,
+      ${makersJson(viewerId, 'c.horse_id')} as people,
       (select json_object_agg(time_zone, year) from (
         select time_zone, extract(year from min(start_at) at time zone 'UTC') as year from horse_events
         where horse_id = c.horse_id and (repeat_weeks is not null or visit_id is not null)
@@ -85,8 +88,8 @@ export async function listCalendars(db, ownerId, horseIds) {
   return jsonObject({items});
 }
 
-/** For each of the owner's horses, its calendar's revision and the care it needs first. */
-export async function listCare(db, ownerId) {
+/** For each horse that the viewer keeps, its calendar's revision and the care it needs first. */
+export async function listCare(db, viewerId) {
   const {items} = await db.one(sql`
     select coalesce(json_agg(item), '[]')::text as items from (
       select c.horse_id::text as "horseId", c.revision, (
@@ -96,7 +99,7 @@ export async function listCare(db, ownerId) {
         where e.horse_id = c.horse_id and e.due_at is not null and c.stopped_at is null
         order by e.due_at, e.id limit 1) as due
       from horses h join calendars c on c.horse_id = h.id
-      where ${keepsHorse(ownerId, 'h')}
+      where ${keepsHorse(viewerId, 'h')}
       order by c.horse_id) item`);
   return jsonObject({items: new JsonText(items)});
 }

@@ -1,9 +1,17 @@
 import {sql, updateRow} from '../../db/sql.js';
 import {found} from '../../errors.js';
 import {PAGE_ROWS, olderThan, toPage} from '../../http/paging.js';
-import {isEmptyEvent, withoutException} from '../../rules.js';
+import {
+  changeOccurrence,
+  isEmptyEvent,
+  isScheduledAt,
+  mayPlan,
+  withoutException,
+} from '../../rules.js';
 import {findHorseRights, requireKeptHorse} from '../visibility/horses.js';
 import {deleteKeptRecord, isKeptBy, onceOwned} from './keptRecords.js';
+import {makerJson} from './makers.js';
+import {requireCorrectable} from './rights.js';
 import {
   checkRoom,
   deleteEvents,
@@ -11,13 +19,19 @@ import {
   lockCalendars,
   saveEvents,
 } from './store.js';
+import {offsetAt} from './zones.js';
 
-const RECORDS = sql`select id, horse_id, kind, title, done_at, duration_min, notes,
-  past_owner_id is not null as kept from horse_records`;
+const COLUMNS = sql`id, horse_id, kind, title, done_at, duration_min, notes`;
+
+const recordsFor = viewerId => sql`
+  select ${COLUMNS}, past_owner_id is not null as kept, ${makerJson(viewerId, 'r')} as made_by
+  from horse_records r`;
 
 export const loadRecords = async (db, ids) =>
   ids.length > 0
-    ? db.all(sql`${RECORDS} where id = any(${ids}::bigint[])`)
+    ? db.all(
+        sql`select ${COLUMNS}, made_by as made_by_id from horse_records where id = any(${ids}::bigint[])`,
+      )
     : [];
 
 /** Which of a horse's records the viewer reads: its calendar's, and the originals that they kept. */
@@ -35,7 +49,7 @@ async function readableRecords(db, viewerId, horseId) {
 export async function listRecords(db, viewerId, horseId, cursor) {
   const readable = await readableRecords(db, viewerId, horseId);
   const rows = await db.all(sql`
-    ${RECORDS} where ${readable} and ${olderThan(cursor, 'done_at, id')}
+    ${recordsFor(viewerId)} where ${readable} and ${olderThan(cursor, 'done_at, id')}
     order by done_at desc, id desc limit ${PAGE_ROWS}`);
   return toPage(
     rows.map(row => ({...row, horseId})),
@@ -67,36 +81,50 @@ export async function deleteRecords(db, ids) {
   }
 }
 
-/** Locks the owner's record, and gives the event and the exception that point at it. */
-async function openRecord(db, ownerId, recordId) {
+/** Locks a record that the user may change, and gives the event and the exception that point at it. */
+async function openRecord(db, userId, recordId) {
   const [record] = await loadRecords(db, [recordId]);
   const {horseId} = found(record, 'record');
-  found((await lockCalendars(db, ownerId, [horseId]))[0], 'record');
+  found((await lockCalendars(db, userId, [horseId]))[0], 'record');
+  const keeper = await requireCorrectable(db, userId, record);
   const [event] = await loadEvents(
     db,
     sql`e.horse_id = ${horseId} and e.exceptions @> ${JSON.stringify([{recordId}])}::text::jsonb`,
     {plansOnly: true},
   );
   const {exceptions} = found(event, 'record');
-  return {event, visit: exceptions.find(each => each.recordId === recordId)};
+  return {
+    keeper,
+    event,
+    visit: exceptions.find(each => each.recordId === recordId),
+  };
 }
 
-export async function updateRecord(db, ownerId, id, changes) {
-  const {event, visit} = await openRecord(db, ownerId, id);
+export async function updateRecord(db, userId, id, changes) {
+  const {event, visit} = await openRecord(db, userId, id);
   await updateRow(db, 'horse_records', id, changes);
   // What is due next depends on the day.
   visit.doneAt = changes.doneAt ?? visit.doneAt;
   await saveEvents(db, [event]);
-  return (await loadRecords(db, [id]))[0];
+  return db.one(sql`${recordsFor(userId)} where id = ${id}`);
 }
 
-/** In a series its date is open again. An event that happened once goes with it. */
-export async function deleteRecord(db, ownerId, id) {
-  if (await deleteKeptRecord(db, ownerId, id)) {
+/** In a series its date is open again. An event that happened once goes with it, if the user may delete that. */
+export async function deleteRecord(db, userId, id) {
+  if (await deleteKeptRecord(db, userId, id)) {
     return;
   }
-  const {event, visit} = await openRecord(db, ownerId, id);
+  const {keeper, event, visit} = await openRecord(db, userId, id);
   await deleteRecords(db, [id]);
+  if (
+    !mayPlan(keeper, event) &&
+    isScheduledAt(event, visit.scheduledAt, offsetAt)
+  ) {
+    await saveEvents(db, [
+      changeOccurrence(event, visit.scheduledAt, {done: false}, offsetAt),
+    ]);
+    return;
+  }
   const rest = withoutException(event, visit.scheduledAt);
   const isOnlyDate = !event.repeatWeeks && visit.scheduledAt === event.startAt;
   const left = isOnlyDate

@@ -43,6 +43,7 @@ test('records list newest first, in pages, and outlast their series', async () =
     durationMin: 60,
     notes: 'Studs',
     kept: false,
+    madeBy: (await owner.get(`/horses/${horse.id}`)).owner,
   });
 
   await owner.patch(`/events/${id}`, {title: 'Trim', repeatWeeks: 3});

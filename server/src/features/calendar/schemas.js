@@ -6,10 +6,16 @@ import {
   idSchema,
   instantSchema,
 } from '../../rules.js';
+import {personSchema} from '../accounts/schemas.js';
 
 const {rangeYears, calendarsPerRequest, horsesPerVisit} = CALENDAR_LIMITS;
 
 const instant = z.iso.datetime();
+
+const makerId = z
+  .string()
+  .nullable()
+  .describe('Null once that account is deleted');
 
 const details = z.object({
   kind: z.enum(EVENT_KINDS),
@@ -26,6 +32,7 @@ const event = details.extend({
   repeatWeeks: z.int().nullable(),
   repeatUntil: instant.nullable(),
   createdBy: z.enum(['user', 'coachAi']),
+  addedById: makerId,
   visitId: z.string().nullable(),
   withHorseIds: z.array(z.string()),
 });
@@ -34,6 +41,7 @@ export const occurrenceSchema = event
   .extend({
     scheduledAt: instant.describe('Names this occurrence within its event'),
     recordId: z.string().optional().describe('Of a done occurrence'),
+    madeById: makerId.optional().describe('Who made that record'),
     done: z.boolean(),
     skipped: z.boolean(),
   })
@@ -56,6 +64,11 @@ export const recordSchema = details
     id: z.string(),
     horseId: z.string(),
     doneAt: instant,
+    madeBy: personSchema
+      .nullable()
+      .describe(
+        'Null when that account is deleted, blocked or has hidden its name',
+      ),
     kept: z
       .boolean()
       .describe(
@@ -87,6 +100,7 @@ const exception = details.partial().extend({
   scheduledAt: instant,
   doneAt: instant.optional(),
   recordId: z.string().optional(),
+  madeById: makerId.optional(),
   markId: z.string().optional().describe('Shared by those marked together'),
   movedTo: instant.optional(),
   skipped: z.boolean().optional(),
@@ -102,6 +116,11 @@ export const calendarSchema = z
         stoppedAt: instant.nullable(),
       }),
     ),
+    people: z
+      .array(personSchema)
+      .describe(
+        'Those whom you can see of the makers of its events and records',
+      ),
     zones: z
       .record(z.string(), z.array(z.tuple([z.number(), z.number()])))
       .describe('By zone, each [since, offset from UTC], in milliseconds'),

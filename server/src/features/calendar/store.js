@@ -7,42 +7,47 @@ import {
   planOf,
 } from '../../rules.js';
 import {givingWay} from '../../turns.js';
-import {keepsHorse} from '../visibility/horses.js';
+import {holdHorses, keepsHorse} from '../visibility/horses.js';
+import {makerId} from './makers.js';
 import {offsetAt} from './zones.js';
 
-const OTHER_HORSES = sql`
+const otherHorsesKeptBy = viewerId => sql`
   case when e.visit_id is null then '{}' else array(
     select horse_id::text from horse_events other
-    where visit_id = e.visit_id and other.id <> e.id order by other.id) end`;
+    where visit_id = e.visit_id and other.id <> e.id
+      and (select ${keepsHorse(viewerId, 'companion')} from horses companion where companion.id = other.horse_id)
+    order by other.id) end`;
 
 export const MB = 1_000_000;
 const BATCH_LENGTH = MB / 4;
 
-const WITH_RECORDS = sql`
+const withRecords = viewerId => sql`
   case when e.exceptions = '[]' then e.exceptions else (
     select jsonb_agg(exception || coalesce((
-      select jsonb_build_object('kind', r.kind, 'title', r.title, 'durationMin', r.duration_min, 'notes', r.notes)
+      select jsonb_build_object('kind', r.kind, 'title', r.title, 'durationMin', r.duration_min, 'notes', r.notes,
+        'madeById', ${makerId(viewerId, 'r')}::text)
       from horse_records r where r.id = (exception ->> 'recordId')::bigint), '{}'))
     from jsonb_array_elements(e.exceptions) exception) end`;
 
 /**
- * The events `e` that meet the condition, in the rules' shape.
+ * The events `e` that meet the condition, in the rules' shape, as `viewerId` reads them.
  * A write needs `plansOnly`: neither the other horses nor the records' details.
  */
-const eventRows = (condition, {plansOnly} = {}) => sql`(
+const eventRows = (condition, {viewerId, plansOnly}) => sql`(
     select e.id::text, e.horse_id::text as "horseId", e.visit_id as "visitId", e.kind, e.title, e.notes,
       e.duration_min as "durationMin", e.created_by as "createdBy", e.time_zone as "timeZone",
-      e.repeat_weeks as "repeatWeeks", ${plansOnly ? sql`e.exceptions` : WITH_RECORDS} as exceptions,
+      e.added_by::text as "addedById", e.repeat_weeks as "repeatWeeks",
+      ${plansOnly ? sql`e.exceptions` : withRecords(viewerId)} as exceptions,
       ${isoTime('e.start_at')} as "startAt",
       ${isoTime('e.repeat_until')} as "repeatUntil",
       ${isoTime('calendars.stopped_at')} as "stoppedAt",
-      ${plansOnly ? sql`null` : OTHER_HORSES} as "withHorseIds"
+      ${plansOnly ? sql`null` : otherHorsesKeptBy(viewerId)} as "withHorseIds"
     from horse_events e join calendars using (horse_id)
     where ${condition}
     order by e.id) event`;
 
-export const eventsJson = condition =>
-  sql`(select coalesce(json_agg(event), '[]') from ${eventRows(condition)})`;
+export const eventsJson = (viewerId, condition) =>
+  sql`(select coalesce(json_agg(event), '[]') from ${eventRows(condition, {viewerId})})`;
 
 // A row each, so that a large answer is parsed piece by piece.
 export const loadEvents = async (db, condition, options) =>
@@ -52,15 +57,17 @@ export const loadEvents = async (db, condition, options) =>
     )
   ).map(({event}) => event);
 
-/** Begins a write to those of the horses that the owner has, and gives their calendars. */
-export const lockCalendars = (db, ownerId, horseIds) =>
-  db.all(sql`
+/** Begins a write to those of the horses that the user keeps, and gives their calendars. */
+export async function lockCalendars(db, userId, horseIds) {
+  await holdHorses(db, horseIds, keepsHorse(userId, 'h'), 'use');
+  return db.all(sql`
     update calendars set revision = revision + 1
     where horse_id in (
       select horse_id from calendars join horses h on h.id = horse_id
-      where ${keepsHorse(ownerId, 'h')} and horse_id = any(${horseIds}::bigint[])
-      order by horse_id for key share of h for no key update of calendars)
+      where ${keepsHorse(userId, 'h')} and horse_id = any(${horseIds}::bigint[])
+      order by horse_id for no key update of calendars)
     returning horse_id, stopped_at`);
+}
 
 /** Ends a write. A calendar past a limit may only shrink. */
 export async function checkRoom(db, horseIds) {
@@ -115,13 +122,14 @@ export async function mapInTurns(items, work) {
 async function writeRows(db, rows) {
   const saved = await db.all(sql`
     insert into horse_events (id, horse_id, visit_id, kind, title, notes, duration_min, created_by,
-      start_at, time_zone, repeat_weeks, repeat_until, exceptions, first_at, last_at, due_at)
+      added_by, start_at, time_zone, repeat_weeks, repeat_until, exceptions, first_at, last_at, due_at)
     select coalesce(id, nextval('horse_events_id_seq')), "horseId", "visitId", kind, title, notes,
-      "durationMin", "createdBy", "startAt", "timeZone", "repeatWeeks", "repeatUntil", exceptions,
+      "durationMin", "createdBy", "addedById", "startAt", "timeZone", "repeatWeeks", "repeatUntil", exceptions,
       "firstAt", "lastAt", "dueAt"
     from jsonb_to_recordset(${`[${rows}]`}::text::jsonb) as event (
       id bigint, "horseId" bigint, "visitId" uuid, kind text, title text, notes text, "durationMin" int,
-      "createdBy" text, "startAt" timestamptz, "timeZone" text, "repeatWeeks" int, "repeatUntil" timestamptz,
+      "createdBy" text, "addedById" bigint,
+      "startAt" timestamptz, "timeZone" text, "repeatWeeks" int, "repeatUntil" timestamptz,
       exceptions jsonb, "firstAt" timestamptz, "lastAt" timestamptz, "dueAt" timestamptz)
     on conflict (id) do update set
       (visit_id, kind, title, notes, duration_min, start_at, time_zone, repeat_weeks, repeat_until,
@@ -153,8 +161,15 @@ export async function saveEvents(db, events) {
   return ids;
 }
 
-export const loadEventsById = (db, ids) =>
-  loadEvents(db, sql`e.id = any(${ids}::bigint[])`);
+/** The event, if the viewer keeps its horse. */
+export const findEvent = async (db, viewerId, id) =>
+  (
+    await loadEvents(
+      db,
+      sql`e.id = ${id} and (select ${keepsHorse(viewerId, 'h')} from horses h where h.id = e.horse_id)`,
+      {viewerId},
+    )
+  )[0];
 
 export async function deleteEvents(db, events) {
   await db.run(

@@ -33,15 +33,24 @@ async function findInPlan(db, tick) {
 }
 
 /** A visit that has left the plan is recorded as an event of its own. */
-async function addToPlan(db, {horseId, kind, title, durationMin, doneAt}) {
-  const event = newEvent(horseId, {kind, title, durationMin, startAt: doneAt});
+async function addToPlan(
+  db,
+  userId,
+  {horseId, kind, title, durationMin, doneAt},
+) {
+  const event = newEvent(userId, horseId, {
+    kind,
+    title,
+    durationMin,
+    startAt: doneAt,
+  });
   const [id] = await saveEvents(db, [event]);
   return {event: {...event, id}, scheduledAt: doneAt};
 }
 
 async function tickHorse(db, userId, tick) {
   const {event, scheduledAt} =
-    (await findInPlan(db, tick)) ?? (await addToPlan(db, tick));
+    (await findInPlan(db, tick)) ?? (await addToPlan(db, userId, tick));
   const planned = occurrenceAt(event, scheduledAt, offsetAt);
   const [record] = await loadRecords(
     db,

@@ -1,6 +1,7 @@
 import {sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 import {PAGE_ROWS, idBelow, toPage} from '../../http/paging.js';
+import {touchCalendarsOf} from '../calendar/revisions.js';
 import {loadHorses} from '../horses/read.js';
 import {ownsHorse} from '../visibility/horses.js';
 import {canSeeHorse, requireVisibleUser} from '../visibility/policy.js';
@@ -51,6 +52,7 @@ export async function setNameHidden(db, userId, horseId, nameHidden) {
       where user_id = ${userId} and horse_id = ${horseId}`),
     'horse',
   );
+  await touchCalendarsOf(db, [horseId]);
 }
 
 export const forgetPastOwner = (db, userId) =>

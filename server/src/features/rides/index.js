@@ -61,12 +61,18 @@ const routes = [
   {
     method: 'GET',
     path: '/horses/:id/rides',
-    summary: 'The rides on one of your horses, newest first',
+    summary:
+      'Your rides on a horse, newest first. Its owner also gets its sharers’, without routes',
     query: timePageQuery,
     response: ridePageSchema,
     async handle({db, viewer, params, query}) {
-      await requireKeptHorse(db, viewer.id, params.id);
-      return listRides(db, {userId: viewer.id, horseId: params.id, ...query});
+      const {canEdit} = await requireKeptHorse(db, viewer.id, params.id);
+      return listRides(db, {
+        userId: viewer.id,
+        horseId: params.id,
+        withSharers: canEdit,
+        ...query,
+      });
     },
   },
   {

@@ -2,7 +2,9 @@ import {STORED_BYTES, spend} from '../../allowances.js';
 import {columnsAndValues, empty, sql} from '../../db/sql.js';
 import {forbidden, found, notFound} from '../../errors.js';
 import {PAGE_ROWS, toPage} from '../../http/paging.js';
+import {visiblePersonJson} from '../accounts/person.js';
 import {findHorseRights, requireKeptHorse} from '../visibility/horses.js';
+import {onceSharedHorse} from '../visibility/keepers.js';
 import {canSeeHorse} from '../visibility/policy.js';
 
 // Moving time is by the satellites' clock, and may not pass the phone's.
@@ -13,22 +15,30 @@ const FIGURES = sql`
   started_at, ended_at, duration_sec, distance_m,
   least(moving_sec, duration_sec) as moving_sec`;
 
-/** A ride may wait on the phone for days, so a horse that has gone is no error. */
-async function linkableHorseId(db, userId, horseId) {
+/** A ride may wait on the phone for days, so a horse that has gone, or is no longer shared, is no error. */
+async function linkTo(db, userId, horseId) {
   const [horse] = await findHorseRights(db, userId, [horseId], {hold: 'use'});
-  if (horse && !horse.canKeep) {
-    throw forbidden('You can only save a ride to your own horse.', {
-      field: 'horseId',
-    });
+  if (!horse || horse.canKeep) {
+    return {horseId: horse?.id};
   }
-  return horse?.id;
+  if (
+    await db.run(
+      sql`select from horses h where id = ${horseId} and ${onceSharedHorse(userId, 'h')}`,
+    )
+  ) {
+    return {horseId: null, formerHorseId: horseId};
+  }
+  throw forbidden(
+    'You can only save a ride to your own horse, or one shared with you.',
+    {field: 'horseId'},
+  );
 }
 
 export async function createRide(db, userId, ride, {bytes, ...measured}) {
   await spend(db, STORED_BYTES, userId, bytes);
-  const horseId = await linkableHorseId(db, userId, ride.horseId ?? null);
+  const link = await linkTo(db, userId, ride.horseId ?? null);
   return db.one(sql`
-    insert into rides ${columnsAndValues({...ride, ...measured, userId, horseId})}
+    insert into rides ${columnsAndValues({...ride, ...measured, ...link, userId})}
     returning ${FIGURES}`);
 }
 
@@ -46,20 +56,22 @@ export const routeOf = async (db, rideId, {withPoints}) =>
     select outline, trace ${withPoints ? sql`, points` : empty}
     from rides where id = ${rideId}`)) ?? {outline: [], trace: []};
 
-/** Newest first, with the totals of the whole list. */
-export async function listRides(db, {userId, horseId, cursor}) {
+/** Newest first, with the totals of the whole list. `withSharers` adds their rides, without routes. */
+export async function listRides(db, {userId, horseId, withSharers, cursor}) {
   const listed = horseId ? sql`horse_id = ${horseId}` : sql`true`;
-  const own = sql`user_id = ${userId} and ${listed}`;
+  const shown = withSharers ? listed : sql`user_id = ${userId} and ${listed}`;
   const older = cursor
     ? sql`and (started_at, id) < (${cursor[0]}, ${cursor[1]})`
     : empty;
   const rows = await db.all(sql`
-    select ${FIGURES}, outline from rides where ${own} ${older}
+    select ${FIGURES}, case when user_id = ${userId} then outline else '{}' end as outline,
+      case when user_id <> ${userId} then ${visiblePersonJson(userId, 'rides.user_id')} end as rider
+    from rides where ${shown} ${older}
     order by started_at desc, id desc limit ${PAGE_ROWS}`);
   const totals = await db.one(sql`
     select count(*)::int as count, coalesce(sum(distance_m), 0) as distance_m,
       coalesce(sum(duration_sec), 0) as duration_sec
-    from rides where ${own}`);
+    from rides where ${shown}`);
   return {...toPage(rows, ride => [ride.startedAt, ride.id]), totals};
 }
 
@@ -83,8 +95,9 @@ export async function deleteRide(db, userId, rideId) {
   }
 }
 
-/** They stay with their riders, and keep only the horse's name. */
-export const detachRides = (db, {horseId}) =>
+/** They stay with their riders, and keep only the horse's name. `userId` limits it to one rider's. */
+export const detachRides = (db, {horseId, userId}) =>
   db.run(
-    sql`update rides set horse_id = null, former_horse_id = horse_id where horse_id = ${horseId}`,
+    sql`update rides set horse_id = null, former_horse_id = horse_id
+      where horse_id = ${horseId} ${userId ? sql`and user_id = ${userId}` : empty}`,
   );

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {pageOf} from '../../http/paging.js';
 import {idSchema, instantSchema, oneOf, ridePointSchema} from '../../rules.js';
+import {personSchema} from '../accounts/schemas.js';
 
 const polylines = z
   .array(z.string())
@@ -20,6 +21,10 @@ const rideSummarySchema = z
     movingSec: z.int(),
     distanceM: z.number(),
     outline: polylines,
+    rider: personSchema
+      .nullable()
+      .optional()
+      .describe('In a list, the sharer whose ride it is; null for your own'),
   })
   .meta({id: 'RideSummary'});
 

@@ -1,6 +1,7 @@
 import {sql} from '../../db/sql.js';
 import {found, notFound, unauthenticated} from '../../errors.js';
 import {isPublicHorse} from './horses.js';
+import {isInvitedTo} from './keepers.js';
 import {isOfferedTo} from './offers.js';
 import {canSeeHorse, canSeePost} from './policy.js';
 
@@ -37,7 +38,8 @@ export async function requireVisiblePicture(db, viewer, key) {
           or ${ofHorse(isPublicHorse('h'))}
           or exists (select from users where avatar_key = m.key) as is_on_show,
         purpose = 'xray' and owner_id = ${viewerId} or ${inPost(canSee)}
-          or ${ofHorse(sql`h.private and (${canSeeHorse(viewerId, 'h')} or ${isOfferedTo(viewerId, 'h')})`)} as is_for_viewer
+          or ${ofHorse(sql`h.private and (${canSeeHorse(viewerId, 'h')} or ${isOfferedTo(viewerId, 'h')}
+            or ${isInvitedTo(viewerId, 'h')})`)} as is_for_viewer
       from media m where key = ${key}`),
     'picture',
   );

@@ -109,7 +109,7 @@ test('hiding and restoring tell the author once each, and name no moderator', as
   ]);
 });
 
-test('a member gets a group’s news from joining until leaving', async () => {
+test('a member gets a group’s news only while a member', async () => {
   const {centre, member, groupId, tell, add} = await groupWithMember();
   const sees = await watchCount(member);
   await tell('Before');
@@ -125,7 +125,7 @@ test('a member gets a group’s news from joining until leaving', async () => {
   await centre.delete(`/posts/${news.id}`);
   await sees(1);
   await tell('Open again');
-  await member.delete(`/groups/${groupId}/members/${member.id}`);
+  await centre.delete(`/groups/${groupId}/members/${member.id}`);
   await sees(0);
   await add();
   assert.deepEqual(await kindsOf(member), ['groupAdded']);

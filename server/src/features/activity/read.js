@@ -30,7 +30,7 @@ const actors = viewerId => sql`array(
   from unnest(array(${newestActors(viewerId)} limit 3) || n.actor_id) with ordinality actor (id, position),
     lateral (
       select ${personColumns('u')}, ${isFollowing(viewerId, 'u.id')} as following
-      from users u where u.id = actor.id and ${canSeeUser(viewerId, 'u')} offset 0) person
+      from users u where u.id = actor.id and ${canSeeUser(viewerId, 'u')}) person
   order by position)`;
 
 export async function listNotices(db, viewerId, cursor) {
@@ -61,7 +61,7 @@ export async function findUnread(db, viewerId) {
     from (
       select n.* from notices n where n.user_id = ${viewerId} and n.id > n.read_id
       union all
-      select n.* from ${groupNotices(viewerId)} and n.id > m.read_id offset 0) n
+      select n.* from ${groupNotices(viewerId)} and n.id > m.read_id) n
     where ${isShown(viewerId)} group by 1`);
   return {
     count: tallies.reduce((sum, {count}) => sum + count, 0),

@@ -53,6 +53,12 @@ async function open(page, ...buttons) {
   return page;
 }
 
+async function openNotice(page, sentence) {
+  await button(page, /^Activity/).click();
+  await button(page, sentence).click();
+  return page;
+}
+
 async function choose(page, menu, action) {
   await button(page, menu).click();
   await inSheet(page, action).click();
@@ -184,7 +190,10 @@ test('a sale takes three taps from a row, and a mistyped one is undone', async (
   await expect(button(page, /^Undo the sale to Perpetua/)).toBeHidden();
   expect(await balanceOf(newcomer, trainer)).toBe(0);
 
-  const wallet = await open(await openApp(rider), 'Credits', /3 credits/);
+  const wallet = await openNotice(
+    await openApp(rider),
+    /undid a sale of 20 credits/,
+  );
   await expectText(wallet, 'Sale undone');
   await expectText(wallet, '+20');
   const owed = await open(await openApp(blocker), 'Credits');
@@ -214,7 +223,10 @@ test('a corrected place keeps the bookings, and a rider can leave with a refund'
   await expectText(own, 'of 8');
   await screenshot(own, 'class-own');
 
-  const page = await open(await openApp(rider), 'Classes', /^Gridwork/);
+  const page = await openNotice(
+    await openApp(rider),
+    /changed the place of Gridwork/,
+  );
   await expectText(page, 'The time or place changed');
   await expectText(page, 'Bring gloves');
   await screenshot(page, 'class-changed');
@@ -250,7 +262,10 @@ test('a group is renamed, a leaver rejoins by agreeing, and it is closed', async
   await button(own, 'Invite 1 person').click();
   await expectText(own, 'was asked back');
 
-  const page = await open(await openApp(rider), 'Groups');
+  const page = await openNotice(
+    await openApp(rider),
+    /asked you back to Liveries/,
+  );
   await expectText(page, 'Otterbeck asks you back');
   await screenshot(page, 'asked-back');
   await button(page, 'Join Liveries').click();

@@ -127,8 +127,11 @@ test('a member gets a group’s news only while a member', async () => {
   await tell('Open again');
   await centre.delete(`/groups/${groupId}/members/${member.id}`);
   await sees(0);
-  await add();
-  assert.deepEqual(await kindsOf(member), ['groupAdded']);
+  await centre.post(`/groups/${groupId}/invitations`, {userIds: [member.id]});
+  await sees(1);
+  await member.post(`/group-invitations/${groupId}/accept`);
+  await sees(0);
+  assert.deepEqual(await kindsOf(member), []);
 });
 
 test('pages and marks run across your own notices and a group’s', async () => {

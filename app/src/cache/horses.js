@@ -3,6 +3,7 @@ import {changeQuery} from './records';
 export const horseKeys = {
   all: ['horses'],
   ofUser: userId => ['horses', 'user', userId],
+  former: userId => ['horses', 'former', userId],
   one: horseId => ['horses', 'one', horseId],
   search: query => ['horses', 'search', query],
   followed: userId => ['horses', 'followed', userId],

@@ -56,11 +56,12 @@ export async function addDemo(server) {
   };
 
   return {
-    accounts: {rider, centre, moderator, yard, newRider, newCentre},
+    accounts: {rider, trainer, centre, moderator, yard, newRider, newCentre},
     trainer,
     horse,
     bred,
     mare,
+    foal: await first(trainer, `/users/${trainer.id}/former-horses`),
     post,
     thread,
     bare,

@@ -2,6 +2,7 @@ import {searchFor, tap} from './steps.js';
 
 const horse = demo => ({horseId: demo.horse.id});
 const mare = demo => ({horseId: demo.mare.id});
+const foal = demo => ({horseId: demo.foal.id});
 const bareHorse = demo => ({horseId: demo.bare.horse.id});
 const trainer = demo => ({userId: demo.trainer.id});
 const lesson = demo => ({classId: demo.lesson.id});
@@ -90,7 +91,11 @@ export const SCREENS = [
     shows: 'Juniper',
     saved: true,
   },
-  {name: 'Family', from: 'Horse', params: mare, shows: 'Parents'},
+  {name: 'Horse', view: 'pedigree', params: demo => ({...mare(demo), tab: 'pedigree'}), shows: 'Inbreeding coefficient', local: true},
+  {name: 'Horse', view: 'family', params: demo => ({...mare(demo), tab: 'family'}), shows: 'Parents', local: true},
+  {name: 'Horse', view: 'handed-over', params: foal, shows: 'Bred by', local: true},
+  {name: 'Handover', params: horse, shows: 'Vet and farrier records'},
+  {name: 'FormerHorse', as: 'trainer', params: foal, shows: 'Microchip and passport'},
   {
     name: 'Pedigree',
     params: demo => ({pedigreeId: demo.mare.pedigreeId}),
@@ -266,7 +271,8 @@ export const EMPTY_SCREENS = [
     shows: 'No comments yet',
   },
   {name: 'Horse', params: bareHorse, shows: 'No posts yet'},
-  {name: 'Family', params: bareHorse, shows: 'No relatives here yet'},
+  {name: 'Horse', view: 'family', params: demo => ({...bareHorse(demo), tab: 'family'}), shows: 'No relatives here yet'},
+  {name: 'Handover', as: 'newCentre', params: bareHorse, shows: 'There are no vet or farrier records'},
   {
     name: 'Pedigree',
     params: demo => ({pedigreeId: demo.bare.horse.pedigreeId}),

@@ -61,7 +61,7 @@ export const SHEETS = [
     view: 'horse-menu',
     on: 'HorseDetail',
     steps: [tap('More')],
-    shows: 'View as a visitor',
+    shows: 'Offer the page and pedigree',
   },
   {
     view: 'private-details',

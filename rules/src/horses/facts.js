@@ -31,3 +31,8 @@ export function sexTerm({sex, birthYear}, today) {
   const isYoung = (horseAge(birthYear, today) ?? ADULT_AGE) < ADULT_AGE;
   return (isYoung && {mare: 'filly', stallion: 'colt'}[sex]) || sex;
 }
+
+const YOUNGEST_PARENT = 2;
+
+export const canHaveFoals = ({sex, birthYear}) =>
+  sex !== 'gelding' && (horseAge(birthYear) ?? YOUNGEST_PARENT) >= YOUNGEST_PARENT;

@@ -1,6 +1,7 @@
+import {canBeOffered} from '@equestrian/rules';
 import {useNavigation} from '@react-navigation/native';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Eye from 'lucide-react-native/icons/eye';
 import History from 'lucide-react-native/icons/history';
 import Lock from 'lucide-react-native/icons/lock';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -10,6 +11,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button, IconButton, Text, useActionMenu} from '../base';
 import {maxFontScale, spacing, textStyles} from '../../theme';
 import {horseFacts, joinFacts, statusWord} from '../horses/horseFacts';
+import {HorseShortcuts} from './HorseShortcuts';
 import {PrivateDetailsSheet} from './PrivateDetailsSheet';
 
 // In points at the usual font size: the buttons with the gutters, and a letter of the name.
@@ -48,15 +50,15 @@ export const HorseHeading = ({horse}) => {
           onPress: () => setShowsDetails(true),
         },
         {
-          icon: Eye,
-          label: t('calendar.detail.asVisitor'),
-          hint: t('calendar.detail.asVisitorHint'),
-          onPress: open('Horse'),
-        },
-        {
           icon: SquarePen,
           label: t('calendar.detail.post'),
           onPress: open('Compose'),
+        },
+        horse.canEdit && canBeOffered(horse) && {
+          icon: ArrowRightLeft,
+          label: t('handover.title'),
+          hint: t('handover.hint'),
+          onPress: open('Handover'),
         },
       ],
     });
@@ -94,6 +96,7 @@ export const HorseHeading = ({horse}) => {
         />
       </View>
       {!isLong && facts}
+      <HorseShortcuts horse={horse} />
       <PrivateDetailsSheet
         horse={horse}
         visible={showsDetails}

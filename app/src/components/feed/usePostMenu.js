@@ -9,9 +9,11 @@ import {useSession} from '../../contexts/SessionContext';
 import {useReport} from '../moderation/useReport';
 import {deleteRecord} from '../../hooks/feed/deleteRecord';
 import {postRemoved} from '../../cache/posts';
+import {useTagActions} from './useTagActions';
 
 /** Returns the function that offers Edit and Delete on your own post, and Report on another's. */
-export function usePostMenu({id, authorId, hidden}, onDeleted) {
+export function usePostMenu(post, onDeleted) {
+  const {id, authorId, hidden} = post;
   const {t} = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
@@ -20,6 +22,7 @@ export function usePostMenu({id, authorId, hidden}, onDeleted) {
   const confirm = useConfirm();
   const toast = useToast();
   const report = useReport();
+  const tags = useTagActions(post);
 
   const remove = async () => {
     const confirmed = await confirm({
@@ -48,6 +51,7 @@ export function usePostMenu({id, authorId, hidden}, onDeleted) {
         ? [
             !hidden && {
               label: t('feed.post.edit'),
+              hint: tags.editHint(),
               icon: Pencil,
               onPress: () => navigation.push('Compose', {postId: id}),
             },
@@ -59,6 +63,7 @@ export function usePostMenu({id, authorId, hidden}, onDeleted) {
             },
           ]
         : [
+...tags.removals(),
             {
               label: t('feed.post.report'),
               icon: Flag,

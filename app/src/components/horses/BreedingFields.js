@@ -5,6 +5,7 @@ import {FormField} from '../base/FormField';
 import {ParentFields} from '../pedigree/AncestorSheet';
 import {BaseEntrySheet} from '../pedigree/BaseEntrySheet';
 import {EntryField} from '../pedigree/EntryField';
+import {BreederField} from './BreederField';
 
 /** The registered name, then either a sire and a dam or a link to a base entry. */
 export const BreedingFields = ({form, horse, scrollRef}) => {
@@ -51,6 +52,7 @@ export const BreedingFields = ({form, horse, scrollRef}) => {
         renderSheet={renderSheet}
         onChange={borrowFrom}
       />
+      {(!horse || horse.owners.length === 1) && <BreederField control={control} />}
     </>
   );
 };

@@ -20,9 +20,11 @@ import {HorseRow} from './HorseRow';
 const PAST_HEADING = {id: 'past'};
 const NO_ANCHORING = {disabled: true};
 
+const isPast = horse => Boolean(horse.former) || isPastHorse(horse);
+
 function toRows(horses) {
-  const past = horses.filter(isPastHorse);
-  const current = horses.filter(horse => !isPastHorse(horse));
+  const past = horses.filter(isPast);
+  const current = horses.filter(horse => !isPast(horse));
   return current.length > 0 && past.length > 0
     ? [...current, PAST_HEADING, ...past]
     : horses;

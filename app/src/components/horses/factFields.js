@@ -1,6 +1,7 @@
 // The fields that a horse and a typed ancestor share.
-import {SEXES} from '@equestrian/rules';
+import {birthYearSchema, SEXES, sexTerm} from '@equestrian/rules';
 import {Children} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../../theme';
@@ -26,6 +27,8 @@ export const NameField = props => {
 export const SexField = ({sexes = SEXES, ...props}) => {
   const {t} = useTranslation();
   const label = t('horses.editor.sex');
+  const typedYear = useWatch({control: props.control, name: 'birthYear'});
+  const birthYear = birthYearSchema.safeParse(typedYear).data;
   return (
     <ChoiceField name="sex" label={label} {...props}>
       {field => (
@@ -33,7 +36,7 @@ export const SexField = ({sexes = SEXES, ...props}) => {
           label={label}
           options={sexes.map(value => ({
             value,
-            label: t(`horses.sex.${value}`),
+            label: t(`horses.sex.${sexTerm({sex: value, birthYear})}`),
           }))}
           value={field.value}
           onChange={field.onChange}

@@ -13,6 +13,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FormField, Sheet, SubmitButton, useConfirmLeave} from '../base';
 import {useEntryForm} from '../../hooks/pedigree/useEntryChanges';
+import {useOwnParents} from '../../hooks/pedigree/useOwnParents';
 import {
   BirthYearField,
   FieldPair,
@@ -33,6 +34,7 @@ export const AncestorSheet = ({entry, role, foal, onChoose, onClosed}) => {
   const [visible, setVisible] = useState(true);
   const [typing, setTyping] = useState(Boolean(entry));
   const [text, setText] = useState('');
+  const ownParents = useOwnParents(role, text);
 
   const finish = async parent => {
     await onChoose?.(parent);
@@ -87,6 +89,7 @@ export const AncestorSheet = ({entry, role, foal, onChoose, onClosed}) => {
             setText(value);
           }}
           sex={role === 'dam' ? 'mare' : 'male'}
+          first={ownParents}
           exceptId={foal.id}
           hint={t('pedigree.search.parentHint')}
           error={choice.error}

@@ -15,8 +15,10 @@ import {errorMessage} from '../../i18n';
 import {spacing} from '../../theme';
 import {EntrySummary} from './EntrySummary';
 
+const NOT_ASKED = {data: [], refetch() {}};
+
 /**
- * The body of a sheet that finds an entry. `exceptId` is left out,
+ * The body of a sheet that finds an entry. `first` lead the list, `exceptId` is left out,
  * `onType` offers to type the horse instead, and `error` is why a choice failed.
  */
 export const EntrySearch = ({
@@ -24,6 +26,7 @@ export const EntrySearch = ({
   onChangeText,
   sex,
   source,
+  first = [],
   exceptId,
   hint,
   error,
@@ -34,7 +37,9 @@ export const EntrySearch = ({
   const {t} = useTranslation();
   const query = useEntrySearch(text, {sex, source});
   const name = text.trim();
-  const matches = query.items.filter(({id}) => id !== exceptId);
+  const matches = [...first, ...(name ? query.items : [])].filter(
+    ({id}, index, all) => id !== exceptId && all.findIndex(other => other.id === id) === index,
+  );
 
   const renderEntry = ({item}) => (
     <Touchable
@@ -57,9 +62,9 @@ export const EntrySearch = ({
         />
         {error && <Banner tone="danger" message={errorMessage(error)} />}
       </View>
-      {name ? (
+      {name || matches.length > 0 ? (
         <PagedList
-          query={query}
+          query={name ? query : NOT_ASKED}
           data={matches}
           renderItem={renderEntry}
           extraData={disabled}

@@ -1,3 +1,4 @@
+import {TREE_GENERATIONS} from '@equestrian/rules';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useIsCramped} from '../horses/useIsCramped';
 import {Branch, Connector} from './Connector';
@@ -14,7 +15,7 @@ const NARROWEST_FOR_TWO_COLUMNS = 270;
 const ROW_HEIGHT = 50;
 
 /**
- * All 30 ancestors, sire above dam: each parent is a bar over three columns.
+ * Up to 30 ancestors, sire above dam: each parent is a bar over three columns.
  * Where those do not fit, the next generations become bars too.
  */
 export const PedigreeTree = ({slots, onPress}) => {
@@ -34,11 +35,24 @@ export const PedigreeTree = ({slots, onPress}) => {
     ) : (
       <View key={slot.role} style={styles.side}>
         <ParentBar slot={slot} onPress={onPress} />
-        <Columns parents={slot.parents} onPress={onPress} style={{height}} />
+        {slot.parents.some(({entry}) => entry) ? (
+          <Columns parents={slot.parents} onPress={onPress} style={{height}} />
+        ) : (
+          <Branches parents={slot.parents}>
+            {parent => (<View style={styles.bar}><ParentBar slot={parent} onPress={onPress} /></View>)}
+          </Branches>
+        )}
       </View>
     ),
   );
 };
+
+const Branches = ({parents, children}) =>
+  parents.map((parent, index) => (
+    <Branch key={parent.role} lit={parent.lit} next={parents[index + 1]}>
+      {children(parent)}
+    </Branch>
+  ));
 
 /** A bar with its parents indented below it. */
 const Outline = ({slot, barGenerations, onPress}) => {
@@ -52,25 +66,20 @@ const Outline = ({slot, barGenerations, onPress}) => {
       <View style={styles.bar}>
         <StackedBar slot={slot} onPress={onPress} />
       </View>
-      {sire.parents.length === 0 ? (
+      {sire?.path.length === TREE_GENERATIONS ? (
         <Branch lit={sire.lit || dam.lit}>
           <View style={styles.bar}>
             <PairCell slots={slot.parents} onPress={onPress} />
           </View>
         </Branch>
       ) : (
-        slot.parents.map(parent => (
-          <Branch
-            key={parent.role}
-            lit={parent.lit}
-            next={parent === sire && dam}>
+        <Branches parents={slot.parents}>{parent => (
             <Outline
               slot={parent}
               barGenerations={barGenerations}
               onPress={onPress}
             />
-          </Branch>
-        ))
+          )}</Branches>
       )}
     </View>
   );
@@ -85,7 +94,7 @@ const Columns = ({parents, onPress, style}) => (
           <View style={styles.second}>
             <GrandparentCell slot={grandparent} onPress={onPress} />
           </View>
-          <Connector parents={grandparent.parents} />
+          {grandparent.entry && <Connector parents={grandparent.parents} />}
           <View style={styles.fill}>
             {grandparent.parents.map(slot => (
               <LastGenerations
@@ -107,10 +116,10 @@ const LastGenerations = ({slot, onPress, style}) => (
     <View style={styles.third}>
       <GreatGrandparentCell slot={slot} onPress={onPress} />
     </View>
-    <Connector parents={slot.parents} />
+    {slot.entry && (<><Connector parents={slot.parents} />
     <View style={styles.fourth}>
       <PairCell slots={slot.parents} onPress={onPress} />
-    </View>
+    </View></>)}
   </View>
 );
 

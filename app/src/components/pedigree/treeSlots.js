@@ -26,7 +26,7 @@ export function generatedShare(tree) {
 
 /**
  * The sire's and the dam's slot, each with its `parents` down to the fourth
- * generation, known or not. `lit` slots lie on the way to a crossing.
+ * generation. An unknown one has none. `lit` slots lie on the way to a crossing.
  */
 export function treeSlots(tree, {readOnly} = {}) {
   const counts = new Map(
@@ -38,9 +38,9 @@ export function treeSlots(tree, {readOnly} = {}) {
   const slotsAbove = (foal, foalPath) =>
     PARENT_ROLES.map(role => {
       const path = [...foalPath, role];
-      const entry = foal?.[role] ?? null;
+      const entry = foal[role] ?? null;
       const parents =
-        path.length < TREE_GENERATIONS ? slotsAbove(entry, path) : [];
+        entry && path.length < TREE_GENERATIONS ? slotsAbove(entry, path) : [];
       const crossing = crossingIds.has(entry?.id);
       return {
         role,
@@ -52,7 +52,7 @@ export function treeSlots(tree, {readOnly} = {}) {
         count: counts.get(entry?.id),
         lit: crossing || parents.some(parent => parent.lit),
         marked: marksGenerated && Boolean(entry?.generated),
-        fillable: !readOnly && !entry && Boolean(foal?.editable),
+        fillable: !readOnly && !entry && Boolean(foal.editable),
       };
     });
   return slotsAbove(tree, []);

@@ -25,12 +25,12 @@ const herds = fc
   .array(fc.tuple(step, step), {minLength: 1, maxLength: 16, size: 'max'})
   .map(steps => steps.map((pair, id) => pair.map(ahead => id + ahead)));
 
-test('any tree has 30 slots, counts its repeats, and lights only the way to a crossing', () => {
+test('any tree ends each line at one unknown, counts its repeats, and lights only the way to a crossing', () => {
   fc.assert(
     fc.property(herds, herd => {
       const slots = flatten(treeSlots(treeOf(herd)));
-      expect(slots).toHaveLength(30);
       for (const slot of slots) {
+expect(slot.parents).toHaveLength(slot.entry && slot.path.length < 4 ? 2 : 0);
         const fills = slots.filter(
           ({entry}) => entry && entry.id === slot.entry?.id,
         ).length;

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card, Icon, LoadingState, SectionTitle, Skeleton, Text} from '../base';
 import {HorseIcon} from '../../assets/icons';
+import {useFormerHorses} from '../../hooks/handover/useFormerHorses';
 import {useOpenHorse} from '../../hooks/profile/useOpenHorse';
 import {colors, radii, spacing} from '../../theme';
 import {useHorseTileWidth} from '../horses/HorseTile';
@@ -17,13 +18,14 @@ export const ProfileHorses = ({userId, query, expectedCount, isOwn}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openHorse = useOpenHorse();
+  const former = useFormerHorses(userId).data?.items ?? [];
 
   if (!query.data) {
     return query.isFetching && expectedCount !== 0 ? <HorsesSkeleton /> : null;
   }
-  const past = query.data.filter(isPastHorse);
+  const past = [...query.data.filter(isPastHorse), ...former];
   const current = query.data.filter(horse => !isPastHorse(horse));
-  if (!isOwn && query.data.length === 0) {
+  if (!isOwn && current.length + past.length === 0) {
     return null;
   }
 

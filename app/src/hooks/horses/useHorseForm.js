@@ -33,17 +33,24 @@ export const valuesOf = (horse = {}) => ({
   pedigreeId: horse.baseEntry?.id ?? null,
   sireId: horse.sireId ?? null,
   damId: horse.damId ?? null,
+  bredByOwner: horse.bredByOwner ?? false,
   conditionScore: horse.conditionScore ?? null,
   passportNumber: horse.passportNumber ?? '',
   microchipNumber: horse.microchipNumber ?? '',
 });
 
-/** The editor's form, for `horse` or for a new one. */
-export function useHorseForm(horse, onSaved) {
+// Whoever owns the dam at the birth is the breeder.
+const foalOf = ({sex, pedigreeId}) => ({
+  birthYear: new Date().getFullYear(),
+  ...(sex === 'mare' ? {damId: pedigreeId, bredByOwner: true} : {sireId: pedigreeId}),
+});
+
+/** The editor's form: for `horse`, or for a new one that may be a foal of `parent`. */
+export function useHorseForm({horse, parent}, onSaved) {
   const queryClient = useQueryClient();
   const save = useRecordSaver('/horses', horse?.id);
   const withUpload = useUploadOnce({field: 'photo'});
-  const saved = useMemo(() => valuesOf(horse), [horse]);
+  const saved = useMemo(() => valuesOf(horse ?? (parent && foalOf(parent))), [horse, parent]);
   const changesIn = useChanges(saved);
 
   const fieldsToSend = values => {

@@ -8,16 +8,16 @@ const NO_HORSES = [];
 // Fewer than this are quicker to scroll than to search.
 const SEARCH_FROM = 7;
 
-function toRows(horses, care) {
-  const past = horses.filter(isPastHorse);
+function toRows(horses, former, care) {
+  const past = [...horses.filter(isPastHorse), ...former];
   return [
     ...horses
       .filter(horse => !isPastHorse(horse))
       .map(horse => ({type: 'card', id: horse.id, horse, due: care[horse.id]})),
     ...(past.length ? [{type: 'heading', id: 'past', count: past.length}] : []),
     ...past.map((horse, index) => ({
-      type: 'past',
-      id: horse.id,
+      type: horse.former ? 'former' : 'past',
+      id: horse.former ? `former ${horse.id}` : horse.id,
       horse,
       first: index === 0,
       last: index === past.length - 1,
@@ -26,13 +26,14 @@ function toRows(horses, care) {
 }
 
 /** The rows of the Horses tab, and the search and filters that narrow them. */
-export function useHorseList(horses = NO_HORSES) {
+export function useHorseList(horses = NO_HORSES, former = NO_HORSES) {
   const care = useNextCare();
   const today = useToday();
   const [typed, setTyped] = useState('');
   const [chosenFilter, setFilter] = useState('all');
   const canSearch = horses.length >= SEARCH_FROM;
   const matches = useMatchingHorses(horses, canSearch ? typed : '');
+  const formerMatches = useMatchingHorses(former, canSearch ? typed : '');
 
   const list = useMemo(() => {
     const current = horses.filter(horse => !isPastHorse(horse));
@@ -49,9 +50,9 @@ export function useHorseList(horses = NO_HORSES) {
       count: current.length,
       filters,
       filter: filter.name,
-      rows: toRows(matches.filter(filter.test), care),
+      rows: toRows(matches.filter(filter.test), formerMatches.filter(filter.test), care),
     };
-  }, [horses, matches, care, today, chosenFilter, canSearch]);
+  }, [horses, matches, formerMatches, care, today, chosenFilter, canSearch]);
 
   return {...list, canSearch, typed, setTyped, setFilter};
 }

@@ -7,9 +7,7 @@ import {
 import {useMemo} from 'react';
 import {i18n} from '../../i18n';
 
-const searchTextOf = horse =>
-  foldForSearch(
-    [
+const factsOf = horse => [
       horse.name,
       horse.registeredName,
       horse.breed,
@@ -18,15 +16,14 @@ const searchTextOf = horse =>
       i18n.t(`horses.sex.${sexTerm(horse)}`),
       horse.sire?.name,
       horse.dam?.name,
-    ].join(' '),
-  );
+];
 
-/** Those of `horses` whose names, facts or parents hold every typed word. */
-export function useMatchingHorses(horses, typed) {
+/** Those of `horses` whose names, facts or parents hold every typed word. `textsOf` narrows where to look. */
+export function useMatchingHorses(horses, typed, textsOf = factsOf) {
   const isSearching = typed !== '';
   const texts = useMemo(
-    () => isSearching && horses.map(searchTextOf),
-    [isSearching, horses],
+    () => isSearching && horses.map(horse => foldForSearch(textsOf(horse).join(' '))),
+    [isSearching, horses, textsOf],
   );
   return useMemo(() => {
     const {words} = readSearch(typed);

@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {classKeys} from '../../cache/classes';
 import {useClasses} from '../classes/useClasses';
 import {useUserPosts} from '../feed/usePosts';
+import {useFormerHorses} from '../handover/useFormerHorses';
 import {useUserHorses} from '../horses/useHorses';
 import {useUser} from './useUser';
 
@@ -15,6 +16,7 @@ export function useProfile(userId) {
   const [chosenId, setChosenId] = useState();
   const user = useUser(userId);
   const horses = useUserHorses(userId);
+  const formerHorses = useFormerHorses(userId);
   // A horse that has since been deleted filters nothing.
   const filterHorse = horses.data?.find(({id}) => id === chosenId);
   const posts = useUserPosts(userId, filterHorse?.id);
@@ -24,7 +26,7 @@ export function useProfile(userId) {
 
   const refresh = () =>
     Promise.all([
-      ...[user, horses, posts].map(query => query.refetch()),
+      ...[user, horses, formerHorses, posts].map(query => query.refetch()),
       queryClient.invalidateQueries({queryKey: classKeys.byTrainer(userId)}),
     ]);
 

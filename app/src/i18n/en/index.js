@@ -8,6 +8,7 @@ import compose from './compose.json';
 import credits from './credits.json';
 import feed from './feed.json';
 import groups from './groups.json';
+import handover from './handover.json';
 import horses from './horses.json';
 import moderation from './moderation.json';
 import network from './network.json';
@@ -27,6 +28,7 @@ export const en = {
   credits,
   feed,
   groups,
+  handover,
   horses,
   moderation,
   network,

@@ -55,25 +55,25 @@ const withoutUploads = draft => ({
   ),
 });
 
-async function withoutDeletedHorses(draft, api) {
-  const stillThere = id =>
+async function withOwnHorsesOnly(draft, api) {
+  const stillOwn = id =>
     api.get(`/horses/${id}`).then(
-      () => [id],
+      ({canEdit}) => (canEdit ? [id] : []),
       error => (error.status === 404 ? [] : Promise.reject(error)),
     );
-  const horseIds = (await Promise.all(draft.horseIds.map(stillThere))).flat();
+  const horseIds = (await Promise.all(draft.horseIds.map(stillOwn))).flat();
   return {...draft, horseIds};
 }
 
 /**
  * Refusals that a wait can cause and that need nothing from the writer: the
- * server sweeps up unused uploads, and a tagged horse can be deleted.
+ * server sweeps up unused uploads, and a tagged horse can be deleted or handed over.
  */
 function repairFor({code, field}) {
   if (code === 'unknown_upload') {
     return withoutUploads;
   }
-  return field?.startsWith('horseIds') ? withoutDeletedHorses : null;
+  return field?.startsWith('horseIds') ? withOwnHorsesOnly : null;
 }
 
 /**

@@ -23,11 +23,6 @@ export const horsesRoutes = [
     getComponent: () => require('../../screens/horses/HorseScreen').HorseScreen,
   },
   {
-    name: 'Family',
-    getComponent: () =>
-      require('../../screens/horses/FamilyScreen').FamilyScreen,
-  },
-  {
     name: 'Pedigree',
     getComponent: () =>
       require('../../screens/pedigree/PedigreeScreen').PedigreeScreen,

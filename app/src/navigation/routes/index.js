@@ -5,6 +5,7 @@ import {classesRoutes} from './classes';
 import {composeRoutes} from './compose';
 import {feedRoutes} from './feed';
 import {groupsRoutes} from './groups';
+import {handoverRoutes} from './handover';
 import {horsesRoutes} from './horses';
 import {moderationRoutes} from './moderation';
 import {profileRoutes} from './profile';
@@ -19,6 +20,7 @@ export const routes = [
   ...composeRoutes,
   ...feedRoutes,
   ...groupsRoutes,
+  ...handoverRoutes,
   ...horsesRoutes,
   ...moderationRoutes,
   ...profileRoutes,

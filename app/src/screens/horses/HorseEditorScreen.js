@@ -23,11 +23,11 @@ const HORSES_IN_SIGHT = 3;
 
 export const HorseEditorScreen = ({route}) => {
   const {t} = useTranslation();
-  const horseId = route.params?.horseId;
-  const query = useHorse(horseId);
+  const {horseId, parentId} = route.params ?? {};
+  const query = useHorse(horseId ?? parentId);
 
-  return !horseId || query.data ? (
-    <Editor horse={query.data} />
+  return !(horseId ?? parentId) || query.data ? (
+    <Editor {...{[parentId ? 'parent' : 'horse']: query.data}} />
   ) : (
     <Screen surface="white">
       <ModalHeader title={t('horses.editor.editTitle')} />
@@ -38,18 +38,24 @@ export const HorseEditorScreen = ({route}) => {
   );
 };
 
-const Editor = ({horse}) => {
+const Editor = ({horse, parent}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
   const scrollRef = useRef(null);
   const [countOnOpening] = useState(useOwnHorses().data?.length);
+  const [statusOnOpening] = useState(horse?.status);
 
-  const form = useHorseForm(horse, ({id, name}) => {
+  const form = useHorseForm({horse, parent}, ({id, name, status}) => {
     release();
     navigation.goBack();
     haptics.success();
-    if (!horse && countOnOpening >= HORSES_IN_SIGHT) {
+    if (horse && status === 'sold' && statusOnOpening !== 'sold') {
+      toast.show(t('handover.suggestion', {name}), {
+        title: t('handover.title'),
+        onPress: () => navigation.push('Handover', {horseId: id}),
+      });
+    } else if (!horse && (parent || countOnOpening >= HORSES_IN_SIGHT)) {
       toast.show(t('horses.editor.added', {name}), {
         title: t('horses.editor.open'),
         onPress: () => navigation.push('HorseDetail', {horseId: id}),

@@ -15,12 +15,14 @@ import {
   SectionTitle,
   Skeleton,
 } from '../../components/base';
+import {FormerHorseRow} from '../../components/handover/FormerHorseRow';
 import {CardRow} from '../../components/horses/CardRow';
 import {HorseCard} from '../../components/horses/HorseCard';
 import {HorseFilters} from '../../components/horses/HorseFilters';
 import {HorseRow} from '../../components/horses/HorseRow';
 import {NextSteps} from '../../components/horses/NextSteps';
 import {calendarKeys} from '../../cache/calendar';
+import {useOwnFormerHorses} from '../../hooks/handover/useFormerHorses';
 import {useHorseList} from '../../hooks/horses/useHorseList';
 import {useOwnHorses} from '../../hooks/horses/useHorses';
 import {radii, spacing} from '../../theme';
@@ -35,13 +37,15 @@ export const HorsesScreen = ({navigation}) => {
   const {t} = useTranslation();
   const queryClient = useQueryClient();
   const query = useOwnHorses();
-  const list = useHorseList(query.data);
+  const former = useOwnFormerHorses();
+  const list = useHorseList(query.data, query.data && former.horses);
   const onlyRow = query.data?.length === 1 && list.count === 1 && list.rows[0];
 
   const add = () => navigation.push('HorseEditor', {});
   const refresh = () =>
     Promise.all([
       query.refetch(),
+      former.refetch(),
       queryClient.invalidateQueries({queryKey: calendarKeys.care}),
     ]);
   const showAll = () => {
@@ -61,7 +65,7 @@ export const HorsesScreen = ({navigation}) => {
         </View>
       ) : (
         <CardRow first={first} last={last}>
-          <HorseRow horse={horse} onPress={open} />
+          {type === 'former' ? <FormerHorseRow horse={horse} /> : <HorseRow horse={horse} onPress={open} />}
         </CardRow>
       );
     },

@@ -35,7 +35,7 @@ export const noticeSchema = z
       isPublic: z.boolean().describe('If not, its photo needs your token'),
     }),
     ...subject('comment', {text: excerpt}),
-    ...subject('horse', {name: z.string(), following: z.boolean(), photo}),
+    ...subject('horse', {name: z.string(), private: z.boolean(), photo}),
     ...subject('class', {title: z.string(), startAt: z.iso.datetime()}),
     ...subject('group', {name: z.string()}),
     ...details.shape,

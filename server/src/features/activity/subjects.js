@@ -1,7 +1,6 @@
 // What a notice `n` can be about, each in a column of its name and `_id`. A
 // notice is shown only while its reader can see every one that it names.
 import {isoTime, join, raw, sql} from '../../db/sql.js';
-import {followsHorse} from '../horseFollows/conditions.js';
 import {horsePhotoJson, photoJson} from '../media/photos.js';
 import {canSeeClass} from '../visibility/classes.js';
 import {isPublicHorse} from '../visibility/horses.js';
@@ -39,7 +38,7 @@ export const SUBJECTS = {
   horse: {
     from: sql`horses h where h.id`,
     sees: viewerId => canSeeHorse(viewerId, 'h'),
-    shows: sql`'name', h.name, 'photo', ${horsePhotoJson('h')}, 'following', ${followsHorse(sql`n.user_id`, 'h.id')}`,
+    shows: sql`'name', h.name, 'photo', ${horsePhotoJson('h')}, 'private', h.private`,
   },
   class: {
     from: sql`classes c join users u on u.id = c.trainer_id where c.id`,

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../base';
+import {formatDate} from '../../i18n';
+import {spacing} from '../../theme';
+import {repeatText} from '../calendar/wording';
+import {joinFacts} from '../horses/horseFacts';
+
+/** A record, or care that is due, with its notes in full. */
+export const CareRow = ({care, action}) => {
+  const {t} = useTranslation();
+  const {kind, title, notes, doneAt, startAt, repeatWeeks} = care;
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="small" tone="muted">
+          {joinFacts([
+            t(`calendar.kinds.${kind}`),
+            formatDate(doneAt ?? startAt),
+            repeatWeeks && repeatText(repeatWeeks),
+          ])}
+        </Text>
+        {Boolean(notes) && <Text variant="small" tone="long">{notes}</Text>}
+      </View>
+      {action}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  texts: {flex: 1},
+});

@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import {useQueryClient} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {EmptyState} from '../base';
+import {refresh} from '../../cache/records';
+import {useHorsePosts} from '../../hooks/feed/usePosts';
+import {useFamily} from '../../hooks/horses/useHorses';
+import {pedigreeKeys} from '../../hooks/pedigree/usePedigree';
+import {spacing} from '../../theme';
+import {PedigreePanel} from '../pedigree/PedigreePanel';
+import {AddFoalButton} from './AddFoalButton';
+import {HorseAbout} from './HorseAbout';
+import {RelativeRow} from './RelativeRow';
+
+/**
+ * The tabs of a horse's page, given its `useHorse`. They share one list, so the
+ * heading stays put: each gives its `lead`, its `reload`, and that list's props.
+ */
+export function useHorseSections(horseId, query) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const posts = useHorsePosts(horseId);
+  const family = useFamily(horseId);
+  const horse = query.data;
+
+  return {
+    posts: {
+      query: posts,
+      reload: posts.refetch,
+      lead: horse && <HorseAbout horse={horse} style={styles.lead} />,
+      empty: horse && (
+        <EmptyState
+          compact
+          title={t('horses.page.noPosts')}
+          message={t('horses.page.noPostsHint', {name: horse.name})}
+          action={horse.canEdit && {title: t('horses.page.post'), onPress: () => navigation.push('Compose', {horseId})}}
+        />
+      ),
+    },
+    pedigree: {
+      query: {...query, items: []},
+      reload: () => refresh(queryClient, pedigreeKeys.tree(horse?.pedigreeId)),
+      lead: horse && <PedigreePanel readOnly={!horse.canEdit} pedigreeId={horse.pedigreeId} horseId={horseId} />,
+    },
+    family: {
+      query: family,
+      reload: family.refetch,
+      lead: horse && <AddFoalButton horse={horse} variant="white" style={styles.lead} />,
+      renderItem: ({index}) => <RelativeRow relatives={family.items} index={index} />,
+      getItemType: () => 'relative',
+      gap: 0,
+      skeleton: undefined,
+      empty: <EmptyState compact title={t('horses.family.none')} message={t('horses.family.noneHint')} />,
+    },
+  };
+}
+
+const styles = StyleSheet.create({lead: {marginBottom: spacing.md}});

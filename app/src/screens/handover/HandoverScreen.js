@@ -1,0 +1,27 @@
+import {useTranslation} from 'react-i18next';
+import {ModalHeader, QueryState, Screen, ScrollArea} from '../../components/base';
+import {OfferForm} from '../../components/handover/OfferForm';
+import {OpenOffer} from '../../components/handover/OpenOffer';
+import {useHandover} from '../../hooks/handover/useOffer';
+import {useHorse} from '../../hooks/horses/useHorses';
+
+/** Offers a horse to a new owner, or shows the offer that is open. */
+export const HandoverScreen = ({route}) => {
+  const {t} = useTranslation();
+  const {horseId} = route.params;
+  const horse = useHorse(horseId);
+  const handover = useHandover(horseId);
+
+  if (!horse.data || !handover.data) {
+    return (
+      <Screen surface="white">
+        <ModalHeader title={t('handover.title')} />
+        <ScrollArea>
+          <QueryState query={horse.data ? handover : horse} />
+        </ScrollArea>
+      </Screen>
+    );
+  }
+  const {offer, available} = handover.data;
+  return offer ? <OpenOffer horse={horse.data} offer={offer} /> : <OfferForm horse={horse.data} available={available} />;
+};

@@ -61,13 +61,14 @@ test('Acceptance 4: a tag leads another user to the pedigree and the horse’s p
 
   const page = await openApp(follower);
   await page.getByRole('link', {name: /Juniper/}).click();
-  await expect(button(page, 'Sire: Rebel')).toBeVisible();
-  await expect(visibleText(page, 'Unknown', {exact: true})).toHaveCount(29);
-  await expectAccessible(page);
-
-  await visibleText(page, 'Posts with this horse').scrollIntoViewIfNeeded();
-  await expect(visibleText(page, 'Clear round today')).toBeVisible();
+  await expect(page.getByRole('tab', {name: 'Pedigree'})).toBeInViewport();
+  await expect(visibleText(page, 'Clear round today')).toBeInViewport();
   await expect(visibleText(page, 'Mucking out')).toHaveCount(0);
+
+  await openTab(page, 'Pedigree');
+  await expect(button(page, 'Sire: Rebel')).toBeVisible();
+  await expect(visibleText(page, 'Unknown', {exact: true})).toHaveCount(3);
+  await expectAccessible(page);
 });
 
 test('saves the chosen part of a photo, and a typed dam with her own sire', async ({

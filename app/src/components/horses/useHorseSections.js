@@ -42,7 +42,7 @@ export function useHorseSections(horseId, query) {
     pedigree: {
       query: {...query, items: []},
       reload: () => refresh(queryClient, pedigreeKeys.tree(horse?.pedigreeId)),
-      lead: horse && <PedigreePanel readOnly={!horse.canEdit} pedigreeId={horse.pedigreeId} horseId={horseId} />,
+      lead: horse && <PedigreePanel readOnly pedigreeId={horse.pedigreeId} horseId={horseId} />,
     },
     family: {
       query: family,

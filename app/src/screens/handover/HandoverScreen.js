@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ModalHeader, QueryState, Screen, ScrollArea} from '../../components/base';
+import {WaitingEditor} from '../../components/base';
 import {OfferForm} from '../../components/handover/OfferForm';
 import {OpenOffer} from '../../components/handover/OpenOffer';
 import {useHandover} from '../../hooks/handover/useOffer';
@@ -13,14 +13,7 @@ export const HandoverScreen = ({route}) => {
   const handover = useHandover(horseId);
 
   if (!horse.data || !handover.data) {
-    return (
-      <Screen surface="white">
-        <ModalHeader title={t('handover.title')} />
-        <ScrollArea>
-          <QueryState query={horse.data ? handover : horse} />
-        </ScrollArea>
-      </Screen>
-    );
+    return <WaitingEditor title={t('handover.title')} query={horse.data ? handover : horse} />;
   }
   const {offer, available} = handover.data;
   return offer ? <OpenOffer horse={horse.data} offer={offer} /> : <OfferForm horse={horse.data} available={available} />;

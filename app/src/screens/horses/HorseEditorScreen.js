@@ -6,12 +6,9 @@ import {
   Banner,
   EditorScreen,
   haptics,
-  ModalHeader,
-  QueryState,
-  Screen,
-  ScrollArea,
   useLeaveGuard,
   useToast,
+  WaitingEditor,
 } from '../../components/base';
 import {DeleteHorseButton} from '../../components/horses/DeleteHorseButton';
 import {HorseFields} from '../../components/horses/HorseFields';
@@ -26,16 +23,11 @@ export const HorseEditorScreen = ({route}) => {
   const {horseId, parentId} = route.params ?? {};
   const query = useHorse(horseId ?? parentId);
 
-  return !(horseId ?? parentId) || query.data ? (
-    <Editor {...{[parentId ? 'parent' : 'horse']: query.data}} />
-  ) : (
-    <Screen surface="white">
-      <ModalHeader title={t('horses.editor.editTitle')} />
-      <ScrollArea>
-        <QueryState query={query} />
-      </ScrollArea>
-    </Screen>
-  );
+  if ((horseId ?? parentId) && !query.data) {
+    const title = horseId ? 'editTitle' : 'newTitle';
+    return <WaitingEditor title={t(`horses.editor.${title}`)} query={query} />;
+  }
+  return parentId ? <Editor parent={query.data} /> : <Editor horse={query.data} />;
 };
 
 const Editor = ({horse, parent}) => {

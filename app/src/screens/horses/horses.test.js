@@ -129,13 +129,14 @@ describe('the public page', () => {
       damId: dam.pedigreeId,
     });
     await renderScreen(await createAccount(), 'Horse', {horseId: foal.id});
-    await press('See all of the family');
+    await press('Family', 'tab');
     await screen.findByText('Parents');
 
     network.delayAnswer(`GET /horses/${dam.id}`);
     await press(/^Clover/);
     expect(screen.getByText('A kind mare.')).toBeOnTheScreen();
-    await screen.findByRole('button', {name: 'Pip, Son'});
+    await press('Family', 'tab');
+    await screen.findByText(/^Son/);
   });
 
   test('opens at once with the name on a post’s tag', async () => {
@@ -160,8 +161,9 @@ describe('the public page', () => {
     await renderScreen(owner, 'Horse', {horseId: maple.id});
 
     await screen.findByText('This is what visitors see.');
+    await press('Pedigree', 'tab');
     await screen.findByText('No parents are recorded.');
-    expect(screen.getAllByText('Unknown')).toHaveLength(30);
+    expect(screen.getAllByText('Unknown')).toHaveLength(2);
     expect(screen.queryByRole('button', {name: /^Sire/})).toBeNull();
     expect(screen.queryByText(new RegExp(microchipNumber))).toBeNull();
 

@@ -37,7 +37,7 @@ test('marks a repeat, gives the coefficient, and walks on from the fourth genera
     screen.getByText('Harrier is on both sides. Gaps may hide more.'),
   ).toBeOnTheScreen();
   expect(screen.getAllByText('×2')).toHaveLength(2);
-  expect(screen.getAllByText('Unknown')).toHaveLength(30 - 7);
+  expect(screen.getAllByText('Unknown')).toHaveLength(7);
   // Someone else typed these, so there is nothing to edit or fill in.
   expect(screen.queryByRole('button', {name: /Edit|, Add/})).toBeNull();
 

@@ -9,6 +9,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {formatDayAndTime} from '../../i18n';
+import {HANDOVER_KINDS} from '../handover/noticeKinds';
 import {joinFacts} from '../horses/horseFacts';
 import {FollowBack} from './FollowBack';
 
@@ -66,6 +67,7 @@ export const KINDS = {
   groupAdded: {icon: Users, opens: ({groupId}) => ['Group', {groupId}]},
   groupInvited: {icon: Users, opens: () => ['Groups']},
   groupNews: {icon: Megaphone, ...aboutPost},
+  ...HANDOVER_KINDS,
   moderation: {
     icon: Shield,
     ...aboutPost,

@@ -1,4 +1,5 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import {useTranslation} from 'react-i18next';
 import {useHorse} from '../../hooks/horses/useHorses';
 import {formatDate} from '../../i18n';
 import {FollowHorseButton} from '../horses/FollowHorseButton';
@@ -7,8 +8,13 @@ import {OfferReplies} from './OfferReplies';
 const icon = ArrowRightLeft;
 
 const FollowChoice = ({notice}) => {
+  const {t} = useTranslation();
   const {data: horse} = useHorse(notice.horseId);
-  return horse ? <FollowHorseButton horse={horse} /> : null;
+  const unfollow = horse?.following && {
+    title: t('handover.unfollow.title'),
+    label: t('handover.unfollow.label', {name: horse.name}),
+  };
+  return horse ? <FollowHorseButton horse={horse} {...unfollow} /> : null;
 };
 
 /** Rows of `activity/kinds.js`. A private horse has no page for its buyer yet, nor for its seller any more. */

@@ -1,7 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {activityKeys, countChanged} from '../../cache/activity';
-import {refresh} from '../../cache/records';
+import {recordsUnder, refresh, refreshWhereShown} from '../../cache/records';
 import {useSession} from '../../contexts/SessionContext';
 import {reloadNotices} from './useNotices';
 
@@ -17,6 +17,16 @@ export function useActivitySync() {
     let isBusy = false;
     let timer;
     let isStopped = false;
+    let acceptedId;
+
+    // An accepted offer has taken a horse from this account.
+    function reloadHorsesIfOneLeft() {
+      const accepted = recordsUnder(queryClient, activityKeys.list).find(({kind}) => kind === 'offerAccepted');
+      if (accepted && accepted.id !== acceptedId) {
+        acceptedId = accepted.id;
+        refreshWhereShown(queryClient, 'horses');
+      }
+    }
 
     async function reloadIfDue() {
       isBusy = isDue && !isStopped;
@@ -26,6 +36,7 @@ export function useActivitySync() {
           refresh(queryClient, activityKeys.unread),
           reloadNotices(queryClient),
         ]);
+        reloadHorsesIfOneLeft();
         timer = setTimeout(reloadIfDue, PAUSE_MS);
       }
     }

@@ -1,4 +1,4 @@
-import {lookUp, sql} from '../../db/sql.js';
+import {sql} from '../../db/sql.js';
 import {overLimit} from '../../errors.js';
 import {MAX_TYPED_ENTRIES} from '../../rules.js';
 import {ownsHorse} from '../visibility/horses.js';
@@ -13,7 +13,8 @@ const usersEntriesOf = horses => sql`
     where ${horses} and e.source = 'user'
     union
     select parent.id, parent.sire_id, parent.dam_id
-    from line, ${lookUp('pedigree_entries', "id in (line.sire_id, line.dam_id) and source = 'user'")} parent)
+    from line join pedigree_entries parent on parent.id in (line.sire_id, line.dam_id)
+    where parent.source = 'user')
   select id from line`;
 
 /**

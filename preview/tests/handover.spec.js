@@ -1,16 +1,39 @@
 import {horseWithCalendar} from '../../server/testing/calendar.js';
 import {handOver, offerPath, offerTo} from '../../server/testing/handovers.js';
 import {inDays} from '../../server/testing/world.js';
-import {button, expect, expectAccessible, inSheet, openTab, screenshot, test, topSheet, visibleText} from './harness/index.js';
+import {
+  button,
+  expect,
+  expectAccessible,
+  inSheet,
+  openTab,
+  screenshot,
+  test,
+  topSheet,
+  visibleText,
+} from './harness/index.js';
 
 async function saleOn(server) {
   const seller = await server.signUp({displayName: 'Fernhollow Stud'});
   const buyer = await server.signUp({displayName: 'Priya Nair'});
   const horse = await horseWithCalendar(seller, 'Acorn');
-  await seller.patch(`/horses/${horse.id}`, {bredByOwner: true, birthYear: 2024});
-  await horse.add({kind: 'vet', title: 'Flu', notes: 'Left side of the neck.', startAt: inDays(-30), repeatWeeks: null, done: true});
+  await seller.patch(`/horses/${horse.id}`, {
+    bredByOwner: true,
+    birthYear: 2024,
+  });
+  await horse.add({
+    kind: 'vet',
+    title: 'Flu',
+    notes: 'Left side of the neck.',
+    startAt: inDays(-30),
+    repeatWeeks: null,
+    done: true,
+  });
   await horse.add({startAt: inDays(5)});
-  const post = await seller.post('/posts', {text: 'Weaned today', horseIds: [horse.id]});
+  const post = await seller.post('/posts', {
+    text: 'Weaned today',
+    horseIds: [horse.id],
+  });
   return {seller, buyer, horse, post};
 }
 
@@ -19,7 +42,10 @@ async function openHorse(page, name) {
   await button(page, new RegExp(`^${name}`)).click();
 }
 
-test('marking a horse sold leads to an offer, which the buyer accepts from Activity', async ({server, openApp}) => {
+test('marking a horse sold leads to an offer, which the buyer accepts from Activity', async ({
+  server,
+  openApp,
+}) => {
   const {seller, buyer, horse} = await saleOn(server);
   const page = await openApp(seller);
   await openHorse(page, 'Acorn');
@@ -52,7 +78,9 @@ test('marking a horse sold leads to an offer, which the buyer accepts from Activ
   await button(buyers, 'Page and posts').click();
   await expect(visibleText(buyers, 'Bred by')).toBeVisible();
   await screenshot(buyers, 'handover-page');
-  await button(buyers, /^(More|Options)/).last().click();
+  await button(buyers, /^(More|Options)/)
+    .last()
+    .click();
   await inSheet(buyers, 'Remove from Acorn’s page').click();
   await inSheet(buyers, 'Remove').click();
   await expect(visibleText(buyers, 'No posts yet')).toBeVisible();
@@ -62,7 +90,10 @@ test('marking a horse sold leads to an offer, which the buyer accepts from Activ
   expect((await seller.get(`/horses/${horse.id}`)).ownerId).toBe(buyer.id);
 });
 
-test('a seller follows her past horse, hides her name and deletes a record', async ({server, openApp}) => {
+test('a seller follows her past horse, hides her name and deletes a record', async ({
+  server,
+  openApp,
+}) => {
   const {seller, buyer, horse} = await saleOn(server);
   await handOver(seller, buyer, horse, true);
   const page = await openApp(seller);
@@ -83,7 +114,10 @@ test('a seller follows her past horse, hides her name and deletes a record', asy
   expect(await buyer.all(`/horses/${horse.id}/records`)).toHaveLength(1);
 });
 
-test('an offer is withdrawn, or declined and then refused; a follower can unfollow', async ({server, openApp}) => {
+test('an offer is withdrawn, or declined and then refused; a follower can unfollow', async ({
+  server,
+  openApp,
+}) => {
   const {seller, buyer, horse} = await saleOn(server);
   await offerTo(seller, buyer, horse, true);
   const page = await openApp(seller);
@@ -97,7 +131,9 @@ test('an offer is withdrawn, or declined and then refused; a follower can unfoll
   await expectAccessible(page);
   await screenshot(page, 'handover-open');
   await button(page, 'Withdraw offer').click();
-  await expect.poll(() => seller.get(offerPath(horse))).toMatchObject({offer: null});
+  await expect
+    .poll(() => seller.get(offerPath(horse)))
+    .toMatchObject({offer: null});
 
   await offerTo(seller, buyer, horse);
   const buyers = await openApp(buyer);
@@ -114,11 +150,16 @@ test('an offer is withdrawn, or declined and then refused; a follower can unfoll
   await buyer.put(`/horses/${horse.id}/follow`);
   await handOver(seller, await server.signUp(), horse);
   await button(buyers, 'Unfollow Acorn').click();
-  await expect.poll(() => buyer.get(`/horses/${horse.id}`)).toMatchObject({following: false});
+  await expect
+    .poll(() => buyer.get(`/horses/${horse.id}`))
+    .toMatchObject({following: false});
   await screenshot(buyers, 'handover-follower');
 });
 
-test('“Add foal” starts from the dam, says colt and filly, and offers your own stallion first', async ({server, openApp}) => {
+test('“Add foal” starts from the dam, says colt and filly, and offers your own stallion first', async ({
+  server,
+  openApp,
+}) => {
   const owner = await server.signUp();
   const dam = await owner.post('/horses', {name: 'Juniper', sex: 'mare'});
   await owner.post('/horses', {name: 'Pip', sex: 'gelding'});
@@ -131,13 +172,25 @@ test('“Add foal” starts from the dam, says colt and filly, and offers your o
   await expect(page.getByRole('radio', {name: 'Filly'})).toBeVisible();
   await page.getByRole('radio', {name: 'Colt'}).click();
   await button(page, /^Sire/).click();
-  await expect(topSheet(page).getByText(/^(Pip|Rebel|Juniper)$/)).toHaveText(['Rebel', 'Pip']);
+  await expect(topSheet(page).getByText(/^(Pip|Rebel|Juniper)$/)).toHaveText([
+    'Rebel',
+    'Pip',
+  ]);
   await screenshot(page, 'foal-sire');
   await inSheet(page, /^Rebel/).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await page.getByRole('switch', {name: 'I bred this horse'}).scrollIntoViewIfNeeded();
+  await page
+    .getByRole('switch', {name: 'I bred this horse'})
+    .scrollIntoViewIfNeeded();
   await screenshot(page, 'foal-editor');
   await button(page, 'Save').click();
-  await expect.poll(async () => (await owner.all(`/users/${owner.id}/horses`))[3]).toMatchObject({
-    name: 'Acorn', sex: 'stallion', damId: dam.pedigreeId, sireId: sire.pedigreeId, bredByOwner: true});
+  await expect
+    .poll(async () => (await owner.all(`/users/${owner.id}/horses`))[3])
+    .toMatchObject({
+      name: 'Acorn',
+      sex: 'stallion',
+      damId: dam.pedigreeId,
+      sireId: sire.pedigreeId,
+      bredByOwner: true,
+    });
 });

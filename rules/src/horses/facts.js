@@ -35,4 +35,5 @@ export function sexTerm({sex, birthYear}, today) {
 const YOUNGEST_PARENT = 2;
 
 export const canHaveFoals = ({sex, birthYear}) =>
-  sex !== 'gelding' && (horseAge(birthYear) ?? YOUNGEST_PARENT) >= YOUNGEST_PARENT;
+  sex !== 'gelding' &&
+  (horseAge(birthYear) ?? YOUNGEST_PARENT) >= YOUNGEST_PARENT;

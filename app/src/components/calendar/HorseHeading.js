@@ -54,12 +54,13 @@ export const HorseHeading = ({horse}) => {
           label: t('calendar.detail.post'),
           onPress: open('Compose'),
         },
-        horse.canEdit && canBeOffered(horse) && {
-          icon: ArrowRightLeft,
-          label: t('handover.title'),
-          hint: t('handover.hint'),
-          onPress: open('Handover'),
-        },
+        horse.canEdit &&
+          canBeOffered(horse) && {
+            icon: ArrowRightLeft,
+            label: t('handover.title'),
+            hint: t('handover.hint'),
+            onPress: open('Handover'),
+          },
       ],
     });
 

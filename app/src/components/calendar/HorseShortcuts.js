@@ -15,9 +15,23 @@ export const HorseShortcuts = ({horse}) => {
 
   return (
     <View style={styles.row}>
-      <Button small variant="quiet" icon={Images} title={t('horses.page.open')} onPress={open('Horse')} style={styles.button} />
+      <Button
+        small
+        variant="quiet"
+        icon={Images}
+        title={t('horses.page.open')}
+        onPress={open('Horse')}
+        style={styles.button}
+      />
       {horse.canEdit && horse.status === 'sold' ? (
-        <Button small variant="quiet" icon={ArrowRightLeft} title={t('handover.title')} onPress={open('Handover')} style={styles.button} />
+        <Button
+          small
+          variant="quiet"
+          icon={ArrowRightLeft}
+          title={t('handover.title')}
+          onPress={open('Handover')}
+          style={styles.button}
+        />
       ) : (
         <AddFoalButton horse={horse} variant="quiet" style={styles.button} />
       )}
@@ -26,6 +40,11 @@ export const HorseShortcuts = ({horse}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
   button: {paddingHorizontal: spacing.md},
 });

@@ -63,7 +63,7 @@ export function usePostMenu(post, onDeleted) {
             },
           ]
         : [
-...tags.removals(),
+            ...tags.removals(),
             {
               label: t('feed.post.report'),
               icon: Flag,

@@ -25,7 +25,11 @@ export function useTagActions(post) {
     if (confirmed) {
       await deleteRecord(`/horses/${id}/posts/${post.id}`);
       const horses = post.horses.filter(tag => tag.id !== id);
-      postEdited(queryClient, {...post, horses, horseIds: horses.map(tag => tag.id)});
+      postEdited(queryClient, {
+        ...post,
+        horses,
+        horseIds: horses.map(tag => tag.id),
+      });
     }
   };
 

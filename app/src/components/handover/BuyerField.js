@@ -37,6 +37,11 @@ const Matches = ({query, onChoose}) => {
   const others = usePeopleSearch(query).items.filter(({id}) => id !== user.id);
   const exact = others.find(({handle}) => handle === query);
   return (exact ? [exact] : others.slice(0, SUGGESTED)).map(person => (
-    <PersonRow key={person.id} person={person} action={false} onPress={() => onChoose(person)} />
+    <PersonRow
+      key={person.id}
+      person={person}
+      action={false}
+      onPress={() => onChoose(person)}
+    />
   ));
 };

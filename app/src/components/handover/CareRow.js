@@ -21,7 +21,11 @@ export const CareRow = ({care, action}) => {
             repeatWeeks && repeatText(repeatWeeks),
           ])}
         </Text>
-        {Boolean(notes) && <Text variant="small" tone="long">{notes}</Text>}
+        {Boolean(notes) && (
+          <Text variant="small" tone="long">
+            {notes}
+          </Text>
+        )}
       </View>
       {action}
     </View>

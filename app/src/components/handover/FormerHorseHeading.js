@@ -18,7 +18,10 @@ export const FormerHorseHeading = ({horse}) => {
     <Card flush>
       {horse.owner && (
         <>
-          <HorseRow horse={horse} onPress={() => navigation.push('Horse', {horseId: horse.id})} />
+          <HorseRow
+            horse={horse}
+            onPress={() => navigation.push('Horse', {horseId: horse.id})}
+          />
           <FollowHorseButton horse={horse} style={styles.follow} />
         </>
       )}

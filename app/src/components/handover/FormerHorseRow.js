@@ -14,8 +14,17 @@ export const FormerHorseRow = ({horse}) => {
   const open = () => navigation.push('FormerHorse', {horseId: horse.id});
 
   return horse.owner ? (
-    <HorseRow horse={horse} action={hasRoom && <FollowHorseButton horse={horse} />} onPress={open} />
+    <HorseRow
+      horse={horse}
+      action={hasRoom && <FollowHorseButton horse={horse} />}
+      onPress={open}
+    />
   ) : (
-    <ListRow icon={History} title={horse.name} subtitle={t('handover.former.onlyRecords')} onPress={open} />
+    <ListRow
+      icon={History}
+      title={horse.name}
+      subtitle={t('handover.former.onlyRecords')}
+      onPress={open}
+    />
   );
 };

@@ -33,7 +33,12 @@ const CareList = ({title, items}) => {
           <CareRow key={index} care={care} />
         ))}
         {count > 0 && (
-          <Button small variant="quiet" title={t('handover.contents.more', {count})} onPress={() => setShown(shown + count)} />
+          <Button
+            small
+            variant="quiet"
+            title={t('handover.contents.more', {count})}
+            onPress={() => setShown(shown + count)}
+          />
         )}
       </Card>
     )

@@ -3,7 +3,15 @@ import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {EditorScreen, FieldFrame, haptics, Segments, Text, useLeaveGuard, useToast} from '../base';
+import {
+  EditorScreen,
+  FieldFrame,
+  haptics,
+  Segments,
+  Text,
+  useLeaveGuard,
+  useToast,
+} from '../base';
 import {useOfferForm} from '../../hooks/handover/useOffer';
 import {ChoiceField} from '../horses/ChoiceField';
 import {BuyerField} from './BuyerField';
@@ -24,10 +32,18 @@ export const OfferForm = ({horse, available}) => {
   const label = t('handover.offer.records');
 
   return (
-    <EditorScreen scrollRef={scrollRef} form={form} title={t('handover.title')} submitTitle={t('handover.offer.submit')}>
+    <EditorScreen
+      scrollRef={scrollRef}
+      form={form}
+      title={t('handover.title')}
+      submitTitle={t('handover.offer.submit')}>
       <View>
-        <Text role="heading" variant="section">{t('handover.offer.heading', {name: horse.name})}</Text>
-        <Text variant="small" tone="muted">{t('handover.offer.lead', {days: OFFER_DAYS})}</Text>
+        <Text role="heading" variant="section">
+          {t('handover.offer.heading', {name: horse.name})}
+        </Text>
+        <Text variant="small" tone="muted">
+          {t('handover.offer.lead', {days: OFFER_DAYS})}
+        </Text>
       </View>
       <BuyerField form={form} />
       {['goes', 'stays'].map(part => (
@@ -35,7 +51,12 @@ export const OfferForm = ({horse, available}) => {
           <Text tone="long">{t(`handover.offer.${part}Detail`)}</Text>
         </FieldFrame>
       ))}
-      <ChoiceField control={form.control} name="includeRecords" label={label} aside={t('horses.editor.required')} scrollRef={scrollRef}>
+      <ChoiceField
+        control={form.control}
+        name="includeRecords"
+        label={label}
+        aside={t('horses.editor.required')}
+        scrollRef={scrollRef}>
         {field => (
           <Segments
             label={label}

@@ -24,17 +24,31 @@ export const OpenOffer = ({horse, offer}) => {
     <FormScreen
       header={<ModalHeader title={t('handover.title')} />}
       footer={
-        <Button variant="danger" title={t('handover.open.cancel')} loading={withdrawal.isPending} onPress={() => withdrawal.mutate()} />
+        <Button
+          variant="danger"
+          title={t('handover.open.cancel')}
+          loading={withdrawal.isPending}
+          onPress={() => withdrawal.mutate()}
+        />
       }>
       <View>
-        <Text role="heading" variant="section">{t('handover.open.heading', {name: horse.name})}</Text>
+        <Text role="heading" variant="section">
+          {t('handover.open.heading', {name: horse.name})}
+        </Text>
         <PersonRow
           person={buyer}
-          subtitle={t('handover.open.until', {handle: buyer.handle, date: formatDate(expiresAt)})}
+          subtitle={t('handover.open.until', {
+            handle: buyer.handle,
+            date: formatDate(expiresAt),
+          })}
           onPress={null}
         />
       </View>
-      <Text tone="long">{t(includeRecords ? 'handover.open.included' : 'handover.open.excluded')}</Text>
+      <Text tone="long">
+        {t(
+          includeRecords ? 'handover.open.included' : 'handover.open.excluded',
+        )}
+      </Text>
       {includeRecords && <HandoverContents contents={contents} />}
     </FormScreen>
   );

@@ -23,16 +23,26 @@ export const HANDOVER_KINDS = {
     icon,
     Actions: OfferReplies,
     detail: ({includeRecords, expiresAt}, t) =>
-      t(`handover.reply.${includeRecords ? 'with' : 'without'}`, {date: formatDate(expiresAt)}),
+      t(`handover.reply.${includeRecords ? 'with' : 'without'}`, {
+        date: formatDate(expiresAt),
+      }),
     opens: ({horse, horseId, actors}) =>
-      horse.private ? ['Profile', {userId: actors[0].id}] : ['Horse', {horseId}],
+      horse.private
+        ? ['Profile', {userId: actors[0].id}]
+        : ['Horse', {horseId}],
   },
   offerAccepted: {
     icon,
     context: ({horse}) => (horse ? undefined : 'nameless'),
     opens: ({horseId, actors}) =>
-      horseId ? ['FormerHorse', {horseId}] : ['Profile', {userId: actors[0].id}],
+      horseId
+        ? ['FormerHorse', {horseId}]
+        : ['Profile', {userId: actors[0].id}],
   },
   offerDeclined: {icon, opens: ({horseId}) => ['HorseDetail', {horseId}]},
-  horseHandedOver: {icon, Actions: FollowChoice, opens: ({horseId}) => ['Horse', {horseId}]},
+  horseHandedOver: {
+    icon,
+    Actions: FollowChoice,
+    opens: ({horseId}) => ['Horse', {horseId}],
+  },
 };

@@ -9,7 +9,8 @@ export const AddFoalButton = ({horse, ...props}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    horse.canEdit && canHaveFoals(horse) && (
+    horse.canEdit &&
+    canHaveFoals(horse) && (
       <Button
         small
         icon={Plus}

@@ -52,7 +52,9 @@ export const BreedingFields = ({form, horse, scrollRef}) => {
         renderSheet={renderSheet}
         onChange={borrowFrom}
       />
-      {(!horse || horse.owners.length === 1) && <BreederField control={control} />}
+      {(!horse || horse.owners.length === 1) && (
+        <BreederField control={control} />
+      )}
     </>
   );
 };

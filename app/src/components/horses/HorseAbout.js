@@ -34,7 +34,11 @@ export const HorseAbout = ({horse: {story, bredBy, owners}, style}) => {
           <View>
             <Overline>{t('handover.owners.title')}</Overline>
             {owners.map((owner, index) => (
-              <OwnerLine key={index} owner={owner} years={yearsOf(owner, index > 0 || bredBy, t)} />
+              <OwnerLine
+                key={index}
+                owner={owner}
+                years={yearsOf(owner, index > 0 || bredBy, t)}
+              />
             ))}
           </View>
         )}
@@ -48,17 +52,31 @@ const OwnerLine = ({owner: {id, displayName}, years}) => {
   const navigation = useNavigation();
   const Box = id ? Touchable : View;
   return (
-    <Box style={styles.line} {...(id && {onPress: () => navigation.push('Profile', {userId: id})})}>
-      <Text variant={id ? 'bodyStrong' : 'body'} tone={id ? 'brand' : 'muted'} style={styles.name}>
+    <Box
+      style={styles.line}
+      {...(id && {onPress: () => navigation.push('Profile', {userId: id})})}>
+      <Text
+        variant={id ? 'bodyStrong' : 'body'}
+        tone={id ? 'brand' : 'muted'}
+        style={styles.name}>
         {displayName ?? t('handover.owners.nameless')}
       </Text>
-      {years && <Text variant="small" tone="muted">{years}</Text>}
+      {years && (
+        <Text variant="small" tone="muted">
+          {years}
+        </Text>
+      )}
     </Box>
   );
 };
 
 const styles = StyleSheet.create({
   card: {gap: spacing.md},
-  line: {flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touch},
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touch,
+  },
   name: {flex: 1},
 });

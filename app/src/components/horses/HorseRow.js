@@ -8,16 +8,15 @@ import {HorsePhoto} from './HorsePhoto';
 import {useIsCramped} from './useIsCramped';
 
 /** A ListRow for a horse. `subtitle` replaces its facts. */
-export const HorseRow = ({
-  horse,
-  subtitle,
-  style,
-  ...props
-}) => {
+export const HorseRow = ({horse, subtitle, style, ...props}) => {
   const hasRoom = !useIsCramped();
   const {t} = useTranslation();
   const status = !horse.former && statusWord(horse);
-  const facts = subtitle ?? (horse.former ? t('handover.former.nowWith', {handle: horse.owner.handle}) : horseFacts(horse));
+  const facts =
+    subtitle ??
+    (horse.former
+      ? t('handover.former.nowWith', {handle: horse.owner.handle})
+      : horseFacts(horse));
 
   return (
     <ListRow

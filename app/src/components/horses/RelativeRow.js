@@ -12,13 +12,18 @@ export const RelativeRow = ({relatives, index}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const relative = relatives[index];
-  const groupAt = place => relatives[place] && t(`horses.family.groups.${relatives[place].relation}`);
+  const groupAt = place =>
+    relatives[place] && t(`horses.family.groups.${relatives[place].relation}`);
   const group = groupAt(index);
   const first = group !== groupAt(index - 1);
 
   return (
     <>
-      {first && <Overline style={[styles.group, index > 0 && styles.later]}>{group}</Overline>}
+      {first && (
+        <Overline style={[styles.group, index > 0 && styles.later]}>
+          {group}
+        </Overline>
+      )}
       <CardRow first={first} last={group !== groupAt(index + 1)}>
         <HorseRow
           horse={relative}

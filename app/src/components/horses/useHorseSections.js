@@ -35,24 +35,45 @@ export function useHorseSections(horseId, query) {
           compact
           title={t('horses.page.noPosts')}
           message={t('horses.page.noPostsHint', {name: horse.name})}
-          action={horse.canEdit && {title: t('horses.page.post'), onPress: () => navigation.push('Compose', {horseId})}}
+          action={
+            horse.canEdit && {
+              title: t('horses.page.post'),
+              onPress: () => navigation.push('Compose', {horseId}),
+            }
+          }
         />
       ),
     },
     pedigree: {
       query: {...query, items: []},
       reload: () => refresh(queryClient, pedigreeKeys.tree(horse?.pedigreeId)),
-      lead: horse && <PedigreePanel readOnly pedigreeId={horse.pedigreeId} horseId={horseId} />,
+      lead: horse && (
+        <PedigreePanel
+          readOnly
+          pedigreeId={horse.pedigreeId}
+          horseId={horseId}
+        />
+      ),
     },
     family: {
       query: family,
       reload: family.refetch,
-      lead: horse && <AddFoalButton horse={horse} variant="white" style={styles.lead} />,
-      renderItem: ({index}) => <RelativeRow relatives={family.items} index={index} />,
+      lead: horse && (
+        <AddFoalButton horse={horse} variant="white" style={styles.lead} />
+      ),
+      renderItem: ({index}) => (
+        <RelativeRow relatives={family.items} index={index} />
+      ),
       getItemType: () => 'relative',
       gap: 0,
       skeleton: undefined,
-      empty: <EmptyState compact title={t('horses.family.none')} message={t('horses.family.noneHint')} />,
+      empty: (
+        <EmptyState
+          compact
+          title={t('horses.family.none')}
+          message={t('horses.family.noneHint')}
+        />
+      ),
     },
   };
 }

@@ -38,7 +38,8 @@ export const EntrySearch = ({
   const query = useEntrySearch(text, {sex, source});
   const name = text.trim();
   const matches = [...first, ...(name ? query.items : [])].filter(
-    ({id}, index, all) => id !== exceptId && all.findIndex(other => other.id === id) === index,
+    ({id}, index, all) =>
+      id !== exceptId && all.findIndex(other => other.id === id) === index,
   );
 
   const renderEntry = ({item}) => (

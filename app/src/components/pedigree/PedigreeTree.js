@@ -39,7 +39,11 @@ export const PedigreeTree = ({slots, onPress}) => {
           <Columns parents={slot.parents} onPress={onPress} style={{height}} />
         ) : (
           <Branches parents={slot.parents}>
-            {parent => (<View style={styles.bar}><ParentBar slot={parent} onPress={onPress} /></View>)}
+            {parent => (
+              <View style={styles.bar}>
+                <ParentBar slot={parent} onPress={onPress} />
+              </View>
+            )}
           </Branches>
         )}
       </View>
@@ -73,13 +77,15 @@ const Outline = ({slot, barGenerations, onPress}) => {
           </View>
         </Branch>
       ) : (
-        <Branches parents={slot.parents}>{parent => (
+        <Branches parents={slot.parents}>
+          {parent => (
             <Outline
               slot={parent}
               barGenerations={barGenerations}
               onPress={onPress}
             />
-          )}</Branches>
+          )}
+        </Branches>
       )}
     </View>
   );
@@ -116,10 +122,14 @@ const LastGenerations = ({slot, onPress, style}) => (
     <View style={styles.third}>
       <GreatGrandparentCell slot={slot} onPress={onPress} />
     </View>
-    {slot.entry && (<><Connector parents={slot.parents} />
-    <View style={styles.fourth}>
-      <PairCell slots={slot.parents} onPress={onPress} />
-    </View></>)}
+    {slot.entry && (
+      <>
+        <Connector parents={slot.parents} />
+        <View style={styles.fourth}>
+          <PairCell slots={slot.parents} onPress={onPress} />
+        </View>
+      </>
+    )}
   </View>
 );
 

@@ -30,7 +30,9 @@ test('any tree ends each line at one unknown, counts its repeats, and lights onl
     fc.property(herds, herd => {
       const slots = flatten(treeSlots(treeOf(herd)));
       for (const slot of slots) {
-expect(slot.parents).toHaveLength(slot.entry && slot.path.length < 4 ? 2 : 0);
+        expect(slot.parents).toHaveLength(
+          slot.entry && slot.path.length < 4 ? 2 : 0,
+        );
         const fills = slots.filter(
           ({entry}) => entry && entry.id === slot.entry?.id,
         ).length;

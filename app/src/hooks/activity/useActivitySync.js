@@ -21,7 +21,9 @@ export function useActivitySync() {
 
     // An accepted offer has taken a horse from this account.
     function reloadHorsesIfOneLeft() {
-      const accepted = recordsUnder(queryClient, activityKeys.list).find(({kind}) => kind === 'offerAccepted');
+      const accepted = recordsUnder(queryClient, activityKeys.list).find(
+        ({kind}) => kind === 'offerAccepted',
+      );
       if (accepted && accepted.id !== acceptedId) {
         acceptedId = accepted.id;
         refreshWhereShown(queryClient, 'horses');

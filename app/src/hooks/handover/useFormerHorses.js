@@ -13,9 +13,17 @@ async function fetchFormerHorses(userId, signal) {
   const list = {items: [], withoutPage: []};
   let cursor = '';
   while (cursor !== null) {
-    const page = await api.get(`/users/${userId}/former-horses`, {params: {cursor}, signal});
+    const page = await api.get(`/users/${userId}/former-horses`, {
+      params: {cursor},
+      signal,
+    });
     for (const {horse, id, name, ...former} of page.items) {
-      (horse ? list.items : list.withoutPage).push({id, name, ...horse, former});
+      (horse ? list.items : list.withoutPage).push({
+        id,
+        name,
+        ...horse,
+        former,
+      });
     }
     cursor = page.nextCursor;
   }
@@ -35,7 +43,10 @@ export function useFormerHorses(userId) {
   });
   useRefreshOnReturn(query);
   const {data} = query;
-  const horses = useMemo(() => (data ? [...data.items, ...data.withoutPage] : []), [data]);
+  const horses = useMemo(
+    () => (data ? [...data.items, ...data.withoutPage] : []),
+    [data],
+  );
   return {...query, horses};
 }
 
@@ -44,7 +55,8 @@ export const useOwnFormerHorses = () => useFormerHorses(useSession().user.id);
 export function useHideName(horseId, onError) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: nameHidden => api.patch(`/horses/${horseId}/owners/me`, {nameHidden}),
+    mutationFn: nameHidden =>
+      api.patch(`/horses/${horseId}/owners/me`, {nameHidden}),
     onSuccess: () => refresh(queryClient, horseKeys.all),
     onError,
   });

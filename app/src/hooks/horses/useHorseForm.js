@@ -42,7 +42,9 @@ export const valuesOf = (horse = {}) => ({
 // Whoever owns the dam at the birth is the breeder.
 const foalOf = ({sex, pedigreeId}) => ({
   birthYear: new Date().getFullYear(),
-  ...(sex === 'mare' ? {damId: pedigreeId, bredByOwner: true} : {sireId: pedigreeId}),
+  ...(sex === 'mare'
+    ? {damId: pedigreeId, bredByOwner: true}
+    : {sireId: pedigreeId}),
 });
 
 /** The editor's form: for `horse`, or for a new one that may be a foal of `parent`. */
@@ -50,7 +52,10 @@ export function useHorseForm({horse, parent}, onSaved) {
   const queryClient = useQueryClient();
   const save = useRecordSaver('/horses', horse?.id);
   const withUpload = useUploadOnce({field: 'photo'});
-  const saved = useMemo(() => valuesOf(horse ?? (parent && foalOf(parent))), [horse, parent]);
+  const saved = useMemo(
+    () => valuesOf(horse ?? (parent && foalOf(parent))),
+    [horse, parent],
+  );
   const changesIn = useChanges(saved);
 
   const fieldsToSend = values => {

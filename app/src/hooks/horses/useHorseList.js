@@ -50,7 +50,11 @@ export function useHorseList(horses = NO_HORSES, former = NO_HORSES) {
       count: current.length,
       filters,
       filter: filter.name,
-      rows: toRows(matches.filter(filter.test), formerMatches.filter(filter.test), care),
+      rows: toRows(
+        matches.filter(filter.test),
+        formerMatches.filter(filter.test),
+        care,
+      ),
     };
   }, [horses, matches, formerMatches, care, today, chosenFilter, canSearch]);
 

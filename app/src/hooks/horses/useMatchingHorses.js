@@ -8,21 +8,23 @@ import {useMemo} from 'react';
 import {i18n} from '../../i18n';
 
 const factsOf = horse => [
-      horse.name,
-      horse.registeredName,
-      horse.breed,
-      horse.colour,
-      horse.birthYear,
-      i18n.t(`horses.sex.${sexTerm(horse)}`),
-      horse.sire?.name,
-      horse.dam?.name,
+  horse.name,
+  horse.registeredName,
+  horse.breed,
+  horse.colour,
+  horse.birthYear,
+  i18n.t(`horses.sex.${sexTerm(horse)}`),
+  horse.sire?.name,
+  horse.dam?.name,
 ];
 
 /** Those of `horses` whose names, facts or parents hold every typed word. `textsOf` narrows where to look. */
 export function useMatchingHorses(horses, typed, textsOf = factsOf) {
   const isSearching = typed !== '';
   const texts = useMemo(
-    () => isSearching && horses.map(horse => foldForSearch(textsOf(horse).join(' '))),
+    () =>
+      isSearching &&
+      horses.map(horse => foldForSearch(textsOf(horse).join(' '))),
     [isSearching, horses, textsOf],
   );
   return useMemo(() => {

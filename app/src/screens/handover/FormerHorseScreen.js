@@ -1,10 +1,25 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Card, EmptyState, IconButton, PagedList, Screen, ScreenHeader, SectionTitle, Text, useConfirm, useToast} from '../../components/base';
+import {
+  Card,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SectionTitle,
+  Text,
+  useConfirm,
+  useToast,
+} from '../../components/base';
 import {CareRow} from '../../components/handover/CareRow';
 import {FormerHorseHeading} from '../../components/handover/FormerHorseHeading';
-import {useDeleteKeptRecord, useKeptRecords, useOwnFormerHorses} from '../../hooks/handover/useFormerHorses';
+import {
+  useDeleteKeptRecord,
+  useKeptRecords,
+  useOwnFormerHorses,
+} from '../../hooks/handover/useFormerHorses';
 import {formatDate} from '../../i18n';
 import {spacing} from '../../theme';
 
@@ -35,7 +50,13 @@ export const FormerHorseScreen = ({route}) => {
     <Card>
       <CareRow
         care={item}
-        action={<IconButton icon={Trash} label={t('handover.former.delete', {title: item.title})} onPress={() => remove(item)} />}
+        action={
+          <IconButton
+            icon={Trash}
+            label={t('handover.former.delete', {title: item.title})}
+            onPress={() => remove(item)}
+          />
+        }
       />
     </Card>
   );
@@ -45,7 +66,12 @@ export const FormerHorseScreen = ({route}) => {
       <ScreenHeader
         back
         title={horse?.name ?? t('handover.former.title')}
-        subtitle={horse && t('handover.former.handedOver', {date: formatDate(horse.former.handedOverAt)})}
+        subtitle={
+          horse &&
+          t('handover.former.handedOver', {
+            date: formatDate(horse.former.handedOverAt),
+          })
+        }
       />
       <PagedList
         compact
@@ -58,11 +84,22 @@ export const FormerHorseScreen = ({route}) => {
         header={
           <>
             {horse && <FormerHorseHeading horse={horse} />}
-            <SectionTitle title={t('handover.former.records')} style={styles.title} />
-            <Text variant="small" tone="muted" style={styles.hint}>{t('handover.former.recordsHint')}</Text>
+            <SectionTitle
+              title={t('handover.former.records')}
+              style={styles.title}
+            />
+            <Text variant="small" tone="muted" style={styles.hint}>
+              {t('handover.former.recordsHint')}
+            </Text>
           </>
         }
-        empty={<EmptyState compact title={t('handover.former.noRecords')} message={t('handover.former.noRecordsHint')} />}
+        empty={
+          <EmptyState
+            compact
+            title={t('handover.former.noRecords')}
+            message={t('handover.former.noRecordsHint')}
+          />
+        }
       />
     </Screen>
   );

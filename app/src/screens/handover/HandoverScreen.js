@@ -13,8 +13,17 @@ export const HandoverScreen = ({route}) => {
   const handover = useHandover(horseId);
 
   if (!horse.data || !handover.data) {
-    return <WaitingEditor title={t('handover.title')} query={horse.data ? handover : horse} />;
+    return (
+      <WaitingEditor
+        title={t('handover.title')}
+        query={horse.data ? handover : horse}
+      />
+    );
   }
   const {offer, available} = handover.data;
-  return offer ? <OpenOffer horse={horse.data} offer={offer} /> : <OfferForm horse={horse.data} available={available} />;
+  return offer ? (
+    <OpenOffer horse={horse.data} offer={offer} />
+  ) : (
+    <OfferForm horse={horse.data} available={available} />
+  );
 };

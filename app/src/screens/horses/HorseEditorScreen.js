@@ -27,7 +27,11 @@ export const HorseEditorScreen = ({route}) => {
     const title = horseId ? 'editTitle' : 'newTitle';
     return <WaitingEditor title={t(`horses.editor.${title}`)} query={query} />;
   }
-  return parentId ? <Editor parent={query.data} /> : <Editor horse={query.data} />;
+  return parentId ? (
+    <Editor parent={query.data} />
+  ) : (
+    <Editor horse={query.data} />
+  );
 };
 
 const Editor = ({horse, parent}) => {

@@ -2,7 +2,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {isGone} from '../../api/errors';
-import {OfflineBanner, QueryState, Screen, ScreenHeader, ScrollArea, TextTabs} from '../../components/base';
+import {
+  OfflineBanner,
+  QueryState,
+  Screen,
+  ScreenHeader,
+  ScrollArea,
+  TextTabs,
+} from '../../components/base';
 import {PostList} from '../../components/feed/PostList';
 import {HorseHero} from '../../components/horses/HorseHero';
 import {HorseOwner} from '../../components/horses/HorseOwner';
@@ -40,7 +47,10 @@ export const HorseScreen = ({navigation, route}) => {
       <OfflineBanner style={styles.banner} />
       <HorseOwner horse={horse} />
       <TextTabs
-        options={Object.keys(sections).map(value => ({value, label: t(`horses.page.tabs.${value}`)}))}
+        options={Object.keys(sections).map(value => ({
+          value,
+          label: t(`horses.page.tabs.${value}`),
+        }))}
         value={tab}
         onChange={value => navigation.setParams({tab: value})}
         style={styles.spaced}
@@ -57,10 +67,16 @@ export const HorseScreen = ({navigation, route}) => {
         // The rows wait for the horse, or they would be pushed down as it loads.
         data={horse ? list.query.items : []}
         onRefresh={() => Promise.all([query.refetch(), reload()])}
-        onScroll={({nativeEvent}) => setScrolled(nativeEvent.contentOffset.y > BAR_FROM_OFFSET)}
+        onScroll={({nativeEvent}) =>
+          setScrolled(nativeEvent.contentOffset.y > BAR_FROM_OFFSET)
+        }
         header={
           <>
-            <HorseHero horse={horse} tag={tag} style={!horse && styles.spaced} />
+            <HorseHero
+              horse={horse}
+              tag={tag}
+              style={!horse && styles.spaced}
+            />
             {details}
           </>
         }

@@ -65,7 +65,11 @@ export const HorsesScreen = ({navigation}) => {
         </View>
       ) : (
         <CardRow first={first} last={last}>
-          {type === 'former' ? <FormerHorseRow horse={horse} /> : <HorseRow horse={horse} onPress={open} />}
+          {type === 'former' ? (
+            <FormerHorseRow horse={horse} />
+          ) : (
+            <HorseRow horse={horse} onPress={open} />
+          )}
         </CardRow>
       );
     },

@@ -17,7 +17,11 @@ export const ProfileHorsesScreen = ({route}) => {
   const former = useFormerHorses(userId).data?.items;
   const openHorse = useOpenHorse();
   const horses = useMemo(
-    () => query.data && [...(past ? query.data.filter(isPastHorse) : query.data), ...(former ?? [])],
+    () =>
+      query.data && [
+        ...(past ? query.data.filter(isPastHorse) : query.data),
+        ...(former ?? []),
+      ],
     [past, query.data, former],
   );
 

@@ -2,10 +2,12 @@ import {QueryState, Screen, ScreenHeader} from '../../components/base';
 import {HorseSwitcher} from '../../components/calendar/HorseSwitcher';
 import {HorseTabs} from '../../components/calendar/HorseTabs';
 import {useHorse} from '../../hooks/horses/useHorses';
+import {useLeaveUnlessKept} from '../../hooks/horses/useLeaveUnlessKept';
 
 export const HorseDetailScreen = ({navigation, route}) => {
   const {horseId, tab = 'calendar'} = route.params;
   const query = useHorse(horseId);
+  useLeaveUnlessKept(query);
 
   return (
     <Screen surface="white">

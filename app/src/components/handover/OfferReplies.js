@@ -48,7 +48,7 @@ export const OfferReplies = ({notice}) => {
       />
       <Button
         small
-        variant="quiet"
+        variant="white"
         title={t('handover.reply.decline')}
         label={t('handover.reply.declineLabel', {name})}
         loading={decline.isPending}

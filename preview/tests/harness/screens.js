@@ -76,7 +76,15 @@ export const SCREENS = [
     shows: 'Distance',
     local: true,
   },
-  {name: 'HorseHistory', params: horse, shows: 'Flatwork lesson'},
+  {name: 'HorseHistory', params: horse, shows: 'A little thrush'},
+  {
+    name: 'Horses',
+    view: 'diary',
+    tab: 'HorsesTab',
+    steps: [tap('Diary', 'tab')],
+    shows: 'Worm count',
+    local: true,
+  },
   {
     name: 'EventEditor',
     from: 'HorseDetail',

@@ -32,6 +32,7 @@ test('its first account has something on every screen', async () => {
   for (const list of [
     `/users/${user.id}/horses`,
     '/calendars/care',
+    '/diary/classes',
     '/rides',
     '/classes',
     '/wallets',

@@ -1,45 +1,44 @@
 import {isPastHorse} from '@equestrian/rules';
 import {useNavigation} from '@react-navigation/native';
+import History from 'lucide-react-native/icons/history';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Button, EmptyState, FloatingButton, PagedList} from '../base';
+import {StyleSheet} from 'react-native';
+import {Divider, EmptyState, FloatingButton, ListRow} from '../base';
 import {spacing} from '../../theme';
-import {AgendaItem, agendaListProps} from './AgendaItem';
+import {AgendaList} from './AgendaList';
 import {PresetChips} from './PresetChips';
-import {WeekStrip} from './WeekStrip';
 
 /** The Calendar tab, under `header`. `agenda` is `useAgenda`'s result. */
 export const Agenda = ({horse, query, agenda, header, onAdd, onOpen}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const calendar = query.data;
-  const hasEvents = calendar?.events.length > 0;
+  const hasEvents = query.data?.events.length > 0;
   const isPast = isPastHorse(horse);
   const emptyAs = isPast ? 'past' : hasEvents ? 'fromHere' : 'new';
 
   return (
     <>
-      <PagedList
-        compact
-        {...agendaListProps}
-        floatingButton
+      <AgendaList
         query={query}
-        data={agenda.items}
-        renderItem={({item}) => (
-          <AgendaItem item={item} overdue={agenda.overdue} onOpen={onOpen} />
-        )}
+        agenda={agenda}
+        onOpen={onOpen}
         header={
-          <View style={styles.header}>
+          <>
             {header}
-            {calendar && (
-              <WeekStrip
-                calendar={calendar}
-                day={agenda.day}
-                onShowWeek={agenda.showWeekOf}
-                onShowDay={agenda.showDay}
-              />
+            {(hasEvents || agenda.sources.rides.length > 0) && (
+              <>
+                <ListRow
+                  icon={History}
+                  title={t('calendar.history.open')}
+                  onPress={() =>
+                    navigation.push('HorseHistory', {horseId: horse.id})
+                  }
+                  style={styles.history}
+                />
+                <Divider />
+              </>
             )}
-          </View>
+          </>
         }
         empty={
           <EmptyState
@@ -52,28 +51,6 @@ export const Agenda = ({horse, query, agenda, header, onAdd, onOpen}) => {
             )}
           </EmptyState>
         }
-        footer={
-          <View style={styles.links}>
-            {hasEvents && (
-              <Button
-                small
-                variant="plain"
-                title={t('calendar.history.open')}
-                onPress={() =>
-                  navigation.push('HorseHistory', {horseId: horse.id})
-                }
-              />
-            )}
-            {agenda.hasLater && (
-              <Button
-                small
-                variant="plain"
-                title={t('calendar.showLater')}
-                onPress={agenda.showLater}
-              />
-            )}
-          </View>
-        }
       />
       <FloatingButton title={t('calendar.add')} onPress={() => onAdd()} />
     </>
@@ -81,13 +58,7 @@ export const Agenda = ({horse, query, agenda, header, onAdd, onOpen}) => {
 };
 
 const styles = StyleSheet.create({
-  header: {gap: spacing.xs, paddingBottom: spacing.sm},
+  history: {marginVertical: -spacing.xs, paddingHorizontal: 0},
   empty: {paddingTop: spacing.sm, paddingBottom: 0, paddingHorizontal: 0},
   presets: {justifyContent: 'center', maxWidth: 260},
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.xxxl,
-  },
 });

@@ -3,8 +3,8 @@ import Search from 'lucide-react-native/icons/search';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {ChipRow, IconButton} from '../base';
-import {useOwnHorses} from '../../hooks/horses/useHorses';
+import {Chip, ChipRow, IconButton} from '../base';
+import {useKeptHorses} from '../../hooks/horses/useKeptHorses';
 import {spacing} from '../../theme';
 import {HorseChip} from '../horses/HorseChip';
 import {HorseFinderSheet} from '../horses/HorseFinderSheet';
@@ -17,10 +17,11 @@ const PEEK = 24;
 // Of the screen's width: beside a long name, the next chip must still show.
 const CHIP_SHARE = 0.47;
 
-/** Chips for your horses, opening on the current one. */
-export const HorseSwitcher = ({horseId, onChange}) => {
+/** Chips for your horses, opening on the current one. `withAll` adds one for no `horseId`. */
+export const HorseSwitcher = ({horseId, withAll, onChange}) => {
   const {t} = useTranslation();
-  const all = useOwnHorses().data ?? [];
+  const kept = useKeptHorses();
+  const all = withAll ? kept.filter(horse => !isPastHorse(horse)) : kept;
   const {width} = useWindowDimensions();
   const scroller = useRef(null);
   const [centreId, setCentreId] = useState(horseId);
@@ -54,6 +55,13 @@ export const HorseSwitcher = ({horseId, onChange}) => {
         bleed={0}
         contentContainerStyle={styles.chips}
         style={styles.scroller}>
+        {withAll && (
+          <Chip
+            title={t('calendar.history.all')}
+            selected={!horseId}
+            onPress={() => onChange(null)}
+          />
+        )}
         {horses.slice(first, first + 2 * NEIGHBOURS + 1).map(horse => (
           <HorseChip
             key={horse.id}

@@ -1,11 +1,13 @@
 import {isPastHorse} from '@equestrian/rules';
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {OfflineBanner, ScrollArea, TextTabs} from '../base';
-import {useAgenda} from '../../hooks/calendar/useAgenda';
+import {HORSE_SPAN, useAgenda} from '../../hooks/calendar/useAgenda';
 import {useCalendar} from '../../hooks/calendar/useCalendar';
+import {useToday} from '../../hooks/calendar/useToday';
+import {findOccurrence, upcoming} from '../../logic/calendar/agenda';
 import {spacing} from '../../theme';
 import {PedigreePanel} from '../pedigree/PedigreePanel';
 import {HorseRides} from '../rides/HorseRides';
@@ -16,13 +18,30 @@ import {OccurrenceSheet} from './OccurrenceSheet';
 
 const TABS = ['calendar', 'pedigree', 'rides'];
 
-/** One of your horses: its heading and next event, which scroll away above the chosen tab. */
-export const HorseTabs = ({horse, tab, onTab}) => {
+/** One of your horses: its heading and next event, which scroll away above the chosen tab. `asked` names an occurrence to open, once. */
+export const HorseTabs = ({horse, tab, onTab, asked, onAnswered}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const calendar = useCalendar(horse.id);
-  const agenda = useAgenda(calendar.data);
+  const {data} = calendar;
+  const today = useToday();
+  const diary = useMemo(() => ({calendars: data ? [data] : []}), [data]);
+  const agenda = useAgenda(diary, HORSE_SPAN, {
+    horseId: horse.id,
+    ofHorse: true,
+  });
+  const next = useMemo(
+    () => agenda.overdue[0] ?? (data && upcoming(data, today)[0]),
+    [agenda.overdue, data, today],
+  );
   const [opened, setOpened] = useState(null);
+
+  useEffect(() => {
+    if (asked && data) {
+      setOpened(findOccurrence(data, asked));
+      onAnswered();
+    }
+  }, [asked, data, onAnswered]);
 
   const add = preset =>
     navigation.push('EventEditor', {
@@ -35,9 +54,9 @@ export const HorseTabs = ({horse, tab, onTab}) => {
     <View style={styles.header}>
       <HorseHeading horse={horse} />
       <OfflineBanner />
-      {calendar.data && (agenda.next || !isPastHorse(horse)) && (
+      {calendar.data && (next || !isPastHorse(horse)) && (
         <NextEventBanner
-          occurrence={agenda.next}
+          occurrence={next}
           onOpen={setOpened}
           onAdd={() => add()}
         />

@@ -12,6 +12,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon, Text} from '../base';
 import {companionsText} from '../../hooks/calendar/names';
 import {formatDay, formatHours, formatDayAndTime, formatTime} from '../../i18n';
+import {isWaiting} from '../../logic/calendar/ticks';
 import {colors, radii, spacing} from '../../theme';
 import {joinFacts} from '../horses/horseFacts';
 import {repeatText} from './wording';
@@ -33,7 +34,11 @@ export const OccurrenceFacts = ({calendar, occurrence, companions}) => {
 
   const facts = [
     [Clock, joinFacts([formatDay(startAt), formatHours(occurrence)])],
-    occurrence.done && [CircleCheck, t('calendar.states.done'), 'success'],
+    occurrence.done && [
+      CircleCheck,
+      t(`calendar.states.${isWaiting(occurrence) ? 'waiting' : 'done'}`),
+      'success',
+    ],
     occurrence.skipped && [CircleSlash, t('calendar.states.skipped')],
     homeTime && [
       Globe,

@@ -13,20 +13,27 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, IconButton, ListRow, Sheet, useConfirmLeave} from '../base';
 import {findOccurrence, isOnSchedule} from '../../logic/calendar/agenda';
-import {useCompanions} from '../../hooks/calendar/useCompanions';
+import {useCompanions, useHorseNames} from '../../hooks/calendar/useCompanions';
 import {useOccurrenceActions} from '../../hooks/calendar/useOccurrenceActions';
 import {useToday} from '../../hooks/calendar/useToday';
 import {formatDay} from '../../i18n';
+import {isWaiting} from '../../logic/calendar/ticks';
 import {sizes, spacing} from '../../theme';
+import {joinFacts} from '../horses/horseFacts';
 import {AllHorsesChoice} from './AllHorsesChoice';
 import {OccurrenceFacts} from './OccurrenceFacts';
 import {DoneStep, MoveStep, NotesStep} from './OccurrenceSteps';
 import {kindName} from './wording';
 
-const STEPS = {done: DoneStep, move: MoveStep, notes: NotesStep};
+const STEPS = {
+  done: DoneStep,
+  move: MoveStep,
+  notes: NotesStep,
+  addNote: NotesStep,
+};
 
 /** One occurrence and all that can be done to it. Mount it to open it. */
-export const OccurrenceSheet = ({calendar, opened, onClosed}) => {
+export const OccurrenceSheet = ({calendar, opened, nameHorse, onClosed}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const confirmLeave = useConfirmLeave();
@@ -41,6 +48,9 @@ export const OccurrenceSheet = ({calendar, opened, onClosed}) => {
   const occurrence = findOccurrence(calendar, opened) ?? opened;
   const {id, horseId, scheduledAt, startAt, done} = occurrence;
   const companions = useCompanions(occurrence);
+  const [horseName] = useHorseNames()([horseId]);
+  // There is no record to correct until the server has the tick.
+  const canCorrect = !isWaiting(occurrence);
   const allHorses = wantsAll && companions.onTheDay.length > 0;
   const actions = useOccurrenceActions({
     calendar,
@@ -91,33 +101,48 @@ export const OccurrenceSheet = ({calendar, opened, onClosed}) => {
       }),
       onPress: actions.shift,
     },
-    !occurrence.skipped && {
-      icon: CalendarClock,
-      title: t(done ? 'calendar.actions.redate' : 'calendar.actions.moveOne'),
-      onPress: () => setStep(done ? 'done' : 'move'),
-    },
+    !occurrence.skipped &&
+      canCorrect && {
+        icon: CalendarClock,
+        title: t(done ? 'calendar.actions.redate' : 'calendar.actions.moveOne'),
+        onPress: () => setStep(done ? 'done' : 'move'),
+      },
     isOpen(occurrence) && {
       icon: CircleSlash,
       title: t('calendar.actions.skip'),
       onPress: actions.skip,
     },
-    {
+    isOpen(occurrence) &&
+      happenedAsPlanned && {
+        icon: Check,
+        title: t('calendar.actions.doneWithNote'),
+        onPress: () => setStep('done'),
+      },
+    (done || !occurrence.notes) && {
       icon: NotebookPen,
-      title: t(`calendar.actions.${occurrence.notes ? 'editNote' : 'addNote'}`),
-      onPress: () => setStep('notes'),
+      title: t('calendar.actions.addNote'),
+      onPress: () => setStep(done ? 'addNote' : 'notes'),
     },
+    occurrence.notes &&
+      canCorrect && {
+        icon: Pencil,
+        title: t('calendar.actions.editNote'),
+        onPress: () => setStep('notes'),
+      },
   ];
 
   const footer = (
     <View style={styles.footer}>
-      <IconButton
-        icon={Trash}
-        variant="danger"
-        size={sizes.control}
-        label={t(`calendar.actions.${done ? 'deleteRecord' : 'delete'}`)}
-        onPress={actions.remove}
-      />
-      {(done || isOnSchedule(calendar, occurrence)) && (
+      {canCorrect && (
+        <IconButton
+          icon={Trash}
+          variant="danger"
+          size={sizes.control}
+          label={t(`calendar.actions.${done ? 'deleteRecord' : 'delete'}`)}
+          onPress={actions.remove}
+        />
+      )}
+      {canCorrect && (done || isOnSchedule(calendar, occurrence)) && (
         <IconButton
           icon={Pencil}
           size={sizes.control}
@@ -130,7 +155,7 @@ export const OccurrenceSheet = ({calendar, opened, onClosed}) => {
   );
 
   const Step = STEPS[step];
-  const horsesChoice = step !== 'notes' && (
+  const horsesChoice = Step !== NotesStep && (
     <AllHorsesChoice
       companions={companions.onTheDay}
       value={allHorses}
@@ -141,7 +166,7 @@ export const OccurrenceSheet = ({calendar, opened, onClosed}) => {
   return (
     <Sheet
       visible={visible}
-      overline={kindName(occurrence.kind)}
+      overline={joinFacts([kindName(occurrence.kind), nameHorse && horseName])}
       title={occurrence.title}
       footer={!Step && footer}
       onClose={leaveStep(close)}
@@ -152,6 +177,7 @@ export const OccurrenceSheet = ({calendar, opened, onClosed}) => {
           <Step
             occurrence={occurrence}
             actions={actions}
+            adds={step === 'addNote'}
             onDirty={() => setHasTyped(true)}
             onBack={leaveStep(() => setStep(null))}
           />

@@ -1,6 +1,7 @@
 import {CALENDAR_LIMITS, occurrenceChangesSchema} from '@equestrian/rules';
 import {endOfDay} from 'date-fns/endOfDay';
 import {isSameDay} from 'date-fns/isSameDay';
+import {min} from 'date-fns/min';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -17,12 +18,23 @@ function sameTimeOn(day, time) {
 }
 
 /** Asks when a visit took place, since the next may be counted from it. */
-export const DoneStep = ({occurrence, actions, onBack}) => {
+export const DoneStep = ({occurrence, actions, onBack, onDirty}) => {
   const {t} = useTranslation();
   const today = useToday();
   const planned = new Date(occurrence.startAt);
-  const todayAtTime = sameTimeOn(today, planned);
-  const [when, setWhen] = useState(occurrence.done ? planned : todayAtTime);
+  const todayAtTime = min([sameTimeOn(today, planned), Date.now()]);
+  const wasAsPlanned = occurrence.done || (occurrence.kind === 'training' && planned < today);
+  const [when, setWhen] = useState(wasAsPlanned ? planned : todayAtTime);
+  const form = useApiForm({
+    schema: occurrenceChangesSchema,
+    defaultValues: {notes: ''},
+    send: ({notes}) => {
+      const time = min([when, Date.now()]).toISOString();
+      return occurrence.done
+        ? actions.redate(time)
+        : actions.markDone(time, notes);
+    },
+  });
   const shortcuts = [
     [t('calendar.strip.today'), todayAtTime],
     [t('calendar.sheet.asPlanned'), planned],
@@ -48,10 +60,11 @@ export const DoneStep = ({occurrence, actions, onBack}) => {
           ))}
         </ChipRow>
       )}
+      {!occurrence.done && <NotesField form={form} onChange={onDirty} />}
       <StepButtons
         title={t(occurrence.done ? 'common.save' : 'calendar.actions.done')}
         loading={actions.isPending}
-        onPress={() => actions.markDone(when.toISOString())}
+        onPress={form.submit}
         onBack={onBack}
       />
     </>
@@ -80,26 +93,18 @@ export const MoveStep = ({occurrence, actions, onBack}) => {
   );
 };
 
-export const NotesStep = ({occurrence, actions, onBack, onDirty}) => {
+/** Edits the notes; or for a done visit `adds` one, which needs no signal. */
+export const NotesStep = ({occurrence, actions, adds, onBack, onDirty}) => {
   const {t} = useTranslation();
   const form = useApiForm({
     schema: occurrenceChangesSchema,
-    defaultValues: {notes: occurrence.notes},
-    send: ({notes}) => actions.saveNotes(notes),
+    defaultValues: {notes: adds ? '' : occurrence.notes},
+    send: ({notes}) => (adds ? actions.addNote : actions.saveNotes)(notes),
   });
 
   return (
     <>
-      <FormField
-        autoFocus
-        multiline
-        control={form.control}
-        name="notes"
-        label={t('calendar.editor.notes')}
-        placeholder={t('calendar.sheet.notesExample')}
-        limit={CALENDAR_LIMITS.notes}
-        onChange={onDirty}
-      />
+      <NotesField autoFocus form={form} onChange={onDirty} />
       {form.formError && (
         <Banner tone="danger" message={errorMessage(form.formError)} />
       )}
@@ -110,6 +115,21 @@ export const NotesStep = ({occurrence, actions, onBack, onDirty}) => {
         onBack={onBack}
       />
     </>
+  );
+};
+
+const NotesField = ({form, ...props}) => {
+  const {t} = useTranslation();
+  return (
+    <FormField
+      multiline
+      control={form.control}
+      name="notes"
+      label={t('calendar.editor.notes')}
+      placeholder={t('calendar.sheet.notesExample')}
+      limit={CALENDAR_LIMITS.notes}
+      {...props}
+    />
   );
 };
 

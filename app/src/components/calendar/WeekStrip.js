@@ -12,7 +12,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button, Icon, IconButton, Text, Touchable} from '../base';
-import {occurrencesIn} from '../../logic/calendar/agenda';
+import {entriesIn} from '../../logic/calendar/agenda';
 import {weekOf} from '../../hooks/calendar/useAgenda';
 import {useToday} from '../../hooks/calendar/useToday';
 import {formatDateWith, formatDay, formatMonth} from '../../i18n';
@@ -24,10 +24,10 @@ const MAX_SCALE = 1.3;
 // Below this, a long month would push the arrows onto a line of their own.
 const FULL_MONTH_WIDTH = 370;
 
-function byDay(occurrences) {
+function byDay(entries) {
   const days = {};
-  for (const {startAt, kind, skipped} of occurrences) {
-    if (!skipped) {
+  for (const {startAt, kind, occurrences, lesson} of entries) {
+    if (!occurrences?.[0].skipped && lesson?.status !== 'cancelled') {
       (days[+startOfDay(startAt)] ??= []).push(kind);
     }
   }
@@ -35,7 +35,7 @@ function byDay(occurrences) {
 }
 
 /** The month's name over the chosen week, which unfolds into the whole month. */
-export const WeekStrip = ({calendar, day, onShowWeek, onShowDay}) => {
+export const WeekStrip = ({sources, day, onShowWeek, onShowDay}) => {
   const {t} = useTranslation();
   const [isMonth, setIsMonth] = useState(false);
   const {width, fontScale} = useWindowDimensions();
@@ -46,8 +46,8 @@ export const WeekStrip = ({calendar, day, onShowWeek, onShowDay}) => {
     Array.from({length: 7}, (__, index) => +addDays(first, week * 7 + index)),
   );
   const kinds = useMemo(
-    () => byDay(occurrencesIn(calendar, first, addDays(first, weekCount * 7))),
-    [calendar, first, weekCount],
+    () => byDay(entriesIn(sources, first, addDays(first, weekCount * 7))),
+    [sources, first, weekCount],
   );
 
   const step = by =>

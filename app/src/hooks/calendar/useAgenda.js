@@ -1,67 +1,96 @@
+import {occurrenceKey, soonestFirst, visitEntries} from '@equestrian/rules';
 import {addDays} from 'date-fns/addDays';
 import {addMonths} from 'date-fns/addMonths';
 import {isSameMonth} from 'date-fns/isSameMonth';
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {startOfWeek} from 'date-fns/startOfWeek';
 import {useMemo, useState} from 'react';
-import {
-  occurrenceKey,
-  occurrencesIn,
-  overdueCare,
-  upcoming,
-} from '../../logic/calendar/agenda';
+import {entriesIn, overdueCare, upcoming} from '../../logic/calendar/agenda';
+import {useDiaryRides} from './useDiaryRides';
 import {useToday} from './useToday';
-
-// Enough to show a yearly booster's next date.
-const MONTHS_SHOWN = 13;
 
 export const weekOf = day => startOfWeek(day, {weekStartsOn: 1});
 
-/** List items for occurrences: a row each, and a heading wherever the month changes. */
-export const withMonths = (occurrences, monthAbove) =>
-  occurrences.flatMap((occurrence, index) => {
-    const key = occurrenceKey(occurrence);
-    const previous = occurrences[index - 1]?.startAt;
+/** A whole yard's list is long, so it opens on today and reaches four weeks. */
+export const DIARY_SPAN = {
+  start: (day, today) => (day === today ? today : +weekOf(day)),
+  end: (day, pages) => addDays(weekOf(day), 28 * pages),
+};
+
+/** Thirteen months are enough to show a yearly booster's next date. */
+export const HORSE_SPAN = {
+  start: day => +weekOf(day),
+  end: (day, pages) => addMonths(startOfMonth(day), 13 * pages),
+};
+
+const hasLaterThan = ({calendars, classes = []}, to) =>
+  classes.some(({startAt}) => Date.parse(startAt) >= to) ||
+  calendars.some(calendar => upcoming(calendar, to).length > 0);
+
+/** List items for entries: a row each, and a heading wherever the month changes. */
+export const withMonths = (entries, monthAbove) =>
+  entries.flatMap((entry, index) => {
+    const previous = entries[index - 1]?.startAt;
     const month = previous ?? monthAbove;
-    const row = {key, occurrence, previous};
-    return month && isSameMonth(month, occurrence.startAt)
+    const row = {key: entry.key, entry, previous};
+    return month && isSameMonth(month, entry.startAt)
       ? row
-      : [{key: `month ${key}`, month: occurrence.startAt}, row];
+      : [{key: `month ${entry.key}`, month: entry.startAt}, row];
   });
 
-/** The chosen day, and the list's items from its week on, or from the day once tapped. */
-export function useAgenda(calendar) {
+function underOverdue(overdue, entries) {
+  const listed = new Set(overdue.map(occurrenceKey));
+  const rest = entries.flatMap(entry => {
+    const left = entry.occurrences?.filter(
+      each => !listed.has(occurrenceKey(each)),
+    );
+    return left ? visitEntries(left) : entry;
+  });
+  const first = visitEntries(overdue).map((entry, index, all) => ({
+    key: entry.key,
+    entry,
+    previous: all[index - 1]?.startAt,
+  }));
+  return [{key: 'overdue'}, ...first, ...withMonths(rest)];
+}
+
+/**
+ * The chosen day, and the list's items around it, or from it once tapped.
+ * Overdue care comes first. `diary` is `{calendars, classes}`, and `rides` are
+ * the options of `useDiaryRides`.
+ */
+export function useAgenda(diary, span, rides) {
   const today = useToday();
   const [choice, setChoice] = useState({});
-  const {day = today, from = +weekOf(day), months = MONTHS_SHOWN} = choice;
+  const {day = today, from = span.start(day, today), pages = 1} = choice;
+  const ridden = useDiaryRides({...rides, since: +startOfMonth(weekOf(day))});
+  const sources = useMemo(() => ({...diary, rides: ridden}), [diary, ridden]);
 
   const listed = useMemo(() => {
-    if (!calendar) {
-      return {items: [], overdue: []};
-    }
-    const to = addMonths(startOfMonth(day), months);
-    const overdue = overdueCare(calendar, today);
-    const isThisWeek = today >= weekOf(day) && today < addDays(weekOf(day), 7);
-    const earlier = overdue
-      .filter(({startAt}) => isThisWeek && Date.parse(startAt) < from)
-      .map(occurrence => ({key: occurrenceKey(occurrence), occurrence}));
-    const occurrences = occurrencesIn(calendar, from, to);
+    const to = +span.end(day, pages);
+    const entries = entriesIn(sources, from, to);
+    const overdue = sources.calendars
+      .flatMap(calendar => overdueCare(calendar, today))
+      .sort(soonestFirst);
     return {
       overdue,
-      next: overdue[0] ?? upcoming(calendar, today)[0],
-      hasLater: upcoming(calendar, to).length > 0,
+      hasLater: hasLaterThan(sources, to),
+      hasEarlier:
+        day === today && entriesIn(sources, weekOf(day), from).length > 0,
       items:
-        earlier.length > 0
-          ? [{key: 'overdue'}, ...earlier, ...withMonths(occurrences)]
-          : withMonths(occurrences, day),
+        day === today && overdue.length > 0
+          ? underOverdue(overdue, entries)
+          : withMonths(entries, day),
     };
-  }, [calendar, today, day, from, months]);
+  }, [sources, span, today, day, from, pages]);
 
   return {
     ...listed,
+    sources,
     day,
     showWeekOf: date => setChoice({day: date && +date}),
     showDay: date => setChoice({day: +date, from: +date}),
-    showLater: () => setChoice({...choice, months: months + MONTHS_SHOWN}),
+    showEarlier: () => setChoice({...choice, from: +weekOf(day)}),
+    showLater: () => setChoice({...choice, pages: pages + 1}),
   };
 }

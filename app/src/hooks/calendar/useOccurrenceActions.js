@@ -1,13 +1,15 @@
 import {changeOccurrence, previewShift} from '@equestrian/rules';
-import {useMutation} from '@tanstack/react-query';
+import {onlineManager, useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {haptics, useConfirm, useToast} from '../../components/base';
+import {useConfirm, useToast} from '../../components/base';
 import {formatDay} from '../../i18n';
 import {findEvent, offsetsOf} from '../../logic/calendar/agenda';
+import {isWaiting} from '../../logic/calendar/ticks';
 import {alsoFor, namesText, replacing} from './names';
 import {useHorseNames} from './useCompanions';
 import {useEventWrites} from './useEventWrites';
 import {useOccurrenceRemoval} from './useOccurrenceRemoval';
+import {useTicks} from './useTicks';
 
 const NOBODY = {inPlan: [], onTheDay: []};
 
@@ -21,6 +23,7 @@ export function useOccurrenceActions({
 }) {
   const {t} = useTranslation();
   const writes = useEventWrites();
+  const ticks = useTicks();
   const confirm = useConfirm();
   const toast = useToast();
   const namesOf = useHorseNames();
@@ -67,7 +70,7 @@ export function useOccurrenceActions({
     return own && occurrence.kind !== 'training' && {...own, replaced};
   };
 
-  async function offerShift({insteadOf, nextAt, replaced}) {
+  async function offerShift({insteadOf, nextAt, replaced}, tick) {
     const [planned, shifted] = [formatDay(insteadOf), formatDay(nextAt)];
     const message = t('calendar.shift.message', {
       count: repeatWeeks,
@@ -81,17 +84,30 @@ export function useOccurrenceActions({
       cancelLabel: t('calendar.shift.decline', {day: planned}),
     });
     if (isWanted) {
+      await (tick && ticks.sendNow(tick));
       await writes.shift(occurrence, {allHorses});
       finish(t('calendar.shift.done', {day: shifted}));
     }
     return isWanted;
   }
 
-  const markDone = startAt =>
+  async function markDone(doneAt, note) {
+    const others = onTheDay.map(each => each.event);
+    const tick = await ticks.tick([occurrence, ...others], {doneAt, note});
+    // Without a signal, the sheet offers the shift later.
+    const offer =
+      onlineManager.isOnline() &&
+      shiftFor({done: true, startAt: tick.payload.doneAt});
+    if (!offer || !(await offerShift(offer, tick))) {
+      onDone();
+      ticks.announce(tick);
+    }
+  }
+
+  const redate = startAt =>
     run(async () => {
       const offer = shiftFor({done: true, startAt});
       const {undo} = await mark({done: true, startAt});
-      haptics.success();
       if (!offer || !(await offerShift(offer))) {
         finish(t('calendar.toast.done'), undo);
       }
@@ -111,7 +127,13 @@ export function useOccurrenceActions({
         confirmLabel: t('calendar.reopen.confirm'),
         destructive: true,
       }));
-    if (isSure) {
+    const queued = ticks.queuedFor(occurrence);
+    if (isSure && isWaiting(occurrence) && queued.length > 0) {
+      run(async () => {
+        await Promise.all(queued.map(ticks.takeBack));
+        finish(t('calendar.toast.reopened'));
+      });
+    } else if (isSure) {
       change({done: false, skipped: false}, t('calendar.toast.reopened'));
     }
   };
@@ -128,10 +150,11 @@ export function useOccurrenceActions({
       }),
   });
 
-  const shiftOffer = shiftFor({});
+  const shiftOffer = !isWaiting(occurrence) && shiftFor({});
   return {
     isPending,
-    markDone,
+    markDone: (doneAt, note) => run(() => markDone(doneAt, note)),
+    redate,
     skip,
     reopen,
     remove,
@@ -140,6 +163,10 @@ export function useOccurrenceActions({
     move: startAt =>
       change({startAt}, t('calendar.toast.moved', {day: formatDay(startAt)})),
     // A note is about one horse, even on a shared visit.
+    addNote: async note => {
+      await ticks.tick([occurrence], {note});
+      finish(t('calendar.toast.noted'));
+    },
     saveNotes: async notes => {
       const {undo} = await writes.mark(occurrence, {notes});
       finish(t('calendar.toast.noted'), undo);

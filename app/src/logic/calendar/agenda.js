@@ -26,18 +26,9 @@ const collect = (calendar, find) =>
     .flatMap(event => find(event, offsetsOf(calendar)) ?? [])
     .sort(inTimeOrder);
 
-export {occurrenceKey} from '@equestrian/rules';
-
 /** The entries of `{calendars, classes, rides}` from `from` until just before `to`. */
 export const entriesIn = (sources, from, to) =>
   diaryEntries(sources, {from: iso(from), to: iso(to)}, offsetsOf);
-
-export function occurrencesIn(calendar, from, to) {
-  const range = [iso(from), iso(to)];
-  return collect(calendar, (event, offsetAt) =>
-    occurrencesBetween(event, ...range, offsetAt),
-  );
-}
 
 /** Each event's next open occurrence, soonest first. */
 export function upcoming(calendar, from) {

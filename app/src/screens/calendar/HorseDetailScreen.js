@@ -5,7 +5,7 @@ import {useHorse} from '../../hooks/horses/useHorses';
 import {useLeaveUnlessKept} from '../../hooks/horses/useLeaveUnlessKept';
 
 export const HorseDetailScreen = ({navigation, route}) => {
-  const {horseId, tab = 'calendar'} = route.params;
+  const {horseId, tab = 'calendar', opened} = route.params;
   const query = useHorse(horseId);
   useLeaveUnlessKept(query);
 
@@ -23,6 +23,8 @@ export const HorseDetailScreen = ({navigation, route}) => {
             key={horse.id}
             horse={horse}
             tab={tab}
+            asked={opened}
+            onAnswered={() => navigation.setParams({opened: undefined})}
             onTab={value => navigation.setParams({tab: value})}
           />
         )}

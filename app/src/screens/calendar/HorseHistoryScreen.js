@@ -10,15 +10,14 @@ import {
   PagedList,
   Screen,
   ScreenHeader,
+  SearchField,
 } from '../../components/base';
-import {
-  AgendaItem,
-  agendaListProps,
-} from '../../components/calendar/AgendaItem';
+import {agendaListProps} from '../../components/calendar/AgendaItem';
 import {OccurrenceSheet} from '../../components/calendar/OccurrenceSheet';
 import {kindName} from '../../components/calendar/wording';
-import {history, overdueCare} from '../../logic/calendar/agenda';
-import {withMonths} from '../../hooks/calendar/useAgenda';
+import {overdueCare} from '../../logic/calendar/agenda';
+import {useAgendaRows} from '../../hooks/calendar/useAgendaRows';
+import {useHistory} from '../../hooks/calendar/useHistory';
 import {useCalendar} from '../../hooks/calendar/useCalendar';
 import {useToday} from '../../hooks/calendar/useToday';
 import {useHorse} from '../../hooks/horses/useHorses';
@@ -33,14 +32,14 @@ export const HorseHistoryScreen = ({route}) => {
   const today = useToday();
   const [kind, setKind] = useState(null);
   const [opened, setOpened] = useState(null);
-
-  const [items, overdue] = useMemo(() => {
-    const past = calendar ? history(calendar, today) : [];
-    return [
-      withMonths(past.filter(each => !kind || each.kind === kind)),
-      calendar && overdueCare(calendar, today),
-    ];
-  }, [calendar, today, kind]);
+  const [typed, setTyped] = useState('');
+  const items = useHistory({horseId, calendar, kind, typed});
+  const overdue = useMemo(
+    () => (calendar ? overdueCare(calendar, today) : []),
+    [calendar, today],
+  );
+  const rows = useAgendaRows({overdue, showNotes: true, onOpen: setOpened});
+  const emptyAs = typed ? 'noMatch' : 'empty';
 
   return (
     <Screen surface="white">
@@ -49,8 +48,14 @@ export const HorseHistoryScreen = ({route}) => {
         title={t('calendar.history.title')}
         subtitle={horse?.name}
       />
+      <SearchField
+        label={t('calendar.history.search')}
+        value={typed}
+        onChangeText={setTyped}
+        style={styles.search}
+      />
       <ChipRow role="radiogroup" style={styles.kinds}>
-        {[null, ...EVENT_KINDS].map(value => (
+        {[null, ...EVENT_KINDS, 'ride'].map(value => (
           <Chip
             key={value ?? 'all'}
             title={value ? kindName(value) : t('calendar.history.all')}
@@ -60,18 +65,16 @@ export const HorseHistoryScreen = ({route}) => {
         ))}
       </ChipRow>
       <PagedList
-        key={kind}
-        {...agendaListProps}
+        key={`${kind} ${typed}`}
+        {...agendaListProps(rows)}
         query={query}
         data={items}
-        renderItem={({item}) => (
-          <AgendaItem item={item} overdue={overdue} onOpen={setOpened} />
-        )}
+        keyboardDismissMode="on-drag"
         empty={
           <EmptyState
             icon={CalendarDays}
-            title={t('calendar.history.empty')}
-            message={t('calendar.history.emptyHint')}
+            title={t(`calendar.history.${emptyAs}`)}
+            message={t(`calendar.history.${emptyAs}Hint`)}
           />
         }
       />
@@ -87,5 +90,6 @@ export const HorseHistoryScreen = ({route}) => {
 };
 
 const styles = StyleSheet.create({
+  search: {marginHorizontal: spacing.gutter, marginBottom: spacing.xs},
   kinds: {marginHorizontal: 0, marginBottom: spacing.xs},
 });

@@ -135,7 +135,7 @@ test('editing a series from the sheet keeps the visit that was done', async () =
   await press('Save');
   await waitFor(() => expect(currentRoute().name).toBe('HorseDetail'));
 
-  await press('See history');
+  await press('History and notes');
   await screen.findByRole('button', {name: /^Front shoes.*Done$/});
   const titles = (await horse.list()).map(({title}) => title);
   expect(titles.slice(0, 2)).toEqual(['Front shoes', 'Full set']);

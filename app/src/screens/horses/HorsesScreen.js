@@ -14,7 +14,9 @@ import {
   ScreenHeader,
   SectionTitle,
   Skeleton,
+  TextTabs,
 } from '../../components/base';
+import {Diary} from '../../components/calendar/Diary';
 import {FormerHorseRow} from '../../components/handover/FormerHorseRow';
 import {CardRow} from '../../components/horses/CardRow';
 import {HorseCard} from '../../components/horses/HorseCard';
@@ -27,14 +29,17 @@ import {useHorseList} from '../../hooks/horses/useHorseList';
 import {useOwnHorses} from '../../hooks/horses/useHorses';
 import {radii, spacing} from '../../theme';
 
+const VIEWS = ['list', 'diary'];
+
 const typeOf = row => row.type;
 
 const SKELETON = [1, 2, 3].map(key => (
   <Skeleton key={key} height={116} radius={radii.card} />
 ));
 
-export const HorsesScreen = ({navigation}) => {
+export const HorsesScreen = ({navigation, route}) => {
   const {t} = useTranslation();
+  const view = route.params?.view ?? 'list';
   const queryClient = useQueryClient();
   const query = useOwnHorses();
   const former = useOwnFormerHorses();
@@ -99,51 +104,66 @@ export const HorsesScreen = ({navigation}) => {
           </>
         }
       />
-      <PagedList
-        query={query}
-        data={list.rows}
-        renderItem={renderRow}
-        getItemType={typeOf}
-        gap={0}
-        onRefresh={refresh}
-        keyboardDismissMode="on-drag"
-        header={
-          <>
-            {query.data && <OfflineBanner style={styles.banner} />}
-            {list.canSearch && <HorseFilters list={list} />}
-          </>
-        }
-        footer={
-          onlyRow && <NextSteps horse={onlyRow.horse} due={onlyRow.due} />
-        }
-        skeleton={SKELETON}
-        empty={
-          query.data?.length ? (
-            <EmptyState
-              compact
-              title={t('horses.list.noMatch')}
-              message={t('horses.list.noMatchHint')}
-              action={{
-                variant: 'white',
-                title: t('horses.list.showAll'),
-                onPress: showAll,
-              }}
-            />
-          ) : (
-            <EmptyState
-              icon={HorseIcon}
-              title={t('horses.list.empty')}
-              message={t('horses.list.emptyHint')}
-              action={{title: t('horses.list.addFirst'), onPress: add}}
-            />
-          )
-        }
+      <TextTabs
+        options={VIEWS.map(value => ({
+          value,
+          label: t(`calendar.diary.views.${value}`),
+        }))}
+        value={view}
+        onChange={value => navigation.setParams({view: value})}
+        bleed={0}
+        style={styles.views}
       />
+      {view === 'diary' ? (
+        <Diary />
+      ) : (
+        <PagedList
+          query={query}
+          data={list.rows}
+          renderItem={renderRow}
+          getItemType={typeOf}
+          gap={0}
+          onRefresh={refresh}
+          keyboardDismissMode="on-drag"
+          header={
+            <>
+              {query.data && <OfflineBanner style={styles.banner} />}
+              {list.canSearch && <HorseFilters list={list} />}
+            </>
+          }
+          footer={
+            onlyRow && <NextSteps horse={onlyRow.horse} due={onlyRow.due} />
+          }
+          skeleton={SKELETON}
+          empty={
+            query.data?.length ? (
+              <EmptyState
+                compact
+                title={t('horses.list.noMatch')}
+                message={t('horses.list.noMatchHint')}
+                action={{
+                  variant: 'white',
+                  title: t('horses.list.showAll'),
+                  onPress: showAll,
+                }}
+              />
+            ) : (
+              <EmptyState
+                icon={HorseIcon}
+                title={t('horses.list.empty')}
+                message={t('horses.list.emptyHint')}
+                action={{title: t('horses.list.addFirst'), onPress: add}}
+              />
+            )
+          }
+        />
+      )}
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
+  views: {marginTop: -spacing.sm, marginBottom: spacing.sm},
   banner: {marginBottom: spacing.sm},
   spaced: {paddingBottom: spacing.sm},
 });

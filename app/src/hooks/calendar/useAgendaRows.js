@@ -1,0 +1,34 @@
+import {occurrenceKey} from '@equestrian/rules';
+import {useMemo} from 'react';
+import {useCompanionsOf, useHorseNames} from './useCompanions';
+import {useTicks} from './useTicks';
+
+/**
+ * What a list's rows need, worked out once for them all. Rows of the diary
+ * `nameHorses`; those of one horse's calendar name its companions instead.
+ */
+export function useAgendaRows({overdue, nameHorses, showNotes, onOpen}) {
+  const namesOf = useHorseNames();
+  const companionsOf = useCompanionsOf();
+  const {tickRow} = useTicks();
+  const overdueKeys = useMemo(
+    () => new Set(overdue.map(occurrenceKey)),
+    [overdue],
+  );
+  const isOverdue = occurrence => overdueKeys.has(occurrenceKey(occurrence));
+
+  return {
+    nameHorses,
+    showNotes,
+    namesOf,
+    companionsOf,
+    isOverdue,
+    onOpen,
+    // Care that was overdue has only now been done.
+    onTick: occurrences =>
+      tickRow(
+        occurrences,
+        isOverdue(occurrences[0]) ? new Date().toISOString() : undefined,
+      ),
+  };
+}

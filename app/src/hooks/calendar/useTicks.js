@@ -1,0 +1,76 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {occurrenceKey} from '@equestrian/rules';
+import {haptics, useToast} from '../../components/base';
+import {useOutbox} from '../useOutbox';
+import {namesText} from './names';
+import {useHorseNames} from './useCompanions';
+
+const tickOf = (occurrences, {doneAt = occurrences[0].startAt, note}) => {
+  const [{scheduledAt, kind, title, durationMin}] = occurrences;
+  return {
+    events: occurrences.map(({id, horseId}) => ({horseId, eventId: id})),
+    scheduledAt,
+    doneAt: [doneAt, new Date().toISOString()].sort()[0],
+    kind,
+    title,
+    durationMin,
+    note,
+  };
+};
+
+/** Marks visits done through the outbox, so it needs no signal. */
+export function useTicks() {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const namesOf = useHorseNames();
+  const outbox = useOutbox('tick');
+  const storing = useRef(new Set());
+
+  // It may be on its way already, so the server is told as well.
+  async function takeBack({id, payload: {note, ...tick}}) {
+    await outbox.add({...tick, undoes: id});
+    await outbox.discard(id);
+  }
+
+  /** Ticks one visit's occurrences, on the planned day unless `doneAt` says otherwise. */
+  async function tick(occurrences, details = {}) {
+    const payload = tickOf(occurrences, details);
+    const id = await outbox.add(payload);
+    haptics.success();
+    return {id, payload};
+  }
+
+  function announce(item) {
+    const others = item.payload.events.slice(1).map(({horseId}) => horseId);
+    const names = namesText(namesOf(others));
+    const message = t('calendar.toast.done');
+    toast.show(names ? t('calendar.toast.also', {message, names}) : message, {
+      title: t('calendar.actions.undo'),
+      onPress: () => takeBack(item).catch(toast.error),
+    });
+  }
+
+  return {
+    tick,
+    announce,
+    takeBack,
+    sendNow: ({id}) => outbox.retry(id),
+    queuedFor: ({id, scheduledAt}) =>
+      outbox.items.filter(
+        ({payload}) =>
+          !payload.undoes &&
+          payload.scheduledAt === scheduledAt &&
+          payload.events.some(({eventId}) => eventId === id),
+      ),
+    /** A row's one tap. A second, before the row has changed, does nothing. */
+    async tickRow(occurrences, doneAt) {
+      const key = occurrenceKey(occurrences[0]);
+      if (!storing.current.has(key)) {
+        storing.current.add(key);
+        await tick(occurrences, {doneAt}).then(announce, toast.error);
+        storing.current.delete(key);
+      }
+    },
+  };
+}

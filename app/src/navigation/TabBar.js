@@ -1,10 +1,10 @@
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {UnreadMark} from '../components/activity/UnreadMark';
-import {Avatar, Text, Touchable} from '../components/base';
+import {Avatar, Dot, Text, Touchable} from '../components/base';
 import {useSession} from '../contexts/SessionContext';
 import {useIsMarked} from '../hooks/activity/useUnread';
+import {useHasOverdueCare} from '../hooks/calendar/useNextCare';
 import {colors, sizes, spacing} from '../theme';
 import {hidesTabBar} from './routes';
 import {TABS} from './tabs';
@@ -12,6 +12,18 @@ import {TABS} from './tabs';
 const ICON_SIZE = 26;
 
 export const TabBar = ({state, navigation, insets}) => {
+  const {t} = useTranslation();
+  const marks = {
+    Horses: useHasOverdueCare() && {
+      label: t('calendar.diary.overdueMark'),
+      color: colors.onDarkDanger,
+    },
+    Profile: useIsMarked() && {
+      label: t('activity.mark'),
+      color: colors.onDarkBrand,
+    },
+  };
+
   if (hidesTabBar(getFocusedRouteNameFromRoute(state.routes[state.index]))) {
     return null;
   }
@@ -35,6 +47,7 @@ export const TabBar = ({state, navigation, insets}) => {
           <Tab
             key={route.key}
             tab={TABS[index]}
+            mark={marks[TABS[index].root]}
             selected={index === state.index}
             onPress={() => press(route, index === state.index)}
           />
@@ -44,11 +57,10 @@ export const TabBar = ({state, navigation, insets}) => {
   );
 };
 
-const Tab = ({tab: {root, icon: Glyph}, selected, onPress}) => {
+const Tab = ({tab: {root, icon: Glyph}, mark, selected, onPress}) => {
   const {t} = useTranslation();
   const {user} = useSession();
   const label = t(`common.tabs.${root}`);
-  const isMarked = useIsMarked() && !Glyph;
   const color = selected ? colors.onDark : colors.tabIdle;
 
   return (
@@ -56,20 +68,25 @@ const Tab = ({tab: {root, icon: Glyph}, selected, onPress}) => {
       role="tab"
       label={label}
       aria-selected={selected}
-      accessibilityHint={isMarked ? t('activity.mark') : undefined}
+      accessibilityHint={mark ? mark.label : undefined}
       // The bar can't grow with the font, so iOS enlarges a tab that is held.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
       style={styles.tab}>
-      {Glyph ? (
-        <Glyph aria-hidden size={ICON_SIZE} color={color} />
-      ) : (
-        <View>
+      <View>
+        {Glyph ? (
+          <Glyph aria-hidden size={ICON_SIZE} color={color} />
+        ) : (
           <Avatar person={user} size={ICON_SIZE} />
-          <UnreadMark style={styles.mark} />
-        </View>
-      )}
+        )}
+        {mark && (
+          <Dot
+            label={mark.label}
+            style={[styles.mark, {backgroundColor: mark.color}]}
+          />
+        )}
+      </View>
       <Text
         variant="tab"
         maxFontSizeMultiplier={1.2}
@@ -107,7 +124,6 @@ const styles = StyleSheet.create({
     top: -3,
     right: -6,
     borderColor: colors.tabBar,
-    backgroundColor: colors.onDarkBrand,
   },
   selected: {fontWeight: '700'},
 });

@@ -9,6 +9,7 @@ export {ChipRow} from './ChipRow';
 export {DarkPanel} from './DarkPanel';
 export {DateTimeField} from './DateTimeField';
 export {Divider} from './Divider';
+export {Dot} from './Dot';
 export {EditorScreen} from './EditorScreen';
 export {EmptyState} from './EmptyState';
 export {ErrorBoundary} from './ErrorBoundary';

@@ -23,7 +23,8 @@ export const DoneStep = ({occurrence, actions, onBack, onDirty}) => {
   const today = useToday();
   const planned = new Date(occurrence.startAt);
   const todayAtTime = min([sameTimeOn(today, planned), Date.now()]);
-  const wasAsPlanned = occurrence.done || (occurrence.kind === 'training' && planned < today);
+  const wasAsPlanned =
+    occurrence.done || (occurrence.kind === 'training' && planned < today);
   const [when, setWhen] = useState(wasAsPlanned ? planned : todayAtTime);
   const form = useApiForm({
     schema: occurrenceChangesSchema,

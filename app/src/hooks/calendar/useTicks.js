@@ -28,8 +28,8 @@ export function useTicks() {
   const storing = useRef(new Set());
 
   // It may be on its way already, so the server is told as well.
-  async function takeBack({id, payload: {note, ...tick}}) {
-    await outbox.add({...tick, undoes: id});
+  async function takeBack({id, payload: {note, ...visit}}) {
+    await outbox.add({...visit, undoes: id});
     await outbox.discard(id);
   }
 

@@ -58,11 +58,13 @@ test('one tap ticks a shared visit, and Undo takes it back despite a lost answer
   const {expectNotes} = await overdueYard();
   await openDiary();
   await screen.findByText('Sterling and Bracken');
+  expect(screen.getByLabelText('Care is overdue')).toBeOnTheScreen();
   network.loseAnswer('POST /ticks');
   await tickShoes();
   await screen.findByText('Marked done, also for Bracken');
   await expectNotes([[''], ['']]);
   expect(screen.queryByText('Overdue')).toBeNull();
+  expect(screen.queryByLabelText('Care is overdue')).toBeNull();
 
   await press('Undo');
   await expectNotes([[], []]);

@@ -250,7 +250,8 @@ test('search forgives case, accents, apostrophes and one typo', async () => {
     4,Sóley frá Vík,,,,f,
     5,Nearctic,,,1954,m,
     6,Northern Dancers Girl,2,,1970,f,
-    7,Nea,,,,g,`,
+    7,Nea,,,,g,
+    8,Белый Квадрат,,,,g,`,
   );
   const search = (q, filter = '') =>
     user.all(`/pedigree?q=${encodeURIComponent(q)}${filter}`);
@@ -266,10 +267,11 @@ test('search forgives case, accents, apostrophes and one typo', async () => {
       'wlels',
       'bells',
     ],
-    'Sóley frá Vík': ['soley fra', 'vik', 'sloey'],
+    'Sóley frá Vík': ['soley fra', 'vik', 'vi', 'sloey'],
     'Northern Dancer': ['dancr', 'dnacer', 'damcer'],
     'Northern Dancers Girl': ['dnacers girl', 'dancres girl', 'dancersgirl'],
     Nea: ['nea'],
+    'Белый Квадрат': ['квад', 'квадрт', 'квабрат', 'бемый'],
   })) {
     for (const spelling of spellings) {
       assert.equal((await search(spelling))[0]?.name, name, spelling);

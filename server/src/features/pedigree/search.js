@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {hasEveryWord} from '../../db/hasEveryWord.js';
 import {empty, plannedAnew, sql} from '../../db/sql.js';
 import {PAGE_SIZE, cursorOf, encodeCursor} from '../../http/paging.js';
-import {SEXES, line, oneOf, readSearch} from '../../rules.js';
+import {SEXES, line, mustStartWord, oneOf, readSearch} from '../../rules.js';
 import {canSeeHorse} from '../visibility/policy.js';
 import {loadEntries} from './pedigrees.js';
 
@@ -10,8 +10,22 @@ const MAX_MATCHES = 200;
 const MIN_LENGTH_FOR_TYPOS = 4;
 // Corrections grow with the square of the length, so longer text is cut for them.
 const MAX_LENGTH_FOR_TYPOS = 30;
-const MIN_LENGTH_FOR_THIRDS = 8;
-const LETTERS = 'abcdefghijklmnopqrstuvwxyz ';
+
+const lettersBetween = ([first, last]) =>
+  Array.from({length: last - first + 1}, (_, place) =>
+    String.fromCodePoint(first + place),
+  );
+
+// Digits, and folded Latin, Greek, Cyrillic, Hebrew, Arabic and Katakana.
+const ALPHABETS = [
+  [0x30, 0x39],
+  [0x61, 0x7a],
+  [0x3b1, 0x3c9],
+  [0x430, 0x45f],
+  [0x5d0, 0x5ea],
+  [0x621, 0x64a],
+  [0x30a1, 0x30fc],
+].map(lettersBetween);
 
 export const searchTextSchema = line(100, 'Type part of a name.').default('');
 
@@ -33,16 +47,18 @@ export const entrySearchQuery = z.object({
 const startsWith = (column, prefix) =>
   sql`(${column} >= ${prefix} and ${column} < ${prefix} || chr(1114111))`;
 
-/** Folded text holds no `%` or `_`, so it is safe in a pattern. */
+/** Folded text holds no quote or backslash, so it is safe in a `tsquery`. */
 const hasLaterWord = (column, prefix) =>
-  sql`${column} like '% ' || ${prefix} || '%'`;
+  sql`later_words(${column}) @@ ('''' || ${prefix} || ''':*')::tsquery`;
 
-/**
- * Every spelling that one dropped, added, wrong or swapped letter turns into
- * `typed`, where the right letter is one of `alphabet`.
- */
-function corrections(typed, alphabet) {
+/** Every spelling that one dropped, added, wrong or swapped letter turns into `typed`. */
+function corrections(typed) {
   const letters = [...typed];
+  // Just one alphabet, since each more would multiply the spellings.
+  const script = ALPHABETS.findLast(each =>
+    letters.some(letter => each.includes(letter)),
+  );
+  const alphabet = [...new Set([' ', ...letters, ...(script ?? [])])];
   const spellings = letters.flatMap((letter, place) => {
     const head = letters.slice(0, place).join('');
     const [next = '', ...rest] = letters.slice(place + 1);
@@ -81,9 +97,8 @@ function matchesAsTyped(viewerId, typed, isWanted) {
 }
 
 const matchesInLaterWord = (typed, isWanted) => sql`
-  select id, 2 as closeness
-  from (select * from pedigree_entries e where ${hasLaterWord(NAME, typed)} offset 0) e
-  where ${isWanted} limit ${MAX_MATCHES}`;
+  select id, 2 as closeness from pedigree_entries e
+  where ${hasLaterWord(NAME, typed)} and ${isWanted} limit ${MAX_MATCHES}`;
 
 const matchesEveryWord = (viewerId, words, isWanted) => sql`
   (select id, 2 as closeness from pedigree_entries e
@@ -96,36 +111,15 @@ const matchesEveryWord = (viewerId, words, isWanted) => sql`
 // Trigrams miss a typo in a short name; trying each correction in the index misses none.
 const matchesWithTypo = (typed, isWanted) => sql`
   select id, case when ${NAME} = spelling then 3 else 4 end as closeness
-  from unnest(${corrections(typed, [...new Set(LETTERS + typed)])}::text[]) spelling, lateral (
+  from unnest(${corrections(typed)}::text[]) spelling, lateral (
     select id, search_name from pedigree_entries e
     where ${startsWith(NAME, sql`spelling`)} and ${isWanted} order by ${NAME} limit 50) e`;
 
-/** Patterns of which a name with one typo fits at least one: the typo lies in the gap. */
-function withAThirdLeftOut(typed) {
-  const letters = [...typed];
-  const third = Math.ceil(letters.length / 3);
-  // The gaps overlap by a letter, for a swap.
-  return [0, third, 2 * third].map(start =>
-    [...letters.slice(0, start), '%', ...letters.slice(start + third + 1)].join(
-      '',
-    ),
-  );
-}
-
-// `_` is any letter. Long text has too many corrections to look each one up.
-function matchesWithLaterTypo(typed, isWanted) {
-  const spellings = corrections(typed, ['_']);
-  const probes =
-    typed.length < MIN_LENGTH_FOR_THIRDS ? spellings : withAThirdLeftOut(typed);
-  const fitsAny = ending =>
-    sql`${NAME} || ' ' like any(${spellings.map(each => `% ${each}${ending}`)}::text[])`;
-  return sql`
-    select id, case when ${fitsAny(' %')} then 5 else 6 end as closeness
-    from unnest(${probes}::text[]) probe, lateral (
-      select id, search_name
-      from (select * from pedigree_entries e where ${hasLaterWord(NAME, sql`probe`)} offset 0) e
-      where ${fitsAny('%')} and ${isWanted} limit 50) e`;
-}
+const matchesWithLaterTypo = (typed, isWanted) => sql`
+  select id, case when strpos(${NAME} || ' ', ' ' || spelling || ' ') > 0 then 5 else 6 end as closeness
+  from unnest(${corrections(typed)}::text[]) spelling, lateral (
+    select id, search_name from pedigree_entries e
+    where ${hasLaterWord(NAME, sql`spelling`)} and ${isWanted} limit 50) e`;
 
 const ranked = (viewerId, matches) => sql`
     select e.id
@@ -145,7 +139,7 @@ export async function searchEntries(
   const sexes = sex === 'male' ? ['stallion', 'gelding'] : [sex];
   const isWanted = sql`
     (e.source = 'base' or e.creator_id = ${viewerId} or exists (
-      select from horses h where h.pedigree_id = e.id and ${canSeeHorse(viewerId, 'h')} offset 0))
+      select from horses h where h.pedigree_id = e.id and ${canSeeHorse(viewerId, 'h')}))
     ${sex ? sql`and e.sex = any(${sexes}::text[])` : empty}
     ${source ? sql`and e.source = ${source}` : empty}`;
 
@@ -153,7 +147,8 @@ export async function searchEntries(
   const best = matches => ranked(viewerId, matches);
   const stages = [
     typed && (() => best(matchesAsTyped(viewerId, typed, isWanted))),
-    typed.length > 1 && (() => best(matchesInLaterWord(typed, isWanted))),
+    // For one or two Latin letters, the next stage finds the same sooner.
+    typed.length > 1 && !mustStartWord(typed) && (() => best(matchesInLaterWord(typed, isWanted))),
     typed &&
       (() => plannedAnew(best(matchesEveryWord(viewerId, words, isWanted)))),
     ...(typed.length < MIN_LENGTH_FOR_TYPOS

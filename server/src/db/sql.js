@@ -50,7 +50,3 @@ export const plannedAnew = ({text, values}) => ({
   values,
   isPlannedAnew: true,
 });
-
-/** Joins by one index lookup a row. Given a plain join, the planner may read the whole table. */
-export const lookUp = (table, condition) =>
-  raw(`lateral (select * from ${table} where ${condition} offset 0)`);

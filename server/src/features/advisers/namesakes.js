@@ -29,17 +29,16 @@ export function findNamesakes(db, tree, generations) {
     with recursive namesakes (id, name, sire_id, dam_id, up) as (
       select e.id, e.name, e.sire_id, e.dam_id, typed.up
       from json_to_recordset(${JSON.stringify(typed)}::text::json)
-        typed (name text, born int, before int, dam boolean, up int), lateral (
-        select * from pedigree_entries
-        where search_name between typed.name and typed.name || ' zzz' offset 0) e
+        typed (name text, born int, before int, dam boolean, up int)
+      join pedigree_entries e on e.search_name between typed.name and typed.name || ' zzz'
       where e.source = 'base'
         and (e.search_name = typed.name
           or e.name like '%)' and substr(e.search_name, length(typed.name) + 1) ~ ${FOLDED_COUNTRY})
         and ((e.sex = 'mare') = typed.dam) is not false
         and coalesce(e.birth_year = typed.born, e.birth_year < typed.before, true)
       union
-      select e.id, e.name, e.sire_id, e.dam_id, up + 1 from namesakes, lateral (
-        select * from pedigree_entries where id in (namesakes.sire_id, namesakes.dam_id) offset 0) e
+      select e.id, e.name, e.sire_id, e.dam_id, up + 1 from namesakes
+      join pedigree_entries e on e.id in (namesakes.sire_id, namesakes.dam_id)
       where up < ${generations})
     select distinct id, name from namesakes order by id`);
 }

@@ -39,8 +39,8 @@ function shortlist(db, mare, line) {
       select id, id, up, 0
       from unnest(${line.map(({id}) => id)}::bigint[], ${line.map(({up}) => up)}::int[]) line (id, up)
       union
-      select foal.id, ancestor_id, up, down + 1 from descent, lateral (
-        select id from pedigree_entries where sire_id = descent.id or dam_id = descent.id offset 0) foal
+      select foal.id, ancestor_id, up, down + 1 from descent
+      join pedigree_entries foal on descent.id in (foal.sire_id, foal.dam_id)
       where down < ${GENERATIONS}),
     leaders as (
       select id, sire_id, dam_id, generated,

@@ -1,4 +1,4 @@
-import {isoTime, lookUp, raw, sql} from '../../db/sql.js';
+import {isoTime, raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 import {PAGE_ROWS, idBelow, toPage} from '../../http/paging.js';
 import {visiblePersonJson} from '../accounts/person.js';
@@ -36,8 +36,8 @@ async function loadHistory(db, walletId, cursor) {
   const rows = await db.all(sql`
     select ${ENTRY_COLUMNS}, nullif(c.title, '') as class_title, c.start_at as class_start_at
     from credit_txns t
-    left join ${lookUp('registrations', 'id = t.registration_id')} r on true
-    left join ${lookUp('classes', 'id = r.class_id')} c on true
+    left join registrations r on r.id = t.registration_id
+    left join classes c on c.id = r.class_id
     where t.wallet_id = ${walletId} and ${idBelow(cursor, 't.id')}
     order by t.id desc limit ${HISTORY_ROWS}`);
   const {items, nextCursor} = toPage(rows, row => [row.id], HISTORY_PAGE);

@@ -5,7 +5,7 @@ import {canSeeHorseId} from '../visibility/horses.js';
 import {notBlocked} from '../visibility/policy.js';
 
 export const followsHorse = (viewerId, column) => sql`
-  (select true from horse_follows where horse_id = ${raw(column)} and follower_id = ${viewerId}) is true`;
+  exists (select from horse_follows where horse_id = ${raw(column)} and follower_id = ${viewerId})`;
 
 export const horseFollowerCount = (viewerId, horse) => sql`
   (select count(*)::int from horse_follows

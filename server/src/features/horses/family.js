@@ -11,12 +11,11 @@ export const familyQuery = z.object({
 
 /** The `(id, rank)` of each relative, where `rank` is its place in `RELATIONS`. */
 function relativesOf(viewerId, {pedigreeId, sireId, damId}) {
-  // `offset 0` keeps the planner from reading the whole base in id order for the join.
   const kin = sql`
     select id, sire_id, dam_id from pedigree_entries
     where id = any(${[sireId, damId]}::bigint[])
       or sire_id = any(${[pedigreeId, sireId]}::bigint[])
-      or dam_id = any(${[pedigreeId, damId]}::bigint[]) offset 0`;
+      or dam_id = any(${[pedigreeId, damId]}::bigint[])`;
   const is = relation => sql`${RELATIONS.indexOf(relation)}::int`;
   return sql`
     select h.id, case

@@ -1,6 +1,6 @@
 // Every Horse that leaves the server is made here, so its private fields are
 // withheld in one place.
-import {lookUp, raw, sql} from '../../db/sql.js';
+import {raw, sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
 import {findVisiblePerson, personColumns} from '../accounts/person.js';
 import {followsHorse, horseFollowerCount} from '../horseFollows/conditions.js';
@@ -61,8 +61,6 @@ function toHorse(row) {
   };
 }
 
-const entry = id => lookUp('pedigree_entries', `id = ${id}`);
-
 const parentColumns = (viewerId, role) => sql`
   e.${raw(role)}_id, ${entryName(viewerId, role)} as ${raw(role)}_name,
   ${raw(role)}.generated as ${raw(role)}_generated, ${raw(role)}.private as ${raw(role)}_private,
@@ -83,9 +81,9 @@ async function selectHorses(db, viewerId, condition, order) {
       ${parentColumns(viewerId, 'sire')}, ${parentColumns(viewerId, 'dam')}, ${horseRights(viewerId, 'h')},
       ${ownerColumns(viewerId)}
     from (select * from horses h where ${condition} and ${canSeeHorse(viewerId, 'h')} order by ${order}) h
-    cross join ${entry('h.pedigree_id')} e
-    left join ${entry('e.sire_id')} sire on true
-    left join ${entry('e.dam_id')} dam on true
+    join pedigree_entries e on e.id = h.pedigree_id
+    left join pedigree_entries sire on sire.id = e.sire_id
+    left join pedigree_entries dam on dam.id = e.dam_id
     order by ${order}`);
   return rows.map(toHorse);
 }

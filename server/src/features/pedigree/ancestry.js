@@ -1,4 +1,4 @@
-import {lookUp, sql} from '../../db/sql.js';
+import {sql} from '../../db/sql.js';
 
 /**
  * These entries and all their recorded ancestors, each once, as the
@@ -13,9 +13,6 @@ export const loadAncestry = (db, ids) =>
       from line join pedigree_entries parent on parent.id in (line.sire_id, line.dam_id))
     select * from line`);
 
-const foalsOf = id =>
-  lookUp('pedigree_entries', `${id} in (sire_id, dam_id) and source = 'user'`);
-
 /** An entry's descendants among users' entries, each once. */
 const loadDescendants = (db, id) =>
   db.all(sql`
@@ -24,7 +21,7 @@ const loadDescendants = (db, id) =>
       where ${id} in (sire_id, dam_id) and source = 'user'
       union
       select foal.id, foal.sire_id, foal.dam_id, foal.birth_year, foal.creator_id
-      from line, ${foalsOf('line.id')} foal)
+      from line join pedigree_entries foal on line.id in (foal.sire_id, foal.dam_id) and foal.source = 'user')
     select * from line`);
 
 /** The line, as the rules take it, of an entry that need not be stored yet. */

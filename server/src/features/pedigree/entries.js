@@ -82,8 +82,8 @@ async function sweep(db, ids) {
   const gone = await db.all(sql`
     delete from pedigree_entries e
     where id = any(${ids}::bigint[]) and released
-      and not exists (select from pedigree_entries where sire_id = e.id offset 0)
-      and not exists (select from pedigree_entries where dam_id = e.id offset 0)
+      and not exists (select from pedigree_entries where sire_id = e.id)
+      and not exists (select from pedigree_entries where dam_id = e.id)
     returning sire_id, dam_id`);
   if (gone.length > 0) {
     await sweep(

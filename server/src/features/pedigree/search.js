@@ -148,7 +148,9 @@ export async function searchEntries(
   const stages = [
     typed && (() => best(matchesAsTyped(viewerId, typed, isWanted))),
     // For one or two Latin letters, the next stage finds the same sooner.
-    typed.length > 1 && !mustStartWord(typed) && (() => best(matchesInLaterWord(typed, isWanted))),
+    typed.length > 1 &&
+      !mustStartWord(typed) &&
+      (() => best(matchesInLaterWord(typed, isWanted))),
     typed &&
       (() => plannedAnew(best(matchesEveryWord(viewerId, words, isWanted)))),
     ...(typed.length < MIN_LENGTH_FOR_TYPOS

@@ -32,7 +32,7 @@ const postJson = viewerId => sql`(
     p.text, p.external_link as "externalLink", p.link_domain as "linkDomain", p.hidden,
     ${isoTime('p.created_at')} as "createdAt", ${isoTime('p.edited_at')} as "editedAt",
     p.like_count as "likeCount", ${visibleCommentCount(viewerId, 'p')} as "commentCount",
-    p.like_count > 0 and (select true from likes where user_id = ${viewerId} and post_id = p.id) is true as liked,
+    p.like_count > 0 and exists (select from likes where user_id = ${viewerId} and post_id = p.id) as liked,
     (select ${personJson('u')} from users u where u.id = p.author_id) as author,
     ${ofEachPhoto(photoJson('pp.media_key', "'alt', pp.alt"))} as photos,
     ${ofEachPhoto(mediaUrlOf('pp.media_key'))} as "mediaUrls",

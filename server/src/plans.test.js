@@ -1,0 +1,105 @@
+// What the busiest statements read, on data skewed to tempt the planner.
+import assert from 'node:assert/strict';
+import {after, test} from 'node:test';
+import {rowsRead} from '../testing/plans.js';
+import {startTestServer} from '../testing/server.js';
+import {raw, sql} from './db/sql.js';
+import {loadFeed} from './features/feed/loadFeed.js';
+import {listHorsePosts, listUserPosts} from './features/posts/lists.js';
+import {loadPost} from './features/posts/read.js';
+
+const server = await startTestServer();
+after(server.stop);
+
+const ACCOUNTS = 3000;
+const POSTS = 6000;
+// Accounts 2 to 4 write all but the oldest posts. Each account has the horse of its own id.
+const [QUIET, BUSY] = ['1', '2'];
+const [FOLLOWS_QUIET, FOLLOWS_MANY, FOLLOWS_HORSES, BLOCKER] = [
+  '5',
+  '6',
+  '7',
+  '8',
+];
+const HORSES_FOLLOWED = 500;
+const THREAD = '100';
+
+for (const statement of [
+  `insert into users (handle, display_name, search_name, type)
+    select 'rider' || n, 'Rider', 'rider', 'rider' from generate_series(1, ${ACCOUNTS}) n`,
+  `insert into pedigree_entries (name, search_name, sex, source, creator_id)
+    select 'Pip', 'pip', 'mare', 'user', id from users order by id`,
+  `insert into horses (owner_id, pedigree_id, name, search_name, sex)
+    select id, id, name, search_name, sex from pedigree_entries order by id`,
+  `insert into posts (author_id, created_at)
+    select case when n <= 30 then ${QUIET} else ${BUSY} + n % 3 end, now() - (${POSTS} - n) * interval '1 hour'
+    from generate_series(1, ${POSTS}) n`,
+  `insert into post_horses (post_id, horse_id, created_at, position) select id, author_id, created_at, 0 from posts`,
+  `insert into follows (follower_id, followee_id)
+    select ${FOLLOWS_QUIET}, ${QUIET}
+    union all select ${FOLLOWS_MANY}, id from users where id <= 500 and id <> ${FOLLOWS_MANY}`,
+  `insert into horse_follows (follower_id, horse_id)
+    select ${FOLLOWS_HORSES}, id from horses where id between 101 and 100 + ${HORSES_FOLLOWED}
+    union all select id, ${BUSY} from users where id > 100`,
+  `insert into blocks (blocker_id, blocked_id) select ${BLOCKER}, id from users where id between 101 and 120`,
+  `insert into comments (post_id, author_id, text) select ${THREAD}, id, 'Lovely' from users`,
+  `insert into pedigree_entries (name, search_name, source)
+    select name, name, 'base' from generate_series(1, 20000) n,
+      concat('horse ', case when n > 14000 then 'von' else 'of' || n % 200 end) name`,
+]) {
+  await server.db.run(raw(statement));
+}
+
+const CASES = [
+  [
+    'a feed stops scanning once its page is full',
+    1500,
+    db => loadFeed(db, FOLLOWS_MANY, {}),
+  ],
+  [
+    'a quiet author’s posts are found without passing newer ones',
+    600,
+    db => loadFeed(db, FOLLOWS_QUIET, {}),
+  ],
+  [
+    'a followed horse with no post is not checked',
+    1400,
+    db => loadFeed(db, FOLLOWS_HORSES, {}),
+  ],
+  [
+    'a profile reads one page of its posts',
+    600,
+    db => listUserPosts(db, BLOCKER, QUIET, {}),
+  ],
+  [
+    'a horse reads one page of its posts',
+    600,
+    db => listHorsePosts(db, BLOCKER, BUSY, {}),
+  ],
+  [
+    'blocked comments are counted without reading the thread',
+    300,
+    db => loadPost(db, BLOCKER, THREAD),
+  ],
+  [
+    'a common later word is found without passing other names',
+    7000,
+    db =>
+      db.all(
+        sql`select id from pedigree_entries where later_words(search_name) @@ 'von:*' limit 20`,
+      ),
+  ],
+];
+
+// Vacuuming makes some indexes cheaper to read, and so changes plans.
+for (const upkeep of ['analyze', 'vacuum']) {
+  test(`after ${upkeep}`, async t => {
+    await server.db.run(raw(upkeep));
+    for (const [name, most, work] of CASES) {
+      await t.test(name, async () => {
+        const rows = await rowsRead(server.db, work);
+        assert.ok(rows <= most, `It read ${rows} rows.`);
+      });
+    }
+  });
+}

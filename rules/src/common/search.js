@@ -44,17 +44,22 @@ const VARIANT_LETTER = new RegExp(
 const HIRAGANA = /[\u3041-\u3096]/g;
 const toKatakana = kana => String.fromCharCode(kana.charCodeAt(0) + 0x60);
 
+// Most names, which are much quicker to recognise than to fold.
+const PLAIN_WORDS = /^[a-zA-Z\d]+( [a-zA-Z\d]+)*$/;
+
 /** The form in which names are compared: no case, accents or punctuation. */
 export const foldForSearch = name =>
-  name
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(OPTIONAL_MARKS, '')
-    .replace(WITHIN_WORD, '')
-    .replace(VARIANT_LETTER, letter => PLAIN_LETTERS[letter])
-    .replace(HIRAGANA, toKatakana)
-    .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
-    .trim();
+  PLAIN_WORDS.test(name)
+    ? name.toLowerCase()
+    : name
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(OPTIONAL_MARKS, '')
+        .replace(WITHIN_WORD, '')
+        .replace(VARIANT_LETTER, letter => PLAIN_LETTERS[letter])
+        .replace(HIRAGANA, toKatakana)
+        .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
+        .trim();
 
 const cut = (folded, length) =>
   folded.length > length

@@ -71,20 +71,23 @@ async function insertInBatches(
   horses,
   {studbook = null, generated = false, onProgress},
 ) {
+  const {ids} = await db.one(sql`
+    select json_agg(nextval('pedigree_entries_id_seq')::text) as ids
+    from generate_series(1, ${horses.length}::int)`);
+  horses.forEach((horse, index) => (horse.id = ids[index]));
   let done = 0;
+  let storing;
+  // Each batch is written out while the database stores the one before.
   for (const batch of batchesOf(horses)) {
-    const {ids} = await db.one(sql`
-      select json_agg(nextval('pedigree_entries_id_seq')::text) as ids
-      from generate_series(1, ${batch.length}::int)`);
-    batch.forEach((horse, index) => {
-      horse.id = ids[index];
-    });
-    done += await db.run(sql`
+    const given = tableOf(batch);
+    await storing;
+    storing = db.run(sql`
       insert into pedigree_entries (id, studbook_key, ${COLUMNS}, source, studbook, generated)
       overriding system value
-      select id, key, ${COLUMNS}, 'base', ${studbook}::text, ${generated}::boolean from ${tableOf(batch)}`);
-    onProgress?.('Horses added', done);
+      select id, key, ${COLUMNS}, 'base', ${studbook}::text, ${generated}::boolean from ${given}`);
+    onProgress?.('Horses added', (done += batch.length));
   }
+  await storing;
 }
 
 /** Drops the table's foreign keys and other indexes, and gives the statements that restore them. */

@@ -26,19 +26,48 @@ const SEX_SPELLINGS = Object.entries({
 }).flatMap(([sex, spellings]) => spellings.map(spelling => [spelling, sex]));
 const SEXES = new Map(SEX_SPELLINGS);
 
+// Most cells, which are much quicker to recognise than to tidy.
+const TIDY = /^([!-~]+( [!-~]+)*)?$/;
+
+// The parser keeps the quotes of a cell that has a stray space after them.
+const unquoted = cell => cell.replace(/^"(.*)"\s+$/, '$1');
+
 export const tidy = cell =>
-  tidyLine(cell.normalize().replace(/[\s\u200b]/g, ' '));
+  TIDY.test(cell)
+    ? cell
+    : tidyLine(
+        unquoted(cell)
+          .normalize()
+          .replace(/[\s\u200b]/g, ' '),
+      );
 
 export const readText = cell => (isNotKnown(cell) ? null : cell);
 
 // A column of whole numbers with gaps is often saved as 12.0.
-const withoutDecimals = cell => cell.replace(/^(\d+)\.0$/, '$1');
+const withoutDecimals = cell =>
+  /^\d+\.0$/.test(cell) ? cell.slice(0, -2) : cell;
 
 /** What identifies a horse in its studbook: its id or name, whatever the case or apostrophe. */
 export const keyOf = text =>
   withoutDecimals(text)
     .toLowerCase()
     .replace(/[’‘ʼ`]/g, "'");
+
+/** The keys of all that `records` name in these parent `fields`. */
+export const parentKeys = (records, fields = PARENT_FIELDS) =>
+  new Set(
+    records.flatMap(foal => fields.map(field => keyOf(foal[field] ?? ''))),
+  );
+
+/** `items` by the key of each one's `field`. */
+export function groupByKey(items, field) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item[field]);
+    groups.get(key)?.push(item) ?? groups.set(key, [item]);
+  }
+  return groups;
+}
 
 export function readSex(cell) {
   return NOT_KNOWN.test(cell) || /^(u|nan)$/i.test(cell)

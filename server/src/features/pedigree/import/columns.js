@@ -32,19 +32,19 @@ const IGNORED = /^(|-|_|skip|ignore|colou?r)$/i;
 
 const squash = heading => foldForSearch(heading).replaceAll(' ', '');
 
+const SPELLINGS = Object.entries(HEADINGS).map(([field, spellings]) => [
+  field,
+  spellings.split(',').map(squash),
+]);
+
 /** The position of each field that these headings name. */
 export function findColumns(headings) {
   const squashed = headings.map(squash);
   return Object.fromEntries(
-    Object.entries(HEADINGS)
-      .map(([field, spellings]) => [
-        field,
-        spellings
-          .split(',')
-          .map(spelling => squashed.indexOf(squash(spelling)))
-          .find(position => position >= 0),
-      ])
-      .filter(([, position]) => position !== undefined),
+    SPELLINGS.map(([field, spellings]) => [
+      field,
+      squashed.indexOf(spellings.find(each => squashed.includes(each))),
+    ]).filter(([, position]) => position >= 0),
   );
 }
 

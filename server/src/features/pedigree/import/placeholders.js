@@ -1,6 +1,6 @@
 // "Not recorded" is no mare. Read as one, it makes sisters of all her foals.
 import {foldForSearch} from '../../../rules.js';
-import {PARENT_FIELDS, keyOf} from './cells.js';
+import {PARENT_FIELDS, groupByKey, keyOf} from './cells.js';
 
 const ROLE =
   '(mare|dam|sire|stallion|horse|parent|father|mother|stute|hengst|vater|mutter|jument|etalon|pere|mere|merrie|vader|moeder)';
@@ -11,7 +11,7 @@ const WORD = 'unbekannte?r?|inconnue?|onbekende?';
 const around = words => new RegExp(`^(${ROLE} )?(${words})( ${ROLE})?$`);
 const PLAINLY = around(PHRASE);
 // Horses are named so too, and then have a row that says more of them.
-const PROBABLY = around(WORD);
+const PROBABLY = around(`${PHRASE}|${WORD}`);
 
 /**
  * Takes placeholders out of `records`, as rows and as parents. `unknown` lists
@@ -19,21 +19,17 @@ const PROBABLY = around(WORD);
  */
 export function dropPlaceholders(records, {keyField, unknown = []}, problems) {
   const given = new Set(unknown.map(keyOf));
-  const isPlain = name =>
-    given.has(keyOf(name)) || PLAINLY.test(foldForSearch(name));
-  const isPlaceholder = name =>
-    isPlain(name) || PROBABLY.test(foldForSearch(name));
+  const fits = pattern => name =>
+    given.has(keyOf(name)) || pattern.test(foldForSearch(name));
+  const [isPlain, isPlaceholder] = [PLAINLY, PROBABLY].map(fits);
   const saysMore = record =>
     record.birthYear ||
     PARENT_FIELDS.some(field => record[field] && !isPlaceholder(record[field]));
 
-  const rowsByName = new Map();
-  for (const record of records.values()) {
-    if (record.label && isPlaceholder(record.label)) {
-      const name = keyOf(record.label);
-      rowsByName.get(name)?.push(record) ?? rowsByName.set(name, [record]);
-    }
-  }
+  const rowsByName = groupByKey(
+    [...records.values()].filter(({label}) => label && isPlaceholder(label)),
+    'label',
+  );
   const dropped = [];
   for (const [name, [record, namesake]] of rowsByName) {
     // Several ids tell unnamed horses apart; a single one stands for them all.
@@ -50,12 +46,12 @@ export function dropPlaceholders(records, {keyField, unknown = []}, problems) {
     }
   }
   for (const record of records.values()) {
-    for (const field of PARENT_FIELDS.filter(each => record[each])) {
-      const parent = record[field];
-      const hasRow = records.has(keyOf(parent));
+    for (const field of PARENT_FIELDS) {
+      const key = record[field] && keyOf(record[field]);
       if (
-        !hasRow &&
-        (rowsByName.has(keyOf(parent)) ? isPlain : isPlaceholder)(parent)
+        key &&
+        !records.has(key) &&
+        (rowsByName.has(key) ? isPlain : isPlaceholder)(record[field])
       ) {
         record[field] = null;
       }

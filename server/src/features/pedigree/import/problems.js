@@ -6,6 +6,8 @@ const MAX_ROWS_NAMED = 10;
 export const refusal = reason =>
   new SetupError(`nothing was imported. ${reason}`);
 
+export const quoted = cell => `"${cell.slice(0, 60)}"`;
+
 /** "Row 4" or "Rows 4, 9". Rows are numbered as a spreadsheet numbers them. */
 function nameRows(rows) {
   const known = [...new Set(rows)].filter(Boolean).sort((a, b) => a - b);

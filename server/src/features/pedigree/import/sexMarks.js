@@ -1,4 +1,4 @@
-import {PARENT_FIELDS, keyOf} from './cells.js';
+import {PARENT_FIELDS, keyOf, parentKeys} from './cells.js';
 
 /** M is male in some studbooks and mare in others. The rest of the file tells which. */
 export function settleM(records, problems) {
@@ -9,11 +9,7 @@ export function settleM(records, problems) {
   }
   const someAre = role => {
     const fields = PARENT_FIELDS.filter(field => field.startsWith(role));
-    const parents = new Set(
-      all.flatMap(foal =>
-        fields.map(field => foal[field] && keyOf(foal[field])),
-      ),
-    );
+    const parents = parentKeys(all, fields);
     return marked.some(({id, name}) =>
       [id, name].some(key => key && parents.has(keyOf(key))),
     );

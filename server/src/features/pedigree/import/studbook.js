@@ -2,7 +2,7 @@
 // A horse is `{key, name, sex, breed, birthYear, country, sire, dam}`, with the
 // `row` that the file gives it and the entry that is `stored` for it, if any.
 import {PARENT_ROLES, isBornBefore, suitsRole} from '../../../rules.js';
-import {keyOf} from './cells.js';
+import {groupByKey, keyOf} from './cells.js';
 
 const SEX_OF_ROLE = {sire: 'stallion', dam: 'mare'};
 
@@ -25,22 +25,11 @@ function storedHorses(entries) {
   const byId = new Map(
     entries.map(entry => [entry.id, horseFrom(entry.key, entry)]),
   );
-  const horses = new Map();
   for (const horse of byId.values()) {
     horse.sire = byId.get(horse.stored.sireId) ?? null;
     horse.dam = byId.get(horse.stored.damId) ?? null;
-    horses.set(horse.key, horse);
   }
-  return horses;
-}
-
-function groupByName(horses) {
-  const groups = new Map();
-  for (const horse of horses.values()) {
-    const key = keyOf(horse.name);
-    groups.get(key)?.push(horse) ?? groups.set(key, [horse]);
-  }
-  return groups;
+  return new Map([...byId.values()].map(horse => [horse.key, horse]));
 }
 
 /** Sex comes from being a parent when the file gives none. */
@@ -94,7 +83,7 @@ export function linkStudbook({records, columns, entries, breed}, problems) {
 
   let namesakes;
   const rowsCalled = name =>
-    (namesakes ??= groupByName(horses)).get(keyOf(name));
+    (namesakes ??= groupByKey(horses.values(), 'name')).get(keyOf(name));
 
   function parentNamed(name, role, foal) {
     if (!('id' in columns)) {

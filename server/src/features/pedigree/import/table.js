@@ -12,44 +12,30 @@ import {
 import {refusal} from './problems.js';
 
 const DELIMITERS = [',', ';', '\t'];
-const OPENING_ROWS = 100;
-const MAX_ROW_BYTES = 100_000;
-
-// Two parents and a name or id.
-const FEWEST_COLUMNS = 3;
-
-const COMMENT = /^(#|\/\/|```)/;
-
-// The parser keeps the quotes of a cell that has a stray space after them.
-const QUOTED_THEN_SPACE = /^"(.*)"\s+$/;
-
-const FILE_ERRORS = {
-  ENOENT: 'does not exist',
-  EISDIR: 'is a folder',
-  EACCES: 'may not be read by this user',
+// Under the wrong delimiter, quotes need not pair up.
+const OPENING = {to: 100, skip_records_with_error: true};
+const CSV = {
+  bom: true,
+  ltrim: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  max_record_size: 100_000,
 };
 
 /** Each row that is not blank, as `{row, cells}`. */
-async function* readRows(file, delimiter, options) {
-  const parser = parse({
-    delimiter,
-    bom: true,
-    ltrim: true,
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    max_record_size: MAX_ROW_BYTES,
-    ...options,
-  });
-  // A read error reaches the loop below through the parser.
-  pipeline(createReadStream(file), parser, () => {});
+async function* readRows(file, options) {
   let row = 0;
   try {
-    for await (const record of parser) {
+    const parser = parse({...CSV, ...options});
+    // A read error reaches the loop through the parser.
+    for await (const record of pipeline(
+      createReadStream(file),
+      parser,
+      () => {},
+    )) {
       row += 1;
-      const cells = record.map(cell =>
-        tidy(cell.replace(QUOTED_THEN_SPACE, '$1')),
-      );
+      const cells = record.map(tidy);
       if (cells.some(Boolean)) {
         yield {row, cells};
       }
@@ -58,51 +44,49 @@ async function* readRows(file, delimiter, options) {
     throw refusal(
       error instanceof CsvError
         ? `Row ${error.records + 1} opens a quote that never closes, or ${file} is not a CSV file.`
-        : `${file} ${FILE_ERRORS[error.code] ?? `could not be read: ${error.message}`}.`,
+        : `${file} ${error.code === 'ENOENT' ? 'does not exist' : `could not be read (${error.message})`}.`,
     );
   }
 }
 
-const isComment = ({cells}) => COMMENT.test(cells[0]);
-const filledCells = ({cells}) => cells.filter(Boolean).length;
-
+const isComment = ({cells}) => /^(#|\/\/|```)/.test(cells[0]);
+// Two parents and a name or id.
+const isWide = ({cells}) => cells.length >= 3;
 // R and pandas leave the heading of their first column empty.
-const isFullRow = row =>
-  filledCells(row) >= FEWEST_COLUMNS || Boolean(row.cells[1] && row.cells[2]);
+const isFull = ({cells}) =>
+  cells.filter(Boolean).length >= 3 || Boolean(cells[1] && cells[2]);
 
-const best = (candidates, score) =>
-  candidates.reduce((leader, next) =>
-    score(next) > score(leader) ? next : leader,
-  );
-
-async function readOpening(file, delimiter) {
-  const rows = [];
-  // Under the wrong delimiter, quotes need not pair up.
-  const options = {to: OPENING_ROWS, skip_records_with_error: true};
-  for await (const row of readRows(file, delimiter, options)) {
-    rows.push(row);
+/** The opening rows, under the delimiter that puts most cells in a table. */
+async function readOpening(file) {
+  const openings = [];
+  for (const delimiter of DELIMITERS) {
+    const rows = [];
+    for await (const row of readRows(file, {delimiter, ...OPENING})) {
+      rows.push(row);
+    }
+    const size = rows.filter(isWide).flatMap(({cells}) => cells).length;
+    openings.push({delimiter, rows, size});
   }
-  return {delimiter, rows};
+  return openings.sort(
+    (a, b) => b.size - a.size || b.rows.length - a.rows.length,
+  )[0];
 }
 
-/** A comment can list the columns too, so the real header wins a tie with it. */
+// A comment can list the columns too, so the real header wins a tie with it.
 const headerScore = row =>
-  Object.keys(findColumns(row.cells)).length +
-  (isComment(row) ? 0 : 0.5) +
-  Math.min(filledCells(row), FEWEST_COLUMNS) / 10;
+  Object.keys(findColumns(row.cells)).length * 4 -
+  isComment(row) * 2 +
+  isFull(row);
 
-function findLayout(rows, {columns, skipHeader}) {
-  const header = best(rows, headerScore);
-  if (!columns) {
-    return {
-      columns: requireColumns(header.cells, `the header (row ${header.row})`),
-      width: header.cells.length,
-      hasHeader: true,
-      firstRow: header.row + 1,
-    };
+/** The `columns`, the `header` if there is one, and a row that has the table's width. */
+function findLayout(rows, {columns: option, skipHeader}) {
+  const [likeliest] = rows.toSorted((a, b) => headerScore(b) - headerScore(a));
+  if (!option) {
+    const where = `the header (row ${likeliest.row})`;
+    return {columns: requireColumns(likeliest.cells, where), header: likeliest};
   }
-  const headings = headingsFromOption(columns);
-  const named = requireColumns(headings, '--columns');
+  const headings = headingsFromOption(option);
+  const columns = requireColumns(headings, '--columns');
   const table = rows.filter(
     row => !isComment(row) && row.cells.length >= headings.length,
   );
@@ -111,23 +95,16 @@ function findLayout(rows, {columns, skipHeader}) {
       `--columns names ${headings.length} columns, and the file has fewer.`,
     );
   }
-  const top = table.find(isFullRow) ?? table[0];
-  const hasPlainHeader =
-    missingColumns(findColumns(header.cells)).length === 0 && header === top;
-  const replaced = (skipHeader || hasPlainHeader) && top;
-  return {
-    columns: named,
-    width: (replaced || table[0]).cells.length,
-    hasHeader: Boolean(replaced),
-    firstRow: replaced
-      ? replaced.row + 1
-      : rows.find(row => row.cells.length >= FEWEST_COLUMNS).row,
-  };
+  const top = table.find(isFull) ?? table[0];
+  return skipHeader ||
+    (top === likeliest && missingColumns(findColumns(top.cells)).length === 0)
+    ? {columns, header: top}
+    : {columns, sample: table[0]};
 }
 
 /**
- * Gives the position of each known field in `columns`, the table's `width`,
- * whether it `hasHeader`, and its data `rows` as a stream.
+ * Gives the position of each known field in `columns`, the `keyField` that tells
+ * horses apart, the table's `width`, whether it `hasHeader`, and a stream of its `rows`.
  */
 export async function openTable(file, options) {
   if (options.skipHeader && !options.columns) {
@@ -135,40 +112,33 @@ export async function openTable(file, options) {
       '--skip-header needs --columns, to name the columns in the header’s place.',
     );
   }
-  const openings = await Promise.all(
-    DELIMITERS.map(each => readOpening(file, each)),
-  );
-  const {delimiter, rows} = best(openings, opening =>
-    opening.rows.reduce(
-      (sum, {cells}) =>
-        sum + (cells.length >= FEWEST_COLUMNS ? cells.length : 0) + 0.001,
-      0,
-    ),
-  );
+  const {delimiter, rows} = await readOpening(file);
   if (rows.length === 0) {
     throw refusal(`${file} is empty.`);
   }
-  if (
-    rows[0].cells[0].startsWith('PK') &&
-    rows[0].cells.join().includes('\ufffd')
-  ) {
+  if (/^PK.*\ufffd/.test(rows[0].cells.join())) {
     throw refusal(
       `${file} is a workbook or an archive. Save it as "CSV UTF-8".`,
     );
   }
-  const {firstRow, ...layout} = findLayout(rows, options);
-  const header = rows.find(({row}) => row === firstRow - 1)?.cells;
+  const {columns, header, sample = header} = findLayout(rows, options);
+  const firstRow = header ? header.row + 1 : rows.find(isWide).row;
+  // Files joined end to end repeat the row above their table.
+  const above = rows.find(({row}) => row === firstRow - 1)?.cells;
+  const isRepeat = ({cells}) => above?.every((cell, at) => cell === cells[at]);
 
   async function* dataRows() {
-    for await (const each of readRows(file, delimiter)) {
-      // Files joined end to end repeat their header.
-      const isHeader = header?.every(
-        (cell, position) => cell === each.cells[position],
-      );
-      if (each.row >= firstRow && !isComment(each) && !isHeader) {
+    for await (const each of readRows(file, {delimiter})) {
+      if (each.row >= firstRow && !isComment(each) && !isRepeat(each)) {
         yield each;
       }
     }
   }
-  return {...layout, rows: dataRows()};
+  return {
+    columns,
+    keyField: 'id' in columns ? 'id' : 'name',
+    width: sample.cells.length,
+    hasHeader: Boolean(header),
+    rows: dataRows(),
+  };
 }

@@ -194,6 +194,8 @@ const RECORDS = {
     });
     return group;
   },
+  calendarLink: async ({owner}) =>
+    new URL((await owner.put('/users/me/calendar-link')).url),
   owner: ({owner}) => owner,
   group: ({group}) => group,
   newcomer: (_cast, _the, server) => server.signUp(),

@@ -3,6 +3,7 @@ import {activity} from './activity/index.js';
 import {advisers} from './advisers/index.js';
 import {auth} from './auth/index.js';
 import {calendar} from './calendar/index.js';
+import {calendarLink} from './calendarLink/index.js';
 import {classes} from './classes/index.js';
 import {credits} from './credits/index.js';
 import {declines} from './declines/index.js';
@@ -40,6 +41,7 @@ export const features = [
   sharers,
   rides,
   calendar,
+  calendarLink,
   horseFollows,
   handovers,
   declines,

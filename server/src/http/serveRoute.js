@@ -60,6 +60,7 @@ async function answer(route, services, request, response) {
     db,
     viewer,
     address: route.access === 'anyone' ? request.ip : undefined,
+    host: request.headers.host,
     params: checkParams(route, request.params),
     query: route.query && parse(route.query, request.query),
     body: route.body && (await readBody(route, request, response)),

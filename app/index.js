@@ -5,5 +5,7 @@ import 'intl-pluralrules';
 import {AppRegistry} from 'react-native';
 import {App} from './App';
 import {name} from './app.json';
+import {hearTapsInBackground} from './src/logic/reminders/taps';
 
+hearTapsInBackground();
 AppRegistry.registerComponent(name, () => App);

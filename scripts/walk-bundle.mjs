@@ -32,6 +32,7 @@ async function walk(phone, demo) {
 
   await tap('Horses');
   await see('Bracken');
+  await phone.seeReminder(/Bracken/);
 
   await tap('Ride');
   await see('Avg speed');

@@ -3,6 +3,7 @@ import {configure} from '@testing-library/react-native';
 import {storedValues} from './mocks/asyncStorage';
 import {files} from './mocks/fileAccess';
 import {keychainEntries} from './mocks/keychain';
+import {notifications} from './mocks/notifyKit';
 import {resetNetwork} from './network';
 import {phoneGlobals} from './phoneGlobals';
 import {closeApp} from './render';
@@ -30,6 +31,7 @@ console.error = (message, ...rest) => {
 afterEach(async () => {
   await closeApp();
   [storedValues, files, keychainEntries].forEach(store => store.clear());
+  notifications.reset();
   resetNetwork();
   jest.clearAllMocks();
 });

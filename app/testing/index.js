@@ -3,6 +3,7 @@ export {createAccount, uniqueName} from './accounts';
 export {storedValues} from './mocks/asyncStorage';
 export {files} from './mocks/fileAccess';
 export {keychainEntries} from './mocks/keychain';
+export {notifications} from './mocks/notifyKit';
 export {network} from './network';
 export {photoOnPhone, willPick} from './photos';
 export {

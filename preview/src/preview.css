@@ -133,6 +133,24 @@ textarea {
   overflow-wrap: anywhere;
 }
 
+.notifications {
+  position: fixed;
+  inset: var(--top-inset) 8px auto;
+  z-index: 10000;
+  display: grid;
+  gap: 8px;
+}
+
+.notifications .system-notice {
+  position: static;
+  border: 0;
+  font: inherit;
+  font-size: 14px;
+  text-align: left;
+  pointer-events: auto;
+  cursor: pointer;
+}
+
 .picker {
   box-sizing: border-box;
   width: 100%;

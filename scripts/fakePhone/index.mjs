@@ -87,11 +87,12 @@ export async function startPhone({bundle, platform, appName, apiUrl}) {
   );
 
   const screen = createScreen(later);
+  const reminders = new Map();
   const phone = {platform, apiUrl, signal, report, guard, later, emit};
   const modules = Object.entries({
     ...reactNativeModules({...phone, dom: screen.dom}),
     ...networkModules(phone),
-    ...libraryModules(phone),
+    ...libraryModules({...phone, reminders}),
   }).map(([name, module]) => [name, withSilentMethods(module)]);
 
   const context = createHermesContext({
@@ -113,11 +114,11 @@ export async function startPhone({bundle, platform, appName, apiUrl}) {
     context.RN$AppRegistry.runApplication(appName, {rootTag: 1, fabric: true});
   })();
 
-  async function see(wanted) {
+  async function see(wanted, texts = screen.texts) {
     const matches = text => wanted.test?.(text) ?? text === wanted;
     const deadline = Date.now() + PATIENCE_MS;
     while (problems.length === 0 && Date.now() < deadline) {
-      const found = screen.texts().find(matches);
+      const found = texts().find(matches);
       if (found) {
         return found;
       }
@@ -133,6 +134,8 @@ export async function startPhone({bundle, platform, appName, apiUrl}) {
 
   return {
     see,
+    /** Waits for a pending reminder with this title. */
+    seeReminder: wanted => see(wanted, () => [...reminders.values()]),
     tap: async wanted => screen.tap(await see(wanted)),
     /** Sends a native module's event. */
     emit,

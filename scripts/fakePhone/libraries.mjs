@@ -6,7 +6,7 @@ import {SCREEN} from './screen.mjs';
  * spec gives to TurboModuleRegistry, with the methods whose answers the app
  * needs; any other method does nothing. Native views need no entry.
  */
-export function libraryModules({apiUrl}) {
+export function libraryModules({apiUrl, reminders}) {
   const stored = new Map();
   const keychain = new Map();
 
@@ -22,6 +22,17 @@ export function libraryModules({apiUrl}) {
       getConstants: () => ({ANDROID_API_LEVEL: 36}),
       createChannel: async () => {},
       displayNotification: async () => {},
+      getNotificationSettings: async () => ({
+        authorizationStatus: 1,
+        android: {alarm: 1},
+        ios: {},
+      }),
+      createTriggerNotification: async ({id, title}) => {
+        reminders.set(id, title);
+      },
+      getTriggerNotificationIds: async () => [...reminders.keys()],
+      cancelAllNotifications: async () => reminders.clear(),
+      getInitialNotification: async () => null,
       stopForegroundService: async () => {},
     },
     RNAppAuth: {},

@@ -12,6 +12,7 @@ import {
   updateUser,
 } from '../api/session';
 import {removePickedFiles} from '../logic/photos/pickedFiles';
+import {clearReminders} from '../logic/reminders/notifications';
 import {openAccount} from './openAccount';
 
 const SessionContext = createContext(null);
@@ -33,6 +34,13 @@ export const SessionProvider = ({children}) => {
     restoreSession();
     return watchConnectivity();
   }, []);
+
+  // Also at a start with nobody signed in, in case a sign-out was cut short.
+  useEffect(() => {
+    if (status === 'signedOut') {
+      clearReminders().catch(() => {});
+    }
+  }, [status]);
 
   const value = useMemo(
     () => ({

@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {ActivitySync} from '../components/activity/ActivitySync';
 import {CalendarSync} from '../components/calendar/CalendarSync';
+import {Reminders} from '../components/reminders/Reminders';
 import {TabBar} from './TabBar';
 import {TABS} from './tabs';
 import {TabStack} from './TabStack';
@@ -13,6 +14,7 @@ export const SignedInTabs = () => (
   <>
     <ActivitySync />
     <CalendarSync />
+    <Reminders />
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       {TABS.map(({name, root}) => (
         <Tabs.Screen key={name} name={name}>

@@ -45,14 +45,17 @@ export const test = base.extend({
   /**
    * `openApp(account, {width, height, fontScale})` gives the page, signed in if
    * there is an account. The first call uses the test's `page`, and each later
-   * one a phone of its own.
+   * one a phone of its own. It allows notifications, unless it was `neverAsked`.
    */
   openApp: async ({browser, page: firstPage}, provide) => {
     const pages = [];
     const faults = [];
 
     await provide(
-      async (account, {width = 390, height = 844, fontScale} = {}) => {
+      async (
+        account,
+        {width = 390, height = 844, fontScale, neverAsked} = {},
+      ) => {
         const page = pages.length
           ? await (await browser.newContext()).newPage()
           : firstPage;
@@ -67,6 +70,11 @@ export const test = base.extend({
             faults.push(message.text());
           }
         });
+        if (!neverAsked) {
+          await page.addInitScript(() =>
+            localStorage.setItem('notifications/allowed', 'yes'),
+          );
+        }
         await page.setViewportSize({width, height});
         await page.goto(fontScale ? `/?fontScale=${fontScale}` : '/');
         if (account) {

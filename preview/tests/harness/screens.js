@@ -184,6 +184,7 @@ export const SCREENS = [
   },
   {name: 'EditProfile', from: 'Profile', shows: 'Display name', local: true},
   {name: 'Settings', shows: 'Delete account', local: true},
+  {name: 'CalendarLink', shows: 'Make a link'},
   {name: 'Blocked', shows: 'Jonas Lindqvist'},
   {name: 'Terms', shows: 'Post only what is yours'},
   {name: 'Reports', as: 'moderator', shows: 'Reported by @demo_lena'},

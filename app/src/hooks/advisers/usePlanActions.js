@@ -5,6 +5,7 @@ import {refresh} from '../../cache/records';
 import {useConfirm} from '../../components/base';
 import {formatDay, formatTime} from '../../i18n';
 import {calendarKeys} from '../../cache/calendar';
+import {useOfferReminders} from '../reminders/useReminderSettings';
 import {THREADS, receiveMessage} from './useThread';
 
 const pathOf = reply => `/ai/messages/${reply.id}/schedule`;
@@ -26,6 +27,7 @@ function usePlanChange(change) {
 export function useSavePlan(reply) {
   const {t} = useTranslation();
   const confirm = useConfirm();
+  const offerReminders = useOfferReminders();
 
   const askAbout = ({startAt, clashes}, moreFollow) =>
     confirm({
@@ -81,9 +83,15 @@ export function useSavePlan(reply) {
             clashes.length > 0 && ticked.includes(startAt),
         ),
       ));
-    return (
-      despiteClash && api.post(pathOf(reply), {sessions: ticked, despiteClash})
-    );
+    if (!despiteClash) {
+      return undefined;
+    }
+    const saved = await api.post(pathOf(reply), {
+      sessions: ticked,
+      despiteClash,
+    });
+    offerReminders();
+    return saved;
   });
 }
 

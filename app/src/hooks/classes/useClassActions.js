@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
 import {refresh} from '../../cache/records';
 import {useConfirm, useToast} from '../../components/base';
+import {useOfferReminders} from '../reminders/useReminderSettings';
 import {refreshClassesAndCredits} from '../credits/keys';
 import {followBegan} from '../../cache/posts';
 import {peopleKeys} from '../../cache/people';
@@ -27,6 +28,7 @@ export function useRegister({id, trainerId, following, priceCredits}) {
   const {t} = useTranslation();
   const queryClient = useQueryClient();
   const toast = useToast();
+  const offerReminders = useOfferReminders();
   return useClassWrite({
     mutationFn: async () => {
       if (!following) {
@@ -36,7 +38,10 @@ export function useRegister({id, trainerId, following, priceCredits}) {
       }
       return api.post(`/classes/${id}/register`, {priceCredits});
     },
-    onSuccess: () => toast.show(t('classes.register.done')),
+    onSuccess: () => {
+      toast.show(t('classes.register.done'));
+      offerReminders();
+    },
   });
 }
 

@@ -8,6 +8,7 @@ import {getTimeZone} from 'react-native-localize';
 import {api} from '../../api';
 import {classKeys} from '../../cache/classes';
 import {refreshClassesAndCredits} from '../credits/keys';
+import {useOfferReminders} from '../reminders/useReminderSettings';
 import {useApiForm} from '../useApiForm';
 import {useChanges} from '../useChanges';
 
@@ -44,6 +45,7 @@ const fieldsOf = ({
 /** Announces a class, starting from `source` if there is one; or with `isEdit`, changes `source`. */
 export function useClassForm({source, isEdit}, onSaved) {
   const queryClient = useQueryClient();
+  const offerReminders = useOfferReminders();
   const [fields] = useState(() => fieldsOf(source));
   const changesOf = useChanges(fields);
   const form = useApiForm({
@@ -66,6 +68,7 @@ export function useClassForm({source, isEdit}, onSaved) {
       refreshClassesAndCredits(queryClient);
       queryClient.setQueryData(classKeys.one(lesson.id), lesson);
       onSaved(lesson, weeks);
+      offerReminders();
     },
   });
   return form;

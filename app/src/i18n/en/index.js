@@ -2,6 +2,7 @@ import activity from './activity.json';
 import advisers from './advisers.json';
 import auth from './auth.json';
 import calendar from './calendar.json';
+import calendarLink from './calendarLink.json';
 import classes from './classes.json';
 import common from './common.json';
 import compose from './compose.json';
@@ -15,6 +16,7 @@ import network from './network.json';
 import pedigree from './pedigree.json';
 import photos from './photos.json';
 import profile from './profile.json';
+import reminders from './reminders.json';
 import rides from './rides.json';
 
 export const en = {
@@ -22,6 +24,7 @@ export const en = {
   advisers,
   auth,
   calendar,
+  calendarLink,
   classes,
   common,
   compose,
@@ -35,5 +38,6 @@ export const en = {
   pedigree,
   photos,
   profile,
+  reminders,
   rides,
 };

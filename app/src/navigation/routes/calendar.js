@@ -12,6 +12,11 @@ export const calendarRoutes = [
       require('../../screens/calendar/HorseHistoryScreen').HorseHistoryScreen,
   },
   {
+    name: 'CalendarLink',
+    getComponent: () =>
+      require('../../screens/calendar/CalendarLinkScreen').CalendarLinkScreen,
+  },
+  {
     name: 'EventEditor',
     getComponent: () =>
       require('../../screens/calendar/EventEditorScreen').EventEditorScreen,

@@ -11,6 +11,7 @@ import {
   SwitchRow,
   Text,
 } from '../../components/base';
+import {ReminderSwitches} from '../../components/reminders/ReminderSwitches';
 import {
   useNoticeSettings,
   useNoticeSwitch,
@@ -25,6 +26,7 @@ export const NoticeSettingsScreen = () => {
     <Screen>
       <ScreenHeader back title={t('activity.settings.title')} />
       <ScrollArea contentContainerStyle={styles.content}>
+        <ReminderSwitches />
         <Overline>{t('activity.title')}</Overline>
         <QueryState query={query}>
           {settings => (

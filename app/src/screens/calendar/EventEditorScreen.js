@@ -7,12 +7,14 @@ import {SeriesNote} from '../../components/calendar/SeriesNote';
 import {useCalendar} from '../../hooks/calendar/useCalendar';
 import {useCompanions} from '../../hooks/calendar/useCompanions';
 import {findEditable, useEventForm} from '../../hooks/calendar/useEventForm';
+import {useOfferReminders} from '../../hooks/reminders/useReminderSettings';
 import {formatDay} from '../../i18n';
 
 /** Params: `horseId`, then `id` and `scheduledAt` to edit, or a `day` or `preset` to start from. */
 export const EventEditorScreen = ({navigation, route: {params}}) => {
   const {t} = useTranslation();
   const toast = useToast();
+  const offerReminders = useOfferReminders();
   const calendar = useCalendar(params.horseId).data;
   // As it was on opening: saving may split the series or move this date away.
   const [occurrence] = useState(
@@ -31,6 +33,7 @@ export const EventEditorScreen = ({navigation, route: {params}}) => {
       release();
       navigation.goBack();
       toast.show(t('calendar.toast.saved', {day: formatDay(startAt)}));
+      offerReminders();
     },
   });
   const release = useLeaveGuard(form.formState.isDirty);

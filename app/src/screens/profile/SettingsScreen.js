@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -48,6 +49,13 @@ export const SettingsScreen = ({navigation}) => {
             title={t('activity.settings.title')}
             subtitle={t('activity.settings.hint')}
             onPress={() => navigation.push('NoticeSettings')}
+          />
+          <ListRow
+            divided
+            icon={CalendarPlus}
+            title={t('calendarLink.title')}
+            subtitle={t('calendarLink.hint')}
+            onPress={() => navigation.push('CalendarLink')}
           />
         </Card>
         <Group title={t('profile.settings.safety')}>

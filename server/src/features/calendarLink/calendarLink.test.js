@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import ICAL from 'ical.js';
 import {FARRIER, yardOn} from '../../../testing/calendar.js';
-import {announce, signUpPupil, signUpTrainer} from '../../../testing/classes.js';
+import {
+  announce,
+  signUpPupil,
+  signUpTrainer,
+} from '../../../testing/classes.js';
 import {rideOf, trotNorth} from '../../../testing/rides.js';
 import {startTestServer} from '../../../testing/server.js';
 import {inDays} from '../../../testing/world.js';
@@ -155,7 +159,11 @@ test('it holds your rides, and classes for as long as you teach or attend them',
 
 test('a diary past the limit keeps the dates nearest to today, of every horse', async () => {
   const {owner, horse, horses} = await yardOn(server, 'Pip');
-  const {id} = await horse.add({...FARRIER, startAt: inDays(-400), repeatWeeks: 1});
+  const {id} = await horse.add({
+    ...FARRIER,
+    startAt: inDays(-400),
+    repeatWeeks: 1,
+  });
   await server.db.run(sql`
     insert into horse_events (horse_id, kind, title, notes, duration_min, created_by,
       start_at, time_zone, repeat_weeks, exceptions, first_at)

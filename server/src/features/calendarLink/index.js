@@ -58,7 +58,8 @@ const routes = [
   {
     method: 'GET',
     path: DIARY,
-    summary: 'The titles, horses and times of a diary, for whoever has its link',
+    summary:
+      'The titles, horses and times of a diary, for whoever has its link',
     access: 'anyone',
     params: {key: linkKeySchema},
     responseType: 'text/calendar',

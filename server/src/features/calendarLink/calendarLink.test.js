@@ -9,6 +9,7 @@ import {
 } from '../../../testing/classes.js';
 import {rideOf, trotNorth} from '../../../testing/rides.js';
 import {startTestServer} from '../../../testing/server.js';
+import {sharedYard} from '../../../testing/sharers.js';
 import {inDays} from '../../../testing/world.js';
 import {sql} from '../../db/sql.js';
 import {addMs} from '../../rules.js';
@@ -130,6 +131,14 @@ test('a shared visit is one event, without a sold horse', async () => {
   );
 });
 
+test('a horse is in a sharer’s link for as long as it is shared', async () => {
+  const {owner, sharer, horse} = await sharedYard(server);
+  await owner.post(`/horses/${horse.id}/events`, {...FARRIER, ...once(2)});
+  assert.deepEqual((await subscribe(sharer)).titles, ['Front shoes: Maple']);
+  await owner.delete(`/horses/${horse.id}/sharers/${sharer.id}`);
+  assert.deepEqual((await subscribe(sharer)).titles, []);
+});
+
 test('it holds your rides, and classes for as long as you teach or attend them', async () => {
   const trainer = await signUpTrainer(server);
   const rider = await signUpPupil(server, trainer);
@@ -172,11 +181,12 @@ test('a diary past the limit keeps the dates nearest to today, of every horse', 
     from horse_events, generate_series(1, 199) n where id = ${id}`);
   await horses[1].add(once(1));
 
-  const {events, titles} = await subscribe(owner);
-  assert.equal(events.length, MOST_DATES);
-  assert.ok(titles.includes('Front shoes: Pip'));
-  assert.ok(events[0].startAt > inDays(-72));
-  assert.ok(events.at(-1).startAt < inDays(283));
+  const text = await (await fetch((await owner.put(LINK)).url)).text();
+  const days = text.match(/(?<=^DTSTART:)\d{8}/gm).sort();
+  const dayIn = count => inDays(count).slice(0, 10).replaceAll('-', '');
+  assert.equal(days.length, MOST_DATES);
+  assert.match(text, /Front shoes: Pip/);
+  assert.ok(days[0] >= dayIn(-72) && days.at(-1) <= dayIn(283));
 });
 
 test('a link that is fetched too often is refused for a while', async () => {

@@ -50,13 +50,14 @@ function nearestTo(now) {
 }
 
 // A horse at a time, so that memory holds one calendar however large the yard.
-async function addOccurrences(db, horses, nearest) {
+async function addOccurrences(db, userId, horses, nearest) {
   const giveWay = givingWay();
   for (const horse of horses) {
     const events = await loadEvents(
       db,
       sql`e.horse_id = ${horse.id} and e.first_at < ${nearest.range.to}
         and (e.last_at is null or e.last_at >= ${nearest.range.from})`,
+      {viewerId: userId},
     );
     for (const event of events) {
       const {from, to} = nearest.range;
@@ -144,6 +145,7 @@ export async function loadDiary(db, userId) {
   );
   await addOccurrences(
     db,
+    userId,
     horses.filter(horse => !isPastHorse(horse)),
     nearest,
   );

@@ -2,7 +2,7 @@ import {raw, sql} from '../../db/sql.js';
 import {PAGE_ROWS, olderThan} from '../../http/paging.js';
 import {selectPostRows, toPostPage} from '../posts/read.js';
 import {isPublicPost, notBlocked} from '../visibility/policy.js';
-import {withFollowedHorses} from './withFollowedHorses.js';
+import {addTagsWithin, askEachHorse} from './followedHorses.js';
 
 // Passing over this many posts in time order costs under half of what it costs
 // to look up one account's newest post.
@@ -45,22 +45,21 @@ const askEachAuthor = (followed, isCandidate) => sql`
 
 /** Reads the posts themselves, with nothing stored that could go stale. Both ways give the same page. */
 export async function loadFeed(db, viewerId, {cursor}) {
+  // Shown a reader who follows fewer than most, the planner would plan every page anew.
+  const reader = sql`(select ${viewerId}::bigint)`;
   const followed = sql`
     select followee_id from follows
-    where follower_id = ${viewerId} and ${notBlocked(viewerId, 'followee_id')}`;
+    where follower_id = ${reader} and ${notBlocked(viewerId, 'followee_id')}`;
   const isCandidate = sql`${isPublicPost('p')} and ${olderThan(cursor, 'p.created_at, p.id')}`;
-  const read = way =>
+  const read = (findAuthors, addHorses) =>
     selectPostRows(
       db,
       viewerId,
-      withFollowedHorses(
-        viewerId,
-        cursor,
-        way(followed, isCandidate),
-        way === askEachAuthor,
-      ),
+      addHorses(reader, cursor, findAuthors(followed, isCandidate)),
     );
 
-  const scanned = await read(scanNewest);
-  return toPostPage(scanned.length > 0 ? scanned : await read(askEachAuthor));
+  const scanned = await read(scanNewest, addTagsWithin);
+  return toPostPage(
+    scanned.length > 0 ? scanned : await read(askEachAuthor, askEachHorse),
+  );
 }

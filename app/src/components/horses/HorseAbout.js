@@ -16,19 +16,16 @@ function yearsOf({fromYear: from, toYear: to}, isStartKnown, t) {
 }
 
 /** A horse's story, breeder and owners. With none to tell of, it takes no room. */
-export const HorseAbout = ({horse: {story, bredBy, owners}, style}) => {
+export const HorseAbout = ({horse: {story, bredBy, owners}}) => {
   const {t} = useTranslation();
   const hasChangedHands = owners.length > 1;
 
   return (
     Boolean(story || bredBy || hasChangedHands) && (
-      <Card style={[styles.card, style]}>
+      <Card style={styles.card}>
         {story && <ShortenedText text={story} />}
         {bredBy && (
-          <View>
-            <Overline>{t('handover.owners.bredBy')}</Overline>
-            <OwnerLine owner={bredBy} />
-          </View>
+          <OwnerLine owner={bredBy} role={t('handover.owners.bredBy')} />
         )}
         {hasChangedHands && (
           <View>
@@ -47,7 +44,7 @@ export const HorseAbout = ({horse: {story, bredBy, owners}, style}) => {
   );
 };
 
-const OwnerLine = ({owner: {id, displayName}, years}) => {
+const OwnerLine = ({owner: {id, displayName}, role, years}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const Box = id ? Touchable : View;
@@ -59,6 +56,11 @@ const OwnerLine = ({owner: {id, displayName}, years}) => {
         variant={id ? 'bodyStrong' : 'body'}
         tone={id ? 'brand' : 'muted'}
         style={styles.name}>
+        {role && (
+          <Text variant="body" tone="muted">
+            {role}{' '}
+          </Text>
+        )}
         {displayName ?? t('handover.owners.nameless')}
       </Text>
       {years && (
@@ -71,7 +73,7 @@ const OwnerLine = ({owner: {id, displayName}, years}) => {
 };
 
 const styles = StyleSheet.create({
-  card: {gap: spacing.md},
+  card: {gap: spacing.sm, paddingVertical: spacing.md},
   line: {
     flexDirection: 'row',
     alignItems: 'center',

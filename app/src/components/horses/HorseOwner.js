@@ -1,8 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {spacing} from '../../theme';
 import {Banner} from '../base/Banner';
 import {FollowButton} from '../profile/FollowButton';
 import {PersonRow} from '../profile/PersonRow';
@@ -31,7 +29,6 @@ export const HorseOwner = ({
             onPress: () =>
               navigation.navigate('HorseDetail', {horseId: id}, {pop: true}),
           }}
-          style={styles.notice}
         />
       )}
       <PersonRow
@@ -41,14 +38,8 @@ export const HorseOwner = ({
           {handle: owner.handle},
         )}
         action={!cramped && follow}
-        style={styles.owner}
       />
       {cramped && follow}
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  notice: {marginTop: spacing.md},
-  owner: {marginTop: spacing.xs},
-});

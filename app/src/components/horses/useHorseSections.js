@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {EmptyState} from '../base';
 import {refresh} from '../../cache/records';
 import {useHorsePosts} from '../../hooks/feed/usePosts';
@@ -11,6 +11,7 @@ import {spacing} from '../../theme';
 import {PedigreePanel} from '../pedigree/PedigreePanel';
 import {AddFoalButton} from './AddFoalButton';
 import {HorseAbout} from './HorseAbout';
+import {HorseOwner} from './HorseOwner';
 import {RelativeRow} from './RelativeRow';
 
 /**
@@ -29,7 +30,12 @@ export function useHorseSections(horseId, query) {
     posts: {
       query: posts,
       reload: posts.refetch,
-      lead: horse && <HorseAbout horse={horse} style={styles.lead} />,
+      lead: horse && (
+        <View style={styles.about}>
+          <HorseOwner horse={horse} />
+          <HorseAbout horse={horse} />
+        </View>
+      ),
       empty: horse && (
         <EmptyState
           compact
@@ -78,4 +84,7 @@ export function useHorseSections(horseId, query) {
   };
 }
 
-const styles = StyleSheet.create({lead: {marginBottom: spacing.md}});
+const styles = StyleSheet.create({
+  lead: {marginBottom: spacing.md},
+  about: {gap: spacing.xs, marginBottom: spacing.md},
+});

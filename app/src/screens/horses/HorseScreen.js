@@ -1,6 +1,6 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {isGone} from '../../api/errors';
 import {
   OfflineBanner,
@@ -12,13 +12,13 @@ import {
 } from '../../components/base';
 import {PostList} from '../../components/feed/PostList';
 import {HorseHero} from '../../components/horses/HorseHero';
-import {HorseOwner} from '../../components/horses/HorseOwner';
 import {HorsePageBar} from '../../components/horses/HorsePageBar';
 import {useHorseSections} from '../../components/horses/useHorseSections';
 import {useHorse, useHorseTag} from '../../hooks/horses/useHorses';
-import {spacing} from '../../theme';
+import {sizes, spacing} from '../../theme';
 
 const BAR_FROM_OFFSET = 180;
+const BAR_HEIGHT = sizes.touch + spacing.lg;
 
 /** A horse's page, on the `tab` posts, pedigree or family. */
 export const HorseScreen = ({navigation, route}) => {
@@ -28,7 +28,25 @@ export const HorseScreen = ({navigation, route}) => {
   const tag = useHorseTag(horseId);
   const sections = useHorseSections(horseId, query);
   const [scrolled, setScrolled] = useState(false);
+  const [taps, setTaps] = useState(0);
+  const listRef = useRef(null);
+  const heroHeight = useRef(0);
   const horse = query.data;
+
+  // The photo fills most of a phone, so a tapped tab rises to the top once it is drawn.
+  useEffect(() => {
+    if (taps > 0) {
+      listRef.current?.scrollToOffset({
+        offset: heroHeight.current - BAR_HEIGHT,
+        animated: true,
+      });
+    }
+  }, [taps]);
+
+  const chooseTab = value => {
+    navigation.setParams({tab: value});
+    setTaps(taps + 1);
+  };
 
   if (isGone(query.error) || (!horse && (query.isError || query.isPaused))) {
     return (
@@ -44,17 +62,16 @@ export const HorseScreen = ({navigation, route}) => {
   const {lead, reload, ...list} = sections[tab];
   const details = horse && (
     <>
-      <OfflineBanner style={styles.banner} />
-      <HorseOwner horse={horse} />
       <TextTabs
         options={Object.keys(sections).map(value => ({
           value,
           label: t(`horses.page.tabs.${value}`),
         }))}
         value={tab}
-        onChange={value => navigation.setParams({tab: value})}
-        style={styles.spaced}
+        onChange={chooseTab}
+        style={styles.tabs}
       />
+      <OfflineBanner style={styles.spaced} />
       {lead}
     </>
   );
@@ -63,6 +80,7 @@ export const HorseScreen = ({navigation, route}) => {
     <Screen>
       <PostList
         compact
+        ref={listRef}
         {...list}
         // The rows wait for the horse, or they would be pushed down as it loads.
         data={horse ? list.query.items : []}
@@ -72,11 +90,16 @@ export const HorseScreen = ({navigation, route}) => {
         }
         header={
           <>
-            <HorseHero
-              horse={horse}
-              tag={tag}
-              style={!horse && styles.spaced}
-            />
+            <View
+              onLayout={({nativeEvent}) =>
+                (heroHeight.current = nativeEvent.layout.height)
+              }>
+              <HorseHero
+                horse={horse}
+                tag={tag}
+                style={!horse && styles.spaced}
+              />
+            </View>
             {details}
           </>
         }
@@ -87,6 +110,6 @@ export const HorseScreen = ({navigation, route}) => {
 };
 
 const styles = StyleSheet.create({
-  banner: {marginTop: spacing.md},
+  tabs: {marginTop: spacing.xs, marginBottom: spacing.md},
   spaced: {marginBottom: spacing.md},
 });

@@ -232,6 +232,14 @@ export const ROUTE_TABLE = [
     {notes: 'Went well'},
   ],
   ['DELETE /records/{lateVisit.recordId}', MAKER],
+  [
+    'DELETE /records/{recordPhoto.recordId}/attachments/{recordPhoto.key}',
+    PRIVATE,
+  ],
+  ['GET {recordPhoto.url}', PRIVATE],
+  ['GET /horses/{careCard.horseId}/care-card', KEEPERS],
+  ['PUT /horses/{horse}/care-card', OWNER, {feed: 'Soaked hay'}],
+  ['GET /care-cards', SIGNED_IN],
   ['GET /calendars?horseIds={event.horseId}', SIGNED_IN],
   ['GET /calendars/care', SIGNED_IN],
   [

@@ -102,6 +102,20 @@ const RECORDS = {
       done: true,
     });
   },
+  async recordPhoto({owner}, the) {
+    const {recordId} = await the.lateVisit();
+    const {url} = await owner.upload(picture, 'record');
+    await owner.patch(`/records/${recordId}`, {attachmentUrls: [url]});
+    return {recordId, url, key: url.split('/').at(-1)};
+  },
+  async careCard({owner}, the) {
+    const {id} = await the.horse();
+    await owner.put(`/horses/${id}/care-card`, {
+      feed: MARKS.keepers,
+      contacts: [{role: 'Vet', name: MARKS.keepers, phone: '01632 960123'}],
+    });
+    return {horseId: id};
+  },
   sharersEvent: async ({sharer}, the) =>
     sharer.post(`/horses/${(await the.horse()).id}/events`, {
       kind: 'training',

@@ -41,7 +41,7 @@ export function changeOccurrence(event, scheduledAt, changes, offsetAt) {
 /** An exception as a plan stores it: without what belongs to a record. */
 export const planOf = exception =>
   exception.doneAt && exception.kind
-    ? omit(exception, [...DETAILS, 'madeById'])
+    ? omit(exception, [...DETAILS, 'madeById', 'attachments', 'attachmentUrls'])
     : exception;
 
 /**

@@ -1,5 +1,11 @@
 import {z} from 'zod';
-import {idSchema, instantSchema, oneOf, wholeNumber} from '../common/fields.js';
+import {
+  idSchema,
+  instantSchema,
+  mediaUrlSchema,
+  oneOf,
+  wholeNumber,
+} from '../common/fields.js';
 import {requiredLine, text} from '../common/text.js';
 
 export const EVENT_KINDS = ['training', 'vet', 'farrier'];
@@ -8,6 +14,7 @@ export const CALENDAR_LIMITS = {
   title: 100,
   notes: 2000,
   joinedNotes: 10_000,
+  attachments: 6,
   durationMin: 24 * 60,
   repeatWeeks: 52,
   rangeYears: 5,
@@ -21,13 +28,20 @@ export const CALENDAR_LIMITS = {
   calendarsPerRequest: 25,
 };
 
-/** Routine care, with the usual interval as a starting point. */
+/** Starting points for a new event, with the usual interval of those that repeat. */
 export const EVENT_PRESETS = {
   shoeing: {kind: 'farrier', durationMin: 60, repeatWeeks: 6},
   vaccination: {kind: 'vet', durationMin: 30, repeatWeeks: 52},
   worming: {kind: 'vet', durationMin: 15, repeatWeeks: 12},
   dentist: {kind: 'vet', durationMin: 45, repeatWeeks: 52},
+  physio: {kind: 'vet', durationMin: 60, repeatWeeks: 26},
+  saddleFitter: {kind: 'training', durationMin: 60, repeatWeeks: 26},
+  competition: {kind: 'training', durationMin: 240, repeatWeeks: null},
+  followUp: {kind: 'vet', durationMin: 30, repeatWeeks: null},
 };
+
+/** How long after a visit its follow-up is first offered. */
+export const FOLLOW_UP_DAYS = 14;
 
 export const UNKNOWN_TIME_ZONE = 'Give a time zone such as Europe/London.';
 
@@ -42,6 +56,17 @@ const notes = text(CALENDAR_LIMITS.notes)
   .nullable()
   .transform(value => value ?? '')
   .optional();
+
+export const TOO_MANY_ATTACHMENTS = `A record holds ${CALENDAR_LIMITS.attachments} photos.`;
+
+const attachmentUrls = z
+  .array(mediaUrlSchema, {error: 'Give a list of uploaded pictures.'})
+  .max(CALENDAR_LIMITS.attachments, TOO_MANY_ATTACHMENTS)
+  .optional();
+
+const addedUrls = attachmentUrls.describe(
+  'Uploads with purpose=record, added to the photos of the done visit',
+);
 
 const eventFields = z.object({
   kind: oneOf(EVENT_KINDS),
@@ -79,6 +104,7 @@ export const occurrenceChangesSchema = z
     skipped: flag,
     startAt: instantSchema.optional(),
     notes,
+    attachmentUrls: addedUrls,
     allHorses,
   })
   .refine(({done, skipped}) => !(done && skipped), {
@@ -98,6 +124,9 @@ export const recordChangesSchema = eventFields
   .pick({kind: true, title: true, durationMin: true, notes: true})
   .extend({
     doneAt: instantSchema.refine(time => !isInFuture(time), FUTURE_VISIT),
+    attachmentUrls: attachmentUrls.describe(
+      'Replaces the photos that you can see. New ones are uploads with purpose=record',
+    ),
   })
   .partial();
 
@@ -118,4 +147,5 @@ export const tickSchema = eventFields
     scheduledAt: instantSchema,
     doneAt: instantSchema.describe('A time yet to come counts as now'),
     note: notes.describe('Added to the visit’s notes'),
+    attachmentUrls: addedUrls,
   });

@@ -26,6 +26,27 @@ const ADULT_AGE = 4;
 export const horseAge = (birthYear, today = new Date()) =>
   birthYear ? Math.max(0, today.getFullYear() - birthYear) : null;
 
+const MONTHS_OF_YOUTH = 24;
+
+// Stands in for the day, for those who are told only the month.
+const MID_MONTH = 15;
+
+/** Whole months since its birth while it is under two. Otherwise, or with only a year, null. */
+export function ageInMonths(
+  {birthYear, birthMonth, birthDate},
+  today = new Date(),
+) {
+  if (!birthMonth) {
+    return null;
+  }
+  const [year, month] = [today.getFullYear(), today.getMonth() + 1];
+  const day = birthDate ? Number(birthDate.slice(8)) : MID_MONTH;
+  const lastDay = new Date(year, month, 0).getDate();
+  const isShort = today.getDate() < Math.min(day, lastDay);
+  const months = (year - birthYear) * 12 + month - birthMonth - Number(isShort);
+  return months < MONTHS_OF_YOUTH ? Math.max(0, months) : null;
+}
+
 /** The sex as it is spoken of: under four, a filly or a colt. */
 export function sexTerm({sex, birthYear}, today) {
   const isYoung = (horseAge(birthYear, today) ?? ADULT_AGE) < ADULT_AGE;

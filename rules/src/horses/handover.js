@@ -8,11 +8,19 @@ export const DECLINE_DAYS = 30;
 
 export const canBeOffered = ({status}) => status !== 'deceased';
 
+const withRecordsOnly = what =>
+  z
+    .boolean({error: 'Give true or false.'})
+    .default(false)
+    .describe(`Whether ${what} go too, if the records do`);
+
 /** What the seller decides about the things that may go with the horse. */
 export const handoverChoicesSchema = z.object({
   includeRecords: z.boolean({
     error: 'Choose whether the records and due care go with the horse.',
   }),
+  includeContacts: withRecordsOnly('the care card’s contacts'),
+  includeAttachments: withRecordsOnly('the records’ photos'),
 });
 
 export const newOfferSchema = z.object({

@@ -1,4 +1,5 @@
 export * from './breeds.js';
+export * from './careCard.js';
 export * from './colours.js';
 export * from './facts.js';
 export * from './handover.js';

@@ -22,9 +22,13 @@ export const STORY_LIMIT = 2000;
 // The oldest studbook records reach back to the seventeenth century.
 export const EARLIEST_BIRTH_YEAR = 1600;
 
-// The year that has begun somewhere on Earth, so that phone and server agree.
-export const latestBirthYear = () =>
-  new Date(Date.now() + 14 * 3600_000).getUTCFullYear();
+// The day that has begun somewhere on Earth, so that phone and server agree.
+const latestBirthDate = () =>
+  new Date(Date.now() + 14 * 3600_000).toISOString().slice(0, 10);
+
+export const yearOfDate = date => Number(date.slice(0, 4));
+
+export const latestBirthYear = () => yearOfDate(latestBirthDate());
 
 /** An optional field whose text `read(text, context)` turns into its value. */
 const typedAs = (read, schema) =>
@@ -49,6 +53,19 @@ export const birthYearSchema = typedAs(
     .refine(
       year => year <= latestBirthYear(),
       'The year of birth cannot be in the future.',
+    ),
+);
+
+const DATE_RULE = 'Give the date of birth as a date such as 2026-05-14.';
+
+const birthDateSchema = typedAs(
+  typed => typed,
+  z.iso
+    .date({error: DATE_RULE, abort: true})
+    .refine(date => yearOfDate(date) >= EARLIEST_BIRTH_YEAR, DATE_RULE)
+    .refine(
+      date => date <= latestBirthDate(),
+      'The date of birth cannot be in the future.',
     ),
 );
 
@@ -89,6 +106,9 @@ export const newHorseSchema = z.object({
   registeredName: optionalLine(TEXT_LIMITS.name),
   breed: optionalLine(TEXT_LIMITS.name),
   birthYear: birthYearSchema,
+  birthDate: birthDateSchema.describe(
+    'Sets birthYear. Another birthYear, sent without it, removes it',
+  ),
   colour: optionalLine(TEXT_LIMITS.name),
   heightCm: typedAs(
     readHeight,

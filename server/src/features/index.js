@@ -4,6 +4,7 @@ import {advisers} from './advisers/index.js';
 import {auth} from './auth/index.js';
 import {calendar} from './calendar/index.js';
 import {calendarLink} from './calendarLink/index.js';
+import {careCards} from './careCards/index.js';
 import {classes} from './classes/index.js';
 import {credits} from './credits/index.js';
 import {declines} from './declines/index.js';
@@ -41,6 +42,7 @@ export const features = [
   sharers,
   rides,
   calendar,
+  careCards,
   calendarLink,
   horseFollows,
   handovers,

@@ -4,6 +4,11 @@ import {isoTime, sql} from '../../db/sql.js';
 import {conflict} from '../../errors.js';
 import {CALENDAR_LIMITS, dueOccurrence} from '../../rules.js';
 import {
+  attachmentsJson,
+  copyAttachments,
+  withAttachments,
+} from './attachments.js';
+import {
   MB,
   loadEvents,
   lockCalendars,
@@ -15,11 +20,15 @@ import {offsetAt} from './zones.js';
 // About what a copy's own event adds to its calendar.
 const EVENT_BYTES = 700;
 
-const listCareRecords = (db, horseId) =>
-  db.all(sql`
-    select kind, title, notes, duration_min, ${isoTime('done_at')} as done_at, made_by
+async function listCareRecords(db, horseId, includeAttachments) {
+  const ownerId = sql`(select owner_id from horses where id = ${horseId})`;
+  const rows = await db.all(sql`
+    select kind, title, notes, duration_min, ${isoTime('done_at')} as done_at, made_by,
+      ${includeAttachments ? attachmentsJson(ownerId, 'r') : sql`null`} as attached
     from horse_records r where horse_id = ${horseId} and kind <> 'training'
     order by r.done_at desc, id desc`);
+  return rows.map(withAttachments);
+}
 
 // As if never stopped, since a horse is often marked sold before it is offered.
 function dueCareOf(event) {
@@ -41,25 +50,25 @@ function dueCareOf(event) {
   };
 }
 
-async function list(db, horseId) {
+async function list(db, horseId, includeAttachments = true) {
   const events = await loadEvents(
     db,
     sql`e.horse_id = ${horseId} and e.due_at is not null`,
     {plansOnly: true},
   );
   return {
-    records: await listCareRecords(db, horseId),
+    records: await listCareRecords(db, horseId, includeAttachments),
     dueCare: (await mapInTurns(events, dueCareOf))
       .flat()
       .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt)),
   };
 }
 
-async function pack(db, {horseId, includeRecords}) {
+async function pack(db, {horseId, includeRecords, includeAttachments}) {
   if (!includeRecords) {
     return {records: [], dueCare: []};
   }
-  const care = await list(db, horseId);
+  const care = await list(db, horseId, includeAttachments);
   const count = care.records.length + care.dueCare.length;
   const bytes = Buffer.byteLength(JSON.stringify(care)) + count * EVENT_BYTES;
   const {eventsPerHorse, calendarMb} = CALENDAR_LIMITS;
@@ -75,13 +84,19 @@ async function pack(db, {horseId, includeRecords}) {
 export const goesWithHorse = {list, pack};
 
 /** Adds the records, and gives for each the event that points at it. */
-async function copyRecords(db, horseId, records) {
+async function copyRecords(db, {horseId, pastOwnerId, contents}) {
+  const records = contents.records.toReversed();
   const copies = await db.all(sql`
     insert into horse_records (horse_id, kind, title, notes, duration_min, done_at, made_by)
     select ${horseId}, kind, title, notes, "durationMin", "doneAt", "madeBy"
-    from json_to_recordset(${JSON.stringify(records.toReversed())}::text::json) as record (
+    from json_to_recordset(${JSON.stringify(records)}::text::json) as record (
       kind text, title text, notes text, "durationMin" int, "doneAt" timestamptz, "madeBy" bigint)
     returning id, kind, title, duration_min, ${isoTime('done_at')} as done_at`);
+  await copyAttachments(
+    db,
+    pastOwnerId,
+    copies.map(({id}, index) => ({...records[index], id})),
+  );
   return copies.map(({id, doneAt, ...details}) => ({
     ...details,
     notes: '',
@@ -108,7 +123,7 @@ export async function handOverCalendar(db, handover) {
   await db.run(sql`delete from horse_events where horse_id = ${horseId}`);
   await db.run(sql`update calendars set bytes = 0 where horse_id = ${horseId}`);
 
-  const done = await copyRecords(db, horseId, contents.records);
+  const done = await copyRecords(db, handover);
   await saveEvents(
     db,
     [...done, ...contents.dueCare].map(event => ({

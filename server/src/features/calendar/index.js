@@ -23,7 +23,12 @@ import {goesWithHorse, handOverCalendar} from './handover.js';
 import {deleteKeptRecordsOf} from './keptRecords.js';
 import {forgetMaker} from './makers.js';
 import {listCalendars, listCare, listOccurrences} from './reading.js';
-import {deleteRecord, listRecords, updateRecord} from './records.js';
+import {
+  deleteAttachment,
+  deleteRecord,
+  listRecords,
+  updateRecord,
+} from './records.js';
 import {touchCalendarsBetween} from './revisions.js';
 import {
   calendarSchema,
@@ -155,6 +160,14 @@ const routes = [
     path: '/records/:id',
     summary: 'Delete one done visit',
     handle: ({db, viewer, params}) => deleteRecord(db, viewer.id, params.id),
+  },
+  {
+    method: 'DELETE',
+    path: '/records/:id/attachments/:key',
+    summary: 'Remove one photo from a record; the key ends its address',
+    params: {key: z.uuid().lowercase()},
+    handle: ({db, viewer, params}) =>
+      deleteAttachment(db, viewer.id, params.id, params.key),
   },
   {
     method: 'GET',

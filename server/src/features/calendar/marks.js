@@ -9,6 +9,7 @@ import {
   occurrenceAt,
   undoOf,
 } from '../../rules.js';
+import {addAttachments} from './attachments.js';
 import {deleteRecords, loadRecords, saveRecords} from './records.js';
 import {keepersOf, markable} from './rights.js';
 import {saveEvents} from './store.js';
@@ -43,7 +44,7 @@ export async function markOccurrences(db, userId, plans, scheduledAt, changes) {
   const events = await withRecords(db, plans, scheduledAt);
   const occurrenceOf = event => occurrenceAt(event, scheduledAt, offsetAt);
   const asked = occurrenceOf(events[0]);
-  const {markId = newMarkId()} = changes;
+  const {markId = newMarkId(), attachmentUrls = [], ...wanted} = changes;
   // A visit ticked ahead of its plan, with no date given, was done now.
   const isEarly = changes.done && !asked.done && isInFuture(asked.startAt);
   const startAt =
@@ -54,7 +55,7 @@ export async function markOccurrences(db, userId, plans, scheduledAt, changes) {
     // A note for several horses does not replace one horse's own.
     const hasOwnNote = ![asked.notes, event.notes].includes(before.notes);
     const own = {
-      ...changes,
+      ...wanted,
       startAt,
       markId,
       ...(hasOwnNote && {notes: undefined}),
@@ -67,6 +68,9 @@ export async function markOccurrences(db, userId, plans, scheduledAt, changes) {
   if (result.done && isNewDate && isInFuture(result.startAt)) {
     throw invalid('startAt', FUTURE_VISIT);
   }
+  if (!result.done && attachmentUrls.length > 0) {
+    throw invalid('attachmentUrls', 'Only a visit that is done holds photos.');
+  }
 
   await deleteRecords(
     db,
@@ -76,6 +80,9 @@ export async function markOccurrences(db, userId, plans, scheduledAt, changes) {
   );
   const done = marks.map(({after}) => after).filter(each => each.done);
   const recordIds = await saveRecords(db, userId, done);
+  for (const recordId of recordIds.values()) {
+    await addAttachments(db, userId, recordId, attachmentUrls);
+  }
   await saveEvents(
     db,
     marks.map(({marked}) =>

@@ -9,6 +9,12 @@ import {
   withoutException,
 } from '../../rules.js';
 import {findHorseRights, requireKeptHorse} from '../visibility/horses.js';
+import {
+  attachmentsJson,
+  removeAttachments,
+  replaceAttachments,
+  withAttachments,
+} from './attachments.js';
 import {deleteKeptRecord, isKeptBy, onceOwned} from './keptRecords.js';
 import {makerJson} from './makers.js';
 import {requireCorrectable} from './rights.js';
@@ -24,7 +30,8 @@ import {offsetAt} from './zones.js';
 const COLUMNS = sql`id, horse_id, kind, title, done_at, duration_min, notes`;
 
 const recordsFor = viewerId => sql`
-  select ${COLUMNS}, past_owner_id is not null as kept, ${makerJson(viewerId, 'r')} as made_by
+  select ${COLUMNS}, past_owner_id is not null as kept, ${makerJson(viewerId, 'r')} as made_by,
+    ${attachmentsJson(viewerId, 'r')} as attached
   from horse_records r`;
 
 export const loadRecords = async (db, ids) =>
@@ -52,7 +59,7 @@ export async function listRecords(db, viewerId, horseId, cursor) {
     ${recordsFor(viewerId)} where ${readable} and ${olderThan(cursor, 'done_at, id')}
     order by done_at desc, id desc limit ${PAGE_ROWS}`);
   return toPage(
-    rows.map(row => ({...row, horseId})),
+    rows.map(row => withAttachments({...row, horseId})),
     ({doneAt, id}) => [doneAt, id],
   );
 }
@@ -81,11 +88,17 @@ export async function deleteRecords(db, ids) {
   }
 }
 
-/** Locks a record that the user may change, and gives the event and the exception that point at it. */
-async function openRecord(db, userId, recordId) {
+async function lockRecord(db, userId, recordId) {
   const [record] = await loadRecords(db, [recordId]);
   const {horseId} = found(record, 'record');
   found((await lockCalendars(db, userId, [horseId]))[0], 'record');
+  return record;
+}
+
+/** Locks a record that the user may change, and gives the event and the exception that point at it. */
+async function openRecord(db, userId, recordId) {
+  const record = await lockRecord(db, userId, recordId);
+  const {horseId} = record;
   const keeper = await requireCorrectable(db, userId, record);
   const [event] = await loadEvents(
     db,
@@ -100,13 +113,28 @@ async function openRecord(db, userId, recordId) {
   };
 }
 
-export async function updateRecord(db, userId, id, changes) {
+export async function updateRecord(db, userId, id, body) {
+  const {attachmentUrls, ...changes} = body;
   const {event, visit} = await openRecord(db, userId, id);
   await updateRow(db, 'horse_records', id, changes);
+  if (attachmentUrls) {
+    await replaceAttachments(db, userId, id, attachmentUrls);
+  }
   // What is due next depends on the day.
   visit.doneAt = changes.doneAt ?? visit.doneAt;
   await saveEvents(db, [event]);
-  return db.one(sql`${recordsFor(userId)} where id = ${id}`);
+  return withAttachments(
+    await db.one(sql`${recordsFor(userId)} where id = ${id}`),
+  );
+}
+
+/** A sharer can take their own photo off anyone's record. */
+export async function deleteAttachment(db, userId, id, key) {
+  await lockRecord(db, userId, id);
+  found(
+    await removeAttachments(db, userId, id, sql`m.key = ${key}`),
+    'picture',
+  );
 }
 
 /** In a series its date is open again. An event that happened once goes with it, if the user may delete that. */

@@ -43,6 +43,8 @@ test('records list newest first, in pages, and outlast their series', async () =
     durationMin: 60,
     notes: 'Studs',
     kept: false,
+    attachments: [],
+    attachmentUrls: [],
     madeBy: (await owner.get(`/horses/${horse.id}`)).owner,
   });
 

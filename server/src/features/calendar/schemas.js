@@ -7,6 +7,7 @@ import {
   instantSchema,
 } from '../../rules.js';
 import {personSchema} from '../accounts/schemas.js';
+import {photoSchema} from '../media/photos.js';
 
 const {rangeYears, calendarsPerRequest, horsesPerVisit} = CALENDAR_LIMITS;
 
@@ -16,6 +17,13 @@ const makerId = z
   .string()
   .nullable()
   .describe('Null once that account is deleted');
+
+const attached = z.object({
+  attachments: z
+    .array(photoSchema)
+    .describe('Those of the record’s photos that you can see'),
+  attachmentUrls: z.array(z.string()),
+});
 
 const details = z.object({
   kind: z.enum(EVENT_KINDS),
@@ -42,6 +50,7 @@ export const occurrenceSchema = event
     scheduledAt: instant.describe('Names this occurrence within its event'),
     recordId: z.string().optional().describe('Of a done occurrence'),
     madeById: makerId.optional().describe('Who made that record'),
+    ...attached.partial().shape,
     done: z.boolean(),
     skipped: z.boolean(),
   })
@@ -64,6 +73,7 @@ export const recordSchema = details
     id: z.string(),
     horseId: z.string(),
     doneAt: instant,
+    ...attached.shape,
     madeBy: personSchema
       .nullable()
       .describe(
@@ -80,7 +90,7 @@ export const recordSchema = details
 /** The calendar's part of what goes with a handover. */
 export const handedOverCare = {
   records: z
-    .array(details.extend({doneAt: instant}))
+    .array(details.extend({doneAt: instant, ...attached.shape}))
     .describe('Vet and farrier visits, newest first'),
   dueCare: z.array(
     event.pick({
@@ -101,6 +111,7 @@ const exception = details.partial().extend({
   doneAt: instant.optional(),
   recordId: z.string().optional(),
   madeById: makerId.optional(),
+  ...attached.partial().shape,
   markId: z.string().optional().describe('Shared by those marked together'),
   movedTo: instant.optional(),
   skipped: z.boolean().optional(),

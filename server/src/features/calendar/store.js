@@ -8,6 +8,7 @@ import {
 } from '../../rules.js';
 import {givingWay} from '../../turns.js';
 import {holdHorses, keepsHorse} from '../visibility/horses.js';
+import {attachmentsJson} from './attachments.js';
 import {makerId} from './makers.js';
 import {offsetAt} from './zones.js';
 
@@ -26,6 +27,7 @@ const withRecords = viewerId => sql`
     select jsonb_agg(exception || coalesce((
       select jsonb_build_object('kind', r.kind, 'title', r.title, 'durationMin', r.duration_min, 'notes', r.notes,
         'madeById', ${makerId(viewerId, 'r')}::text)
+        || coalesce(${attachmentsJson(viewerId, 'r')}, '{}')
       from horse_records r where r.id = (exception ->> 'recordId')::bigint), '{}'))
     from jsonb_array_elements(e.exceptions) exception) end`;
 

@@ -63,6 +63,7 @@ async function tickHorse(db, userId, tick) {
   await markOccurrences(db, userId, [event], scheduledAt, {
     ...changes,
     markId: tick.markId,
+    attachmentUrls: tick.attachmentUrls,
   });
   if (!planned.done) {
     // Another phone knows the visit by the same old name.

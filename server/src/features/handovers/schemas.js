@@ -2,10 +2,11 @@ import {z} from 'zod';
 import {handoverChoicesSchema} from '../../rules.js';
 import {personSchema} from '../accounts/schemas.js';
 import {handedOverCare} from '../calendar/schemas.js';
+import {savedCardSchema} from '../careCards/schemas.js';
 import {horseSchema} from '../horses/schemas.js';
 
 const contentsSchema = z
-  .object({...handedOverCare})
+  .object({...handedOverCare, careCard: savedCardSchema.nullable()})
   .meta({id: 'HandoverContents'});
 
 export const offerSchema = z

@@ -1,6 +1,6 @@
 import {columnsAndValues, sql, updateRow} from '../../db/sql.js';
 import {invalid, overLimit} from '../../errors.js';
-import {MAX_HORSES, searchName} from '../../rules.js';
+import {MAX_HORSES, searchName, yearOfDate} from '../../rules.js';
 import {recountReaders} from '../activity/write.js';
 import {attachPicture, keyIn, mediaUrl} from '../media/photos.js';
 import {
@@ -19,6 +19,17 @@ const CENTRE = 0.5;
 
 const searchNameOf = ({name, registeredName}) =>
   searchName(name, registeredName);
+
+const withYearOfBirth = fields =>
+  fields.birthDate
+    ? {...fields, birthYear: yearOfDate(fields.birthDate)}
+    : fields;
+
+/** A year that has been corrected takes away the date that it came from. */
+const birthDateAfter = ({birthDate, birthYear}, before) =>
+  birthYear === undefined || birthYear === before.birthYear
+    ? birthDate
+    : (birthDate ?? null);
 
 /** The columns of `horses` for these fields. Parents and country are stored with its entry. */
 async function columnsFor(db, ownerId, fields, before = {}) {
@@ -41,6 +52,7 @@ async function columnsFor(db, ownerId, fields, before = {}) {
   const focus = photoKey ? CENTRE : undefined;
   return {
     ...columns,
+    birthDate: birthDateAfter(fields, before),
     bredByFirstOwner: breederClaim(bredByOwner, before),
     searchName: searchNameOf({...before, ...fields}),
     photoKey,
@@ -63,7 +75,8 @@ export async function nextPositionFor(db, ownerId) {
   return position;
 }
 
-export async function createHorse(db, ownerId, fields) {
+export async function createHorse(db, ownerId, sent) {
+  const fields = withYearOfBirth(sent);
   await lockRecordsOf(db, ownerId);
   const position = await nextPositionFor(db, ownerId);
   const pedigreeId = await chooseEntry(db, ownerId, fields);
@@ -81,7 +94,7 @@ async function holdOwnHorse(db, ownerId, id) {
 export async function updateHorse(db, ownerId, id, sent) {
   await holdOwnHorse(db, ownerId, id);
   const before = await loadHorse(db, ownerId, id);
-  const changes = await applyToEntry(db, before, sent);
+  const changes = await applyToEntry(db, before, withYearOfBirth(sent));
   await updateRow(
     db,
     'horses',

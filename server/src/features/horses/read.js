@@ -28,6 +28,7 @@ function toHorse(row) {
     breed: row.breed,
     sex: row.sex,
     birthYear: row.birthYear,
+    birthMonth: row.birthMonth,
     colour: row.colour,
     heightCm: row.heightCm,
     story: row.story,
@@ -52,6 +53,7 @@ function toHorse(row) {
     ...ownersOf(row),
     canEdit: row.canEdit,
     canKeep: row.canKeep,
+    ...(row.canKeep && {birthDate: row.birthDate}),
     ...(row.canEdit && {
       conditionScore: row.conditionScore,
       passportNumber: row.passportNumber,
@@ -74,6 +76,7 @@ async function selectHorses(db, viewerId, condition, order) {
   const rows = await db.all(sql`
     select h.id, h.owner_id, h.name, h.registered_name, h.breed, h.sex, h.birth_year, h.colour, h.height_cm,
       h.story, h.status, h.private, h.condition_score, h.passport_number, h.microchip_number,
+      to_char(h.birth_date, 'YYYY-MM-DD') as birth_date, extract(month from h.birth_date)::int as birth_month,
       ${horsePhotoJson('h')} as photo,
       ${followsHorse(viewerId, 'h.id')} as following, ${horseFollowerCount(viewerId, 'h')} as follower_count,
       h.pedigree_id, case when e.source = 'base' then e.name end as base_name, e.generated,

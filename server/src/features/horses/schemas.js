@@ -45,6 +45,12 @@ export const horseSchema = z
     breed: z.string().nullable(),
     sex: z.enum(SEXES),
     birthYear: z.int().nullable(),
+    birthMonth: z.int().nullable().describe('1 to 12, with a date of birth'),
+    birthDate: z.iso
+      .date()
+      .nullable()
+      .optional()
+      .describe('Only for its owner and sharers'),
     colour: z.string().nullable(),
     heightCm: z.int().nullable(),
     story: z.string().nullable(),

@@ -28,7 +28,8 @@ export const unlinkedJson = sql`coalesce(
   (select json_build_object(
       'registeredName', case when h.registered_name = e.name then aside.registered_name else h.registered_name end,
       'breed', case when h.breed = e.breed then own.breed else h.breed end,
-      'birthYear', case when h.birth_year = e.birth_year then own.birth_year else h.birth_year end,
+      'birthYear', case when h.birth_year = e.birth_year and h.birth_date is null
+        then own.birth_year else h.birth_year end,
       'sireId', own.sire_id::text, 'damId', own.dam_id::text)
     from set_aside_entries aside join pedigree_entries own on own.id = aside.entry_id
     where aside.horse_id = h.id),

@@ -33,7 +33,9 @@ const routes = [
       'Upload a JPEG or PNG of up to 10 MB. It is removed after two days unless something uses it.',
     creates: ({db}, key) => findPhoto(db, key),
     idOf: ({url}) => keyIn(url),
-    query: z.object({purpose: oneOf(['photo', 'xray']).default('photo')}),
+    query: z.object({
+      purpose: oneOf(['photo', 'xray', 'record']).default('photo'),
+    }),
     bodyType: 'multipart/form-data',
     readBody: receiveUpload,
     body: z.object({file: binary}),
@@ -53,7 +55,7 @@ const routes = [
     method: 'GET',
     path: '/media/:key',
     summary:
-      'A picture. X-rays and photos of groups and private horses need the bearer token.',
+      'A picture. X-rays and photos of records, groups and private horses need the bearer token.',
     access: 'optional',
     params: {key: z.uuid().lowercase()},
     query: z.object({size: oneOf(Object.keys(SIZES)).default('full')}),

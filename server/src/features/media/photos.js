@@ -52,6 +52,14 @@ export const findPhoto = async (db, key) =>
     )
   ).photo;
 
+const WRONG_UPLOAD = {
+  photo:
+    'Attach a photo that you uploaded yourself. This one is not yours, is an X-ray or for a record, or has expired.',
+  xray: 'Attach a picture that you uploaded as an X-ray.',
+  record:
+    'Attach a picture that you uploaded for a record. This one is not yours, has another purpose, or has expired.',
+};
+
 /**
  * The key of one of the owner's own uploads, now kept for as long as a row
  * refers to it. A null or undefined `url` is returned as it is.
@@ -72,11 +80,10 @@ export async function attachPicture(
       update media set attached = true
       where key = ${key} and owner_id = ${ownerId} and purpose = ${purpose}`));
   if (!isOwn) {
-    const message =
-      purpose === 'xray'
-        ? 'Attach a picture that you uploaded as an X-ray.'
-        : 'Attach a photo that you uploaded yourself. This one is not yours, is an X-ray, or has expired.';
-    throw new AppError('invalid', message, {code: 'unknown_upload', field});
+    throw new AppError('invalid', WRONG_UPLOAD[purpose], {
+      code: 'unknown_upload',
+      field,
+    });
   }
   return key;
 }

@@ -1,10 +1,17 @@
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import {invalid, tooLarge} from '../../errors.js';
+import {RECORD_PHOTO_SIDE} from '../../rules.js';
 import {stretchFor} from './xrayLevels.js';
 
 /** The longest side of each size. None is cropped: the app chooses what to show. */
 export const SIZES = {full: 2048, feed: 1200, grid: 540};
+
+const FINISHES = {
+  photo: {sizes: SIZES, quality: 80},
+  xray: {sizes: SIZES, quality: 92},
+  record: {sizes: {...SIZES, full: RECORD_PHOTO_SIDE}, quality: 90},
+};
 
 export const PICTURES_AT_ONCE = 3;
 
@@ -69,10 +76,10 @@ const within = side => ({
   withoutEnlargement: true,
 });
 
-async function decode(image, {isXray, isDeep}) {
+async function decode(image, {isXray, isDeep, sizes}) {
   const upright = image
     .clone()
-    .resize(within(SIZES.full))
+    .resize(within(sizes.full))
     .flatten({background: '#fff'});
   const decoded =
     isXray && isDeep ? upright.linear(...(await stretchFor(image))) : upright;
@@ -84,7 +91,7 @@ const decodeWithEndMarker = (source, facts) =>
   decode(open(Buffer.concat([source, JPEG_END]), 'warning'), facts);
 
 async function render(source, facts) {
-  const {isXray, isJpeg} = facts;
+  const {isJpeg, sizes, quality} = facts;
   const {data, info} = await decode(open(source), facts)
     .catch(() => (isJpeg ? decodeWithEndMarker(source, facts) : damaged()))
     .catch(damaged);
@@ -94,14 +101,11 @@ async function render(source, facts) {
   const pixels = () => sharp(data, {raw: {width, height, channels}});
   const encode = async ([size, side]) => [
     size,
-    await pixels()
-      .resize(within(side))
-      .jpeg({quality: isXray ? 92 : 80})
-      .toBuffer(),
+    await pixels().resize(within(side)).jpeg({quality}).toBuffer(),
   ];
   const [average, ...files] = await Promise.all([
     pixels().resize(1, 1, {fit: 'fill'}).raw().toBuffer(),
-    ...Object.entries(SIZES).map(encode),
+    ...Object.entries(sizes).map(encode),
   ]);
   return {width, height, colour: `#${average.toString('hex')}`, files};
 }
@@ -114,7 +118,11 @@ export async function resizePicture(read, purpose) {
   let facts;
   const ordinary = await ordinaryTurn(async () => {
     const source = await read();
-    facts = {...(await inspect(source)), isXray: purpose === 'xray'};
+    facts = {
+      ...(await inspect(source)),
+      ...FINISHES[purpose],
+      isXray: purpose === 'xray',
+    };
     return facts.isHeavy ? undefined : render(source, facts);
   });
   return ordinary ?? heavyTurn(async () => render(await read(), facts));

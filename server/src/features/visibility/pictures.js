@@ -1,7 +1,7 @@
-import {sql} from '../../db/sql.js';
+import {raw, sql} from '../../db/sql.js';
 import {found, notFound, unauthenticated} from '../../errors.js';
 import {isPublicHorse} from './horses.js';
-import {isInvitedTo} from './keepers.js';
+import {isInvitedTo, ownsHorse} from './keepers.js';
 import {isOfferedTo} from './offers.js';
 import {canSeeHorse, canSeePost} from './policy.js';
 
@@ -11,6 +11,16 @@ const inPost = condition => sql`
 const ofHorse = condition =>
   sql`exists (select from horses h where h.photo_key = m.key and ${condition})`;
 
+/** Of the picture `media` on `record`: it is for whoever added it and the horse's owner, or the seller who kept the original. */
+export const canSeeAttachment = (viewerId, record, media) => sql`
+  (${raw(media)}.owner_id = ${viewerId} or coalesce(
+    (select ${ownsHorse(viewerId, 'own')} from horses own where own.id = ${raw(record)}.horse_id),
+    (select user_id = ${viewerId} from past_owners where id = ${raw(record)}.past_owner_id), false))`;
+
+const onRecord = condition => sql`
+  exists (select from record_attachments a join horse_records r on r.id = a.record_id
+    where a.media_key = m.key and ${condition})`;
+
 // A horse's photo goes by its present owner, who may not have uploaded it.
 const IS_HOLDER_HIDDEN = sql`coalesce(
   (select bool_and(u.hidden) from horses h join users u on u.id = h.owner_id where h.photo_key = m.key),
@@ -18,8 +28,8 @@ const IS_HOLDER_HIDDEN = sql`coalesce(
 
 /**
  * Whether a picture is public: its unguessable address is then enough. An X-ray
- * is for its uploader, a private horse's for its keepers, a group's for members
- * (and moderators, once it is reported), and a hidden post's or profile's for nobody.
+ * is for its uploader, a record's for the horse's owner too, a private horse's for its keepers, a group's
+ * for members (and moderators, once it is reported), and a hidden post's or profile's for nobody.
  * Moderators see what an open report keeps, even when it has left its post or profile.
  */
 export async function requireVisiblePicture(db, viewer, key) {
@@ -29,7 +39,7 @@ export async function requireVisiblePicture(db, viewer, key) {
   const canSee = sql`(${canSeePost(viewerId, 'p')} or ${isForModerator})`;
   const picture = found(
     await db.one(sql`
-      select purpose = 'xray' or ${inPost(sql`p.group_id is not null`)} as is_restricted,
+      select purpose <> 'photo' or ${inPost(sql`p.group_id is not null`)} as is_restricted,
         exists (select from report_photos where media_key = m.key) as is_reported,
         ${ofHorse(sql`h.private`)} as is_private,
         ${inPost(sql`p.hidden`)}
@@ -37,7 +47,8 @@ export async function requireVisiblePicture(db, viewer, key) {
         ${inPost(sql`p.group_id is null`)}
           or ${ofHorse(isPublicHorse('h'))}
           or exists (select from users where avatar_key = m.key) as is_on_show,
-        purpose = 'xray' and owner_id = ${viewerId} or ${inPost(canSee)}
+        purpose <> 'photo' and owner_id = ${viewerId} or ${inPost(canSee)}
+          or purpose = 'record' and ${onRecord(canSeeAttachment(viewerId, 'r', 'm'))}
           or ${ofHorse(sql`h.private and (${canSeeHorse(viewerId, 'h')} or ${isOfferedTo(viewerId, 'h')}
             or ${isInvitedTo(viewerId, 'h')})`)} as is_for_viewer
       from media m where key = ${key}`),

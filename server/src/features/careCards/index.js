@@ -1,0 +1,48 @@
+import {z} from 'zod';
+import {idPageQuery, pageOf} from '../../http/paging.js';
+import {careCardSchema} from '../../rules.js';
+import {requireKeptHorse, requireOwnHorse} from '../visibility/horses.js';
+import {listCareCards, loadCareCard, saveCareCard} from './cards.js';
+import {goesWithHorse, handOverCareCard} from './handover.js';
+import {savedCardSchema} from './schemas.js';
+
+const routes = [
+  {
+    method: 'GET',
+    path: '/horses/:id/care-card',
+    summary: 'The feed, medication, warnings and contacts of a horse you keep',
+    response: savedCardSchema,
+    async handle({db, viewer, params}) {
+      await requireKeptHorse(db, viewer.id, params.id);
+      return loadCareCard(db, params.id);
+    },
+  },
+  {
+    method: 'PUT',
+    path: '/horses/:id/care-card',
+    summary: 'Replace your horse’s care card. What is left out becomes empty.',
+    body: careCardSchema,
+    response: savedCardSchema,
+    async handle({db, viewer, params, body}) {
+      await requireOwnHorse(db, viewer.id, params.id, {hold: 'use'});
+      await saveCareCard(db, params.id, body);
+      return body;
+    },
+  },
+  {
+    method: 'GET',
+    path: '/care-cards',
+    summary:
+      'The written care cards of the horses you keep, to keep on a phone',
+    query: idPageQuery,
+    response: pageOf(savedCardSchema.extend({horseId: z.string()})),
+    handle: ({db, viewer, query}) => listCareCards(db, viewer.id, query.cursor),
+  },
+];
+
+// A deleted account's cards go with its horses.
+export const careCards = {
+  routes,
+  goesWithHorse,
+  onHandedOver: handOverCareCard,
+};

@@ -139,7 +139,7 @@ test('Settings turns likes off', async ({server, openApp}) => {
   await page.getByRole('switch', {name: 'Likes'}).click();
   await expect
     .poll(() => rider.get('/activity/settings'))
-    .toEqual({like: false, follow: true});
+    .toEqual({like: false, follow: true, mentionByAnyone: true});
   await screenshot(page, 'activity-settings');
   await expectAccessible(page);
 });

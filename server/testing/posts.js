@@ -40,3 +40,11 @@ export async function hide(moderator, target) {
   await moderator.post(`/reports/${id}/resolve`, {hide: true});
   return () => moderator.post(`/reports/${id}/resolve`, {hide: false});
 }
+
+/** Inserts "Comment 1" to "Comment `count`" by the post's author, or as many replies to `rootId`. */
+export const insertComments = (db, post, count, rootId = null) =>
+  db.all(sql`
+    insert into comments (post_id, author_id, text, reply_to_id, root_id)
+    select ${post.id}, ${post.authorId}, ${rootId ? 'Reply ' : 'Comment '} || n, ${rootId}, ${rootId}
+    from generate_series(1, ${count}::int) n
+    returning id`);

@@ -7,6 +7,8 @@ export const peopleKeys = {
   lists: ['people', 'list'],
   list: (userId, list) => ['people', 'list', userId, list],
   search: query => ['people', 'list', 'search', query],
+  mentionable: typed => ['people', 'list', 'mentionable', typed],
+  likers: postId => ['people', 'list', 'likers', postId],
 };
 
 /** The person as the app already knows them: a row of a list, or an author or owner. */

@@ -1,8 +1,9 @@
-import {peopleKeys} from './people';
+import {findPerson, peopleKeys} from './people';
 import {
   changeRecord,
   changeRecords,
   findRecord,
+  recordsUnder,
   refresh,
   removeRecord,
   removeRecords,
@@ -21,6 +22,7 @@ export const postKeys = {
 export const commentKeys = {
   all: ['comments'],
   post: postId => ['comments', postId],
+  at: (postId, commentId) => ['comments', postId, commentId ?? null],
 };
 
 export const findPost = (queryClient, postId) =>
@@ -49,6 +51,12 @@ export function postRemoved(queryClient, postId) {
     refresh(queryClient, peopleKeys.one(authorId));
   }
 }
+
+/** Whether the feed, or else a loaded profile or list, shows that you follow this account. */
+export const isKnownFollowed = (queryClient, userId) =>
+  recordsUnder(queryClient, postKeys.feed).some(
+    ({authorId, followed}) => authorId === userId && followed?.author !== false,
+  ) || findPerson(queryClient, userId)?.following === true;
 
 /** Brings the older posts of an account or horse into the feed, at their places. */
 export const followBegan = queryClient => refresh(queryClient, postKeys.feed);

@@ -3,8 +3,8 @@ import {idSchema} from '../common/fields.js';
 
 export const NOTICE_DAYS = 90;
 
-/** The kinds of notice that Settings can turn off. */
-export const OPTIONAL_NOTICES = ['like', 'follow'];
+/** What Settings can turn off. Without `mentionByAnyone`, only people whom you follow tell you of a mention. */
+export const OPTIONAL_NOTICES = ['like', 'follow', 'mentionByAnyone'];
 
 export const noticeSettingsSchema = z.object(
   Object.fromEntries(OPTIONAL_NOTICES.map(kind => [kind, z.boolean()])),

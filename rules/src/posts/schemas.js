@@ -43,4 +43,5 @@ export const newPostSchema = postChangesSchema.refine(hasContent, {
 
 export const newCommentSchema = z.object({
   text: requiredText(TEXT_LIMITS.comment, 'Write a comment.'),
+  replyToId: idSchema.nullish(),
 });

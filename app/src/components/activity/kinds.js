@@ -1,9 +1,11 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Heart from 'lucide-react-native/icons/heart';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Reply from 'lucide-react-native/icons/reply';
 import Shield from 'lucide-react-native/icons/shield';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -34,6 +36,12 @@ const aboutClass = {
 export const KINDS = {
   like: {icon: Heart, ...aboutPost},
   comment: {icon: MessageCircle, ...aboutPost},
+  reply: {icon: Reply, ...aboutPost},
+  mention: {
+    icon: AtSign,
+    ...aboutPost,
+    context: ({commentId}) => (commentId ? 'comment' : undefined),
+  },
   follow: {
     icon: UserPlus,
     Actions: FollowBack,

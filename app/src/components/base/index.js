@@ -14,7 +14,6 @@ export {EditorScreen} from './EditorScreen';
 export {EmptyState} from './EmptyState';
 export {ErrorBoundary} from './ErrorBoundary';
 export {ErrorState} from './ErrorState';
-export {Excerpt} from './Excerpt';
 export {Field} from './Field';
 export {FieldFrame} from './FieldFrame';
 export {Figure} from './Figure';

@@ -6,10 +6,12 @@ import {Banner, Button, FormField, FormScreen, ModalHeader} from '../base';
 import {isBlank} from '../../logic/compose/drafts';
 import {useAddPhotos} from '../../hooks/compose/useAddPhotos';
 import {useComposer} from '../../hooks/compose/useComposer';
+import {useMentions} from '../../hooks/compose/useMentions';
 import {errorMessage} from '../../i18n';
 import {spacing} from '../../theme';
 import {ComposeNotices} from './ComposeNotices';
 import {HorseTagsField} from './HorseTagsField';
+import {MentionChoices} from './MentionChoices';
 import {PhotosField} from './PhotosField';
 import {ProgressBar} from './ProgressBar';
 
@@ -18,12 +20,14 @@ export const ComposeForm = ({title, slot, params}) => {
   const composer = useComposer(slot, params);
   const {form} = composer;
   const picker = useAddPhotos(form);
+  const mentions = useMentions(form);
   const draft = form.watch();
   const {domain} = readLink(draft.externalLink.trim());
   const editing = Boolean(params.postId);
 
   return (
     <FormScreen
+      footer={mentions.people.length > 0 && !form.isSubmitting && <MentionChoices mentions={mentions} bleed={spacing.formGutter} />}
       header={
         <>
           <ModalHeader
@@ -72,6 +76,7 @@ export const ComposeForm = ({title, slot, params}) => {
               : 'compose.textPlaceholder',
           )}
           limit={TEXT_LIMITS.post}
+          onSelectionChange={mentions.onSelectionChange}
           autoFocus={isBlank(draft)}
         />
         <PhotosField

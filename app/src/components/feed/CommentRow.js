@@ -2,18 +2,25 @@ import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text, useActionMenu, useConfirm, useToast} from '../base';
+import {Text, Touchable, useActionMenu, useConfirm, useToast} from '../base';
 import {useSession} from '../../contexts/SessionContext';
 import {useReport} from '../moderation/useReport';
-import {colors, radii, spacing} from '../../theme';
+import {colors, radii, sizes, spacing} from '../../theme';
 import {Byline} from './Byline';
+import {LinkedText} from './LinkedText';
 
-/** The rows of a thread join into one card, which the first and last round off. */
+// A comment's text starts under its author's name, and so does a reply.
+const INDENT = 42;
+
+/** A row of `threadRows`. The rows join into one card, which the first and last round off. */
 export const CommentRow = ({
   comment,
   postAuthorId,
   isFirst,
   isLast,
+  endsThread,
+  isMarked,
+  onReply,
   onRemove,
 }) => {
   const {t} = useTranslation();
@@ -46,24 +53,60 @@ export const CommentRow = ({
     !isOwn && {
       label: t('feed.comments.report'),
       icon: Flag,
-      onPress: () => report({commentId: comment.id}),
+      onPress: () => report({commentId: comment.id}, comment.author),
     },
   ];
 
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      <Byline isComment record={comment} onMenu={() => showMenu({actions})} />
-      <Text selectable tone="long" style={styles.text}>
-        {comment.text}
-      </Text>
+    <View
+      testID={`comment-${comment.id}`}
+      style={[
+        styles.row,
+        isFirst && styles.first,
+        isLast && styles.last,
+        !endsThread && styles.continued,
+        isMarked && styles.marked,
+      ]}>
+      {comment.isOrphan && (
+        <Text variant="small" tone="muted" style={styles.gone}>
+          {t('feed.comments.gone')}
+        </Text>
+      )}
+      <View style={comment.rootId ? styles.indented : styles.root}>
+        <Byline isComment record={comment} onMenu={() => showMenu({actions})} />
+        <View style={styles.indented}>
+          {comment.answers && (
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {t('feed.comments.answers', {name: comment.answers.displayName})}
+            </Text>
+          )}
+          <LinkedText
+            text={comment.text}
+            mentions={comment.mentions}
+            full={isMarked}
+          />
+          {onReply ? (
+            <Touchable
+              label={t('feed.comments.replyTo', {
+                name: comment.author.displayName,
+              })}
+              onPress={() => onReply(comment)}
+              style={styles.reply}>
+              <Text variant="label" tone="muted">
+                {t('feed.comments.reply')}
+              </Text>
+            </Touchable>
+          ) : (
+            <View style={styles.noReply} />
+          )}
+        </View>
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   row: {
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
     paddingHorizontal: spacing.lg,
     borderWidth: 1,
     borderTopWidth: 0,
@@ -79,5 +122,15 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  text: {marginLeft: 42},
+  continued: {borderBottomWidth: 0},
+  marked: {backgroundColor: colors.brandTint},
+  root: {marginTop: spacing.sm},
+  indented: {marginLeft: INDENT},
+  gone: {paddingVertical: spacing.md},
+  reply: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minWidth: sizes.touch,
+  },
+  noReply: {height: spacing.md},
 });

@@ -1,22 +1,21 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Link from 'lucide-react-native/icons/link';
 import {useTranslation} from 'react-i18next';
-import {Linking, StyleSheet, View} from 'react-native';
-import {Icon, Text, Touchable, useToast} from '../base';
+import {StyleSheet, View} from 'react-native';
+import {Icon, Text, Touchable} from '../base';
+import {useOpenLink} from '../../hooks/feed/useTextLinks';
 import {colors, radii, spacing} from '../../theme';
 
 /** The domain is never shortened: its end is the part that says where a link leads. */
 export const LinkTile = ({url, domain}) => {
   const {t} = useTranslation();
-  const toast = useToast();
-  const open = () =>
-    Linking.openURL(url).catch(() => toast.error(t('feed.link.failed')));
+  const open = useOpenLink();
 
   return (
     <Touchable
       role="link"
       label={t('feed.link.label', {domain})}
-      onPress={open}
+      onPress={() => open(url)}
       style={styles.tile}>
       <View style={styles.mark}>
         <Icon icon={Link} size={18} tone="brand" />

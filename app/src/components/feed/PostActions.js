@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import ShareIcon from 'lucide-react-native/icons/share';
@@ -9,13 +10,12 @@ import {Icon, IconButton, Text, Touchable, useToast} from '../base';
 import {absoluteUrl} from '../../api';
 import {useLike} from '../../hooks/feed/useLike';
 import {formatCount} from '../../i18n';
-import {spacing} from '../../theme';
+import {sizes, spacing} from '../../theme';
 
 export const PostActions = ({post, onComment}) => {
   const {t} = useTranslation();
   const toast = useToast();
-  const toggleLike = useLike(post);
-  const {liked, likeCount, commentCount} = post;
+  const {commentCount} = post;
 
   // A post has no page on the web, so its words and addresses are what travel.
   const share = () =>
@@ -33,21 +33,16 @@ export const PostActions = ({post, onComment}) => {
 
   return (
     <View style={styles.actions}>
-      <CountButton
-        icon={Heart}
-        count={likeCount}
-        active={liked}
-        label={t(liked ? 'feed.post.unlike' : 'feed.post.like', {
-          count: likeCount,
-        })}
-        onPress={toggleLike}
-      />
-      <CountButton
-        icon={MessageCircle}
-        count={commentCount}
+      <Likes post={post} />
+      <Touchable
         label={t('feed.post.comment', {count: commentCount})}
         onPress={onComment}
-      />
+        style={styles.comments}>
+        <Icon icon={MessageCircle} size={22} />
+        {commentCount > 0 && (
+          <Text variant="label">{formatCount(commentCount)}</Text>
+        )}
+      </Touchable>
       {!post.groupId && (
         <IconButton
           variant="plain"
@@ -61,13 +56,18 @@ export const PostActions = ({post, onComment}) => {
   );
 };
 
-const CountButton = ({icon, count, active, label, onPress}) => {
+/** The heart likes; the count beside it lists who has. */
+const Likes = ({post}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const toggleLike = useLike(post);
   const [scale] = useState(() => new Animated.Value(1));
-  const tone = active ? 'brand' : 'main';
+  const {id, liked, likeCount: count} = post;
+  const tone = liked ? 'brand' : 'main';
 
-  // On the tap, not on `active`, which also changes when a row is recycled.
+  // On the tap, not on `liked`, which also changes when a row is recycled.
   const press = () => {
-    if (active === false) {
+    if (!liked) {
       scale.setValue(0.6);
       Animated.spring(scale, {
         toValue: 1,
@@ -75,20 +75,30 @@ const CountButton = ({icon, count, active, label, onPress}) => {
         useNativeDriver: true,
       }).start();
     }
-    onPress();
+    toggleLike();
   };
 
   return (
-    <Touchable label={label} onPress={press} style={styles.button}>
-      <Animated.View style={{transform: [{scale}]}}>
-        <Icon icon={icon} size={22} tone={tone} filled={active} />
-      </Animated.View>
+    <View style={styles.likes}>
+      <Touchable
+        label={t(liked ? 'feed.post.unlike' : 'feed.post.like', {count})}
+        onPress={press}
+        style={[styles.target, styles.heart]}>
+        <Animated.View style={{transform: [{scale}]}}>
+          <Icon icon={Heart} size={22} tone={tone} filled={liked} />
+        </Animated.View>
+      </Touchable>
       {count > 0 && (
-        <Text variant="label" tone={tone}>
-          {formatCount(count)}
-        </Text>
+        <Touchable
+          label={t('feed.likes.open', {count})}
+          onPress={() => navigation.push('Likes', {postId: id})}
+          style={styles.target}>
+          <Text variant="label" tone={tone}>
+            {formatCount(count)}
+          </Text>
+        </Touchable>
       )}
-    </Touchable>
+    </View>
   );
 };
 
@@ -98,12 +108,17 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginHorizontal: -spacing.md,
   },
-  button: {
+  // As wide with a count as without, so that a like moves nothing.
+  likes: {flexDirection: 'row', minWidth: 2 * sizes.touch},
+  target: {justifyContent: 'center', minWidth: sizes.touch},
+  heart: {alignItems: 'center'},
+  comments: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: 10,
     minWidth: 68,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.md,
   },
   share: {marginLeft: 'auto'},
 });

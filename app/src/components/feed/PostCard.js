@@ -9,10 +9,10 @@ import {spacing} from '../../theme';
 import {Byline} from './Byline';
 import {FollowedHorseLine} from './FollowedHorseLine';
 import {HorseTags} from './HorseTags';
+import {LinkedText} from './LinkedText';
 import {LinkTile} from './LinkTile';
 import {PostActions} from './PostActions';
 import {PostPhotos} from './PostPhotos';
-import {PostText} from './PostText';
 
 /**
  * In a list, a card shortens its text and opens its post. On the post's own
@@ -29,7 +29,7 @@ export const PostCard = memo(({post, inFeed, full, onComment, onDeleted}) => {
       {inFeed && post.followed && <FollowedHorseLine post={post} />}
       <Byline record={post} onMenu={showMenu} />
       {post.text ? (
-        <PostText post={post} full={full} onOpen={open} />
+        <LinkedText text={post.text} mentions={post.mentions} full={full} hint={t('feed.post.openHint')} onPress={full ? undefined : open} style={styles.text} />
       ) : (
         <View style={styles.noText} />
       )}
@@ -55,5 +55,6 @@ export const PostCard = memo(({post, inFeed, full, onComment, onDeleted}) => {
 const styles = StyleSheet.create({
   card: {paddingTop: spacing.md, paddingBottom: spacing.xs},
   hidden: {marginVertical: spacing.md},
+  text: {justifyContent: 'center', paddingVertical: spacing.sm},
   noText: {height: spacing.sm},
 });

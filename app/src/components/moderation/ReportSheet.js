@@ -8,18 +8,16 @@ import {
   FormField,
   SubmitButton,
   Text,
-  useToast,
 } from '../base';
 import {useReportForm} from '../../hooks/moderation/useReportForm';
 import {SheetFrame} from '../base/overlays/SheetFrame';
 
-export const ReportSheet = ({target, answer, sheet}) => {
+export const ReportSheet = ({target, onSent, answer, sheet}) => {
   const {t} = useTranslation();
-  const toast = useToast();
   const [kind] = reportedKinds(target);
   const form = useReportForm(target, report => {
     answer(report);
-    toast.show(t('moderation.report.sent'));
+    onSent();
   });
   const {field, fieldState} = useController({
     control: form.control,

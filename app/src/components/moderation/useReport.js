@@ -1,7 +1,28 @@
-import {ReportSheet} from './ReportSheet';
+import {useTranslation} from 'react-i18next';
+import {useToast} from '../base';
 import {showDialog} from '../base/overlays/store';
+import {useBlock} from '../../hooks/profile/useBlock';
+import {ReportSheet} from './ReportSheet';
 
-const report = target => showDialog(ReportSheet, {target});
+/**
+ * `report(target, author)` opens the report sheet for `{postId}`, `{commentId}`,
+ * `{userId}` or `{aiMessageId}`. Its thanks offer to block the author, if there is one.
+ */
+export function useReport() {
+  const {t} = useTranslation();
+  const toast = useToast();
+  const block = useBlock();
 
-/** `report(target)` opens the report sheet for `{postId}`, `{commentId}`, `{userId}` or `{aiMessageId}`. */
-export const useReport = () => report;
+  return (target, author) =>
+    showDialog(ReportSheet, {
+      target,
+      onSent: () =>
+        toast.show(
+          t('moderation.report.sent'),
+          author && {
+            title: t('profile.block.title'),
+            onPress: () => block.start(author),
+          },
+        ),
+    });
+}

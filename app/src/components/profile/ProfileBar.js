@@ -45,7 +45,7 @@ const VisitorMenu = ({user}) => {
   const {t} = useTranslation();
   const showMenu = useActionMenu();
   const report = useReport();
-  const block = useBlock(user);
+  const block = useBlock();
 
   const open = () =>
     showMenu({
@@ -53,13 +53,13 @@ const VisitorMenu = ({user}) => {
         {
           label: t('moderation.report.title.profile'),
           icon: Flag,
-          onPress: () => report({userId: user.id}),
+          onPress: () => report({userId: user.id}, user),
         },
         {
           label: t('profile.block.title'),
           icon: Ban,
           destructive: true,
-          onPress: block.start,
+          onPress: () => block.start(user),
         },
       ],
     });

@@ -1,7 +1,8 @@
 import {countCharacters} from '@equestrian/rules';
 import {StyleSheet, View} from 'react-native';
-import {Avatar, ShortenedText, Skeleton, Text, useLargeText} from '../base';
+import {Avatar, Skeleton, Text, useLargeText} from '../base';
 import {radii, spacing} from '../../theme';
+import {LinkedText} from '../feed/LinkedText';
 import {personLine} from './personLine';
 
 const AVATAR_SIZE = 72;
@@ -46,7 +47,7 @@ export const ProfileIdentity = ({user}) => {
           </Text>
         </View>
       </View>
-      {Boolean(user.bio) && <ShortenedText text={user.bio} />}
+      {Boolean(user.bio) && <LinkedText text={user.bio} />}
     </View>
   );
 };

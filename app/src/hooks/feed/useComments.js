@@ -5,6 +5,7 @@ import {api} from '../../api';
 import {changePost, commentKeys, findPost, postKeys} from '../../cache/posts';
 import {refresh} from '../../cache/records';
 import {withoutSent} from '../../logic/compose/withoutSent';
+import {threadRows} from '../../logic/feed/threads';
 import {useApiForm} from '../useApiForm';
 import {usePagedQuery} from '../usePagedQuery';
 import {deleteRecord} from './deleteRecord';
@@ -19,46 +20,57 @@ function countComment(queryClient, postId, step) {
 }
 
 /**
- * A post's comments as `items`, with a `form` to add one and `remove(id)`.
- * `onAdded(isLast)` follows a new comment: in a thread with pages still unread
- * it stands first, until paging reaches its real place.
+ * A post's comments as `items`, from a page that holds the comment `at`. The
+ * `form` adds one, as a reply after `replyTo(comment)`; `onAdded` gets its id.
  */
-export function useComments(postId, {onAdded}) {
+export function useComments(postId, {at, onAdded}) {
   const queryClient = useQueryClient();
   const queryKey = commentKeys.post(postId);
-  const path = `/posts/${postId}/comments`;
-  const query = usePagedQuery({queryKey, path, staleTime: 0});
+  const query = usePagedQuery({
+    queryKey: commentKeys.at(postId, at),
+    path: `/posts/${postId}/threads`,
+    params: {at},
+    staleTime: 0,
+  });
   const [added, setAdded] = useState([]);
   const [removedIds, setRemovedIds] = useState([]);
+  const [parent, replyTo] = useState(null);
+  const replyingTo = removedIds.includes(parent?.id) ? null : parent;
 
-  const {items: loaded, hasNextPage} = query;
+  const {items: loaded, hasNextPage: hasLater} = query;
+  const hasEarlier = query.firstPage?.hasEarlier;
   const unread = added.filter(({id}) => !loaded.some(other => other.id === id));
   if (unread.length < added.length) {
     setAdded(unread);
   }
-  const items = useMemo(
-    () =>
-      [
-        ...added.filter(comment => !comment.isLast),
-        ...loaded,
-        ...added.filter(comment => comment.isLast),
-      ].filter(({id}) => !removedIds.includes(id)),
-    [loaded, added, removedIds],
-  );
+  const items = useMemo(() => {
+    const isKept = ({id}) => !removedIds.includes(id);
+    return threadRows({
+      loaded: loaded.filter(isKept),
+      added: added.filter(isKept),
+      hasEarlier,
+      hasLater,
+    });
+  }, [loaded, added, removedIds, hasEarlier, hasLater]);
 
   const form = useApiForm({
     schema: newCommentSchema,
     defaultValues: {text: ''},
-    send: async (body, options) => ({
+    send: async ({text}, options) => ({
       typed: form.getValues('text'),
-      comment: await api.post(path, body, options),
+      comment: await api.post(
+        `/posts/${postId}/comments`,
+        {text, replyToId: replyingTo?.id},
+        options,
+      ),
     }),
     onSuccess: ({comment, typed}) => {
       form.reset({text: withoutSent(form.getValues('text'), typed)});
-      setAdded(comments => [...comments, {...comment, isLast: !hasNextPage}]);
+      replyTo(latest => (latest?.id === comment.replyToId ? null : latest));
+      setAdded(comments => [...comments, comment]);
       countComment(queryClient, postId, 1);
       refresh(queryClient, queryKey);
-      onAdded(!hasNextPage);
+      onAdded(comment.id);
     },
   });
 
@@ -69,5 +81,5 @@ export function useComments(postId, {onAdded}) {
     refresh(queryClient, queryKey);
   };
 
-  return {query, items, form, remove};
+  return {query, items, hasEarlier, form, replyingTo, replyTo, remove};
 }

@@ -1,5 +1,6 @@
 import {CommonActions, useNavigation} from '@react-navigation/native';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isGone} from '../../api/errors';
 import {api} from '../../api';
@@ -22,46 +23,40 @@ const withoutScreensOf = (queryClient, userId) => state => {
   return CommonActions.reset({...state, routes, index: routes.length - 1});
 };
 
-/** `start` asks, then blocks, and closes the screens of this stack that the block makes unavailable. */
-export function useBlock({id, displayName: name}) {
+/** `start(person)` asks, then blocks, and closes the screens of this stack that the block makes unavailable. */
+export function useBlock() {
   const navigation = useNavigation();
   const {t} = useTranslation();
   const queryClient = useQueryClient();
   const confirm = useConfirm();
   const toast = useToast();
-  const block = useMutation({
-    mutationFn: () => api.put(`/users/${id}/block`),
-    onSuccess: () => {
-      // First, while the cache still knows whose they are.
-      navigation.dispatch(withoutScreensOf(queryClient, id));
-      authorBlocked(queryClient, id);
-      refreshWhereShown(queryClient, 'people', 'horses');
-      toast.show(t('profile.block.done', {name}));
-    },
-    onError: error => toast.error(error),
-  });
+  const [isPending, setIsPending] = useState(false);
 
-  const ask = async creditWarnings => {
+  const waitFor = request => {
+    setIsPending(true);
+    return request.finally(() => setIsPending(false));
+  };
+
+  const block = async ({id, displayName: name}) => {
+    const creditWarnings = await waitFor(warningsBeforeBlocking(id));
     const confirmed = await confirm({
       title: t('profile.block.question', {name}),
       message: [...creditWarnings, t('profile.block.message')].join('\n\n'),
       confirmLabel: t('profile.block.title'),
       destructive: true,
     });
-    if (confirmed) {
-      block.mutate();
+    if (!confirmed) {
+      return;
     }
+    await waitFor(api.put(`/users/${id}/block`));
+    // First, while the cache still knows whose they are.
+    navigation.dispatch(withoutScreensOf(queryClient, id));
+    authorBlocked(queryClient, id);
+    refreshWhereShown(queryClient, 'people', 'horses');
+    toast.show(t('profile.block.done', {name}));
   };
 
-  const warnings = useMutation({
-    mutationFn: () => warningsBeforeBlocking(id),
-    onError: error => toast.error(error),
-  });
-
-  return {
-    start: () => warnings.mutate(undefined, {onSuccess: ask}),
-    isPending: warnings.isPending || block.isPending,
-  };
+  return {start: person => block(person).catch(toast.error), isPending};
 }
 
 export function useUnblock({id, displayName: name}) {

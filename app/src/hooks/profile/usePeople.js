@@ -10,6 +10,13 @@ export const useFollowList = (userId, list) =>
     staleTime: 0,
   });
 
+export const useLikers = postId =>
+  usePagedQuery({
+    queryKey: peopleKeys.likers(postId),
+    path: `/posts/${postId}/likes`,
+    staleTime: 0,
+  });
+
 export const useBlockedPeople = () =>
   usePagedQuery({
     queryKey: peopleKeys.list('me', 'blocks'),

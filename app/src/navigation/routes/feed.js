@@ -11,6 +11,10 @@ export const feedRoutes = [
     options: NO_TAB_BAR,
   },
   {
+    name: 'Likes',
+    getComponent: () => require('../../screens/feed/LikesScreen').LikesScreen,
+  },
+  {
     name: 'PhotoViewer',
     getComponent: () =>
       require('../../screens/feed/PhotoViewerScreen').PhotoViewerScreen,

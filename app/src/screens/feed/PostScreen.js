@@ -1,6 +1,5 @@
-import {useRef} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {isGone} from '../../api/errors';
 import {
   EmptyState,
@@ -8,35 +7,31 @@ import {
   QueryState,
   Screen,
   ScreenHeader,
-  SectionTitle,
 } from '../../components/base';
 import {CommentBar} from '../../components/feed/CommentBar';
 import {CommentRow} from '../../components/feed/CommentRow';
-import {PostCard} from '../../components/feed/PostCard';
+import {PostHeader} from '../../components/feed/PostHeader';
 import {PostSkeleton} from '../../components/feed/PostSkeleton';
 import {useComments} from '../../hooks/feed/useComments';
 import {usePost} from '../../hooks/feed/usePosts';
-import {spacing} from '../../theme';
+import {useScrollToComment} from '../../hooks/feed/useScrollToComment';
 
-export const PostScreen = ({navigation, route: {params}}) => {
+/** With `commentId`, it opens at that comment and marks it. */
+export const PostScreen = ({navigation, route}) => {
   const {t} = useTranslation();
-  const list = useRef(null);
-  const input = useRef(null);
-  const postQuery = usePost(params.postId);
-  const {query, items, form, remove} = useComments(params.postId, {
-    // After the next frame, the new comment has its row.
-    onAdded: isLast =>
-      requestAnimationFrame(() =>
-        isLast
-          ? list.current?.scrollToEnd({animated: true})
-          : list.current?.scrollToIndex({
-              index: 0,
-              viewPosition: 0.5,
-              animated: true,
-            }),
-      ),
-  });
+  const {postId, commentId} = route.params;
+  const postQuery = usePost(postId);
+  const [addedId, setAddedId] = useState();
+  const {query, items, hasEarlier, form, replyingTo, replyTo, remove} =
+    useComments(postId, {at: commentId, onAdded: setAddedId});
   const post = isGone(postQuery.error) ? undefined : postQuery.data;
+  const list = useScrollToComment(items, addedId ?? commentId, Boolean(post));
+
+  const write = parent => {
+    replyTo(parent);
+    form.setFocus('text');
+  };
+  const showEarlier = () => navigation.setParams({commentId: undefined});
 
   const renderComment = ({item, index}) => (
     <CommentRow
@@ -44,6 +39,9 @@ export const PostScreen = ({navigation, route: {params}}) => {
       postAuthorId={post.authorId}
       isFirst={index === 0}
       isLast={index === items.length - 1}
+      endsThread={!items[index + 1]?.rootId || items[index + 1].isOrphan}
+      isMarked={item.id === commentId}
+      onReply={post.hidden ? undefined : write}
       onRemove={remove}
     />
   );
@@ -51,7 +49,14 @@ export const PostScreen = ({navigation, route: {params}}) => {
   return (
     <Screen
       footer={
-        post && !post.hidden && <CommentBar form={form} inputRef={input} />
+        post &&
+        !post.hidden && (
+          <CommentBar
+            form={form}
+            replyingTo={replyingTo}
+            onCancelReply={() => replyTo(null)}
+          />
+        )
       }>
       <ScreenHeader back title={t('feed.post.title')} />
       <QueryState query={postQuery} skeleton={<PostSkeleton withPhoto />} inset>
@@ -68,23 +73,11 @@ export const PostScreen = ({navigation, route: {params}}) => {
               Promise.all([postQuery.refetch(), query.refetch()])
             }
             header={
-              <>
-                <PostCard
-                  full
-                  post={post}
-                  onComment={() => input.current.focus()}
-                  onDeleted={() =>
-                    navigation.isFocused() && navigation.goBack()
-                  }
-                />
-                {(!post.hidden || post.commentCount > 0) && (
-                  <SectionTitle
-                    title={t('feed.comments.title')}
-                    count={post.commentCount}
-                    style={styles.title}
-                  />
-                )}
-              </>
+              <PostHeader
+                post={post}
+                onComment={() => write(null)}
+                onShowEarlier={hasEarlier ? showEarlier : undefined}
+              />
             }
             empty={
               !post.hidden && (
@@ -101,7 +94,3 @@ export const PostScreen = ({navigation, route: {params}}) => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  title: {marginTop: spacing.md},
-});

@@ -12,12 +12,15 @@ import {
 } from '../../components/base';
 import {FollowedHorses} from '../../components/horses/FollowedHorses';
 import {followCounts} from '../../components/profile/followCounts';
+import {FollowerRow} from '../../components/profile/FollowerRow';
 import {PeopleList} from '../../components/profile/PeopleList';
 import {useSession} from '../../contexts/SessionContext';
 import {useFollowList} from '../../hooks/profile/usePeople';
 import {useUser} from '../../hooks/profile/useUser';
 import {formatCount} from '../../i18n';
 import {spacing} from '../../theme';
+
+const renderFollower = ({item}) => <FollowerRow person={item} />;
 
 export const FollowsScreen = ({navigation, route}) => {
   const {t} = useTranslation();
@@ -66,6 +69,7 @@ export const FollowsScreen = ({navigation, route}) => {
         <PeopleList
           key={list}
           query={people}
+          {...(isOwn && list === 'followers' && {renderItem: renderFollower})}
           onRefresh={() => Promise.all([people.refetch(), profile.refetch()])}
           empty={
             <EmptyState

@@ -83,6 +83,7 @@ for (const [kind, pathTo] of Object.entries(PATHS)) {
     assert.deepEqual(await owner.get('/activity/settings'), {
       like: true,
       follow: true,
+      mentionByAnyone: true,
       [kind]: false,
     });
     await ana.put(path);

@@ -18,6 +18,8 @@ export const KINDS = {
   like: {grouped: true},
   follow: {grouped: true},
   comment: {},
+  reply: {},
+  mention: {},
   classChanged: {
     place: ITS_CLASS,
     details: {

@@ -25,7 +25,7 @@ export const recountReaders = (db, fields) =>
 const topicOf = (kind, {postId, horseId}) =>
   [kind, postId ?? horseId].filter(Boolean).join(':');
 
-const isMuted = (userId, kind) =>
+export const isMuted = (userId, kind) =>
   sql`exists (select from muted_notices where user_id = ${userId} and kind = ${kind})`;
 
 // One who comes back is counted again, but never makes the row unread.

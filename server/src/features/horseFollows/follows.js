@@ -49,7 +49,7 @@ export const listFollowedHorseIds = (db, viewerId) =>
     sql`select array(select horse_id::text from ${visibleHorseFollows(viewerId, viewerId)}) as horse_ids`,
   );
 
-const endFollowsOfHorsesOf = (db, ownerId, followerId) =>
+export const endFollowsOfHorsesOf = (db, ownerId, followerId) =>
   db.run(sql`
     delete from horse_follows where follower_id = ${followerId}
       and horse_id in (select id from horses h where ${ownsHorse(ownerId, 'h')})`);

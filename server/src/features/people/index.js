@@ -2,22 +2,18 @@ import {z} from 'zod';
 import {pageOf, timePageQuery} from '../../http/paging.js';
 import {searchCursor} from '../../http/searchByRank.js';
 import {TEXT_LIMITS, text} from '../../rules.js';
-import {personSchema} from '../accounts/schemas.js';
+import {endFollowsOfHorsesOf} from '../horseFollows/follows.js';
 import {listBlocked, listFollowers, listFollowing} from './lists.js';
 import {
   block,
   follow,
+  removeFollower,
   removeRelations,
   unblock,
   unfollow,
 } from './relations.js';
+import {listedPerson, relatedPeople} from './schemas.js';
 import {searchPeople} from './search.js';
-
-const listedPerson = personSchema.extend({
-  following: z.boolean().describe('Whether you follow this account'),
-});
-
-const relatedPeople = pageOf(listedPerson.extend({since: z.iso.datetime()}));
 
 const routes = [
   {
@@ -52,6 +48,15 @@ const routes = [
     response: relatedPeople,
     handle: ({db, viewer, params, query}) =>
       listFollowers(db, viewer.id, params.id, query.cursor),
+  },
+  {
+    method: 'DELETE',
+    path: '/users/me/followers/:id',
+    summary: 'Remove a follower, from your horses too. They are not told',
+    async handle({db, viewer, params}) {
+      await removeFollower(db, viewer.id, params.id);
+      await endFollowsOfHorsesOf(db, viewer.id, params.id);
+    },
   },
   {
     method: 'GET',

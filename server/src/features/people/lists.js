@@ -8,8 +8,8 @@ import {isFollowing} from './relations.js';
 export const rowColumns = viewerId =>
   sql`${personColumns('u')}, ${isFollowing(viewerId, 'u.id')} as following`;
 
-/** A page of the accounts in the column `listed` of some follows or blocks, latest first. */
-async function listRelated(db, viewerId, relations, listed, cursor) {
+/** A page of the accounts in the column `listed` of some follows, blocks or likes, latest first. */
+export async function listRelated(db, viewerId, relations, listed, cursor) {
   const isPastCursor = olderThan(cursor, `created_at, ${listed}`);
   const rows = await db.all(sql`
     select ${rowColumns(viewerId)}, page.since

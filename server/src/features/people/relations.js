@@ -40,12 +40,21 @@ export async function follow(db, viewerId, userId) {
   }
 }
 
+async function endFollow(db, followerId, userId) {
+  await db.run(
+    sql`delete from follows where follower_id = ${followerId} and followee_id = ${userId}`,
+  );
+  await retract(db, 'follow', {userId, actorId: followerId});
+}
+
 export async function unfollow(db, viewerId, userId) {
   await requireVisibleUser(db, viewerId, userId);
-  await db.run(
-    sql`delete from follows where follower_id = ${viewerId} and followee_id = ${userId}`,
-  );
-  await retract(db, 'follow', {userId, actorId: viewerId});
+  await endFollow(db, viewerId, userId);
+}
+
+export async function removeFollower(db, viewerId, userId) {
+  await requireVisibleUser(db, viewerId, userId);
+  await endFollow(db, userId, viewerId);
 }
 
 /** Works on someone who has blocked you too: your block must outlast theirs. */

@@ -1,19 +1,24 @@
 import {z} from 'zod';
 import {withdrawalQuery, withdrawalSchema} from '../../http/idempotency.js';
-import {pageOf, timePageQuery} from '../../http/paging.js';
+import {cursorOf, pageOf, timePageQuery} from '../../http/paging.js';
 import {
+  TEXT_LIMITS,
   idSchema,
   newCommentSchema,
   newPostSchema,
   postChangesSchema,
+  text,
 } from '../../rules.js';
+import {personSchema} from '../accounts/schemas.js';
+import {relatedPeople} from '../people/schemas.js';
 import {
   addComment,
   deleteComment,
   findComment,
   listComments,
 } from './comments.js';
-import {listGroupPosts, listHorsePosts, listUserPosts} from './lists.js';
+import {listGroupPosts, listHorsePosts, listLikers, listUserPosts} from './lists.js';
+import {suggestMentions} from './mentions.js';
 import {loadPost} from './read.js';
 import {commentSchema, likeSchema, postSchema} from './schemas.js';
 import {
@@ -21,6 +26,7 @@ import {
   removeTagsBlockedByBuyer,
   untagPost,
 } from './tags.js';
+import {listThreads} from './threads.js';
 import {
   createPost,
   deletePost,
@@ -89,6 +95,35 @@ const routes = [
   },
   {
     method: 'GET',
+    path: '/posts/:id/likes',
+    summary: 'Who liked a post, latest first, of those that you can see',
+    query: timePageQuery,
+    response: relatedPeople,
+    handle: ({db, viewer, params, query}) =>
+      listLikers(db, viewer.id, params.id, query),
+  },
+  {
+    method: 'GET',
+    path: '/mentions/suggested',
+    summary: 'People for a mention that is being typed, those you follow first',
+    query: z.object({q: text(TEXT_LIMITS.name).optional()}),
+    response: z.object({items: z.array(personSchema)}),
+    handle: ({db, viewer, query}) => suggestMentions(db, viewer.id, query.q),
+  },
+  {
+    method: 'GET',
+    path: '/posts/:id/threads',
+    summary: 'A post’s comments, oldest first, each followed by its replies',
+    query: z.object({
+      at: idSchema.optional().describe('A comment that the first page holds'),
+      cursor: cursorOf(idSchema, idSchema),
+    }),
+    response: pageOf(commentSchema).extend({hasEarlier: z.boolean()}),
+    handle: ({db, viewer, params, query}) =>
+      listThreads(db, viewer.id, params.id, query),
+  },
+  {
+    method: 'GET',
     path: '/posts/:id/comments',
     summary: 'A post’s comments, oldest first',
     query: timePageQuery,
@@ -99,7 +134,7 @@ const routes = [
   {
     method: 'POST',
     path: '/posts/:id/comments',
-    summary: 'Comment on a post',
+    summary: 'Comment on a post, or reply to one of its comments',
     creates: ({db, viewer}, id) => findComment(db, viewer.id, id),
     body: newCommentSchema,
     response: commentSchema,

@@ -1,6 +1,7 @@
 import {sql} from '../../db/sql.js';
 import {PAGE_ROWS, olderThan} from '../../http/paging.js';
 import {found} from '../../errors.js';
+import {listRelated} from '../people/lists.js';
 import {canSeeHorseId, requireVisibleHorse} from '../visibility/horses.js';
 import {
   canSeePost,
@@ -10,7 +11,7 @@ import {
   notBlocked,
   requireVisibleUser,
 } from '../visibility/policy.js';
-import {pageOfPosts} from './read.js';
+import {pageOfPosts, requireVisiblePost} from './read.js';
 
 const newestWhere = (condition, cursor) => sql`
   select id from posts p where ${condition} and ${olderThan(cursor, 'created_at, id')}
@@ -74,4 +75,10 @@ export async function listGroupPosts(db, viewerId, groupId, {cursor}) {
       cursor,
     ),
   );
+}
+
+export async function listLikers(db, viewerId, postId, {cursor}) {
+  await requireVisiblePost(db, viewerId, postId);
+  const likes = sql`likes where post_id = ${postId} and ${notBlocked(viewerId, 'user_id')}`;
+  return listRelated(db, viewerId, likes, 'user_id', cursor);
 }

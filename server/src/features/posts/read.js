@@ -11,6 +11,7 @@ import {
   canSeePost,
   visibleCommentCount,
 } from '../visibility/policy.js';
+import {visibleMentions} from './mentions.js';
 
 const ofEachPhoto = value =>
   sql`array(select ${value} from post_photos pp where pp.post_id = p.id order by pp.position)`;
@@ -30,6 +31,7 @@ const postJson = viewerId => sql`(
   select to_json(post) from (select
     p.id::text, p.author_id::text as "authorId", p.group_id::text as "groupId",
     p.text, p.external_link as "externalLink", p.link_domain as "linkDomain", p.hidden,
+    ${visibleMentions(viewerId, 'p')} as mentions,
     ${isoTime('p.created_at')} as "createdAt", ${isoTime('p.edited_at')} as "editedAt",
     p.like_count as "likeCount", ${visibleCommentCount(viewerId, 'p')} as "commentCount",
     p.like_count > 0 and exists (select from likes where user_id = ${viewerId} and post_id = p.id) as liked,

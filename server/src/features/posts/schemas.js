@@ -5,12 +5,19 @@ import {photoSchema} from '../media/photos.js';
 
 export const likeSchema = z.object({liked: z.boolean(), likeCount: z.int()});
 
+const mentions = z
+  .array(z.object({userId: z.string(), handle: z.string()}))
+  .describe(
+    'Up to ten people whom the text names and you can see. `handle` is as written, in lower case',
+  );
+
 export const postSchema = z
   .object({
     id: z.string(),
     authorId: z.string(),
     author: personSchema,
     text: z.string(),
+    mentions,
     photos: z.array(photoSchema.extend({alt: z.string().nullable()})),
     mediaUrls: z.array(z.string()),
     horses: z.array(
@@ -47,6 +54,12 @@ export const commentSchema = z
     authorId: z.string(),
     author: personSchema,
     text: z.string(),
+    mentions,
+    replyToId: z.string().nullable().describe('That comment may have gone'),
+    rootId: z
+      .string()
+      .nullable()
+      .describe('Of a reply: the first comment of its chain'),
     createdAt: z.iso.datetime(),
   })
   .meta({id: 'Comment'});

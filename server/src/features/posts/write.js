@@ -2,10 +2,11 @@ import {isDeepStrictEqual} from 'node:util';
 import {bulk, columnsAndValues, sql, updateRow} from '../../db/sql.js';
 import {forbidden, found, invalid} from '../../errors.js';
 import {withdrawKey} from '../../http/idempotency.js';
-import {EMPTY_POST, hasContent, readLink} from '../../rules.js';
+import {EMPTY_POST, handlesIn, hasContent, readLink} from '../../rules.js';
 import {notify, retract, retractAll} from '../activity/write.js';
 import {attachPicture} from '../media/photos.js';
 import {ownsHorse} from '../visibility/horses.js';
+import {updateMentions} from './mentions.js';
 import {loadPost, refuseIfHidden, requireVisiblePost} from './read.js';
 import {removeTagsOfFormerHorses} from './tags.js';
 
@@ -82,6 +83,9 @@ export async function createPost(db, authorId, fields) {
   if (groupId) {
     await notify(db, 'groupNews', {groupId, actorId: authorId, postId: id});
   }
+  if (handlesIn(fields.text ?? '').length > 0) {
+    await updateMentions(db, authorId, id);
+  }
   return loadPost(db, authorId, id);
 }
 
@@ -105,6 +109,9 @@ export async function editPost(db, authorId, id, changes) {
   }
 
   await updateRow(db, 'posts', id, columnsOf(changes));
+  if (changes.text !== undefined && changes.text !== before.text) {
+    await updateMentions(db, authorId, id);
+  }
   if (mediaUrls || mediaAlts) {
     const urls = mediaUrls ?? before.mediaUrls;
     const keptAlt = url => before.photos.find(photo => photo.url === url)?.alt;

@@ -60,6 +60,18 @@ export const formatDayAndTime = (date, timeZone) =>
     time: formatTime(date, timeZone),
   });
 
+/** "Thu, 10 Jun 2027, 09:00": one style for a list that runs over years. */
+export const formatDateAndTime = date =>
+  i18n.t('common.time.dayAndTime', {
+    day: formatDateWith(date, {
+      weekday: 'short',
+      day: 'numeric',
+      month: 'short',
+      year: 'numeric',
+    }),
+    time: formatTime(date),
+  });
+
 /** "09:00–10:00", or "22:00 until Fri 11 June, 06:00" when it ends on another day. */
 export function formatHours({startAt, durationMin}) {
   const endAt = new Date(startAt).getTime() + durationMin * MINUTE_MS;

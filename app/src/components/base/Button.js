@@ -6,7 +6,7 @@ import {Spinner} from './Spinner';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-/** `variant` is blue, white, quiet, black, danger or plain. */
+/** `variant` is blue, flat (blue without its glow, for rows), white, quiet, black, danger or plain. */
 export const Button = ({
   title,
   label = title,

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {useToneColor} from './surface';
 
 /** `icon` is a component, such as `lucide-react-native/icons/heart`. */
@@ -6,6 +7,7 @@ export const Icon = ({
   size = 20,
   tone = 'main',
   filled,
+  style,
   ...props
 }) => {
   const color = useToneColor(tone);
@@ -14,8 +16,14 @@ export const Icon = ({
       aria-hidden
       size={size}
       color={color}
+      style={StyleSheet.flatten([styles.icon, style])}
       {...(filled && {fill: color})}
       {...props}
     />
   );
 };
+
+const styles = StyleSheet.create({
+  // Long words beside it give way, never the icon.
+  icon: {flexShrink: 0},
+});

@@ -17,6 +17,7 @@ import {useBottomClearance} from './clearance';
 import {QueryState} from './QueryState';
 import {Spinner} from './Spinner';
 import {usePullToRefresh} from './usePullToRefresh';
+import {useTuckOnScroll} from './useTuckOnScroll';
 
 const SCREENS_AHEAD = 2;
 const NO_ITEMS = [];
@@ -45,6 +46,7 @@ export const PagedList = ({
   floatingButton,
   onRefresh = query.refetch,
   onHeaderLayout,
+  onScroll,
   contentContainerStyle,
   ...props
 }) => {
@@ -53,6 +55,7 @@ export const PagedList = ({
   const [endReachedAt, setEndReachedAt] = useState(null);
   const paddingBottom = useBottomClearance({floatingButton});
   const refreshControl = usePullToRefresh(onRefresh);
+  const followScroll = useTuckOnScroll({floatingButton, opensPartWay: props.initialScrollIndex !== undefined, onScroll});
   const Gap = useCallback(() => <View style={{height: gap}} />, [gap]);
   useImperativeHandle(ref, () => list.current);
   useScrollToTop(list);
@@ -101,6 +104,7 @@ export const PagedList = ({
           {footer}
         </>
       }
+      onScroll={followScroll}
       onEndReached={() => setEndReachedAt(rows.length)}
       onEndReachedThreshold={SCREENS_AHEAD}
       refreshControl={refreshControl}

@@ -1,10 +1,11 @@
 import {NavigationContext, useIsFocused} from '@react-navigation/native';
-import {useContext} from 'react';
+import {useContext, useState} from 'react';
 import {KeyboardAvoidingView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, spacing} from '../../theme';
 import {BottomEdgeContext, useBottomInset} from './clearance';
 import {SurfaceContext} from './surface';
+import {IsTuckedContext, SetTuckedContext} from './useTuckOnScroll';
 
 const GROUNDS = {grey: colors.page, white: colors.card, dark: colors.darkPage};
 
@@ -16,6 +17,7 @@ export const Screen = ({surface = 'grey', footer, fullBleed, children}) => {
   const {top, left, right} = useSafeAreaInsets();
   const bottom = useBottomInset();
   const edge = useContext(BottomEdgeContext);
+  const [isTucked, setTucked] = useState(false);
   const Bar = useContext(NavigationContext) ? FocusedStatusBar : StatusBar;
 
   return (
@@ -36,7 +38,7 @@ export const Screen = ({surface = 'grey', footer, fullBleed, children}) => {
           {backgroundColor: GROUNDS[surface]},
         ]}>
         <BottomEdgeContext value={footer ? 'footer' : edge}>
-          <View style={styles.fill}>{children}</View>
+          <SetTuckedContext value={setTucked}><IsTuckedContext value={isTucked}><View style={styles.fill}>{children}</View></IsTuckedContext></SetTuckedContext>
         </BottomEdgeContext>
         {footer && (
           <View style={[styles.footer, {paddingBottom: bottom + spacing.sm}]}>

@@ -5,6 +5,7 @@ const fill = backgroundColor => ({backgroundColor});
 
 const LOOKS = {
   blue: {tone: 'inverse', style: {...fill(colors.brand), ...shadows.glow}},
+  flat: {tone: 'inverse', style: fill(colors.brand)},
   white: {
     tone: 'ink',
     style: {...fill(colors.card), borderWidth: 1, borderColor: colors.hairline},

@@ -6,7 +6,7 @@ import {useFollow} from '../../hooks/profile/useFollow';
 export const FollowStateButton = ({
   name,
   following,
-  variant = 'blue',
+  variant = 'flat',
   ...props
 }) => {
   const {t} = useTranslation();

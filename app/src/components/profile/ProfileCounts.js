@@ -44,7 +44,7 @@ export const ProfileCounts = ({userId, user, isOwn}) => {
           (user?.following === undefined ? (
             <Skeleton height={sizes.touch} radius={radii.pill} />
           ) : (
-            <FollowToggle person={user} />
+            <FollowToggle person={user} variant="blue" />
           ))}
       </View>
     </View>
@@ -54,7 +54,7 @@ export const ProfileCounts = ({userId, user, isOwn}) => {
 const Count = ({name, count, onPress}) => {
   const {t} = useTranslation();
   const Box = onPress ? Touchable : View;
-  const label = t(`profile.counts.${name}`);
+  const label = t(`profile.counts.${name}`, {count});
   const value = count === undefined ? '–' : formatCount(count);
 
   return (
@@ -62,7 +62,7 @@ const Count = ({name, count, onPress}) => {
       accessible
       {...(onPress && {
         onPress,
-        label: t('profile.counts.label', {label, value}),
+        label: t('profile.counts.label', {label: t(`profile.counts.${name}`), value}),
       })}
       style={styles.count}>
       <Text variant="section" tone={count === undefined ? 'muted' : 'main'}>

@@ -2,7 +2,7 @@ import {decodeTrace} from '@equestrian/rules';
 import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatDayAndTime} from '../../i18n';
+import {formatDateAndTime} from '../../i18n';
 import {
   averageSpeedFigure,
   distanceFigure,
@@ -27,7 +27,7 @@ export const RideSummary = ({ride, showHorse}) => {
           )}
         </View>
         <View style={styles.titles}>
-          <Text variant="cardTitle">{formatDayAndTime(ride.startedAt)}</Text>
+          <Text variant="cardTitle">{formatDateAndTime(ride.startedAt)}</Text>
           {showHorse && (
             <Text variant="small" tone="muted" numberOfLines={1}>
               {ride.horseName ?? t('rides.finish.noHorse')}

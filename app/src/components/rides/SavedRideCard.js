@@ -3,7 +3,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {formatDayAndTime} from '../../i18n';
+import {formatDateAndTime} from '../../i18n';
 import {
   averageSpeedFigure,
   distanceFigure,
@@ -33,7 +33,7 @@ export const SavedRideCard = ({ride}) => {
       }>
       <View>
         <Text variant="chip" tone="muted">
-          {formatDayAndTime(ride.startedAt)}
+          {formatDateAndTime(ride.startedAt)}
         </Text>
         <Text role="heading" variant="heading">
           {ride.horseName ?? t('rides.finish.noHorse')}

@@ -48,20 +48,20 @@ export const ShortenedText = ({
       onPress={excerpt ? expand : onPress}
       style={style}
       {...(hasLinks && NO_BUTTON)}>
-      <Text tone="long">
-        {words}
-        {Boolean(excerpt) && (
-          <>
-            {t('common.ellipsis')}
-            <Text
-              variant="bodyStrong"
-              tone="brand"
-              {...(hasLinks && {role: 'link', onPress: expand})}>
-              {t('common.more')}
-            </Text>
-          </>
-        )}
-      </Text>
+      {excerpt ? (
+        <Text tone="long">
+          {words}
+          {t('common.ellipsis')}
+          <Text
+            variant="bodyStrong"
+            tone="brand"
+            {...(hasLinks && {role: 'link', onPress: expand})}>
+            {t('common.more')}
+          </Text>
+        </Text>
+      ) : (
+        <Text tone="long">{words}</Text>
+      )}
     </Touchable>
   );
 };

@@ -90,7 +90,12 @@ export const ROUTE_TABLE = [
   ['GET /users/{owner}/posts?horseId={horse}', UNLESS_BLOCKED],
   ['PUT /users/{owner}/follow', OTHERS, undefined, changesCast],
   ['DELETE /users/{owner}/follow', UNLESS_BLOCKED, undefined, changesCast],
-  ['DELETE /users/me/followers/{owner}', UNLESS_BLOCKED, undefined, changesCast],
+  [
+    'DELETE /users/me/followers/{owner}',
+    UNLESS_BLOCKED,
+    undefined,
+    changesCast,
+  ],
   ['PUT /users/{owner}/block', only(OK, {owner: 400}), undefined, changesCast],
   ['DELETE /users/{owner}/block', SIGNED_IN],
 

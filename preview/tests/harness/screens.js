@@ -27,7 +27,11 @@ export const SCREENS = [
     params: demo => ({postId: demo.post.id}),
     shows: 'Comments',
   },
-  {name: 'Likes', params: demo => ({postId: demo.post.id}), shows: 'Lena Marsh'},
+  {
+    name: 'Likes',
+    params: demo => ({postId: demo.post.id}),
+    shows: 'Lena Marsh',
+  },
   {
     name: 'PhotoViewer',
     from: 'Feed',
@@ -303,7 +307,11 @@ export const EMPTY_SCREENS = [
     params: demo => ({postId: demo.bare.post.id}),
     shows: 'No comments yet',
   },
-  {name: 'Likes', params: demo => ({postId: demo.bare.post.id}), shows: 'No likes to show'},
+  {
+    name: 'Likes',
+    params: demo => ({postId: demo.bare.post.id}),
+    shows: 'No likes to show',
+  },
   {name: 'Horse', params: bareHorse, shows: 'No posts yet'},
   {
     name: 'Horse',

@@ -15,7 +15,15 @@ test('punctuation after an address is not part of it', () => {
     'https://example.com/watch?v=ab-_',
     'https://example.com/@rider',
   ]) {
-    for (const around of ['_', 'See _.', '(_),', '“_”', '_?!', '_… so', '_🐴']) {
+    for (const around of [
+      '_',
+      'See _.',
+      '(_),',
+      '“_”',
+      '_?!',
+      '_… so',
+      '_🐴',
+    ]) {
       const text = around.replace('_', address);
       assert.deepEqual(addressesIn(text), [address], text);
       assert.deepEqual(handlesIn(text), []);

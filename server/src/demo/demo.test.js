@@ -45,7 +45,14 @@ test('its first account has something on every screen', async () => {
   assert.deepEqual(times, times.toSorted().toReversed());
   assert.deepEqual(
     new Set(notices.filter(({read}) => !read).map(({kind}) => kind)),
-    new Set(['groupNews', 'classCancelled', 'like', 'comment', 'mention', 'reply']),
+    new Set([
+      'groupNews',
+      'classCancelled',
+      'like',
+      'comment',
+      'mention',
+      'reply',
+    ]),
   );
   const horses = await rider.all(`/users/${user.id}/horses`);
   assert.ok(horses.some(horse => horse.private));

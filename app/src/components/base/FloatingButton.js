@@ -25,13 +25,9 @@ export const FloatingButton = ({icon = Plus, ...props}) => {
   }, [isTucked, opacity]);
 
   return (
-    <Animated.View style={[styles.dock, isTucked && styles.tucked, {bottom, opacity}]}>
-      <Button
-        variant="black"
-        icon={icon}
-        style={styles.button}
-        {...props}
-      />
+    <Animated.View
+      style={[styles.dock, isTucked && styles.tucked, {bottom, opacity}]}>
+      <Button variant="black" icon={icon} style={styles.button} {...props} />
     </Animated.View>
   );
 };

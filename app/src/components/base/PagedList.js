@@ -55,7 +55,11 @@ export const PagedList = ({
   const [endReachedAt, setEndReachedAt] = useState(null);
   const paddingBottom = useBottomClearance({floatingButton});
   const refreshControl = usePullToRefresh(onRefresh);
-  const followScroll = useTuckOnScroll({floatingButton, opensPartWay: props.initialScrollIndex !== undefined, onScroll});
+  const followScroll = useTuckOnScroll({
+    floatingButton,
+    opensPartWay: props.initialScrollIndex !== undefined,
+    onScroll,
+  });
   const Gap = useCallback(() => <View style={{height: gap}} />, [gap]);
   useImperativeHandle(ref, () => list.current);
   useScrollToTop(list);

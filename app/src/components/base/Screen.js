@@ -38,7 +38,11 @@ export const Screen = ({surface = 'grey', footer, fullBleed, children}) => {
           {backgroundColor: GROUNDS[surface]},
         ]}>
         <BottomEdgeContext value={footer ? 'footer' : edge}>
-          <SetTuckedContext value={setTucked}><IsTuckedContext value={isTucked}><View style={styles.fill}>{children}</View></IsTuckedContext></SetTuckedContext>
+          <SetTuckedContext value={setTucked}>
+            <IsTuckedContext value={isTucked}>
+              <View style={styles.fill}>{children}</View>
+            </IsTuckedContext>
+          </SetTuckedContext>
         </BottomEdgeContext>
         {footer && (
           <View style={[styles.footer, {paddingBottom: bottom + spacing.sm}]}>

@@ -27,7 +27,12 @@ export const ComposeForm = ({title, slot, params}) => {
 
   return (
     <FormScreen
-      footer={mentions.people.length > 0 && !form.isSubmitting && <MentionChoices mentions={mentions} bleed={spacing.formGutter} />}
+      footer={
+        mentions.people.length > 0 &&
+        !form.isSubmitting && (
+          <MentionChoices mentions={mentions} bleed={spacing.formGutter} />
+        )
+      }
       header={
         <>
           <ModalHeader

@@ -29,7 +29,14 @@ export const PostCard = memo(({post, inFeed, full, onComment, onDeleted}) => {
       {inFeed && post.followed && <FollowedHorseLine post={post} />}
       <Byline record={post} onMenu={showMenu} />
       {post.text ? (
-        <LinkedText text={post.text} mentions={post.mentions} full={full} hint={t('feed.post.openHint')} onPress={full ? undefined : open} style={styles.text} />
+        <LinkedText
+          text={post.text}
+          mentions={post.mentions}
+          full={full}
+          hint={t('feed.post.openHint')}
+          onPress={full ? undefined : open}
+          style={styles.text}
+        />
       ) : (
         <View style={styles.noText} />
       )}

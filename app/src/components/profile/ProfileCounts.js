@@ -62,7 +62,10 @@ const Count = ({name, count, onPress}) => {
       accessible
       {...(onPress && {
         onPress,
-        label: t('profile.counts.label', {label: t(`profile.counts.${name}`), value}),
+        label: t('profile.counts.label', {
+          label: t(`profile.counts.${name}`),
+          value,
+        }),
       })}
       style={styles.count}>
       <Text variant="section" tone={count === undefined ? 'muted' : 'main'}>

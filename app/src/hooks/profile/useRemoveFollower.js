@@ -31,8 +31,10 @@ export function useRemoveFollower() {
       toast.error(error);
       return;
     }
-    changeRecords(queryClient, peopleKeys.list(viewerId, 'followers'), person =>
-      person.id === id ? null : person,
+    changeRecords(
+      queryClient,
+      peopleKeys.list(viewerId, 'followers'),
+      person => (person.id === id ? null : person),
     );
     refresh(queryClient, peopleKeys.all, horseKeys.all);
     toast.show(t('profile.removeFollower.done', {name}));

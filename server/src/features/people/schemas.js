@@ -6,4 +6,6 @@ export const listedPerson = personSchema.extend({
   following: z.boolean().describe('Whether you follow this account'),
 });
 
-export const relatedPeople = pageOf(listedPerson.extend({since: z.iso.datetime()}));
+export const relatedPeople = pageOf(
+  listedPerson.extend({since: z.iso.datetime()}),
+);

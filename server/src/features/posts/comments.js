@@ -5,7 +5,12 @@ import {personJson} from '../accounts/person.js';
 import {notify, retractAll} from '../activity/write.js';
 import {holdOwnAccount} from '../people/hold.js';
 import {canSeeComment, canSeePost} from '../visibility/policy.js';
-import {readersAmong, resolveMentions, visibleMentions, whomToTell} from './mentions.js';
+import {
+  readersAmong,
+  resolveMentions,
+  visibleMentions,
+  whomToTell,
+} from './mentions.js';
 import {refuseIfHidden, requireVisiblePost} from './read.js';
 
 export const commentColumns = viewerId => sql`

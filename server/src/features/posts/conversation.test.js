@@ -44,10 +44,7 @@ describe('a mention', () => {
     const edited = await author.patch(`/posts/${id}`, {
       text: at(...people.toReversed()),
     });
-    assert.deepEqual(
-      edited.mentions,
-      people.slice(2).reverse().map(mentionOf),
-    );
+    assert.deepEqual(edited.mentions, people.slice(2).reverse().map(mentionOf));
     assert.deepEqual(
       (await Promise.all(people.map(kindsOf))).map(kinds => kinds.length),
       [...Array(9).fill(1), 0, 0, 1],

@@ -17,7 +17,12 @@ import {
   findComment,
   listComments,
 } from './comments.js';
-import {listGroupPosts, listHorsePosts, listLikers, listUserPosts} from './lists.js';
+import {
+  listGroupPosts,
+  listHorsePosts,
+  listLikers,
+  listUserPosts,
+} from './lists.js';
 import {suggestMentions} from './mentions.js';
 import {loadPost} from './read.js';
 import {commentSchema, likeSchema, postSchema} from './schemas.js';

@@ -20,11 +20,11 @@ export const notifications = {
   /** Each `{id, title, body, data, at}`, soonest first. */
   pending: () => [...pending.values()].sort((a, b) => a.at - b.at),
   /** As on Android: an event, and the initial notification for as long as the activity lasts. */
-  tap({at, ...notification}, {inBackground} = {}) {
+  tap({at, ...notification}, {app = 'open'} = {}) {
     pending.delete(notification.id);
     initial = {notification, pressAction: {id: 'default'}};
-    const hearers = inBackground ? [backgroundListener] : [...listeners];
-    hearers.forEach(hear => hear({type: PRESS, detail: initial}));
+    const hearers = {open: listeners, hidden: [backgroundListener], closed: []};
+    hearers[app].forEach(hear => hear({type: PRESS, detail: initial}));
   },
   reset() {
     pending.clear();

@@ -136,7 +136,7 @@ export async function startPhone({bundle, platform, appName, apiUrl}) {
     see,
     /** Waits for a pending reminder with this title. */
     seeReminder: wanted => see(wanted, () => [...reminders.values()]),
-    tap: async wanted => screen.tap(await see(wanted)),
+    tap: async wanted => screen.tap(await see(wanted, screen.enabledTexts)),
     /** Sends a native module's event. */
     emit,
     switchOff() {

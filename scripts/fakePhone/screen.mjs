@@ -109,9 +109,15 @@ export function createScreen(later) {
   const labels = () =>
     everyView([root], shownChildren).filter(({type}) => type === 'RCTText');
 
+  const isDisabled = view =>
+    Boolean(view) &&
+    (view.props?.accessibilityState?.disabled ||
+      isDisabled(parents.get(view.tag)));
+  const enabledLabels = () => labels().filter(label => !isDisabled(label));
+
   /** Taps the topmost text that reads `text`. */
   function tap(text) {
-    const view = labels().findLast(label => textOf(label) === text);
+    const view = enabledLabels().findLast(label => textOf(label) === text);
     const timestamp = Date.now();
     const finger = {identifier: 0, pageX: 1, pageY: 1, timestamp};
     const changedTouches = [{...finger, target: view.tag}];
@@ -122,5 +128,11 @@ export function createScreen(later) {
     priority = DEFAULT_EVENT;
   }
 
-  return {uiManager, dom, tap, texts: () => labels().map(textOf)};
+  return {
+    uiManager,
+    dom,
+    tap,
+    texts: () => labels().map(textOf),
+    enabledTexts: () => enabledLabels().map(textOf),
+  };
 }

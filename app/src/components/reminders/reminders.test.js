@@ -134,21 +134,24 @@ test('signing out clears them, and the next account cannot open one', async () =
   expect(currentRoute().name).toBe('Feed');
 });
 
-test.each(['open', 'hidden', 'closed'])('with the app %s, a tap opens the event, once', async app => {
-  const {owner} = await ownerWithTraining();
-  hearTapsInBackground();
-  await renderApp(owner);
-  await expectTitles(['Poles: Pip']);
-  await act(async () => notifications.tap(notifications.pending()[0], {app}));
-  if (app === 'closed') {
-    await restartApp();
-  }
-  await screen.findByRole('button', {name: 'Mark done'});
+test.each(['open', 'hidden', 'closed'])(
+  'with the app %s, a tap opens the event, once',
+  async app => {
+    const {owner} = await ownerWithTraining();
+    hearTapsInBackground();
+    await renderApp(owner);
+    await expectTitles(['Poles: Pip']);
+    await act(async () => notifications.tap(notifications.pending()[0], {app}));
+    if (app === 'closed') {
+      await restartApp();
+    }
+    await screen.findByRole('button', {name: 'Mark done'});
 
-  await restartApp();
-  await expectTitles(['Poles: Pip']);
-  expect(currentRoute().name).toBe('Feed');
-});
+    await restartApp();
+    await expectTitles(['Poles: Pip']);
+    expect(currentRoute().name).toBe('Feed');
+  },
+);
 
 test('on Android a title is not read as HTML', async () => {
   const {owner} = await ownerWithTraining('<b>Poles & grids');

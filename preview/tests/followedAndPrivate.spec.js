@@ -168,6 +168,7 @@ test('an owner makes a mare private: she keeps the photo, and a visitor finds "P
 
   const visitor = await openApp(fan);
   await openFromSearch(visitor, 'Sapling');
+  await openTab(visitor, 'Pedigree');
   await button(visitor, 'Dam: Private').click();
   await expectText(visitor, 'Its owner keeps this horse private.');
   await screenshot(visitor, 'tree-private');

@@ -35,12 +35,13 @@ export function askEachHorse(viewerId, cursor, byAuthors) {
     ${tagsWhere(viewerId, cursor, sql`horse_id = ${horses}.horse_id and created_at >= ${floor}`)}
     order by created_at desc, post_id desc limit ${limit}`;
   const floor = sql`(table page_floor)`;
+  // `materialized` keeps the check of a horse until it is known to have a post.
   return sql`
     with by_authors as (${byAuthors}),
-    horse_heads as (
+    unchecked as materialized (
       select horse_id, head.* from (${followedHorses(viewerId)}) horse,
-        lateral (${newestOf(sql`horse`, floorOf(sql`by_authors`), sql`1`)}) head
-      where ${canSeeHorseId(viewerId, sql`horse_id`)}),
+        lateral (${newestOf(sql`horse`, floorOf(sql`by_authors`), sql`1`)}) head),
+    horse_heads as (select * from unchecked where ${canSeeHorseId(viewerId, sql`horse_id`)}),
     page_floor as (select ${floorOf(sql`(table by_authors union select id, created_at from horse_heads) known`)})
     ${pageWith(sql`
       select recent.* from horse_heads, lateral (${newestOf(sql`horse_heads`, floor, PAGE_ROWS)}) recent

@@ -13,6 +13,8 @@ export const PlanCard = ({reply, horseId}) => {
   const {t} = useTranslation();
   // A chat that the phone kept may have no `savedSessions`.
   const {proposedEvents, workLimit, saved, savedSessions} = reply;
+  // Once its horse is handed over, a plan can only be read.
+  const isOpen = Boolean(horseId) && !saved;
   const [unticked, setUnticked] = useState({});
   const shown = proposedEvents.filter(
     ({startAt}) => !saved || (savedSessions?.includes(startAt) ?? true),
@@ -42,15 +44,12 @@ export const PlanCard = ({reply, horseId}) => {
             event={event}
             withNotes={event === shown.find(({notes}) => notes === event.notes)}
             ticked={ticked.includes(event.startAt)}
-            onToggle={saved ? undefined : () => toggle(event.startAt)}
+            onToggle={isOpen ? () => toggle(event.startAt) : undefined}
           />
         ))}
       </View>
-      {saved ? (
-        <Saved reply={reply} horseId={horseId} />
-      ) : (
-        <Save reply={reply} ticked={ticked} />
-      )}
+      {horseId && saved && <Saved reply={reply} horseId={horseId} />}
+      {isOpen && <Save reply={reply} ticked={ticked} />}
     </ChatCard>
   );
 };

@@ -1,6 +1,7 @@
 import {newOfferSchema} from '@equestrian/rules';
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
+import {NetworkError} from '../../api/errors';
 import {activityKeys} from '../../cache/activity';
 import {postKeys} from '../../cache/posts';
 import {refresh, removeRecord} from '../../cache/records';
@@ -51,6 +52,8 @@ export function useOfferReplies({id, horseId}) {
   return {
     accept: useMutation({
       mutationFn: () => api.post(`${pathOf(horseId)}/accept`),
+      // After a lost answer the notice is gone, and only a repeat tells that it worked.
+      retry: (count, error) => count === 0 && error instanceof NetworkError,
       onSuccess(horse) {
         answered();
         horseSaved(queryClient, horse);

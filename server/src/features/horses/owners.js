@@ -19,12 +19,11 @@ const pastOwners = viewerId => sql`(
 
 /** Of the horse `h`, for `ownersOf`. */
 export const ownerColumns = viewerId => sql`
-  h.bred_by_first_owner, (select ${named} from users u where u.id = h.owner_id) as owner_name,
-  ${yearOf(sql`coalesce(h.owned_since, h.created_at)`)} as owner_year,
+  h.bred_by_first_owner,  ${yearOf(sql`coalesce(h.owned_since, h.created_at)`)} as owner_year,
   case when h.owned_since is not null then ${pastOwners(viewerId)} end as past_owners`;
 
 /** A Horse's `owners`, `bredBy` and `bredByOwner`. */
-export function ownersOf(row) {
+export function ownersOf(row, {id, handle, displayName}) {
   const past = row.pastOwners ?? [];
   const owners = [
     ...past.map(({name, fromYear, toYear}) => ({
@@ -32,7 +31,7 @@ export function ownersOf(row) {
       fromYear,
       toYear,
     })),
-    {...row.ownerName, fromYear: row.ownerYear, toYear: null},
+    {id, handle, displayName, fromYear: row.ownerYear, toYear: null},
   ];
   const [first] = owners;
   if (!row.bredByFirstOwner) {

@@ -19,7 +19,7 @@ const parentIn = (row, role) =>
     withheld: row[`${role}Withheld`],
   };
 
-function toHorse(row) {
+function toHorse(row, owner) {
   return {
     id: row.id,
     ownerId: row.ownerId,
@@ -50,7 +50,7 @@ function toHorse(row) {
     damId: row.damId,
     sire: parentIn(row, 'sire'),
     dam: parentIn(row, 'dam'),
-    ...ownersOf(row),
+    ...ownersOf(row, owner),
     canEdit: row.canEdit,
     canKeep: row.canKeep,
     ...(row.canKeep && {birthDate: row.birthDate}),
@@ -69,11 +69,11 @@ const parentColumns = (viewerId, role) => sql`
   ${isPrivateEntry(viewerId, role)} as ${raw(role)}_withheld`;
 
 /**
- * The Horses `h` that meet `condition` and that the viewer may see, without
- * their `owner`. Sorted before the joins, the rows stream out as they are made.
+ * The rows of the horses `h` that meet `condition` and that the viewer may
+ * see. Sorted before the joins, the rows stream out as they are made.
  */
-async function selectHorses(db, viewerId, condition, order) {
-  const rows = await db.all(sql`
+const selectHorses = (db, viewerId, condition, order) =>
+  db.all(sql`
     select h.id, h.owner_id, h.name, h.registered_name, h.breed, h.sex, h.birth_year, h.colour, h.height_cm,
       h.story, h.status, h.private, h.condition_score, h.passport_number, h.microchip_number,
       to_char(h.birth_date, 'YYYY-MM-DD') as birth_date, extract(month from h.birth_date)::int as birth_month,
@@ -88,38 +88,37 @@ async function selectHorses(db, viewerId, condition, order) {
     left join pedigree_entries sire on sire.id = e.sire_id
     left join pedigree_entries dam on dam.id = e.dam_id
     order by ${order}`);
-  return rows.map(toHorse);
-}
 
 /** Those of these horses that the viewer may see, in the order given. */
 export async function loadHorses(db, viewerId, ids) {
-  const horses = await selectHorses(
+  const rows = await selectHorses(
     db,
     viewerId,
     sql`h.id = any(${ids}::bigint[])`,
     sql`array_position(${ids}::bigint[], h.id)`,
   );
   const owners = await db.all(
-    sql`select ${personColumns('u')} from users u where id = any(${horses.map(({ownerId}) => ownerId)}::bigint[])`,
+    sql`select ${personColumns('u')} from users u where id = any(${rows.map(({ownerId}) => ownerId)}::bigint[])`,
   );
-  return horses.map(horse => ({
-    ...horse,
-    owner: owners.find(({id}) => id === horse.ownerId),
-  }));
+  return rows.map(row => {
+    const owner = owners.find(({id}) => id === row.ownerId);
+    return {...toHorse(row, owner), owner};
+  });
 }
 
 /** All of an account's horses, with their owner given once. */
 export async function listHorsesOf(db, viewerId, ownerId) {
-  return {
-    owner: found(await findVisiblePerson(db, viewerId, ownerId), 'profile'),
-    items: await selectHorses(
-      db,
-      viewerId,
-      sql`h.owner_id = ${ownerId}`,
-      sql`h.position, h.id`,
-    ),
-    nextCursor: null,
-  };
+  const owner = found(
+    await findVisiblePerson(db, viewerId, ownerId),
+    'profile',
+  );
+  const rows = await selectHorses(
+    db,
+    viewerId,
+    sql`h.owner_id = ${ownerId}`,
+    sql`h.position, h.id`,
+  );
+  return {owner, items: rows.map(row => toHorse(row, owner)), nextCursor: null};
 }
 
 /** The Horse as the viewer sees it, or 404. */

@@ -4,6 +4,7 @@ export const horseKeys = {
   all: ['horses'],
   ofUser: userId => ['horses', 'user', userId],
   former: userId => ['horses', 'former', userId],
+  shared: ['horses', 'shared'],
   one: horseId => ['horses', 'one', horseId],
   search: query => ['horses', 'search', query],
   followed: userId => ['horses', 'followed', userId],

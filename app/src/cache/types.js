@@ -15,6 +15,7 @@ export const SHOWS = {
   groups: {people: group => group.centre},
   groupInvitations: {people: group => group.centre},
   members: {people: member => member},
+  sharers: {people: sharer => sharer},
   reports: {people: report => [report.reporter, report.content.author]},
   credits: {people: ({trainer, buyer, user}) => [trainer, buyer, user]},
   notices: {people: notice => notice.actors, horses: namedOnly},

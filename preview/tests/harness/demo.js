@@ -61,6 +61,7 @@ export async function addDemo(server) {
     horse,
     bred,
     mare,
+    shared: await first(rider, '/users/me/shared-horses'),
     foal: await first(trainer, `/users/${trainer.id}/former-horses`),
     post,
     thread,

@@ -3,6 +3,7 @@ import {searchFor, tap} from './steps.js';
 const horse = demo => ({horseId: demo.horse.id});
 const mare = demo => ({horseId: demo.mare.id});
 const foal = demo => ({horseId: demo.foal.id});
+const shared = demo => ({horseId: demo.shared.id});
 const bareHorse = demo => ({horseId: demo.bare.horse.id});
 const trainer = demo => ({userId: demo.trainer.id});
 const lesson = demo => ({classId: demo.lesson.id});
@@ -123,6 +124,20 @@ export const SCREENS = [
     view: 'handed-over',
     params: foal,
     shows: 'Bred by',
+    local: true,
+  },
+  {name: 'Sharers', params: horse, shows: 'Priya'},
+  {
+    name: 'Sharers',
+    view: 'as-sharer',
+    params: shared,
+    shows: 'Kwame',
+    local: true,
+  },
+  {
+    name: 'InviteSharer',
+    params: horse,
+    shows: 'Who helps with this horse?',
     local: true,
   },
   {name: 'Handover', params: horse, shows: 'Vet and farrier records'},
@@ -318,6 +333,12 @@ export const EMPTY_SCREENS = [
     view: 'family',
     params: demo => ({...bareHorse(demo), tab: 'family'}),
     shows: 'No relatives here yet',
+  },
+  {
+    name: 'Sharers',
+    as: 'newCentre',
+    params: bareHorse,
+    shows: 'Nobody shares Pip yet',
   },
   {
     name: 'Handover',

@@ -25,6 +25,7 @@ export function changeOccurrence(event, scheduledAt, changes, offsetAt) {
     ...(done && {
       ...pick({...event, ...old, ...defined(changes)}, DETAILS),
       recordId: old.recordId,
+      madeById: old.madeById,
       doneAt: changes.startAt ?? old.doneAt ?? plannedAt,
     }),
   });

@@ -68,6 +68,22 @@ test('its first account has something on every screen', async () => {
   );
 });
 
+test('its first account has a sharer, and shares another’s horse', async () => {
+  const {accessToken} = await server.anonymous.post('/auth/session', {
+    provider: 'local',
+    credential: 'demo_lena',
+  });
+  const lena = server.clientFor(accessToken);
+  const [shared] = await lena.all('/users/me/shared-horses');
+  assert.equal(shared.name, 'Zahra');
+  const {horseId} = (await lena.all('/rides'))[0];
+  const [sharer] = await lena.all(`/horses/${horseId}/sharers`);
+  const records = await lena.all(`/horses/${horseId}/records`);
+  const rides = await lena.all(`/horses/${horseId}/rides`);
+  assert.ok(records.some(({madeBy}) => madeBy.id === sharer.id));
+  assert.ok(rides.some(({rider}) => rider?.id === sharer.id));
+});
+
 test('a foal has changed hands, and its breeder follows it', async () => {
   const {credential} = (await demoAccounts()).find(
     ({handle}) => handle === 'demo_fernhollow',

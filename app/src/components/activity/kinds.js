@@ -13,6 +13,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import {formatDayAndTime} from '../../i18n';
 import {HANDOVER_KINDS} from '../handover/noticeKinds';
 import {joinFacts} from '../horses/horseFacts';
+import {SHARER_KINDS} from '../sharers/noticeKinds';
 import {FollowBack} from './FollowBack';
 
 const aboutPost = {
@@ -76,6 +77,7 @@ export const KINDS = {
   groupInvited: {icon: Users, opens: () => ['Groups']},
   groupNews: {icon: Megaphone, ...aboutPost},
   ...HANDOVER_KINDS,
+  ...SHARER_KINDS,
   moderation: {
     icon: Shield,
     ...aboutPost,

@@ -47,16 +47,18 @@ export const CalendarRow = ({
     state === 'done' ? (
       <Icon icon={Check} tone="success" strokeWidth={2.75} />
     ) : (
-      <Icon icon={ChevronRight} size={18} tone="muted" />
+      onPress && <Icon icon={ChevronRight} size={18} tone="muted" />
     );
+  const Box = onPress ? Touchable : View;
+  const target = onPress && {
+    label: `${name}, ${subtitle}`,
+    accessibilityHint: preview || undefined,
+    onPress,
+  };
 
   return (
     <View>
-      <Touchable
-        label={`${name}, ${subtitle}`}
-        accessibilityHint={preview || undefined}
-        onPress={onPress}
-        style={styles.row}>
+      <Box {...target} style={styles.row}>
         <View style={[styles.date, {width: dateWidth}]}>
           {!hideDate && (
             <>
@@ -110,7 +112,7 @@ export const CalendarRow = ({
           </View>
           {onTick ? <View style={styles.roomForTick} /> : (trailing ?? end)}
         </View>
-      </Touchable>
+      </Box>
       {Boolean(onTick) && (
         <Touchable
           role="checkbox"

@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow, FieldFrame} from '../base';
-import {useOwnHorses} from '../../hooks/horses/useHorses';
+import {useKeptHorses} from '../../hooks/horses/useKeptHorses';
 import {HorseChip} from '../horses/HorseChip';
 import {HorseFinderSheet} from '../horses/HorseFinderSheet';
 
@@ -17,7 +17,7 @@ export const CompanionsField = ({control, horseId}) => {
   const {t} = useTranslation();
   const {field, fieldState} = useController({control, name: 'withHorseIds'});
   const [isFinding, setIsFinding] = useState(false);
-  const others = (useOwnHorses().data ?? []).filter(
+  const others = useKeptHorses().filter(
     horse => horse.id !== horseId && !isPastHorse(horse),
   );
 

@@ -5,6 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import History from 'lucide-react-native/icons/history';
 import Lock from 'lucide-react-native/icons/lock';
 import SquarePen from 'lucide-react-native/icons/square-pen';
+import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
@@ -19,7 +20,7 @@ const BUTTONS_WIDTH = 150;
 const LETTER_WIDTH = 17;
 const MAX_NAME_SCALE = maxFontScale(textStyles.title);
 
-/** The owner's view of a horse's name and facts, with Edit and the rest in a menu. */
+/** A keeper's view of a horse's name and facts, with the owner's Edit, and the rest in a menu. */
 export const HorseHeading = ({horse}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -44,12 +45,20 @@ export const HorseHeading = ({horse}) => {
           onPress: open('HorseHistory'),
         },
         {
+          icon: Users,
+          label: t('sharers.title'),
+          hint: t(
+            horse.canEdit ? 'sharers.hintForOwner' : 'sharers.hintForSharer',
+          ),
+          onPress: open('Sharers'),
+        },
+        horse.canEdit && {
           icon: Lock,
           label: t('calendar.private.title'),
           hint: t('calendar.detail.privateHint'),
           onPress: () => setShowsDetails(true),
         },
-        {
+        horse.canEdit && {
           icon: SquarePen,
           label: t('calendar.detail.post'),
           onPress: open('Compose'),
@@ -74,7 +83,12 @@ export const HorseHeading = ({horse}) => {
   );
   const facts = (
     <Text variant="small" tone="muted">
-      {joinFacts([statusWord(horse), horseFacts(horse, {height: true})])}
+      {joinFacts([
+        statusWord(horse),
+        horseFacts(horse, {height: true}),
+        !horse.canEdit &&
+          t('sharers.sharedBy', {name: horse.owner.displayName}),
+      ])}
     </Text>
   );
 
@@ -83,13 +97,15 @@ export const HorseHeading = ({horse}) => {
       {isLong && name}
       <View style={styles.line}>
         <View style={styles.fill}>{isLong ? facts : name}</View>
-        <Button
-          small
-          variant="quiet"
-          title={t('common.edit')}
-          onPress={open('HorseEditor')}
-          style={styles.edit}
-        />
+        {horse.canEdit && (
+          <Button
+            small
+            variant="quiet"
+            title={t('common.edit')}
+            onPress={open('HorseEditor')}
+            style={styles.edit}
+          />
+        )}
         <IconButton
           icon={Ellipsis}
           label={t('common.more')}

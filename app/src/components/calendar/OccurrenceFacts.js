@@ -6,11 +6,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text} from '../base';
 import {companionsText} from '../../hooks/calendar/names';
+import {useOtherMaker} from '../../hooks/sharers/useKeeper';
 import {formatDay, formatHours, formatDayAndTime, formatTime} from '../../i18n';
 import {isWaiting} from '../../logic/calendar/ticks';
 import {colors, radii, spacing} from '../../theme';
@@ -32,6 +34,10 @@ export const OccurrenceFacts = ({calendar, occurrence, companions}) => {
   const {startAt, scheduledAt, repeatWeeks, notes} = occurrence;
   const homeTime = timeAtHome(calendar, occurrence);
 
+  const otherMaker = useOtherMaker();
+  const recorder = otherMaker(calendar, occurrence.madeById);
+  const adder = !occurrence.done && otherMaker(calendar, occurrence.addedById);
+
   const facts = [
     [Clock, joinFacts([formatDay(startAt), formatHours(occurrence)])],
     occurrence.done && [
@@ -39,6 +45,13 @@ export const OccurrenceFacts = ({calendar, occurrence, companions}) => {
       t(`calendar.states.${isWaiting(occurrence) ? 'waiting' : 'done'}`),
       'success',
     ],
+    occurrence.recordId && [
+      UserRound,
+      recorder
+        ? t('sharers.recordedBy', {name: recorder})
+        : t('sharers.recordedByYou'),
+    ],
+    adder && [UserRound, t('sharers.addedBy', {name: adder})],
     occurrence.skipped && [CircleSlash, t('calendar.states.skipped')],
     homeTime && [
       Globe,

@@ -1,4 +1,4 @@
-import {isOpen} from '@equestrian/rules';
+import {isOpen, mayCorrect, mayPlan} from '@equestrian/rules';
 import {useNavigation} from '@react-navigation/native';
 import {isSameDay} from 'date-fns/isSameDay';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -16,6 +16,7 @@ import {findOccurrence, isOnSchedule} from '../../logic/calendar/agenda';
 import {useCompanions, useHorseNames} from '../../hooks/calendar/useCompanions';
 import {useOccurrenceActions} from '../../hooks/calendar/useOccurrenceActions';
 import {useToday} from '../../hooks/calendar/useToday';
+import {useKeeper} from '../../hooks/sharers/useKeeper';
 import {formatDay} from '../../i18n';
 import {isWaiting} from '../../logic/calendar/ticks';
 import {sizes, spacing} from '../../theme';
@@ -49,8 +50,11 @@ export const OccurrenceSheet = ({calendar, opened, nameHorse, onClosed}) => {
   const {id, horseId, scheduledAt, startAt, done} = occurrence;
   const companions = useCompanions(occurrence);
   const [horseName] = useHorseNames()([horseId]);
+  const keeper = useKeeper(horseId);
+  const mayChange =
+    isWaiting(occurrence) || (done ? mayCorrect : mayPlan)(keeper, occurrence);
   // There is no record to correct until the server has the tick.
-  const canCorrect = !isWaiting(occurrence);
+  const canCorrect = mayChange && !isWaiting(occurrence);
   const allHorses = wantsAll && companions.onTheDay.length > 0;
   const actions = useOccurrenceActions({
     calendar,
@@ -107,18 +111,19 @@ export const OccurrenceSheet = ({calendar, opened, nameHorse, onClosed}) => {
         title: t(done ? 'calendar.actions.redate' : 'calendar.actions.moveOne'),
         onPress: () => setStep(done ? 'done' : 'move'),
       },
-    isOpen(occurrence) && {
-      icon: CircleSlash,
-      title: t('calendar.actions.skip'),
-      onPress: actions.skip,
-    },
+    isOpen(occurrence) &&
+      mayChange && {
+        icon: CircleSlash,
+        title: t('calendar.actions.skip'),
+        onPress: actions.skip,
+      },
     isOpen(occurrence) &&
       happenedAsPlanned && {
         icon: Check,
         title: t('calendar.actions.doneWithNote'),
         onPress: () => setStep('done'),
       },
-    (done || !occurrence.notes) && {
+    (done || (mayChange && !occurrence.notes)) && {
       icon: NotebookPen,
       title: t('calendar.actions.addNote'),
       onPress: () => setStep(done ? 'addNote' : 'notes'),
@@ -168,7 +173,7 @@ export const OccurrenceSheet = ({calendar, opened, nameHorse, onClosed}) => {
       visible={visible}
       overline={joinFacts([kindName(occurrence.kind), nameHorse && horseName])}
       title={occurrence.title}
-      footer={!Step && footer}
+      footer={!Step && (mayChange || isOpen(occurrence)) && footer}
       onClose={leaveStep(close)}
       onClosed={onClosed}>
       {Step ? (

@@ -11,6 +11,10 @@ export const RideRow = ({entry: {ride}, rows, ...dated}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {value, unit} = distanceFigure(ride.distanceM);
+  const open = () =>
+    ride.isQueued
+      ? navigation.navigate('RideTab')
+      : navigation.push('SavedRide', {rideId: ride.id});
 
   return (
     <CalendarRow
@@ -22,13 +26,10 @@ export const RideRow = ({entry: {ride}, rows, ...dated}) => {
         ride.distanceM > 0 && `${value} ${unit}`,
         durationText(Math.ceil(ride.durationSec / 60)),
         ride.isQueued && t('rides.queued.waiting'),
+        ride.rider && t('sharers.riddenBy', {name: ride.rider.displayName}),
       ])}
       color={KIND_COLORS.ride}
-      onPress={() =>
-        ride.isQueued
-          ? navigation.navigate('RideTab')
-          : navigation.push('SavedRide', {rideId: ride.id})
-      }
+      onPress={ride.rider ? undefined : open}
     />
   );
 };

@@ -29,6 +29,10 @@ export const VisitRow = ({entry: {occurrences}, rows, ...dated}) => {
     if (isOverdue) {
       return [dueWhen(countdown(startAt, today))];
     }
+    const recorder = rows.otherRecorder(occurrence);
+    if (recorder) {
+      return [t('sharers.doneBy', {name: recorder})];
+    }
     if (state) {
       return [
         t(`calendar.states.${isWaiting(occurrence) ? 'waiting' : state}`),

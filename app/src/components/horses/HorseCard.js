@@ -1,5 +1,6 @@
 import {formatHeight} from '@equestrian/rules';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Badge, Card, Icon, Text} from '../base';
 import {spacing} from '../../theme';
@@ -9,14 +10,18 @@ import {horseFacts, joinFacts, statusWord} from './horseFacts';
 import {HorsePhoto} from './HorsePhoto';
 import {useIsCramped} from './useIsCramped';
 
-/** One of your horses, with the care that is `due` next. */
+/** A horse that you keep, with the care that is `due` next. */
 export const HorseCard = ({horse, due, onPress}) => {
+  const {t} = useTranslation();
   const cramped = useIsCramped();
   const more = joinFacts([
     horse.colour,
     horse.heightCm && formatHeight(horse.heightCm),
   ]);
-  const extraLines = due || cramped ? [] : [more, horseBreeding(horse)];
+  const ownLines = due || cramped ? [] : [more, horseBreeding(horse)];
+  const extraLines = horse.canEdit
+    ? ownLines
+    : [t('sharers.sharedBy', {name: horse.owner.displayName})];
   const status = statusWord(horse);
 
   return (

@@ -24,7 +24,13 @@ export const RideList = ({horseId, header, emptyAction}) => {
     .reverse();
 
   const renderRide = ({item}) => (
-    <Card onPress={() => navigation.push('SavedRide', {rideId: item.id})}>
+    // A sharer's ride has no more to show than its row.
+    <Card
+      onPress={
+        item.rider
+          ? undefined
+          : () => navigation.push('SavedRide', {rideId: item.id})
+      }>
       <RideSummary ride={item} showHorse={!horseId} />
     </Card>
   );

@@ -28,6 +28,11 @@ export const RideSummary = ({ride, showHorse}) => {
         </View>
         <View style={styles.titles}>
           <Text variant="cardTitle">{formatDateAndTime(ride.startedAt)}</Text>
+          {ride.rider && (
+            <Text variant="small" tone="muted" numberOfLines={1}>
+              {t('sharers.riddenBy', {name: ride.rider.displayName})}
+            </Text>
+          )}
           {showHorse && (
             <Text variant="small" tone="muted" numberOfLines={1}>
               {ride.horseName ?? t('rides.finish.noHorse')}

@@ -1,5 +1,7 @@
 import {occurrenceKey} from '@equestrian/rules';
 import {useMemo} from 'react';
+import {useOtherMaker} from '../sharers/useKeeper';
+import {useSavedCalendars} from './useCalendar';
 import {useCompanionsOf, useHorseNames} from './useCompanions';
 import {useTicks} from './useTicks';
 
@@ -10,6 +12,8 @@ import {useTicks} from './useTicks';
 export function useAgendaRows({overdue, nameHorses, showNotes, onOpen}) {
   const namesOf = useHorseNames();
   const companionsOf = useCompanionsOf();
+  const calendars = useSavedCalendars();
+  const otherMaker = useOtherMaker();
   const {tickRow} = useTicks();
   const overdueKeys = useMemo(
     () => new Set(overdue.map(occurrenceKey)),
@@ -23,6 +27,8 @@ export function useAgendaRows({overdue, nameHorses, showNotes, onOpen}) {
     namesOf,
     companionsOf,
     isOverdue,
+    otherRecorder: ({horseId, madeById}) =>
+      otherMaker(calendars.get(horseId), madeById),
     onOpen,
     // Care that was overdue has only now been done.
     onTick: occurrences =>

@@ -2,7 +2,10 @@ import {CALENDAR_LIMITS} from '@equestrian/rules';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useRef} from 'react';
 import {useOwnHorses} from '../horses/useHorses';
+
+import {useSharedHorses} from '../sharers/useSharedHorses';
 import {calendarKeys} from '../../cache/calendar';
+import {forgetKeptHorses} from '../../cache/sharers';
 import {emptyCalendar, fetchCalendars} from './useCalendar';
 import {careQuery} from './useNextCare';
 
@@ -12,12 +15,12 @@ async function syncCalendars(queryClient, care, signal) {
       saved?.revision > calendar.revision ? undefined : calendar,
     );
 
-  const owned = new Set(care.map(({horseId}) => horseId));
+  const kept = new Set(care.map(({horseId}) => horseId));
   queryClient.setQueryDefaults(calendarKeys.horses, {meta: {persist: true}});
   queryClient.removeQueries({
     queryKey: calendarKeys.horses,
     type: 'inactive',
-    predicate: ({queryKey}) => !owned.has(queryKey.at(-1)),
+    predicate: ({queryKey}) => !kept.has(queryKey.at(-1)),
   });
 
   const behind = [];
@@ -35,14 +38,31 @@ async function syncCalendars(queryClient, care, signal) {
   }
 }
 
-/** Keeps your horses and every one's calendar on the phone, fetching only what changed. */
+function useForgetWhenUnshared(shared) {
+  const queryClient = useQueryClient();
+  const before = useRef(shared);
+  useEffect(() => {
+    const ids = new Set(shared?.map(({id}) => id));
+    const lost = before.current?.map(({id}) => id).filter(id => !ids.has(id));
+    before.current = shared;
+    if (lost?.length) {
+      forgetKeptHorses(queryClient, lost);
+    }
+  }, [queryClient, shared]);
+}
+
+/** Keeps your own and shared horses, and every one's calendar, on the phone, fetching only what changed. */
 export function useCalendarSync() {
   const queryClient = useQueryClient();
-  const horses = useOwnHorses().data;
+  const [own, shared] = [useOwnHorses().data, useSharedHorses().data];
+  useForgetWhenUnshared(shared);
   const {data: care, dataUpdatedAt} = useQuery(careQuery);
 
-  // A horse added, deleted or sold changes what is due.
-  const roll = horses?.map(({id, status}) => id + status).join();
+  // A horse added, deleted, shared or sold changes what is due.
+  const roll =
+    own &&
+    shared &&
+    [...own, ...shared].map(({id, status}) => id + status).join();
   const lastRoll = useRef(roll);
   useEffect(() => {
     if (lastRoll.current !== undefined && lastRoll.current !== roll) {

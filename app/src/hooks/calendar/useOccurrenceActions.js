@@ -1,10 +1,11 @@
-import {changeOccurrence, previewShift} from '@equestrian/rules';
+import {changeOccurrence, mayPlan, previewShift} from '@equestrian/rules';
 import {onlineManager, useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {useConfirm, useToast} from '../../components/base';
 import {formatDay} from '../../i18n';
 import {findEvent, offsetsOf} from '../../logic/calendar/agenda';
 import {isWaiting} from '../../logic/calendar/ticks';
+import {useKeeper} from '../sharers/useKeeper';
 import {alsoFor, namesText, replacing} from './names';
 import {useHorseNames} from './useCompanions';
 import {useEventWrites} from './useEventWrites';
@@ -33,6 +34,7 @@ export function useOccurrenceActions({
   });
 
   const {horseId, scheduledAt, repeatWeeks} = occurrence;
+  const keeper = useKeeper(horseId);
   const event = findEvent(calendar, occurrence.id);
   const offsetAt = offsetsOf(calendar);
   const {inPlan, onTheDay} = allHorses ? companions : NOBODY;
@@ -67,7 +69,9 @@ export function useOccurrenceActions({
         ),
     );
     const replaced = [own, ...others].flatMap(each => each?.replaced ?? []);
-    return own && occurrence.kind !== 'training' && {...own, replaced};
+    const isOffered =
+      occurrence.kind !== 'training' && mayPlan(keeper, occurrence);
+    return own && isOffered && {...own, replaced};
   };
 
   async function offerShift({insteadOf, nextAt, replaced}, tick) {

@@ -8,13 +8,24 @@ const NO_HORSES = [];
 // Fewer than this are quicker to scroll than to search.
 const SEARCH_FROM = 7;
 
-function toRows(horses, former, care) {
-  const past = [...horses.filter(isPastHorse), ...former];
+const headingOver = (id, {length}) =>
+  length ? [{type: 'heading', id, count: length}] : [];
+
+function toRows(kept, former, care) {
+  const own = kept.filter(({canEdit}) => canEdit);
+  const shared = kept.filter(({canEdit}) => !canEdit);
+  const past = [...own.filter(isPastHorse), ...former];
+  const cardOf = horse => ({
+    type: 'card',
+    id: horse.id,
+    horse,
+    due: care[horse.id],
+  });
   return [
-    ...horses
-      .filter(horse => !isPastHorse(horse))
-      .map(horse => ({type: 'card', id: horse.id, horse, due: care[horse.id]})),
-    ...(past.length ? [{type: 'heading', id: 'past', count: past.length}] : []),
+    ...own.filter(horse => !isPastHorse(horse)).map(cardOf),
+    ...headingOver('shared', shared),
+    ...shared.map(cardOf),
+    ...headingOver('past', past),
     ...past.map((horse, index) => ({
       type: horse.former ? 'former' : 'past',
       id: horse.former ? `former ${horse.id}` : horse.id,
@@ -47,7 +58,7 @@ export function useHorseList(horses = NO_HORSES, former = NO_HORSES) {
     const filter =
       filters.find(({name}) => name === chosenFilter) ?? filters[0];
     return {
-      count: current.length,
+      count: current.filter(({canEdit}) => canEdit).length,
       filters,
       filter: filter.name,
       rows: toRows(

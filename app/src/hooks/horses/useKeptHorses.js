@@ -1,11 +1,17 @@
+import {useMemo} from 'react';
 import {horseKeys} from '../../cache/horses';
 import {useSession} from '../../contexts/SessionContext';
 import {useSaved} from '../useSaved';
 
 const NO_HORSES = [];
 
-/** The horses whose calendars you keep, past ones too, as the phone has them. */
+/** The horses whose calendars you keep, as the phone has them: your own, past ones too, then those shared with you. */
 export function useKeptHorses() {
   const [own = NO_HORSES] = useSaved(horseKeys.ofUser(useSession().user.id));
-  return own;
+  const [shared = NO_HORSES] = useSaved(horseKeys.shared);
+  return useMemo(() => {
+    // One that you shared and have just been handed is in both for a moment.
+    const ownIds = new Set(own.map(({id}) => id));
+    return [...own, ...shared.filter(({id}) => !ownIds.has(id))];
+  }, [own, shared]);
 }

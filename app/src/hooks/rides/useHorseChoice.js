@@ -1,10 +1,11 @@
 import {isPastHorse} from '@equestrian/rules';
 import {useOwnHorses} from '../horses/useHorses';
+import {useKeptHorses} from '../horses/useKeptHorses';
 
 /** The `horses` that a ride can go to, and the one `chosen`. Null is no horse. */
 export function useHorseChoice(chosenId) {
   const {data, refetch} = useOwnHorses();
-  const horses = (data ?? []).filter(
+  const horses = useKeptHorses().filter(
     horse => !isPastHorse(horse) || horse.id === chosenId,
   );
   return {

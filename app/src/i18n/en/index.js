@@ -18,6 +18,7 @@ import photos from './photos.json';
 import profile from './profile.json';
 import reminders from './reminders.json';
 import rides from './rides.json';
+import sharers from './sharers.json';
 
 export const en = {
   activity,
@@ -40,4 +41,5 @@ export const en = {
   profile,
   reminders,
   rides,
+  sharers,
 };

@@ -10,6 +10,7 @@ import {horsesRoutes} from './horses';
 import {moderationRoutes} from './moderation';
 import {profileRoutes} from './profile';
 import {ridesRoutes} from './rides';
+import {sharersRoutes} from './sharers';
 
 /** Each is `{name, getComponent, options}`; a screen's code loads when it is first shown. */
 export const routes = [
@@ -25,6 +26,7 @@ export const routes = [
   ...moderationRoutes,
   ...profileRoutes,
   ...ridesRoutes,
+  ...sharersRoutes,
 ];
 
 export const hidesTabBar = name =>

@@ -27,6 +27,8 @@ import {calendarKeys} from '../../cache/calendar';
 import {useOwnFormerHorses} from '../../hooks/handover/useFormerHorses';
 import {useHorseList} from '../../hooks/horses/useHorseList';
 import {useOwnHorses} from '../../hooks/horses/useHorses';
+import {useKeptHorses} from '../../hooks/horses/useKeptHorses';
+import {useSharedHorses} from '../../hooks/sharers/useSharedHorses';
 import {radii, spacing} from '../../theme';
 
 const VIEWS = ['list', 'diary'];
@@ -43,14 +45,17 @@ export const HorsesScreen = ({navigation, route}) => {
   const queryClient = useQueryClient();
   const query = useOwnHorses();
   const former = useOwnFormerHorses();
-  const list = useHorseList(query.data, query.data && former.horses);
-  const onlyRow = query.data?.length === 1 && list.count === 1 && list.rows[0];
+  const shared = useSharedHorses();
+  const kept = useKeptHorses();
+  const list = useHorseList(query.data && kept, query.data && former.horses);
+  const onlyRow = kept.length === 1 && list.count === 1 && list.rows[0];
 
   const add = () => navigation.push('HorseEditor', {});
   const refresh = () =>
     Promise.all([
       query.refetch(),
       former.refetch(),
+      shared.refetch(),
       queryClient.invalidateQueries({queryKey: calendarKeys.care}),
     ]);
   const showAll = () => {
@@ -62,7 +67,7 @@ export const HorsesScreen = ({navigation, route}) => {
     ({item: {type, id, horse, due, count, first, last}}) => {
       const open = () => navigation.push('HorseDetail', {horseId: id});
       if (type === 'heading') {
-        return <SectionTitle title={t('horses.list.past')} count={count} />;
+        return <SectionTitle title={t(`horses.list.${id}`)} count={count} />;
       }
       return type === 'card' ? (
         <View style={styles.spaced}>
@@ -136,7 +141,7 @@ export const HorsesScreen = ({navigation, route}) => {
           }
           skeleton={SKELETON}
           empty={
-            query.data?.length ? (
+            kept.length > 0 ? (
               <EmptyState
                 compact
                 title={t('horses.list.noMatch')}

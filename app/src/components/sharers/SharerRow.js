@@ -1,0 +1,33 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '../base';
+import {useRemoveSharer} from '../../hooks/sharers/useSharers';
+import {formatDate} from '../../i18n';
+import {joinFacts} from '../horses/horseFacts';
+import {PersonRow} from '../profile/PersonRow';
+
+export const SharerRow = ({horse, sharer}) => {
+  const {t} = useTranslation();
+  const {start, isPending, what} = useRemoveSharer(horse, sharer);
+  return (
+    <PersonRow
+      person={sharer}
+      subtitle={joinFacts([
+        `@${sharer.handle}`,
+        t(`sharers.since.${sharer.status}`, {date: formatDate(sharer.since)}),
+      ])}
+      action={
+        horse.canEdit && (
+          <Button
+            small
+            variant="plain"
+            tone="danger"
+            title={t(`sharers.${what}.title`)}
+            label={t(`sharers.${what}.label`, {name: sharer.displayName})}
+            loading={isPending}
+            onPress={start}
+          />
+        )
+      }
+    />
+  );
+};

@@ -117,7 +117,7 @@ test('the owner sees who made a record and who rode, and opens no route', async 
   await sharer.post('/rides', rideOf(trotNorth(200), {horseId: horse.id}));
   const page = await openApp(owner);
   await openMaple(page);
-  await expect(visibleText(page, /Done by Priya/)).toBeVisible();
+  await expect(visibleText(page, /· Recorded by Priya/)).toBeVisible();
   await screenshot(page, 'sharers-record-row');
   await button(page, /^Trim/).click();
   await expect(visibleText(page, /^Recorded by Priya/)).toBeVisible();

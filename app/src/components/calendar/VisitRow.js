@@ -31,7 +31,7 @@ export const VisitRow = ({entry: {occurrences}, rows, ...dated}) => {
     }
     const recorder = rows.otherRecorder(occurrence);
     if (recorder) {
-      return [t('sharers.doneBy', {name: recorder})];
+      return [t('sharers.recordedBy', {name: recorder})];
     }
     if (state) {
       return [

@@ -19,6 +19,8 @@ export const CareRow = ({care, action}) => {
             t(`calendar.kinds.${kind}`),
             formatDate(doneAt ?? startAt),
             repeatWeeks && repeatText(repeatWeeks),
+            care.madeBy?.displayName &&
+              t('sharers.recordedBy', {name: care.madeBy.displayName}),
           ])}
         </Text>
         {Boolean(notes) && (

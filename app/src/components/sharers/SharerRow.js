@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../base';
 import {useRemoveSharer} from '../../hooks/sharers/useSharers';
 import {formatDate} from '../../i18n';
-import {joinFacts} from '../horses/horseFacts';
 import {PersonRow} from '../profile/PersonRow';
 
 export const SharerRow = ({horse, sharer}) => {
@@ -11,10 +10,10 @@ export const SharerRow = ({horse, sharer}) => {
   return (
     <PersonRow
       person={sharer}
-      subtitle={joinFacts([
+      subtitle={[
         `@${sharer.handle}`,
         t(`sharers.since.${sharer.status}`, {date: formatDate(sharer.since)}),
-      ])}
+      ].join('\n')}
       action={
         horse.canEdit && (
           <Button

@@ -29,7 +29,7 @@ import {
   listRecords,
   updateRecord,
 } from './records.js';
-import {touchCalendarsBetween} from './revisions.js';
+import {touchCalendarsBetween, touchCalendarsNaming} from './revisions.js';
 import {
   calendarSchema,
   calendarsQuery,
@@ -197,4 +197,5 @@ export const calendar = {
     await forgetMaker(db, userId);
   },
   onBlocked: touchCalendarsBetween,
+  onHidden: touchCalendarsNaming,
 };

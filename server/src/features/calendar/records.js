@@ -108,6 +108,7 @@ async function openRecord(db, userId, recordId) {
   const {exceptions} = found(event, 'record');
   return {
     keeper,
+    record,
     event,
     visit: exceptions.find(each => each.recordId === recordId),
   };
@@ -142,14 +143,16 @@ export async function deleteRecord(db, userId, id) {
   if (await deleteKeptRecord(db, userId, id)) {
     return;
   }
-  const {keeper, event, visit} = await openRecord(db, userId, id);
+  const {keeper, record, event, visit} = await openRecord(db, userId, id);
   await deleteRecords(db, [id]);
   if (
     !mayPlan(keeper, event) &&
     isScheduledAt(event, visit.scheduledAt, offsetAt)
   ) {
+    // Its notes began as the plan's, which are not a sharer's to delete.
+    const reopening = {done: false, notes: record.notes};
     await saveEvents(db, [
-      changeOccurrence(event, visit.scheduledAt, {done: false}, offsetAt),
+      changeOccurrence(event, visit.scheduledAt, reopening, offsetAt),
     ]);
     return;
   }

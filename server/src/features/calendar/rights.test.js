@@ -86,7 +86,7 @@ test('another’s record is out of a sharer’s reach, even on her own event', a
 test('deleting her record leaves the owner’s event as it was planned', async () => {
   const {owner, sharer, add, calendarFor} = await yard();
   const path = pathOf(await add(owner));
-  await owner.patch(path, {startAt: inDays(-1)});
+  await owner.patch(path, {startAt: inDays(-1), notes: 'Check the near fore'});
   const {events} = await calendarFor(owner);
   const {recordId} = await sharer.patch(path, {done: true});
   await sharer.delete(`/records/${recordId}`);

@@ -47,18 +47,21 @@ export const soonestFirst = (a, b) =>
  * vet or farrier visit, the `lesson` of a class, or the `ride`. Done, skipped
  * and cancelled ones are included. `offsetsOf(calendar)` gives its `offsetAt`.
  */
-export function diaryEntries(
-  {calendars, classes = [], rides = []},
-  {from, to},
-  offsetsOf,
-) {
+export function diaryEntries({calendars, ...others}, range, offsetsOf) {
   const occurrences = calendars.flatMap(calendar =>
-    calendar.events.flatMap(event =>
-      occurrencesBetween(event, from, to, offsetsOf(calendar)),
-    ),
+    occurrencesOfCalendar(calendar, range, offsetsOf(calendar)),
   );
+  return entriesAmong({...others, occurrences}, range);
+}
+
+export const occurrencesOfCalendar = ({events}, {from, to}, offsetAt) =>
+  events.flatMap(event => occurrencesBetween(event, from, to, offsetAt));
+
+/** `diaryEntries`, for occurrences that are already worked out. */
+export function entriesAmong({occurrences, classes = [], rides = []}, {from, to}) {
+  const isInRange = ({startAt}) => startAt >= from && startAt < to;
   return [...classes.map(classEntry), ...rides.map(rideEntry)]
-    .filter(({startAt}) => startAt >= from && startAt < to)
-    .concat(visitEntries(occurrences))
+    .filter(isInRange)
+    .concat(visitEntries(occurrences.filter(isInRange)))
     .sort(soonestFirst);
 }

@@ -41,9 +41,9 @@ const exceptionalOccurrences = event =>
     .map(exception => toOccurrence(event, exception))
     .filter(occurrence => !isStopped(event, occurrence));
 
-function* regularOccurrences(event, from, offsetAt) {
+function* regularOccurrences(event, from, offsetAt, to) {
   const excepted = new Set(event.exceptions.map(each => each.scheduledAt));
-  for (const scheduledAt of scheduledTimes(event, from, offsetAt)) {
+  for (const scheduledAt of scheduledTimes(event, from, offsetAt, to)) {
     if (isStopped(event, {startAt: scheduledAt})) {
       return;
     }
@@ -61,14 +61,10 @@ export function occurrencesBetween(event, from, to, offsetAt) {
   const exceptions = event.exceptions.filter(
     each => startOf(each) >= from && startOf(each) < to,
   );
-  const found = exceptionalOccurrences({...event, exceptions});
-  for (const occurrence of regularOccurrences(event, from, offsetAt)) {
-    if (occurrence.startAt >= to) {
-      break;
-    }
-    found.push(occurrence);
-  }
-  return found;
+  return [
+    ...exceptionalOccurrences({...event, exceptions}),
+    ...regularOccurrences(event, from, offsetAt, to),
+  ];
 }
 
 /** The first occurrence at or after `from` that is neither done nor skipped. */

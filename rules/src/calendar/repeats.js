@@ -6,8 +6,13 @@ const DAY_MS = 86_400_000;
 const WEEK_MS = 7 * DAY_MS;
 
 /** The offset at `ms`, from a zone's `[[since, offset], …]` in time order. */
-export const offsetFrom = (clockChanges, ms) =>
-  (clockChanges.findLast(([since]) => since <= ms) ?? clockChanges[0])[1];
+export function offsetFrom(clockChanges, ms) {
+  let index = clockChanges.length - 1;
+  while (index > 0 && clockChanges[index][0] > ms) {
+    index -= 1;
+  }
+  return clockChanges[index][1];
+}
 
 /** What the zone's clocks read at an instant, as if that were UTC. */
 function wallTime(instant, timeZone, offsetAt) {
@@ -61,20 +66,26 @@ export function visitsBefore(event, time, offsetAt) {
   return timeOfVisit(event, nearest, offsetAt) < time ? nearest + 1 : nearest;
 }
 
-/** Yields each time that the event is scheduled for, at or after `from`. */
-export function* scheduledTimes(event, from, offsetAt) {
+// No zone's clocks have ever been this far apart, so a visit further than this
+// from a range, counted in plain weeks, is outside it.
+const MOST_DRIFT_MS = 2 * DAY_MS;
+
+/** Yields each time that the event is scheduled for, from `from` until just before any `to`. */
+export function* scheduledTimes(event, from, offsetAt, to) {
   const {startAt, repeatWeeks, repeatUntil} = event;
   if (!repeatWeeks) {
-    if (startAt >= from) {
+    if (startAt >= from && !(to && startAt >= to)) {
       yield startAt;
     }
     return;
   }
-  const elapsed = Date.parse(from) - Date.parse(startAt);
-  const first = Math.max(0, Math.floor(elapsed / (repeatWeeks * WEEK_MS)));
-  for (let index = first; ; index += 1) {
+  const visitsUntil = (time, drift) =>
+    (Date.parse(time) - Date.parse(startAt) + drift) / (repeatWeeks * WEEK_MS);
+  const first = Math.max(0, Math.ceil(visitsUntil(from, -MOST_DRIFT_MS)));
+  const last = to ? visitsUntil(to, MOST_DRIFT_MS) : Infinity;
+  for (let index = first; index <= last; index += 1) {
     const time = timeOfVisit(event, index, offsetAt);
-    if (repeatUntil && time >= repeatUntil) {
+    if ((repeatUntil && time >= repeatUntil) || (to && time >= to)) {
       return;
     }
     if (time >= from) {

@@ -1,6 +1,8 @@
 import {isSameDay} from 'date-fns/isSameDay';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {shallow} from 'zustand/shallow';
 import {Text} from '../base';
 import {formatMonth} from '../../i18n';
 import {spacing} from '../../theme';
@@ -16,15 +18,24 @@ export const agendaListProps = rows => ({
   keyExtractor: item => item.key,
   getItemType: ({entry}) =>
     entry ? (entry.occurrences ? 'visit' : entry.kind) : 'heading',
-  renderItem: ({item}) => <AgendaItem item={item} rows={rows} />,
+  renderItem: ({item}) =>
+    item.entry ? (
+      <EntryRow entry={item.entry} previous={item.previous} rows={rows} />
+    ) : (
+      <Heading month={item.month} />
+    ),
 });
 
-/** An entry's row, or the heading above a month or the overdue rows. */
-const AgendaItem = ({item: {entry, previous, month}, rows}) => {
-  const {t} = useTranslation();
-  const Row = ROWS[entry?.kind] ?? VisitRow;
+// Entries are made anew whenever any source loads, mostly from the same records.
+const recordsOf = ({occurrences, lesson, ride}) => occurrences ?? [lesson, ride];
+const isSameRow = (a, b) =>
+  a.rows === b.rows &&
+  a.previous === b.previous &&
+  shallow(recordsOf(a.entry), recordsOf(b.entry));
 
-  return entry ? (
+const EntryRow = memo(({entry, previous, rows}) => {
+  const Row = ROWS[entry.kind] ?? VisitRow;
+  return (
     <View style={styles.row}>
       <Row
         entry={entry}
@@ -33,7 +44,13 @@ const AgendaItem = ({item: {entry, previous, month}, rows}) => {
         hideDate={Boolean(previous) && isSameDay(previous, entry.startAt)}
       />
     </View>
-  ) : (
+  );
+}, isSameRow);
+
+/** Above a month, or above the overdue rows. */
+const Heading = ({month}) => {
+  const {t} = useTranslation();
+  return (
     <Text
       role="heading"
       variant="overline"

@@ -7,6 +7,9 @@ import {agendaListProps} from './AgendaItem';
 import {RefusedTicks} from './RefusedTicks';
 import {WeekStrip} from './WeekStrip';
 
+// FlashList first fills a whole screen, though the header takes most of it.
+const DRAW_AHEAD = 100;
+
 /** The week strip over the days of `agenda`, which is `useAgenda`'s result. Other props go to PagedList. */
 export const AgendaList = ({agenda, header, nameHorses, onOpen, ...list}) => {
   const {t} = useTranslation();
@@ -27,6 +30,7 @@ export const AgendaList = ({agenda, header, nameHorses, onOpen, ...list}) => {
       floatingButton
       {...agendaListProps(rows)}
       data={agenda.items}
+      drawDistance={DRAW_AHEAD}
       header={
         <View style={styles.header}>
           {header}

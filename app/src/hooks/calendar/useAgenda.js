@@ -44,7 +44,7 @@ function underOverdue(overdue, entries) {
     const left = entry.occurrences?.filter(
       each => !listed.has(occurrenceKey(each)),
     );
-    return left ? visitEntries(left) : entry;
+    return left?.length === entry.occurrences?.length ? entry : visitEntries(left);
   });
   const first = visitEntries(overdue).map((entry, index, all) => ({
     key: entry.key,
@@ -66,26 +66,28 @@ export function useAgenda(diary, span, rides) {
   const ridden = useDiaryRides({...rides, since: +startOfMonth(weekOf(day))});
   const sources = useMemo(() => ({...diary, rides: ridden}), [diary, ridden]);
 
+  const overdue = useMemo(
+    () => diary.calendars.flatMap(calendar => overdueCare(calendar, today)).sort(soonestFirst),
+    [diary, today],
+  );
+
   const listed = useMemo(() => {
     const to = +span.end(day, pages);
-    const entries = entriesIn(sources, from, to);
-    const overdue = sources.calendars
-      .flatMap(calendar => overdueCare(calendar, today))
-      .sort(soonestFirst);
+    const fromMonday = entriesIn(sources, weekOf(day), to);
+    const entries = fromMonday.filter(({startAt}) => Date.parse(startAt) >= from);
     return {
-      overdue,
       hasLater: hasLaterThan(sources, to),
-      hasEarlier:
-        day === today && entriesIn(sources, weekOf(day), from).length > 0,
+      hasEarlier: day === today && entries.length < fromMonday.length,
       items:
         day === today && overdue.length > 0
           ? underOverdue(overdue, entries)
           : withMonths(entries, day),
     };
-  }, [sources, span, today, day, from, pages]);
+  }, [sources, overdue, span, today, day, from, pages]);
 
   return {
     ...listed,
+    overdue,
     sources,
     day,
     showWeekOf: date => setChoice({day: date && +date}),

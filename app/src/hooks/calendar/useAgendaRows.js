@@ -1,5 +1,5 @@
 import {occurrenceKey} from '@equestrian/rules';
-import {useMemo} from 'react';
+import {useMemo, useRef} from 'react';
 import {useOtherMaker} from '../sharers/useKeeper';
 import {useSavedCalendars} from './useCalendar';
 import {useCompanionsOf, useHorseNames} from './useCompanions';
@@ -14,27 +14,27 @@ export function useAgendaRows({overdue, nameHorses, showNotes, onOpen}) {
   const companionsOf = useCompanionsOf();
   const calendars = useSavedCalendars();
   const otherMaker = useOtherMaker();
-  const {tickRow} = useTicks();
-  const overdueKeys = useMemo(
-    () => new Set(overdue.map(occurrenceKey)),
-    [overdue],
-  );
-  const isOverdue = occurrence => overdueKeys.has(occurrenceKey(occurrence));
+  const ticks = useRef(null);
+  ticks.current = useTicks();
 
-  return {
-    nameHorses,
-    showNotes,
-    namesOf,
-    companionsOf,
-    isOverdue,
-    otherRecorder: ({horseId, madeById}) =>
-      otherMaker(calendars.get(horseId), madeById),
-    onOpen,
-    // Care that was overdue has only now been done.
-    onTick: occurrences =>
-      tickRow(
-        occurrences,
-        isOverdue(occurrences[0]) ? new Date().toISOString() : undefined,
-      ),
-  };
+  return useMemo(() => {
+    const overdueKeys = new Set(overdue.map(occurrenceKey));
+    const isOverdue = occurrence => overdueKeys.has(occurrenceKey(occurrence));
+    return {
+      nameHorses,
+      showNotes,
+      namesOf,
+      companionsOf,
+      isOverdue,
+      otherRecorder: ({horseId, madeById}) =>
+        otherMaker(calendars.get(horseId), madeById),
+      onOpen,
+      // Care that was overdue has only now been done.
+      onTick: occurrences =>
+        ticks.current.tickRow(
+          occurrences,
+          isOverdue(occurrences[0]) ? new Date().toISOString() : undefined,
+        ),
+    };
+  }, [overdue, nameHorses, showNotes, namesOf, companionsOf, calendars, otherMaker, onOpen]);
 }

@@ -1,13 +1,14 @@
 // What the screens ask of a saved calendar. Days are the phone's own.
 import {
-  diaryEntries,
   dueOccurrence,
+  entriesAmong,
   eventSpan,
   inTimeOrder,
   isScheduledAt,
   nextOpenOccurrence,
   occurrenceAt,
   occurrencesBetween,
+  occurrencesOfCalendar,
   offsetFrom,
 } from '@equestrian/rules';
 
@@ -26,9 +27,30 @@ const collect = (calendar, find) =>
     .flatMap(event => find(event, offsetsOf(calendar)) ?? [])
     .sort(inTimeOrder);
 
+// A calendar is replaced, never changed, so what is worked out from one holds.
+// One tick then costs one horse's work, and not the yard's.
+const knownRanges = new WeakMap();
+const knownCare = new WeakMap();
+// The diary's, the horse's own and the reminders'.
+const RANGES_KEPT = 3;
+
+function occurrencesCovering(calendar, range) {
+  const known = knownRanges.get(calendar) ?? [];
+  const wider = known.find(({from, to}) => from <= range.from && to >= range.to);
+  if (wider) {
+    return wider.occurrences;
+  }
+  const occurrences = occurrencesOfCalendar(calendar, range, offsetsOf(calendar));
+  knownRanges.set(calendar, [{...range, occurrences}, ...known].slice(0, RANGES_KEPT));
+  return occurrences;
+}
+
 /** The entries of `{calendars, classes, rides}` from `from` until just before `to`. */
-export const entriesIn = (sources, from, to) =>
-  diaryEntries(sources, {from: iso(from), to: iso(to)}, offsetsOf);
+export function entriesIn({calendars, ...others}, from, to) {
+  const range = {from: iso(from), to: iso(to)};
+  const occurrences = calendars.flatMap(each => occurrencesCovering(each, range));
+  return entriesAmong({...others, occurrences}, range);
+}
 
 /** Each event's next open occurrence, soonest first. */
 export function upcoming(calendar, from) {
@@ -37,9 +59,6 @@ export function upcoming(calendar, from) {
     nextOpenOccurrence(event, start, offsetAt),
   );
 }
-
-// One tick must not make a whole yard's care be worked out again.
-const knownCare = new WeakMap();
 
 /** The vet and farrier visits that the horse is waiting for, oldest first. */
 export function dueCare(calendar) {

@@ -93,7 +93,7 @@ export const CalendarRow = ({
               {title}
             </Text>
             {Boolean(about) && (
-              <Text variant="captionStrong" numberOfLines={2}>
+              <Text variant="captionStrong">
                 {about}
               </Text>
             )}

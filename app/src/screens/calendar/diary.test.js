@@ -71,6 +71,19 @@ test('one tap ticks a shared visit, and Undo takes it back despite a lost answer
   await screen.findByText('Overdue');
 });
 
+test('the diary opens with no request, however stale its copy', async () => {
+  await overdueYard();
+  await press('Horses', 'tab');
+  await screen.findAllByText('Farrier 2 days overdue');
+  await isStored('diary');
+  const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+  const before = network.requests().length;
+  await press('Diary', 'tab');
+  await screen.findByText('Sterling and Bracken');
+  later.mockRestore();
+  expect(network.requests().slice(before)).toEqual([]);
+});
+
 test('a tick and its note wait offline through a restart, and outlive their series', async () => {
   const {owner, visit, expectNotes} = await overdueYard();
   await network.setOnline(false);

@@ -58,7 +58,10 @@ export const occurrencesOfCalendar = ({events}, {from, to}, offsetAt) =>
   events.flatMap(event => occurrencesBetween(event, from, to, offsetAt));
 
 /** `diaryEntries`, for occurrences that are already worked out. */
-export function entriesAmong({occurrences, classes = [], rides = []}, {from, to}) {
+export function entriesAmong(
+  {occurrences, classes = [], rides = []},
+  {from, to},
+) {
   const isInRange = ({startAt}) => startAt >= from && startAt < to;
   return [...classes.map(classEntry), ...rides.map(rideEntry)]
     .filter(isInRange)

@@ -27,7 +27,8 @@ export const agendaListProps = rows => ({
 });
 
 // Entries are made anew whenever any source loads, mostly from the same records.
-const recordsOf = ({occurrences, lesson, ride}) => occurrences ?? [lesson, ride];
+const recordsOf = ({occurrences, lesson, ride}) =>
+  occurrences ?? [lesson, ride];
 const isSameRow = (a, b) =>
   a.rows === b.rows &&
   a.previous === b.previous &&

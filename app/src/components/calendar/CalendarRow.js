@@ -92,11 +92,7 @@ export const CalendarRow = ({
               style={skipped && styles.struck}>
               {title}
             </Text>
-            {Boolean(about) && (
-              <Text variant="captionStrong">
-                {about}
-              </Text>
-            )}
+            {Boolean(about) && <Text variant="captionStrong">{about}</Text>}
             <Text variant="caption" tone="muted" numberOfLines={4}>
               {subtitle}
             </Text>

@@ -44,7 +44,9 @@ function underOverdue(overdue, entries) {
     const left = entry.occurrences?.filter(
       each => !listed.has(occurrenceKey(each)),
     );
-    return left?.length === entry.occurrences?.length ? entry : visitEntries(left);
+    return left?.length === entry.occurrences?.length
+      ? entry
+      : visitEntries(left);
   });
   const first = visitEntries(overdue).map((entry, index, all) => ({
     key: entry.key,
@@ -67,14 +69,19 @@ export function useAgenda(diary, span, rides) {
   const sources = useMemo(() => ({...diary, rides: ridden}), [diary, ridden]);
 
   const overdue = useMemo(
-    () => diary.calendars.flatMap(calendar => overdueCare(calendar, today)).sort(soonestFirst),
+    () =>
+      diary.calendars
+        .flatMap(calendar => overdueCare(calendar, today))
+        .sort(soonestFirst),
     [diary, today],
   );
 
   const listed = useMemo(() => {
     const to = +span.end(day, pages);
     const fromMonday = entriesIn(sources, weekOf(day), to);
-    const entries = fromMonday.filter(({startAt}) => Date.parse(startAt) >= from);
+    const entries = fromMonday.filter(
+      ({startAt}) => Date.parse(startAt) >= from,
+    );
     return {
       hasLater: hasLaterThan(sources, to),
       hasEarlier: day === today && entries.length < fromMonday.length,

@@ -36,5 +36,14 @@ export function useAgendaRows({overdue, nameHorses, showNotes, onOpen}) {
           isOverdue(occurrences[0]) ? new Date().toISOString() : undefined,
         ),
     };
-  }, [overdue, nameHorses, showNotes, namesOf, companionsOf, calendars, otherMaker, onOpen]);
+  }, [
+    overdue,
+    nameHorses,
+    showNotes,
+    namesOf,
+    companionsOf,
+    calendars,
+    otherMaker,
+    onOpen,
+  ]);
 }

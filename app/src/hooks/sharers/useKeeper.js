@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {horseKeys} from '../../cache/horses';
 import {useSession} from '../../contexts/SessionContext';
@@ -16,9 +17,12 @@ export function useKeeper(horseId) {
 export function useOtherMaker() {
   const {t} = useTranslation();
   const {user} = useSession();
-  return (calendar, makerId) =>
-    makerId === user.id || makerId === undefined
-      ? undefined
-      : (calendar?.people?.find(({id}) => id === makerId)?.displayName ??
-        t('sharers.someoneElse'));
+  return useCallback(
+    (calendar, makerId) =>
+      makerId === user.id || makerId === undefined
+        ? undefined
+        : (calendar?.people?.find(({id}) => id === makerId)?.displayName ??
+          t('sharers.someoneElse')),
+    [t, user.id],
+  );
 }

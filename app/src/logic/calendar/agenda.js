@@ -36,19 +36,30 @@ const RANGES_KEPT = 3;
 
 function occurrencesCovering(calendar, range) {
   const known = knownRanges.get(calendar) ?? [];
-  const wider = known.find(({from, to}) => from <= range.from && to >= range.to);
+  const wider = known.find(
+    ({from, to}) => from <= range.from && to >= range.to,
+  );
   if (wider) {
     return wider.occurrences;
   }
-  const occurrences = occurrencesOfCalendar(calendar, range, offsetsOf(calendar));
-  knownRanges.set(calendar, [{...range, occurrences}, ...known].slice(0, RANGES_KEPT));
+  const occurrences = occurrencesOfCalendar(
+    calendar,
+    range,
+    offsetsOf(calendar),
+  );
+  knownRanges.set(
+    calendar,
+    [{...range, occurrences}, ...known].slice(0, RANGES_KEPT),
+  );
   return occurrences;
 }
 
 /** The entries of `{calendars, classes, rides}` from `from` until just before `to`. */
 export function entriesIn({calendars, ...others}, from, to) {
   const range = {from: iso(from), to: iso(to)};
-  const occurrences = calendars.flatMap(each => occurrencesCovering(each, range));
+  const occurrences = calendars.flatMap(each =>
+    occurrencesCovering(each, range),
+  );
   return entriesAmong({...others, occurrences}, range);
 }
 

@@ -20,10 +20,11 @@ export const HorsePageBar = ({horse, scrolled}) =>
 const styles = StyleSheet.create({
   bar: {
     position: 'absolute',
-    top: 0,
+    // Where the list's edge falls between pixels, a line of it would show above.
+    top: -1,
     left: 0,
     right: 0,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.xs + 1,
     borderBottomWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.page,

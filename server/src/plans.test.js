@@ -43,6 +43,8 @@ for (const statement of [
     union all select id, ${BUSY} from users where id > 100`,
   `insert into blocks (blocker_id, blocked_id) select ${BLOCKER}, id from users where id between 101 and 120`,
   `insert into comments (post_id, author_id, text) select ${THREAD}, id, 'Lovely' from users`,
+  // Most posts have one comment, so a thread looks cheap to read.
+  `insert into comments (post_id, author_id, text) select n, 1 + n % ${ACCOUNTS}, 'Thanks' from generate_series(1, 30000) n`,
   `insert into pedigree_entries (name, search_name, source)
     select name, name, 'base' from generate_series(1, 20000) n,
       concat('horse ', case when n > 14000 then 'von' else 'of' || n % 200 end) name`,

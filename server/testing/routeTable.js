@@ -77,6 +77,7 @@ export const ROUTE_TABLE = [
   ['GET /users/me', SIGNED_IN],
   ['PATCH /users/me', SIGNED_IN, {bio: 'Two ponies.'}],
   ['DELETE /users/me', SIGNED_IN, undefined, changesCast],
+  ['GET /account-deletion', ANYONE],
   ['GET /users/me/blocks', SIGNED_IN],
   ['GET {calendarLink.pathname}', ANYONE],
   ['GET /users/me/calendar-link', SIGNED_IN],

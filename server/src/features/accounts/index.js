@@ -1,4 +1,6 @@
+import {WEB_PAGE} from '../../http/page.js';
 import {newAccountSchema, profileChangesSchema} from '../../rules.js';
+import {deletionPage} from './deletionPage.js';
 import {userSchema} from './schemas.js';
 import {createUser, deleteUser, loadUser, updateUser} from './users.js';
 
@@ -42,6 +44,12 @@ const routes = [
     summary: 'A profile',
     response: userSchema,
     handle: ({db, viewer, params}) => loadUser(db, viewer.id, params.id),
+  },
+  {
+    ...WEB_PAGE,
+    path: '/account-deletion',
+    summary: 'A web page on how to delete an account, and what is kept',
+    handle: ({services}) => deletionPage(services.settings.CONTACT),
   },
 ];
 

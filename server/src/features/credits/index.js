@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {WEB_PAGE, html} from '../../http/page.js';
 import {idPageQuery, pageOf} from '../../http/paging.js';
 import {
   idSchema,
@@ -30,9 +31,11 @@ import {
 } from './schemas.js';
 import {listWallets, loadWallet} from './wallets.js';
 
-const RETURN_PAGE = `<!doctype html><html lang="en"><meta name="viewport" content="width=device-width">
-<title>Back to the app</title><h1>You can go back to the app</h1>
-<p>Your credits appear in your wallet once the payment is confirmed.</p></html>`;
+const RETURN_PAGE = {
+  title: 'Back to the app',
+  body: html`<h1>You can go back to the app</h1>
+    <p>Your credits appear in your wallet once the payment is confirmed.</p>`,
+};
 
 const routes = [
   {
@@ -121,13 +124,10 @@ const routes = [
       checkPurchase(services, viewer.id, params.id),
   },
   {
-    method: 'GET',
+    ...WEB_PAGE,
     path: RETURN_PATH,
     summary: 'The page that a browser returns to after checkout',
-    access: 'anyone',
-    status: 200,
     handle: () => RETURN_PAGE,
-    send: (response, page) => response.type('html').send(page),
   },
   {
     method: 'GET',

@@ -129,6 +129,24 @@ test('the owner sees who made a record and who rode, and opens no route', async 
   await screenshot(page, 'sharers-rides');
 });
 
+test('a shared horse is in the diary, and a ride can be moved to it', async ({server, openApp}) => {
+  const {owner, sharer, horse, add} = await yardOn(server);
+  await share(owner, sharer, horse);
+  await add(owner, 'Front shoes', 1);
+  await sharer.post('/rides', rideOf(trotNorth(200)));
+  const page = await openApp(sharer);
+  await openTab(page, 'Horses');
+  await openTab(page, 'Diary');
+  await expect(button(page, /^Front shoes, Maple/)).toBeVisible();
+
+  await openTab(page, 'Ride');
+  await button(page, /March 2026|Mar 2026/).click();
+  await button(page, /horse$/i).click();
+  await topSheet(page).getByRole('radio', {name: /Maple/}).click();
+  await inSheet(page, 'Save').click();
+  await expect.poll(async () => (await owner.get(`/horses/${horse.id}/rides`)).totals.count).toBe(1);
+});
+
 test('a shared horse opens offline, and is gone once the phone hears of its end', async ({
   server,
   openApp,

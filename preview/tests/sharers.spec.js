@@ -129,7 +129,10 @@ test('the owner sees who made a record and who rode, and opens no route', async 
   await screenshot(page, 'sharers-rides');
 });
 
-test('a shared horse is in the diary, and a ride can be moved to it', async ({server, openApp}) => {
+test('a shared horse is in the diary, and a ride can be moved to it', async ({
+  server,
+  openApp,
+}) => {
   const {owner, sharer, horse, add} = await yardOn(server);
   await share(owner, sharer, horse);
   await add(owner, 'Front shoes', 1);
@@ -144,7 +147,12 @@ test('a shared horse is in the diary, and a ride can be moved to it', async ({se
   await button(page, /horse$/i).click();
   await topSheet(page).getByRole('radio', {name: /Maple/}).click();
   await inSheet(page, 'Save').click();
-  await expect.poll(async () => (await owner.get(`/horses/${horse.id}/rides`)).totals.count).toBe(1);
+  await expect(visibleText(page, /owner sees the date/)).toBeVisible();
+  await expect
+    .poll(
+      async () => (await owner.get(`/horses/${horse.id}/rides`)).totals.count,
+    )
+    .toBe(1);
 });
 
 test('a shared horse opens offline, and is gone once the phone hears of its end', async ({

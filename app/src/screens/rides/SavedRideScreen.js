@@ -13,12 +13,14 @@ import {
 import {RideHorseSheet} from '../../components/rides/RideHorseSheet';
 import {SavedRideCard} from '../../components/rides/SavedRideCard';
 import {useDeleteRide, useRide} from '../../hooks/rides/useRides';
+import {useKeeper} from '../../hooks/sharers/useKeeper';
 
 export const SavedRideScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const confirm = useConfirm();
   const toast = useToast();
   const query = useRide(route.params.rideId);
+  const {isOwner} = useKeeper(query.data?.horseId);
   const deletion = useDeleteRide();
   const [changingHorse, setChangingHorse] = useState(false);
 
@@ -45,7 +47,7 @@ export const SavedRideScreen = ({navigation, route}) => {
           <ScrollArea>
             <SavedRideCard ride={ride} />
             <Text centred variant="small" tone="muted">
-              {t('rides.saved.private')}
+              {t(isOwner ? 'rides.saved.private' : 'rides.saved.shared')}
             </Text>
             <Button
               variant="quiet"

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {handOver} from '../../../testing/handovers.js';
+import {reportProfile} from '../../../testing/moderators.js';
 import {overlap} from '../../../testing/overlap.js';
 import {jpeg} from '../../../testing/pictures.js';
 import {rideOf, trotNorth} from '../../../testing/rides.js';
@@ -8,7 +9,7 @@ import {startTestServer} from '../../../testing/server.js';
 import {invite, share, sharedYard} from '../../../testing/sharers.js';
 import {inDays} from '../../../testing/world.js';
 import {sql} from '../../db/sql.js';
-import {MAX_SHARERS} from '../../rules.js';
+import {MAX_SHARED_HORSES, MAX_SHARERS} from '../../rules.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -220,6 +221,38 @@ test('a deleted sharer’s records stay, without a name', async () => {
   const [{title, madeBy}] = await owner.all(`/horses/${horse.id}/records`);
   assert.deepEqual([title, madeBy], ['Hack', null]);
   assert.deepEqual(await owner.all(`/horses/${horse.id}/sharers`), []);
+});
+
+test('hiding either profile ends a share', async () => {
+  for (const role of ['owner', 'sharer']) {
+    const yard = await sharedYard(server);
+    await (
+      await reportProfile(server, yard[role])
+    )(true);
+    assert.deepEqual(
+      (await yard.sharer.get('/calendars/care')).items,
+      [],
+      role,
+    );
+  }
+});
+
+test('someone who shares 500 horses is told why, and the invitation stands', async () => {
+  const {owner, sharer, horse} = await sharedYard(server);
+  await server.db.run(sql`
+    with entries as (
+      insert into pedigree_entries (name, search_name, sex, source, creator_id)
+      select 'More', 'more', 'mare', 'user', ${owner.id} from generate_series(2, ${MAX_SHARED_HORSES}::int) returning id
+    ), more as (
+      insert into horses (owner_id, pedigree_id, name, search_name, sex)
+      select ${owner.id}, id, 'More', 'more', 'mare' from entries returning id)
+    insert into horse_sharers (horse_id, user_id, status) select id, ${sharer.id}, 'accepted' from more`);
+  const other = await sharedYard(server);
+  await invite(other.owner, sharer, other.horse);
+  const path = `/horses/${other.horse.id}/sharers/me`;
+  await assert.rejects(sharer.put(path), /409.*500 horses/);
+  await sharer.delete(`/horses/${horse.id}/sharers/${sharer.id}`);
+  await sharer.put(path);
 });
 
 test('a handover ends every share and invitation', async () => {

@@ -3,6 +3,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import notifee from 'react-native-notify-kit';
 import {announce} from '../../../../server/testing/classes';
+import {share} from '../../../../server/testing/sharers';
 import {
   createAccount,
   currentRoute,
@@ -118,6 +119,17 @@ test('they follow a renamed horse and a cancelled class', async () => {
   await owner.patch(`/horses/${horse.id}`, {name: 'Pippa'});
   await returnToApp();
   await expectTitles(['Poles: Pippa']);
+});
+
+test('a shared horse has reminders for as long as it is shared', async () => {
+  const {owner, horse} = await ownerWithTraining();
+  const sharer = await createAccount();
+  await share(owner, sharer, horse);
+  await renderApp(sharer);
+  await expectTitles(['Poles: Pip']);
+  await owner.delete(`/horses/${horse.id}/sharers/${sharer.id}`);
+  await returnToApp();
+  await expectTitles([]);
 });
 
 test('signing out clears them, and the next account cannot open one', async () => {

@@ -110,6 +110,8 @@ test('stored text is tidied, and found by today’s rule', async () => {
   assert.equal((await find('users', 'ΚΩΝΣΤΑΝΤΙΝΟΣ')).handle, 'reader');
   assert.equal((await find('horses', 'احمد')).name, 'أَحْمَد');
   assert.equal((await find('pedigree', 'שלום')).name, 'שָׁלוֹם');
+  assert.equal((await find('users', 'ponies field')).handle, 'owner');
+  assert.equal((await find('horses', 'connie')).name, 'Maple');
 
   const tess = await find('users', 'tess');
   assert.equal(tess.displayName, 'Tess of the Moor');

@@ -84,6 +84,8 @@ export const ROUTE_TABLE = [
   ['PUT /users/me/calendar-link', SIGNED_IN],
   ['DELETE /users/me/calendar-link', SIGNED_IN],
   ['GET /users?q=publicmar', SIGNED_IN],
+  ['GET /users/suggested', SIGNED_IN],
+  ['GET /users/free-handle?name=Ada', SIGNED_IN],
   ['GET /users/{owner}', UNLESS_BLOCKED],
   ['GET /users/{owner}/followers', UNLESS_BLOCKED],
   ['GET /users/{owner}/following', UNLESS_BLOCKED],

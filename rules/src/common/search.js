@@ -90,3 +90,22 @@ export const hasEveryWord = (folded, words) =>
       ? ` ${folded}`.includes(` ${word}`)
       : folded.includes(word),
   );
+
+const MAX_TERM_LENGTH = 40;
+// Thai, Lao, kana and Han, which leave no space between words.
+const UNSPACED = /[\u0e00-\u0eff\u30a1-\u30ff\u3400-\u9fff]+/g;
+
+const inPairs = run =>
+  ` ${[...run].map((_, at) => run.slice(at, at + 2)).join(' ')} `;
+
+/**
+ * The different folded words of a region, bio or breed, or of a search for one.
+ * Each typed term must start a stored one. Unspaced text gives overlapping pairs.
+ */
+export function termsIn(text) {
+  const words = foldForSearch(text ?? '')
+    .replace(UNSPACED, inPairs)
+    .split(' ')
+    .filter(Boolean);
+  return [...new Set(words.map(word => cut(word, MAX_TERM_LENGTH)))];
+}

@@ -1,3 +1,4 @@
+import {termsIn} from '../common/search.js';
 import {createVocabulary} from './vocabulary.js';
 
 const breeds = createVocabulary(`
@@ -137,3 +138,9 @@ export const suggestBreeds = breeds.suggest;
 /** Every way in which a record may name this breed: "TB" is also "Thoroughbred". */
 export const breedSpellings = breed =>
   breed ? [breed, ...breeds.synonyms(breed)] : [];
+
+/** The words that find a horse of this breed: "ISH x TB" is also found by "thoroughbred". */
+export const breedTerms = breed =>
+  breed
+    ? termsIn([breed, ...breeds.spellingsWithin(breed)].join(' ')).join(' ')
+    : '';

@@ -14,14 +14,27 @@ export function createVocabulary(lines) {
       spellings: spellings.map(foldForSearch),
     }));
 
+  const allSpellings = terms.flatMap(({spellings}) => spellings);
+  const spelledAs = folded =>
+    terms.find(({spellings}) => spellings.includes(folded));
   const matching = test =>
     terms.filter(({spellings}) => spellings.some(test)).map(({name}) => name);
 
   return {
     synonyms(typed) {
-      const folded = foldForSearch(typed);
-      const term = terms.find(({spellings}) => spellings.includes(folded));
+      const term = spelledAs(foldForSearch(typed));
       return term ? [...term.written, ...term.spellings] : [];
+    },
+    /** Every spelling of each term that `text` names. "Half-Arabian" does not name "Arabian" too. */
+    spellingsWithin(text) {
+      const holds = (whole, part) => ` ${whole} `.includes(` ${part} `);
+      const folded = foldForSearch(text);
+      const named = allSpellings.filter(spelling => holds(folded, spelling));
+      return named
+        .filter(
+          part => !named.some(whole => whole !== part && holds(whole, part)),
+        )
+        .flatMap(spelling => spelledAs(spelling).spellings);
     },
     suggest(typed) {
       const folded = foldForSearch(typed ?? '');

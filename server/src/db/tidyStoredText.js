@@ -1,15 +1,28 @@
-import {searchName, tidyLine, tidyParagraphs} from '../rules.js';
+import {
+  bioTerms,
+  breedTerms,
+  regionTerms,
+  searchName,
+  tidyLine,
+  tidyParagraphs,
+} from '../rules.js';
 import {join, raw, sql} from './sql.js';
 
 const BATCH_SIZE = 5000;
 
-/** `names` are lines too, and make the table's `search_name`. */
+/** `names` are lines too, and make the table's `search_name`. `terms` fill a column's `…_terms`. */
 const STORED_TEXT = {
-  users: {names: ['display_name'], paragraphs: ['bio']},
+  users: {
+    names: ['display_name'],
+    lines: ['region'],
+    paragraphs: ['bio'],
+    terms: {region: regionTerms, bio: bioTerms},
+  },
   horses: {
     names: ['name', 'registered_name'],
     lines: ['breed', 'colour'],
     paragraphs: ['story'],
+    terms: {breed: breedTerms},
   },
   pedigree_entries: {names: ['name'], lines: ['breed', 'country']},
   groups: {lines: ['name'], paragraphs: ['description']},
@@ -19,7 +32,7 @@ const STORED_TEXT = {
   comments: {paragraphs: ['text']},
 };
 
-function tidied(row, {names, lines, paragraphs}) {
+function tidied(row, {names, lines, paragraphs, terms}) {
   const apply = (columns, tidy) =>
     columns.map(column => [column, row[column] && tidy(row[column])]);
   return Object.fromEntries([
@@ -27,12 +40,24 @@ function tidied(row, {names, lines, paragraphs}) {
     ...apply([...names, ...lines], tidyLine),
     ...apply(paragraphs, tidyParagraphs),
     ['search_name', searchName(...names.map(column => row[column]))],
+    ...Object.entries(terms).map(([column, termsOf]) => [
+      `${column}_terms`,
+      termsOf(row[column]),
+    ]),
   ]);
 }
 
-async function tidyTable(db, table, {names = [], lines = [], paragraphs = []}) {
+async function tidyTable(
+  db,
+  table,
+  {names = [], lines = [], paragraphs = [], terms = {}},
+) {
   const columns = [...names, ...lines, ...paragraphs];
-  const written = [...columns, ...(names.length > 0 ? ['search_name'] : [])];
+  const written = [
+    ...columns,
+    ...(names.length > 0 ? ['search_name'] : []),
+    ...Object.keys(terms).map(each => `${each}_terms`),
+  ];
   const from = alias => raw(written.map(each => `${alias}.${each}`).join());
   // Spares most rows the journey: plain ASCII, and paragraphs with no run of blank lines.
   const mayChange = [
@@ -40,6 +65,7 @@ async function tidyTable(db, table, {names = [], lines = [], paragraphs = []}) {
     ...paragraphs.map(
       each => sql`${raw(each)} ~ '\\n[^[:alnum:]]*\\n[^[:alnum:]]*\\n'`,
     ),
+    ...Object.keys(terms).map(each => sql`${raw(each)} <> ''`),
   ];
   for (let lastId = '0'; lastId;) {
     const rows = await db.all(sql`
@@ -47,7 +73,7 @@ async function tidyTable(db, table, {names = [], lines = [], paragraphs = []}) {
       from ${raw(table)} where id > ${lastId} and (${join(mayChange, ' or ')})
       order by id limit ${BATCH_SIZE}`);
     const changes = rows.map(({texts}) =>
-      tidied(texts, {names, lines, paragraphs}),
+      tidied(texts, {names, lines, paragraphs, terms}),
     );
     await db.run(sql`
       update ${raw(table)} stored set (${raw(written.join())}) = row(${from('tidy')})

@@ -29,8 +29,8 @@ export const features = [
   feed,
   health,
   auth,
+  people, // /users/suggested before /users/:id
   accounts,
-  people,
   activity,
   media,
   moderation,

@@ -1,10 +1,31 @@
-import {join, plannedAnew, sql} from '../db/sql.js';
+import {join, plannedAnew, raw, sql} from '../db/sql.js';
+import {TermMatch} from '../db/terms.js';
 import {idSchema, wholeNumber} from '../rules.js';
 import {PAGE_ROWS, PAGE_SIZE, cursorOf, idBelow, toPage} from './paging.js';
 
 const MAX_RANK = 9;
 
 export const searchCursor = cursorOf(wholeNumber(0, MAX_RANK), idSchema);
+
+const NEWEST_ROWS = raw('1000');
+
+// Common text is found soonest by reading back from the newest row, and rare text through an index.
+const firstMatches = (rows, isMatch) =>
+  sql`${rows} and ${isMatch} order by id desc limit ${PAGE_ROWS}`;
+
+/**
+ * The planner takes any rare term for a fairly common one, and reads back through
+ * the whole table. So only the newest rows are read back, and `+ 0` leaves the rest to the index.
+ */
+const firstMatchesOfTerms = (rows, isMatch) => sql`
+  with newest as materialized (${firstMatches(
+    sql`${rows} and id > (${rows} order by id desc limit 1) - ${NEWEST_ROWS}`,
+    isMatch,
+  )})
+  select id from newest
+  union (${rows} and ${isMatch} and (select count(*) from newest) < ${PAGE_ROWS}
+    order by id + 0 desc limit ${PAGE_ROWS})
+  order by id desc`;
 
 /**
  * A page of the ids in `visible`, a `select id … where …`, that meet one of
@@ -22,12 +43,15 @@ export async function searchByRank(db, visible, matches, cursor = [0]) {
     const conditions = [
       sql`(${matches[rank]})`,
       ...matches.slice(0, rank).map(better => sql`not (${better})`),
-      idBelow(rank === firstRank ? lastId : [], 'id'),
     ];
-    // Common text is found soonest by reading back from the newest row, and rare text through an index.
+    const select =
+      matches[rank] instanceof TermMatch ? firstMatchesOfTerms : firstMatches;
     const found = await db.all(
       plannedAnew(
-        sql`${visible} and ${join(conditions, ' and ')} order by id desc limit ${PAGE_ROWS}`,
+        select(
+          sql`${visible} and ${idBelow(rank === firstRank ? lastId : [], 'id')}`,
+          join(conditions, ' and '),
+        ),
       ),
     );
     rows.push(...found.map(({id}) => ({id, rank})));

@@ -1,8 +1,20 @@
+import {z} from 'zod';
 import {WEB_PAGE} from '../../http/page.js';
-import {newAccountSchema, profileChangesSchema} from '../../rules.js';
+import {
+  TEXT_LIMITS,
+  newAccountSchema,
+  profileChangesSchema,
+  requiredLine,
+} from '../../rules.js';
 import {deletionPage} from './deletionPage.js';
 import {userSchema} from './schemas.js';
-import {createUser, deleteUser, loadUser, updateUser} from './users.js';
+import {
+  createUser,
+  deleteUser,
+  findFreeHandle,
+  loadUser,
+  updateUser,
+} from './users.js';
 
 const routes = [
   {
@@ -14,6 +26,15 @@ const routes = [
     body: newAccountSchema,
     response: userSchema,
     handle: ({db, viewer, body}) => createUser(db, viewer.identityId, body),
+  },
+  {
+    method: 'GET',
+    path: '/users/free-handle',
+    summary: 'A handle that resembles a name, and that nobody has yet',
+    access: 'identity',
+    query: z.object({name: requiredLine(TEXT_LIMITS.name, 'Give a name.')}),
+    response: z.object({handle: z.string()}),
+    handle: ({db, query}) => findFreeHandle(db, query.name),
   },
   {
     method: 'GET',

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {ACCOUNT_TYPES} from '../../rules.js';
+import {ACCOUNT_TYPES, DISCIPLINES} from '../../rules.js';
 
 export const personSchema = z
   .object({
@@ -12,9 +12,16 @@ export const personSchema = z
   })
   .meta({id: 'Person'});
 
+export const regionAndDisciplines = {
+  region: z.string().nullable().describe('A county or town, as it was typed'),
+  disciplines: z.array(z.enum(DISCIPLINES)),
+};
+
 export const userSchema = personSchema
   .extend({
     bio: z.string(),
+    ...regionAndDisciplines,
+    website: z.string().nullable(),
     createdAt: z.iso.datetime(),
     deleted: z.boolean(),
     postCount: z.int(),

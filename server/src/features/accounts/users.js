@@ -1,6 +1,7 @@
+import {randomInt} from 'node:crypto';
 import {columnsAndValues, sql, updateRow} from '../../db/sql.js';
 import {conflict, found} from '../../errors.js';
-import {searchName} from '../../rules.js';
+import {bioTerms, handleFrom, regionTerms, searchName} from '../../rules.js';
 import {visibleHorseFollows} from '../horseFollows/conditions.js';
 import {attachPicture} from '../media/photos.js';
 import {isFollowing} from '../people/relations.js';
@@ -18,7 +19,7 @@ export async function loadUser(db, viewerId, userId) {
   const {moderator, hidden, ...user} = found(
     await db.one(sql`
       select ${personColumns('u')},
-        u.bio, u.created_at, u.deleted, u.moderator, u.hidden,
+        u.bio, u.region, u.disciplines, u.website, u.created_at, u.deleted, u.moderator, u.hidden,
         (select count(*)::int from posts p
           where p.author_id = u.id and ${isPublicPost('p')})
           + (select count(*)::int from posts p
@@ -56,6 +57,27 @@ function explainTakenHandle(error) {
     : error;
 }
 
+/** A handle like this name that nobody has. It is not held for the caller. */
+export async function findFreeHandle(db, name) {
+  const numbers = [
+    '',
+    2,
+    3,
+    4,
+    5,
+    ...[1e2, 1e3, 1e4, 1e6, 1e9].map(limit => randomInt(limit / 10, limit)),
+  ];
+  const handles = numbers
+    .map(number => handleFrom(name, number))
+    .filter(handle => !STAFF_HANDLES.includes(handle));
+  const taken = await db.all(
+    sql`select handle from users where handle = any(${handles}::text[])`,
+  );
+  return {
+    handle: handles.find(each => !taken.some(({handle}) => handle === each)),
+  };
+}
+
 export async function createUser(db, identityId, fields) {
   const {userId} = await db.one(
     sql`select user_id from identities where id = ${identityId} for no key update`,
@@ -75,6 +97,9 @@ export async function createUser(db, identityId, fields) {
   return loadUser(db, id, id);
 }
 
+const ifSent = (value, derive) =>
+  value === undefined ? undefined : derive(value);
+
 export async function updateUser(db, id, {avatarUrl, ...fields}) {
   const {handle} = await db.one(sql`select handle from users where id = ${id}`);
   if (fields.handle !== handle) {
@@ -82,7 +107,9 @@ export async function updateUser(db, id, {avatarUrl, ...fields}) {
   }
   await updateRow(db, 'users', id, {
     ...fields,
-    searchName: fields.displayName && searchName(fields.displayName),
+    searchName: ifSent(fields.displayName, searchName),
+    regionTerms: ifSent(fields.region, regionTerms),
+    bioTerms: ifSent(fields.bio, bioTerms),
     avatarKey: await attachPicture(db, id, avatarUrl, {field: 'avatarUrl'}),
   }).catch(explainTakenHandle);
   return loadUser(db, id, id);
@@ -93,7 +120,8 @@ export async function deleteUser(db, features, id) {
   await db.run(sql`delete from identities where user_id = ${id}`);
   await db.run(sql`
     update users
-    set deleted = true, display_name = '', search_name = '', bio = '', avatar_key = null, moderator = false
+    set deleted = true, display_name = '', search_name = '', bio = '', avatar_key = null, moderator = false,
+      region = null, disciplines = '{}', website = null, region_terms = '', bio_terms = ''
     where id = ${id}`);
   for (const feature of features) {
     await feature.onAccountDeleted?.(db, id);

@@ -1,6 +1,6 @@
 import {columnsAndValues, sql, updateRow} from '../../db/sql.js';
 import {invalid, overLimit} from '../../errors.js';
-import {MAX_HORSES, searchName, yearOfDate} from '../../rules.js';
+import {MAX_HORSES, breedTerms, searchName, yearOfDate} from '../../rules.js';
 import {recountReaders} from '../activity/write.js';
 import {attachPicture, keyIn, mediaUrl} from '../media/photos.js';
 import {
@@ -55,6 +55,7 @@ async function columnsFor(db, ownerId, fields, before = {}) {
     birthDate: birthDateAfter(fields, before),
     bredByFirstOwner: breederClaim(bredByOwner, before),
     searchName: searchNameOf({...before, ...fields}),
+    breedTerms: breedTerms({...before, ...fields}.breed),
     photoKey,
     photoFocusX: focusX ?? focus,
     photoFocusY: focusY ?? focus,

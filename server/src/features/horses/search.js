@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {hasEveryWord} from '../../db/hasEveryWord.js';
 import {sql} from '../../db/sql.js';
+import {hasEveryTerm} from '../../db/terms.js';
 import {searchByRank, searchCursor} from '../../http/searchByRank.js';
 import {readSearch} from '../../rules.js';
 import {searchTextSchema} from '../pedigree/search.js';
@@ -18,9 +19,10 @@ const matchesFor = ({phrase: name, words}) => [
   sql`search_name like ${`${name}%`}`,
   sql`search_name like ${`% ${name}%`}`,
   hasEveryWord('search_name', words),
+  hasEveryTerm('search_facts', words),
 ];
 
-/** Horses whose name or registered name matches `q`. */
+/** Horses whose name or registered name matches `q`, then those whose breed does. */
 export async function searchHorses(db, viewerId, {q, cursor}) {
   const search = readSearch(q);
   const {ids, nextCursor} = await searchByRank(

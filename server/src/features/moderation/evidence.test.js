@@ -89,17 +89,27 @@ test('a reported comment outlives its post, but not its writer’s account', asy
   assert.equal(await queued(filed), undefined);
 });
 
-test('a reported profile keeps its name, bio and picture', async () => {
+test('a reported profile keeps its name, words, website and picture', async () => {
   const pest = await server.signUp({displayName: 'Slur'});
   const avatarUrl = await upload(pest);
-  await pest.patch('/users/me', {bio: 'Worse', avatarUrl});
+  await pest.patch('/users/me', {
+    bio: 'Worse',
+    region: 'Worst',
+    website: 'scam.example',
+    avatarUrl,
+  });
   const filed = await report({userId: pest.id});
   await pest.patch('/users/me', {displayName: 'Pat', bio: '', avatarUrl: null});
 
   const {reported} = await queued(filed);
   assert.deepEqual(
-    [reported.name, reported.text, urlsOf(reported)],
-    [`Slur @${pest.handle}`, 'Worse', [avatarUrl]],
+    [reported.name, reported.text, reported.link, urlsOf(reported)],
+    [
+      `Slur @${pest.handle}`,
+      'Worse\nWorst',
+      'https://scam.example',
+      [avatarUrl],
+    ],
   );
   assert.deepEqual(await statuses(avatarUrl, [moderator, reader]), [200, 404]);
 });

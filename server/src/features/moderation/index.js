@@ -36,7 +36,7 @@ const reportSchema = z
 
 const shownSchema = z.object({
   name: z.string().nullable().describe('Of a profile, its name and handle'),
-  text: z.string().describe('Of a profile, its bio'),
+  text: z.string().describe('Of a profile, its bio and region'),
   photos: z.array(photoSchema),
   link: z.string().nullable(),
 });

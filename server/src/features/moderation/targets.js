@@ -44,7 +44,8 @@ export const TARGETS = {
       select id as author_id from users u
       where id = ${id} and ${canSeeUser(viewerId, 'u')} for share`,
     content: id => sql`
-      select id, hidden, display_name || ' @' || handle, bio, null::text, array_remove(array[avatar_key], null)
+      select id, hidden, display_name || ' @' || handle, concat_ws(e'\\n', nullif(bio, ''), region), website,
+        array_remove(array[avatar_key], null)
       from users u where u.id = ${id}`,
   },
   reply: {

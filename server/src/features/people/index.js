@@ -12,21 +12,29 @@ import {
   unblock,
   unfollow,
 } from './relations.js';
-import {listedPerson, relatedPeople} from './schemas.js';
+import {foundPerson, relatedPeople, suggestedPerson} from './schemas.js';
 import {searchPeople} from './search.js';
+import {suggestPeople} from './suggestions.js';
 
 const routes = [
   {
     method: 'GET',
     path: '/users',
     summary:
-      'Search people by name or handle; without a query, the newest accounts',
+      'Search people by name or handle, then region, discipline, type and bio; without a query, the newest accounts',
     query: z.object({
       q: text(TEXT_LIMITS.name).optional(),
       cursor: searchCursor,
     }),
-    response: pageOf(listedPerson),
+    response: pageOf(foundPerson),
     handle: ({db, viewer, query}) => searchPeople(db, viewer.id, query),
+  },
+  {
+    method: 'GET',
+    path: '/users/suggested',
+    summary: 'One page of people whom you might follow, each with its reason',
+    response: pageOf(suggestedPerson),
+    handle: ({db, viewer}) => suggestPeople(db, viewer.id),
   },
   {
     method: 'PUT',

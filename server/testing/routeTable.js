@@ -78,6 +78,7 @@ export const ROUTE_TABLE = [
   ['PATCH /users/me', SIGNED_IN, {bio: 'Two ponies.'}],
   ['DELETE /users/me', SIGNED_IN, undefined, changesCast],
   ['GET /account-deletion', ANYONE],
+  ['GET /users/me/export', SIGNED_IN],
   ['GET /users/me/blocks', SIGNED_IN],
   ['GET {calendarLink.pathname}', ANYONE],
   ['GET /users/me/calendar-link', SIGNED_IN],

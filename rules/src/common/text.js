@@ -91,3 +91,11 @@ export const [text, requiredText, optionalText] = textSchemas(tidyParagraphs);
 
 /** The same for names and titles. */
 export const [line, requiredLine, optionalLine] = textSchemas(tidyLine);
+
+const FILE_NAME_LENGTH = 40;
+
+/** A name's letters and digits, joined by hyphens: safe on any disk. */
+export const asFileName = name =>
+  [...(name.normalize('NFC').match(/[\p{L}\p{M}\p{N}]+/gu) ?? ['_']).join('-')]
+    .slice(0, FILE_NAME_LENGTH)
+    .join('');

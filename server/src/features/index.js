@@ -8,6 +8,7 @@ import {careCards} from './careCards/index.js';
 import {classes} from './classes/index.js';
 import {credits} from './credits/index.js';
 import {declines} from './declines/index.js';
+import {dataExport} from './export/index.js';
 import {feed} from './feed/index.js';
 import {groups} from './groups/index.js';
 import {handovers} from './handovers/index.js';
@@ -31,6 +32,7 @@ export const features = [
   auth,
   people, // /users/suggested before /users/:id
   accounts,
+  dataExport,
   activity,
   media,
   moderation,

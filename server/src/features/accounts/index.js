@@ -7,6 +7,7 @@ import {
   requiredLine,
 } from '../../rules.js';
 import {deletionPage} from './deletionPage.js';
+import {inExport} from './inExport.js';
 import {userSchema} from './schemas.js';
 import {
   createUser,
@@ -74,4 +75,4 @@ const routes = [
   },
 ];
 
-export const accounts = {routes};
+export const accounts = {routes, inExport};

@@ -1,5 +1,6 @@
 import {idPageQuery, pageOf} from '../../http/paging.js';
 import {noticeSettingsSchema, readNoticesSchema} from '../../rules.js';
+import {inExport} from './inExport.js';
 import {countUnread, findUnread, listNotices, markRead} from './read.js';
 import {
   removeAccount,
@@ -61,6 +62,7 @@ export const activity = {
   routes,
   socketEvents: {activity: countUnread},
   chores: [{name: 'old notices', everySeconds: 3600, run: removeOldNotices}],
+  inExport,
   onAccountDeleted: removeAccount,
   onBlocked: removeBetween,
   onHidden: withdrawActsOf,

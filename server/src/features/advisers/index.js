@@ -8,6 +8,7 @@ import {
   oneOf,
   planChoiceSchema,
 } from '../../rules.js';
+import {inExport} from './inExport.js';
 import {loadMessage} from './messages.js';
 import {
   ask,
@@ -150,6 +151,7 @@ export const advisers = {
     return services.adviser.stop;
   },
   onHandedOver: detachThreads,
+  inExport,
   async onAccountDeleted(db, userId) {
     await db.run(sql`delete from ai_threads where user_id = ${userId}`);
     await db.run(sql`delete from ai_usage where user_id = ${userId}`);

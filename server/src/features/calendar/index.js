@@ -20,6 +20,7 @@ import {
   updateOccurrence,
 } from './events.js';
 import {goesWithHorse, handOverCalendar} from './handover.js';
+import {inExport} from './inExport.js';
 import {deleteKeptRecordsOf} from './keptRecords.js';
 import {forgetMaker} from './makers.js';
 import {listCalendars, listCare, listOccurrences} from './reading.js';
@@ -191,6 +192,7 @@ export const calendar = {
   routes,
   goesWithHorse,
   onHandedOver: handOverCalendar,
+  inExport,
   // Its calendars go with its horses.
   async onAccountDeleted(db, userId) {
     await deleteKeptRecordsOf(db, userId);

@@ -4,6 +4,7 @@ import {sendChunks} from '../../http/sendBytes.js';
 import {writeICalendar} from '../../iCalendar.js';
 import {turnsForEach} from '../../turns.js';
 import {loadDiary} from './diary.js';
+import {inExport} from './inExport.js';
 import {
   describeLink,
   endLink,
@@ -77,4 +78,4 @@ const routes = [
   },
 ];
 
-export const calendarLink = {routes, onAccountDeleted: endLink};
+export const calendarLink = {routes, inExport, onAccountDeleted: endLink};

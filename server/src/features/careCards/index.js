@@ -4,6 +4,7 @@ import {careCardSchema} from '../../rules.js';
 import {requireKeptHorse, requireOwnHorse} from '../visibility/horses.js';
 import {listCareCards, loadCareCard, saveCareCard} from './cards.js';
 import {goesWithHorse, handOverCareCard} from './handover.js';
+import {inExport} from './inExport.js';
 import {savedCardSchema} from './schemas.js';
 
 const routes = [
@@ -43,6 +44,7 @@ const routes = [
 // A deleted account's cards go with its horses.
 export const careCards = {
   routes,
+  inExport,
   goesWithHorse,
   onHandedOver: handOverCareCard,
 };

@@ -14,6 +14,7 @@ import {
   createClass,
   removeClassesOf,
 } from './classes.js';
+import {inExport} from './inExport.js';
 import {
   listClasses,
   listDiaryClasses,
@@ -142,6 +143,7 @@ const routes = [
 
 export const classes = {
   routes,
+  inExport,
   async onAccountDeleted(db, userId) {
     await cancelRegistrationsOf(db, userId);
     await removeClassesOf(db, userId);

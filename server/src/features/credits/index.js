@@ -8,6 +8,7 @@ import {
   packPricesSchema,
 } from '../../rules.js';
 import {countCommitments} from './commitments.js';
+import {inExport} from './inExport.js';
 import {loadPacks, pricePacks, removePacks} from './packs.js';
 import {listPupils, pupilsQuery} from './pupils.js';
 import {
@@ -157,6 +158,7 @@ const routes = [
 
 export const credits = {
   routes,
+  inExport,
   onAccountDeleted: removePacks,
   chores: [{name: 'open purchases', everySeconds: 10, run: checkOpenPurchases}],
 };

@@ -17,6 +17,7 @@ import {
   listGroups,
   loadGroup,
 } from './groups.js';
+import {inExport} from './inExport.js';
 import {
   acceptInvitation,
   addMember,
@@ -157,6 +158,7 @@ const routes = [
 
 export const groups = {
   routes,
+  inExport,
   onAccountDeleted: closeGroupsOf,
   onBlocked: separateMembers,
 };

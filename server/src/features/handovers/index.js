@@ -3,6 +3,7 @@ import {newOfferSchema, pastOwnerChangesSchema} from '../../rules.js';
 import {horseSchema} from '../horses/schemas.js';
 import {inTurnToHandOver} from '../pedigree/turns.js';
 import {acceptOffer} from './accept.js';
+import {inExport} from './inExport.js';
 import {
   cancelOffer,
   endExpiredOffers,
@@ -81,6 +82,7 @@ export const handovers = {
   ],
   onBlocked: endOffersBetween,
   onHidden: endOffersOf,
+  inExport,
   async onAccountDeleted(db, userId) {
     await endOffersOf(db, userId);
     await forgetPastOwner(db, userId);

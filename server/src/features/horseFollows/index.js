@@ -8,6 +8,7 @@ import {
   listFollowedHorses,
   unfollowHorse,
 } from './follows.js';
+import {inExport} from './inExport.js';
 
 const routes = [
   {
@@ -37,5 +38,6 @@ export const horseFollows = {
   routes,
   onHandedOver: handOverFollowers,
   onBlocked: endFollowsBetween,
+  inExport,
   onAccountDeleted: endFollowsBy,
 };

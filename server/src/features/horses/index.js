@@ -16,6 +16,7 @@ import {
   updateHorse,
 } from './horses.js';
 import {familyQuery, listRelatives} from './family.js';
+import {inExport} from './inExport.js';
 import {listHorsesOf, loadHorse} from './read.js';
 import {familySchema, horseSchema, ownedHorsesSchema} from './schemas.js';
 import {horseSearchQuery, searchHorses} from './search.js';
@@ -99,4 +100,4 @@ const routes = [
   },
 ];
 
-export const horses = {routes, onAccountDeleted: deleteHorsesOf};
+export const horses = {routes, inExport, onAccountDeleted: deleteHorsesOf};

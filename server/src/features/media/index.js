@@ -6,6 +6,7 @@ import {sendBytes} from '../../http/sendBytes.js';
 import {oneOf} from '../../rules.js';
 import {turnsForEach} from '../../turns.js';
 import {requireVisiblePicture} from '../visibility/pictures.js';
+import {inExport} from './inExport.js';
 import {findPhoto, keyIn, photoSchema} from './photos.js';
 import {receiveUpload} from './receiveUpload.js';
 import {PICTURES_AT_ONCE, SIZES} from './resize.js';
@@ -92,6 +93,7 @@ export const media = {
     });
     return () => (stopped = true);
   },
+  inExport,
   // Attached pictures go with the posts, horses and chats that hold them.
   onAccountDeleted: (db, userId) =>
     db.run(sql`delete from media where owner_id = ${userId} and not attached`),

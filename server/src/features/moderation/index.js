@@ -8,6 +8,7 @@ import {
 } from '../../rules.js';
 import {personSchema} from '../accounts/schemas.js';
 import {photoSchema} from '../media/photos.js';
+import {inExport} from './inExport.js';
 import {listQueue} from './queue.js';
 import {
   fileReport,
@@ -92,4 +93,4 @@ const routes = [
   },
 ];
 
-export const moderation = {routes, onAccountDeleted: forgetAccount};
+export const moderation = {routes, inExport, onAccountDeleted: forgetAccount};

@@ -2,6 +2,7 @@ import {pageOf} from '../../http/paging.js';
 import {newEntrySchema} from '../../rules.js';
 import {deleteTypedEntry, releaseEntriesOf, typeEntry} from './entries.js';
 import {handOverEntries} from './handover.js';
+import {inExport} from './inExport.js';
 import {loadEntry, loadPedigree} from './pedigrees.js';
 import {entrySchema, pedigreeSchema} from './schemas.js';
 import {entrySearchQuery, searchEntries} from './search.js';
@@ -48,6 +49,7 @@ const routes = [
 
 export const pedigree = {
   routes,
+  inExport,
   onAccountDeleted: releaseEntriesOf,
   onHandedOver: handOverEntries,
 };

@@ -3,6 +3,7 @@ import {pageOf, timePageQuery} from '../../http/paging.js';
 import {searchCursor} from '../../http/searchByRank.js';
 import {TEXT_LIMITS, text} from '../../rules.js';
 import {endFollowsOfHorsesOf} from '../horseFollows/follows.js';
+import {inExport} from './inExport.js';
 import {listBlocked, listFollowers, listFollowing} from './lists.js';
 import {
   block,
@@ -102,4 +103,4 @@ const routes = [
   },
 ];
 
-export const people = {routes, onAccountDeleted: removeRelations};
+export const people = {routes, inExport, onAccountDeleted: removeRelations};

@@ -17,6 +17,7 @@ import {
   findComment,
   listComments,
 } from './comments.js';
+import {inExport} from './inExport.js';
 import {
   listGroupPosts,
   listHorsePosts,
@@ -194,6 +195,7 @@ const routes = [
 export const posts = {
   routes,
   chores: [{name: 'deleted posts', everySeconds: 60, run: sweepDeletedPosts}],
+  inExport,
   onAccountDeleted: removeAllBy,
   onBlocked: removeTagsBetween,
   onHandedOver: removeTagsBlockedByBuyer,

@@ -7,6 +7,7 @@ import {
 import {timePageQuery} from '../../http/paging.js';
 import {newRideSchema, rideChangesSchema} from '../../rules.js';
 import {requireKeptHorse} from '../visibility/horses.js';
+import {inExport} from './inExport.js';
 import {readRideBody} from './readRideBody.js';
 import {
   changeRideHorse,
@@ -106,6 +107,7 @@ const routes = [
 export const rides = {
   routes,
   onHandedOver: detachRides,
+  inExport,
   onAccountDeleted: (db, userId) =>
     db.run(sql`delete from rides where user_id = ${userId}`),
 };

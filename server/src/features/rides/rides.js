@@ -8,7 +8,7 @@ import {onceSharedHorse} from '../visibility/keepers.js';
 import {canSeeHorse} from '../visibility/policy.js';
 
 // Moving time is by the satellites' clock, and may not pass the phone's.
-const FIGURES = sql`
+export const FIGURES = sql`
   id, user_id, horse_id,
   (select name from horses h where h.id = coalesce(horse_id, former_horse_id)
     and ${canSeeHorse(sql`rides.user_id`, 'h')}) as horse_name,

@@ -8,6 +8,7 @@ import {
   endSharesOf,
   forgetSharer,
 } from './endings.js';
+import {inExport} from './inExport.js';
 import {acceptInvitation, inviteSharer} from './invitations.js';
 import {findSharer, listSharedHorses, listSharers} from './read.js';
 import {sharerSchema} from './schemas.js';
@@ -60,5 +61,6 @@ export const sharers = {
   onBlocked: endSharesBetween,
   onHidden: endSharesOf,
   onHandedOver: endSharesAtHandover,
+  inExport,
   onAccountDeleted: forgetSharer,
 };

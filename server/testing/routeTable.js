@@ -259,7 +259,7 @@ export const ROUTE_TABLE = [
   ['GET /calendars/care', SIGNED_IN],
   [
     'POST /ticks',
-    KEEPERS_PRIVATE,
+    {...KEEPERS_PRIVATE, formerOwner: OK},
     {
       events: [{horseId: '{event.horseId}', eventId: '{event}'}],
       scheduledAt: '{event.scheduledAt}',
@@ -273,10 +273,10 @@ export const ROUTE_TABLE = [
   ['GET /diary/classes', SIGNED_IN],
 
   ['POST /rides', SIGNED_IN, rideOf(trotNorth(3))],
-  // To a blocked account the horse is gone, and a ride on one syncs unlinked, as a former sharer's does.
+  // To a blocked account the horse is gone, and a ride on one syncs unlinked, as a former keeper's does.
   [
     'POST /rides',
-    only(403, {blocked: OK, formerSharer: OK, sharer: OK}),
+    only(403, {blocked: OK, formerOwner: OK, formerSharer: OK, sharer: OK}),
     rideOf(trotNorth(3), {horseId: '{horse}'}),
   ],
   ['DELETE /rides?key=unsent-ride', SIGNED_IN],

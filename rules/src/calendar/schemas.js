@@ -14,6 +14,7 @@ export const CALENDAR_LIMITS = {
   title: 100,
   notes: 2000,
   joinedNotes: 10_000,
+  lateTicks: 1000,
   attachments: 6,
   durationMin: 24 * 60,
   repeatWeeks: 52,

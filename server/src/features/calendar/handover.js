@@ -1,5 +1,5 @@
-// A handover empties the calendar. The seller keeps every record, and the buyer
-// starts with copies of what was packed when the offer was made.
+// A handover empties the calendar. The seller keeps every record and plan, and the
+// buyer starts with copies of what was packed when the offer was made.
 import {isoTime, sql} from '../../db/sql.js';
 import {conflict} from '../../errors.js';
 import {CALENDAR_LIMITS, dueOccurrence} from '../../rules.js';
@@ -8,6 +8,7 @@ import {
   copyAttachments,
   withAttachments,
 } from './attachments.js';
+import {keepPlans} from './keptRecords.js';
 import {
   MB,
   loadEvents,
@@ -88,7 +89,8 @@ async function copyRecords(db, {horseId, pastOwnerId, contents}) {
   const records = contents.records.toReversed();
   const copies = await db.all(sql`
     insert into horse_records (horse_id, kind, title, notes, duration_min, done_at, made_by)
-    select ${horseId}, kind, title, notes, "durationMin", "doneAt", "madeBy"
+    select ${horseId}, kind, title, notes, "durationMin", "doneAt",
+      (select id from users where id = "madeBy" and not deleted)
     from json_to_recordset(${JSON.stringify(records)}::text::json) as record (
       kind text, title text, notes text, "durationMin" int, "doneAt" timestamptz, "madeBy" bigint)
     returning id, kind, title, duration_min, ${isoTime('done_at')} as done_at`);
@@ -120,6 +122,7 @@ export async function handOverCalendar(db, handover) {
   await lockCalendars(db, buyerId, [horseId]);
   await db.run(sql`
     update horse_records set horse_id = null, past_owner_id = ${pastOwnerId} where horse_id = ${horseId}`);
+  await keepPlans(db, handover);
   await db.run(sql`delete from horse_events where horse_id = ${horseId}`);
   await db.run(sql`update calendars set bytes = 0 where horse_id = ${horseId}`);
 

@@ -100,10 +100,11 @@ export const inExport = [
   },
   jsonFile({
     name: 'records.json',
-    about: 'What was done, also to horses that you handed over',
+    about:
+      'What was done, and what was still planned for horses that you handed over',
     rows: userId => sql`
       select r.id, coalesce(r.horse_id, (select horse_id from past_owners where id = r.past_owner_id)) as horse_id,
-        r.kind, r.title, r.notes, r.done_at, r.duration_min,
+        r.kind, r.title, r.notes, r.planned, r.done_at, r.duration_min,
         array(select ${pictureFile('m.key')} from record_attachments a, media m
           where ${isSeenAttachment(userId)} order by a.position) as photos
       from horse_records r where r.id in (${recordIdsOf(userId)})`,

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {withdrawKey, withdrawalSchema} from '../../http/idempotency.js';
-import {pageOf, timePageQuery} from '../../http/paging.js';
+import {pageOf} from '../../http/paging.js';
 import {
   eventChangesSchema,
   instantSchema,
@@ -40,6 +40,7 @@ import {
   occurrenceSchema,
   rangeQuery,
   recordSchema,
+  recordsQuery,
   untickQuery,
 } from './schemas.js';
 import {takeBackTick, tickVisit} from './ticks.js';
@@ -142,10 +143,10 @@ const routes = [
     path: '/horses/:id/records',
     summary:
       'The done visits of your horse, or those that you kept of a former one, newest first',
-    query: timePageQuery,
+    query: recordsQuery,
     response: pageOf(recordSchema),
     handle: ({db, viewer, params, query}) =>
-      listRecords(db, viewer.id, params.id, query.cursor),
+      listRecords(db, viewer.id, params.id, query),
   },
   {
     method: 'PATCH',

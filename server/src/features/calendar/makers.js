@@ -8,7 +8,8 @@ import {touchCalendarsNaming} from './revisions.js';
 export const makerId = (viewerId, record) => sql`
   case when ${raw(record)}.made_by = ${viewerId} or not exists (
     select from past_owners past
-    where past.horse_id = ${raw(record)}.horse_id and past.user_id = ${raw(record)}.made_by and past.name_hidden)
+    where past.user_id = ${raw(record)}.made_by and past.name_hidden and past.horse_id = coalesce(
+      ${raw(record)}.horse_id, (select horse_id from past_owners where id = ${raw(record)}.past_owner_id)))
   then ${raw(record)}.made_by end`;
 
 export const makerJson = (viewerId, record) => sql`

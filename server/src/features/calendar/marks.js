@@ -22,16 +22,57 @@ const extendException = (event, scheduledAt, fields) => ({
   ),
 });
 
-async function withRecords(db, events, scheduledAt) {
+/** Each `{event, scheduledAt}`, with the details of its record if it is done. */
+export async function withRecordsAt(db, visits) {
   const records = await loadRecords(
     db,
-    events.flatMap(event => exceptionAt(event, scheduledAt)?.recordId ?? []),
+    visits.flatMap(
+      ({event, scheduledAt}) => exceptionAt(event, scheduledAt)?.recordId ?? [],
+    ),
   );
-  return events.map(event => {
+  return visits.map(({event, scheduledAt}) => {
     const record = records.find(({horseId}) => horseId === event.horseId);
     const {id, horseId, doneAt, ...details} = record ?? {};
-    return extendException(event, scheduledAt, details);
+    return {event: extendException(event, scheduledAt, details), scheduledAt};
   });
+}
+
+async function withRecords(db, events, scheduledAt) {
+  const visits = events.map(event => ({event, scheduledAt}));
+  return (await withRecordsAt(db, visits)).map(({event}) => event);
+}
+
+/** The event once `marked`, and its occurrence `before` and `after`. */
+export function markOf(event, scheduledAt, changes) {
+  const marked = changeOccurrence(event, scheduledAt, changes, offsetAt);
+  const [before, after] = [event, marked].map(each =>
+    occurrenceAt(each, scheduledAt, offsetAt),
+  );
+  return {before, marked, after};
+}
+
+/** Stores one mark for each horse, and makes, corrects or deletes its record. Gives the records' ids by horse. */
+export async function saveMarks(db, userId, marks, attachmentUrls) {
+  await deleteRecords(
+    db,
+    marks
+      .filter(({before, after}) => before.done && !after.done)
+      .map(({before}) => before.recordId),
+  );
+  const done = marks.map(({after}) => after).filter(each => each.done);
+  const recordIds = await saveRecords(db, userId, done);
+  for (const recordId of recordIds.values()) {
+    await addAttachments(db, userId, recordId, attachmentUrls);
+  }
+  await saveEvents(
+    db,
+    marks.map(({marked, after}) =>
+      extendException(marked, after.scheduledAt, {
+        recordId: recordIds.get(marked.horseId),
+      }),
+    ),
+  );
+  return recordIds;
 }
 
 export const newMarkId = () => randomBytes(6).toString('base64url');
@@ -60,8 +101,7 @@ export async function markOccurrences(db, userId, plans, scheduledAt, changes) {
       markId,
       ...(hasOwnNote && {notes: undefined}),
     };
-    const marked = changeOccurrence(event, scheduledAt, own, offsetAt);
-    return {before, marked, after: occurrenceOf(marked)};
+    return markOf(event, scheduledAt, own);
   });
   const [{after: result}] = marks;
   const isNewDate = !asked.done || asked.startAt !== result.startAt;
@@ -72,25 +112,7 @@ export async function markOccurrences(db, userId, plans, scheduledAt, changes) {
     throw invalid('attachmentUrls', 'Only a visit that is done holds photos.');
   }
 
-  await deleteRecords(
-    db,
-    marks
-      .filter(({before, after}) => before.done && !after.done)
-      .map(({before}) => before.recordId),
-  );
-  const done = marks.map(({after}) => after).filter(each => each.done);
-  const recordIds = await saveRecords(db, userId, done);
-  for (const recordId of recordIds.values()) {
-    await addAttachments(db, userId, recordId, attachmentUrls);
-  }
-  await saveEvents(
-    db,
-    marks.map(({marked}) =>
-      extendException(marked, scheduledAt, {
-        recordId: recordIds.get(marked.horseId),
-      }),
-    ),
-  );
+  await saveMarks(db, userId, marks, attachmentUrls);
   return marks.flatMap(({before, after}) => {
     const undo = undoOf(before, after);
     return undo ? {id: after.id, horseId: after.horseId, changes: undo} : [];

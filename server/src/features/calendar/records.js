@@ -9,13 +9,14 @@ import {
   withoutException,
 } from '../../rules.js';
 import {findHorseRights, requireKeptHorse} from '../visibility/horses.js';
+import {onceOwnedHorse} from '../visibility/keepers.js';
 import {
   attachmentsJson,
   removeAttachments,
   replaceAttachments,
   withAttachments,
 } from './attachments.js';
-import {deleteKeptRecord, isKeptBy, onceOwned} from './keptRecords.js';
+import {deleteKeptRecord, isKeptBy} from './keptRecords.js';
 import {makerJson} from './makers.js';
 import {requireCorrectable} from './rights.js';
 import {
@@ -44,7 +45,7 @@ export const loadRecords = async (db, ids) =>
 /** Which of a horse's records the viewer reads: its calendar's, and the originals that they kept. */
 async function readableRecords(db, viewerId, horseId) {
   const inCalendar = sql`horse_id = ${horseId}`;
-  if (!(await onceOwned(db, viewerId, horseId))) {
+  if (!(await db.run(sql`select where ${onceOwnedHorse(viewerId, horseId)}`))) {
     await requireKeptHorse(db, viewerId, horseId);
     return inCalendar;
   }
@@ -53,10 +54,10 @@ async function readableRecords(db, viewerId, horseId) {
   return horse?.canKeep ? sql`(${inCalendar} or ${kept})` : kept;
 }
 
-export async function listRecords(db, viewerId, horseId, cursor) {
+export async function listRecords(db, viewerId, horseId, {cursor, planned}) {
   const readable = await readableRecords(db, viewerId, horseId);
   const rows = await db.all(sql`
-    ${recordsFor(viewerId)} where ${readable} and ${olderThan(cursor, 'done_at, id')}
+    ${recordsFor(viewerId)} where ${readable} and planned = ${planned} and ${olderThan(cursor, 'done_at, id')}
     order by done_at desc, id desc limit ${PAGE_ROWS}`);
   return toPage(
     rows.map(row => withAttachments({...row, horseId})),

@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {withdrawalQuery} from '../../http/idempotency.js';
+import {timePageQuery} from '../../http/paging.js';
 import {
   CALENDAR_LIMITS,
   EVENT_KINDS,
@@ -183,9 +184,19 @@ export const rangeQuery = z
     error: `Ask for at most ${rangeYears} years at a time.`,
   });
 
+const flag = z.stringbool({error: 'Give true or false.'});
+
+export const recordsQuery = timePageQuery.extend({
+  planned: flag
+    .default(false)
+    .describe(
+      'Lists instead what was still planned when you handed the horse over, with the planned time as `doneAt`',
+    ),
+});
+
 export const deletionQuery = z.object({
   from: bound.describe('The scheduledAt of the first occurrence to delete'),
-  allHorses: z.stringbool({error: 'Give true or false.'}).optional(),
+  allHorses: flag.optional(),
 });
 
 function horseIdList(most) {

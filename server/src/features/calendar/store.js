@@ -68,7 +68,7 @@ export async function lockCalendars(db, userId, horseIds) {
       select horse_id from calendars join horses h on h.id = horse_id
       where ${keepsHorse(userId, 'h')} and horse_id = any(${horseIds}::bigint[])
       order by horse_id for no key update of calendars)
-    returning horse_id, stopped_at`);
+    returning horse_id, stopped_at, bytes`);
 }
 
 /** Ends a write. A calendar past a limit may only shrink. */

@@ -1,94 +1,131 @@
 import {sql} from '../../db/sql.js';
-import {conflict, found} from '../../errors.js';
-import {
-  CALENDAR_LIMITS,
-  findTicked,
-  fitsLimit,
-  occurrenceAt,
-  tickChanges,
-} from '../../rules.js';
+import {found} from '../../errors.js';
+import {CALENDAR_LIMITS, findTicked, occurrenceAt} from '../../rules.js';
 import {newEvent} from './events.js';
-import {markOccurrences, newMarkId} from './marks.js';
-import {deleteRecord, loadRecords} from './records.js';
-import {loadEvents, lockCalendars, saveEvents} from './store.js';
+import {keepLateTick, takeBackLateTick} from './keptRecords.js';
+import {
+  markOccurrences,
+  markOf,
+  newMarkId,
+  saveMarks,
+  withRecordsAt,
+} from './marks.js';
+import {deleteRecord} from './records.js';
+import {
+  MB,
+  loadEvents,
+  lockCalendars,
+  mapInTurns,
+  saveEvents,
+} from './store.js';
+import {changesByTick} from './tickChanges.js';
 import {offsetAt} from './zones.js';
 
-const holding = fields =>
-  sql`e.exceptions @> ${JSON.stringify([fields])}::text::jsonb`;
+const containing = fields => JSON.stringify([fields]);
 
-async function findInPlan(db, tick) {
-  const {horseId, eventId, scheduledAt} = tick;
-  const earlier = await db.one(sql`
-    select id from horse_records
-    where event_id = ${eventId} and scheduled_at = ${scheduledAt} and horse_id = ${horseId}`);
-  const recordId = earlier?.id;
+const holding = fields =>
+  sql`e.exceptions @> ${containing(fields)}::text::jsonb`;
+
+const idsOf = (items, key) => sql`${items.map(each => each[key])}::bigint[]`;
+
+/** For each `{horseId, eventId}`, where its visit is now, or nothing. */
+async function findInPlans(db, tick, names) {
+  const {scheduledAt, kind, title} = tick;
+  const earlier = await db.all(sql`
+    select id, horse_id from horse_records
+    where scheduled_at = ${scheduledAt} and (event_id, horse_id) in (
+      select * from unnest(${idsOf(names, 'eventId')}, ${idsOf(names, 'horseId')}))`);
+  const pointers = earlier.map(({id}) => containing({recordId: id}));
   const events = await loadEvents(
     db,
-    sql`e.horse_id = ${horseId} and (e.id = ${eventId}
-      or (e.start_at <= ${scheduledAt} and e.repeat_until > ${scheduledAt})
-      or ${recordId ? holding({recordId}) : sql`false`})`,
+    sql`e.horse_id = any(${idsOf(names, 'horseId')}) and (e.id = any(${idsOf(names, 'eventId')})
+      or (e.start_at <= ${scheduledAt} and e.repeat_until > ${scheduledAt} and e.kind = ${kind} and e.title = ${title})
+      or e.exceptions @> any(${pointers}::text[]::jsonb[]))`,
     {plansOnly: true},
   );
-  return findTicked(events, {...tick, recordId}, offsetAt);
+  return mapInTurns(names, ({horseId, eventId}) => {
+    const isIts = each => each.horseId === horseId;
+    const recordId = earlier.find(isIts)?.id;
+    return findTicked(
+      events.filter(isIts),
+      {...tick, eventId, recordId},
+      offsetAt,
+    );
+  });
 }
 
 /** A visit that has left the plan is recorded as an event of its own. */
-async function addToPlan(
-  db,
-  userId,
-  {horseId, kind, title, durationMin, doneAt},
-) {
-  const event = newEvent(userId, horseId, {
-    kind,
-    title,
-    durationMin,
-    startAt: doneAt,
-  });
-  const [id] = await saveEvents(db, [event]);
-  return {event: {...event, id}, scheduledAt: doneAt};
-}
-
-async function tickHorse(db, userId, tick) {
-  const {event, scheduledAt} =
-    (await findInPlan(db, tick)) ?? (await addToPlan(db, userId, tick));
-  const planned = occurrenceAt(event, scheduledAt, offsetAt);
-  const [record] = await loadRecords(
-    db,
-    planned.done ? [planned.recordId] : [],
+async function addToPlans(db, userId, tick, names) {
+  const {kind, title, durationMin, doneAt} = tick;
+  const events = names.map(({horseId}) =>
+    newEvent(userId, horseId, {kind, title, durationMin, startAt: doneAt}),
   );
-  const changes = tickChanges({...planned, ...record}, tick);
-  if (!fitsLimit(changes.notes, CALENDAR_LIMITS.joinedNotes)) {
-    throw conflict('This visit holds all the notes it can.', {field: 'note'});
-  }
-  await markOccurrences(db, userId, [event], scheduledAt, {
-    ...changes,
-    markId: tick.markId,
-    attachmentUrls: tick.attachmentUrls,
-  });
-  if (!planned.done) {
-    // Another phone knows the visit by the same old name.
-    await db.run(sql`
-      update horse_records set event_id = ${tick.eventId}, scheduled_at = ${tick.scheduledAt}
-      where event_id = ${event.id} and scheduled_at = ${scheduledAt}`);
+  const ids = events.length > 0 ? await saveEvents(db, events) : [];
+  return events.map((event, index) => ({
+    event: {...event, id: ids[index]},
+    scheduledAt: doneAt,
+  }));
+}
+
+async function tickHorses(db, userId, tick, names) {
+  const inPlans = await findInPlans(db, tick, names);
+  const unplanned = names.filter((_name, index) => !inPlans[index]);
+  const visits = await withRecordsAt(db, [
+    ...inPlans.filter(Boolean),
+    ...(await addToPlans(db, userId, tick, unplanned)),
+  ]);
+  const marks = await mapInTurns(visits, ({event, scheduledAt}) =>
+    markOf(event, scheduledAt, {
+      ...changesByTick(occurrenceAt(event, scheduledAt, offsetAt), tick),
+      markId: tick.markId,
+    }),
+  );
+  const recordIds = await saveMarks(db, userId, marks, tick.attachmentUrls);
+
+  // Another phone knows the visit by the same old name.
+  const made = marks
+    .filter(({before}) => !before.done)
+    .map(({after}) => ({
+      ...names.find(({horseId}) => horseId === after.horseId),
+      id: recordIds.get(after.horseId),
+    }));
+  await db.run(sql`
+    update horse_records r set event_id = old.event_id, scheduled_at = ${tick.scheduledAt}
+    from unnest(${idsOf(made, 'id')}, ${idsOf(made, 'eventId')}) old (id, event_id)
+    where r.id = old.id and (r.event_id, r.scheduled_at) <> (old.event_id, ${tick.scheduledAt}::timestamptz)`);
+}
+
+/** As many calendars together as one change may hold in memory. */
+function* inBatches(calendars) {
+  let [batch, bytes] = [[], 0];
+  for (const calendar of calendars) {
+    batch.push(calendar);
+    bytes += calendar.bytes;
+    if (
+      bytes > CALENDAR_LIMITS.sharedChangeMb * MB ||
+      calendar === calendars.at(-1)
+    ) {
+      yield batch;
+      [batch, bytes] = [[], 0];
+    }
   }
 }
 
-/** Ticks the visit for those of its horses that the user still keeps. */
+/** Ticks the visit for those of its horses that the user keeps, or has since handed over. */
 export async function tickVisit(db, userId, {events, ...visit}) {
-  const calendars = await lockCalendars(
-    db,
-    userId,
-    events.map(({horseId}) => horseId),
-  );
-  found(calendars[0], 'horse');
   // A phone whose clock is ahead must not lose its tick.
   const doneAt = [visit.doneAt, new Date().toISOString()].sort()[0];
-  const markId = newMarkId();
-  for (const {horseId} of calendars) {
-    const names = events.find(each => each.horseId === horseId);
-    await tickHorse(db, userId, {...visit, ...names, doneAt, markId});
+  const tick = {...visit, doneAt, markId: newMarkId()};
+  const names = new Map(events.map(each => [each.horseId, each]));
+  const calendars = await lockCalendars(db, userId, [...names.keys()]);
+  for (const batch of inBatches(calendars)) {
+    const named = batch.map(({horseId}) => names.get(horseId));
+    await tickHorses(db, userId, tick, named);
   }
-  return {id: markId};
+  calendars.forEach(({horseId}) => names.delete(horseId));
+  const late = await keepLateTick(db, userId, tick, [...names.values()]);
+  found(calendars.length + late > 0, 'horse');
+  return {id: tick.markId};
 }
 
 /** Removes the records that a tick made. Their notes go back to the plan. */
@@ -111,4 +148,5 @@ export async function takeBackTick(db, userId, markId, horseIds) {
       ? deleteRecord(db, userId, visit.recordId)
       : markOccurrences(db, userId, [event], visit.scheduledAt, {done: false}));
   }
+  await takeBackLateTick(db, userId, markId);
 }

@@ -8,6 +8,7 @@ import {recordDecline, refuseIfDeclined} from '../declines/declines.js';
 import {holdBoth} from '../people/hold.js';
 import {requireOwnHorse} from '../visibility/horses.js';
 import {isOpenOffer} from '../visibility/offers.js';
+import {contentsSchema} from './schemas.js';
 
 const requestOf = ({horseId, sellerId, buyerId}) => ({
   kind: 'offer',
@@ -44,16 +45,19 @@ export async function endOffers(db, condition) {
   }
 }
 
+// What is packed also says who made each record, which the seller may not be allowed to know.
+const listed = contents => contentsSchema.parse(contents);
+
 /** The Offer with this id, while it is open. */
 export async function loadOffer(db, id) {
-  const {choices, ...offer} = found(
+  const {choices, contents, ...offer} = found(
     await db.one(sql`
       select id, horse_id, created_at, expires_at, choices, contents,
         (select ${personJson('u')} from users u where u.id = buyer_id) as buyer
       from horse_offers o where id = ${id} and ${isOpenOffer('o')}`),
     'offer',
   );
-  return {...offer, ...choices};
+  return {...offer, ...choices, contents: listed(contents)};
 }
 
 async function collect(features, ask) {
@@ -72,7 +76,9 @@ export async function loadHandover(db, features, ownerId, horseId) {
     ? {offer: await loadOffer(db, open.id), available: null}
     : {
         offer: null,
-        available: await collect(features, ({list}) => list(db, horseId)),
+        available: listed(
+          await collect(features, ({list}) => list(db, horseId)),
+        ),
       };
 }
 

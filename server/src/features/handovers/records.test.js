@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import {ask, startChat} from '../../../testing/advisers.js';
-import {yardOn} from '../../../testing/calendar.js';
+import {occurrencePath, yardOn} from '../../../testing/calendar.js';
 import {assertRefused} from '../../../testing/expect.js';
 import {
   accept,
@@ -11,6 +11,7 @@ import {
 } from '../../../testing/handovers.js';
 import {rideOf, trotNorth} from '../../../testing/rides.js';
 import {startTestServer} from '../../../testing/server.js';
+import {share} from '../../../testing/sharers.js';
 import {inDays} from '../../../testing/world.js';
 import {sql} from '../../db/sql.js';
 import {sweepPastOwners} from './pastOwners.js';
@@ -127,7 +128,7 @@ test('nothing that the buyer does removes her originals, which only she can dele
     const [former] = await seller.all(`/users/${seller.id}/former-horses`);
     assert.deepEqual(
       [former.name, former.horse, former.recordCount],
-      ['Sterling', null, 2],
+      ['Sterling', null, 4],
     );
   }
   await seller.delete(`/records/${jab.recordId}`);
@@ -179,4 +180,99 @@ test('rides and chats stay hers, and no longer reach the horse', async () => {
   await buyer.delete(`/horses/${horse.id}`);
   const {horseId, messages} = await seller.get(`/ai/threads/${chat.id}`);
   assert.deepEqual([horseId, messages.length], [null, 2]);
+});
+
+test('she keeps her plans and their notes, apart from what was done', async () => {
+  const {seller, buyer, horse, shoeing, recordsFor} = await saleWithHistory();
+  await seller.patch(`/events/${shoeing.id}`, {notes: 'Size 2'});
+  await seller.patch(occurrencePath(shoeing), {notes: 'Ask about pads'});
+  const missed = await horse.add({
+    title: 'Trim',
+    notes: 'Cash only',
+    startAt: inDays(-3),
+    repeatWeeks: null,
+  });
+  await seller.patch(occurrencePath(missed), {skipped: true});
+  await seller.patch(`/horses/${horse.id}`, {status: 'sold'});
+  await handOver(seller, buyer, horse, false);
+
+  const plansFor = async account =>
+    (await account.get(`/horses/${horse.id}/records?planned=true`)).items;
+  const plans = await plansFor(seller);
+  assert.deepEqual(plans.map(({title, notes}) => `${title}: ${notes}`).sort(), [
+    'Front shoes: Ask about pads',
+    'Front shoes: Size 2',
+    'Hack: ',
+    'Trim: Cash only',
+  ]);
+  assert.deepEqual(titles(await recordsFor(seller)), ['Flatwork', 'Flu']);
+  assert.deepEqual(await plansFor(buyer), []);
+  await seller.delete(`/records/${plans[0].id}`);
+  assert.equal((await plansFor(seller)).length, 3);
+});
+
+test('a tick that waited through the handover joins her originals, and can be taken back', async () => {
+  const {seller, buyer, horse, companion, jab, shoeing, recordsFor} =
+    await saleWithHistory();
+  const [ofCompanion] = await companion.list(inDays(0), inDays(9));
+  await handOver(seller, buyer, horse, true);
+  const copies = await recordsFor(buyer);
+  const tick = async (key, note, ...visits) => {
+    const events = visits.map(({id, horseId}) => ({horseId, eventId: id}));
+    const body = {...visits[0], events, doneAt: inDays(0), note};
+    const {status} = await seller.request('POST', '/ticks', body, {
+      'Idempotency-Key': key,
+    });
+    assert.equal(status, 201);
+  };
+  const notesOf = async each =>
+    (await seller.all(`/horses/${each.id}/records`)).map(({notes}) => notes);
+
+  await tick('a', 'Lost a shoe', shoeing, ofCompanion);
+  await tick('b', 'Paid', shoeing);
+  await tick('c', 'Sore after', jab);
+  const earlier = ['Flatwork note', 'Flu note\n\nSore after'];
+  assert.deepEqual(await notesOf(horse), ['Lost a shoe\n\nPaid', ...earlier]);
+  assert.deepEqual(await notesOf(companion), ['Lost a shoe']);
+  assert.deepEqual(await recordsFor(buyer), copies);
+
+  await seller.delete(`/ticks?key=a&horseIds=${horse.id},${companion.id}`);
+  await seller.delete(`/ticks?key=c&horseIds=${horse.id}`);
+  assert.deepEqual(await notesOf(horse), earlier);
+});
+
+test('a ride that waited through the handover is saved unlinked, and a sharer who buys keeps hers', async () => {
+  const {seller, buyer, horse} = await saleWithHistory();
+  const ride = rideOf(trotNorth(5), {horseId: horse.id});
+  await share(seller, buyer, horse);
+  const hers = await buyer.post('/rides', ride);
+  await handOver(seller, buyer, horse, true);
+  const {horseId, horseName} = await seller.post('/rides', ride);
+  assert.deepEqual([horseId, horseName], [null, 'Sterling']);
+  assert.deepEqual(
+    (await buyer.all(`/horses/${horse.id}/rides`)).map(({id}) => id),
+    [hers.id],
+  );
+});
+
+test('a past owner who hides her name is named by no copy, offer or later original', async () => {
+  const {seller, buyer, horse, recordsFor} = await saleWithHistory();
+  const third = await server.signUp();
+  await handOver(seller, buyer, horse, true);
+  const hide = nameHidden =>
+    seller.patch(`/horses/${horse.id}/owners/me`, {nameHidden});
+  const makersFor = async account =>
+    (await recordsFor(account)).map(({madeBy}) => madeBy?.id);
+  await hide(true);
+  assert.deepEqual(await makersFor(buyer), [undefined]);
+  const {available} = await buyer.get(offerPath(horse));
+  const {contents} = await offerTo(buyer, third, horse, true);
+  assert.doesNotMatch(JSON.stringify([available, contents]), /madeBy/);
+  await accept(third, horse);
+  for (const account of [buyer, third]) {
+    await hide(true);
+    assert.deepEqual(await makersFor(account), [undefined]);
+    await hide(false);
+    assert.deepEqual(await makersFor(account), [seller.id]);
+  }
 });

@@ -5,7 +5,7 @@ import {handedOverCare} from '../calendar/schemas.js';
 import {savedCardSchema} from '../careCards/schemas.js';
 import {horseSchema} from '../horses/schemas.js';
 
-const contentsSchema = z
+export const contentsSchema = z
   .object({...handedOverCare, careCard: savedCardSchema.nullable()})
   .meta({id: 'HandoverContents'});
 

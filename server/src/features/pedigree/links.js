@@ -11,7 +11,7 @@ import {
   yearClash,
   yearClashMessage,
 } from '../../rules.js';
-import {canSeeEntry, entryName} from '../visibility/policy.js';
+import {canSeeEntry, entryName, isPrivateEntry} from '../visibility/policy.js';
 import {loadLine} from './ancestry.js';
 
 /**
@@ -34,12 +34,29 @@ const explainClash = async (db, userId, {ancestor, descendant}) =>
     descendant: await named(db, userId, descendant),
   });
 
+/** The line without others' private horses' years, which even a refusal with no figures would give away. */
+async function asKnownTo(db, userId, {entry, ancestry, descendants}) {
+  const ids = [...ancestry, ...descendants].map(({id}) => id);
+  const rows = await db.all(sql`
+    select id from pedigree_entries e where id = any(${ids}::bigint[]) and ${isPrivateEntry(userId, 'e')}`);
+  const withheld = new Set(rows.map(({id}) => id));
+  const known = each =>
+    withheld.has(each.id) ? {...each, birthYear: null} : each;
+  return {
+    entry,
+    ancestry: ancestry.map(known),
+    descendants: descendants.map(known),
+  };
+}
+
 async function checkParent(db, userId, role, line, before) {
   const {entry} = line;
   const field = `${role}Id`;
   const isNew = entry[field] !== before[field];
   const parent = await db.one(sql`
-    select id, ${entryName(userId, 'e')} as name, sex, birth_year from pedigree_entries e
+    select id, ${entryName(userId, 'e')} as name, sex,
+      case when not ${isPrivateEntry(userId, 'e')} then birth_year end as birth_year
+    from pedigree_entries e
     where id = ${entry[field]} and (not ${isNew} or ${canSeeEntry(userId, 'e')})`);
   if (!parent) {
     throw invalid(field, `This ${role} is not available. Choose another.`);
@@ -67,10 +84,10 @@ async function checkParent(db, userId, role, line, before) {
  * refuses the change, so that they choose which fact is wrong; another
  * account's becomes Unknown.
  */
-async function settleOffspring(db, userId, line, field) {
+async function settleOffspring(db, userId, line, known, field) {
   const {entry} = line;
-  const links = impossibleLinks(line);
-  const own = links.find(({foal}) => foal.creatorId === userId);
+  const isOwn = ({foal}) => foal.creatorId === userId;
+  const own = impossibleLinks({...known, entry}).find(isOwn);
   if (own) {
     const {foal, role, clash} = own;
     const direct =
@@ -80,6 +97,10 @@ async function settleOffspring(db, userId, line, field) {
       ? invalid(field ?? direct.cause, direct.message)
       : invalid(field ?? 'birthYear', await explainClash(db, userId, clash));
   }
+  // A private foal's year counts here, since it brings no refusal.
+  const links = impossibleLinks({...line, ancestry: known.ancestry}).filter(
+    link => !isOwn(link),
+  );
   for (const role of new Set(links.map(link => link.role))) {
     const foals = links.filter(link => link.role === role);
     await db.run(sql`
@@ -95,20 +116,26 @@ export async function checkLinks(db, userId, entry, before = {}) {
     throw invalid(field, 'The sire and the dam cannot be the same horse.');
   }
   const line = await loadLine(db, entry);
-  for (const role of PARENT_ROLES.filter(known => entry[`${known}Id`])) {
-    await checkParent(db, userId, role, line, before);
+  const known = await asKnownTo(db, userId, line);
+  for (const role of PARENT_ROLES.filter(each => entry[`${each}Id`])) {
+    await checkParent(db, userId, role, known, before);
   }
   // Only what is new can rule out a link below.
   const ifNew = fact => (entry[fact] === before[fact] ? null : entry[fact]);
-  await settleOffspring(db, userId, {
-    ...line,
-    entry: {
-      ...entry,
-      birthYear: ifNew('birthYear'),
-      sireId: ifNew('sireId'),
-      damId: ifNew('damId'),
+  await settleOffspring(
+    db,
+    userId,
+    {
+      ...line,
+      entry: {
+        ...entry,
+        birthYear: ifNew('birthYear'),
+        sireId: ifNew('sireId'),
+        damId: ifNew('damId'),
+      },
     },
-  });
+    known,
+  );
 }
 
 /** The same for an entry that has just been given offspring. A refusal names `field`. */
@@ -120,5 +147,11 @@ export async function checkLineThrough(db, userId, field, entry) {
   if (PARENT_ROLES.some(role => isTooLong(line, entry[`${role}Id`]))) {
     throw invalid(field, tooManyGenerations(entry.name));
   }
-  await settleOffspring(db, userId, line, field);
+  await settleOffspring(
+    db,
+    userId,
+    line,
+    await asKnownTo(db, userId, line),
+    field,
+  );
 }

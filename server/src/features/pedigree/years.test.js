@@ -113,3 +113,28 @@ test('a link to the base is checked along the base’s line and the horse’s', 
     },
   );
 });
+
+test('no refusal depends on the year of another account’s private horse', async () => {
+  const [breeder, buyer] = [await server.signUp(), await server.signUp()];
+  const addMare = (user, name, fields) =>
+    user.post('/horses', {name, sex: 'mare', ...fields});
+  const mare = await addMare(breeder, 'Acorn', {birthYear: 2011});
+  const foal = await addMare(buyer, 'Sapling', {damId: mare.pedigreeId});
+  const grandfoal = await addMare(buyer, 'Twig', {damId: foal.pedigreeId});
+  const setYear = (user, {id}, birthYear) =>
+    user.request('PATCH', `/horses/${id}`, {birthYear});
+  await assertRefused(setYear(buyer, grandfoal, 2005), 400);
+
+  await breeder.patch(`/horses/${mare.id}`, {private: true});
+  assert.equal((await setYear(buyer, grandfoal, 2005)).status, 200);
+  assert.equal((await setYear(buyer, foal, 2001)).status, 200);
+  assert.equal(await damOf(buyer, foal.pedigreeId), mare.pedigreeId);
+
+  const dam = await addMare(breeder, 'Hazel');
+  await addMare(buyer, 'Secret', {
+    damId: dam.pedigreeId,
+    birthYear: 2011,
+    private: true,
+  });
+  assert.equal((await setYear(breeder, dam, 2020)).status, 200);
+});

@@ -13,8 +13,8 @@ import {
   changeRideHorse,
   createRide,
   deleteRide,
-  detachRides,
   getRide,
+  handOverRides,
   listRides,
 } from './rides.js';
 import {ridePageSchema, rideQuery, rideSchema} from './schemas.js';
@@ -106,7 +106,7 @@ const routes = [
 
 export const rides = {
   routes,
-  onHandedOver: detachRides,
+  onHandedOver: handOverRides,
   inExport,
   onAccountDeleted: (db, userId) =>
     db.run(sql`delete from rides where user_id = ${userId}`),

@@ -4,7 +4,7 @@ import {forbidden, found, notFound} from '../../errors.js';
 import {PAGE_ROWS, toPage} from '../../http/paging.js';
 import {visiblePersonJson} from '../accounts/person.js';
 import {findHorseRights, requireKeptHorse} from '../visibility/horses.js';
-import {onceSharedHorse} from '../visibility/keepers.js';
+import {onceOwnedHorse, onceSharedHorse} from '../visibility/keepers.js';
 import {canSeeHorse} from '../visibility/policy.js';
 
 // Moving time is by the satellites' clock, and may not pass the phone's.
@@ -15,7 +15,7 @@ export const FIGURES = sql`
   started_at, ended_at, duration_sec, distance_m,
   least(moving_sec, duration_sec) as moving_sec`;
 
-/** A ride may wait on the phone for days, so a horse that has gone, or is no longer shared, is no error. */
+/** A ride may wait on the phone for days, so a horse that has gone, or is no longer kept, is no error. */
 async function linkTo(db, userId, horseId) {
   const [horse] = await findHorseRights(db, userId, [horseId], {hold: 'use'});
   if (!horse || horse.canKeep) {
@@ -23,7 +23,8 @@ async function linkTo(db, userId, horseId) {
   }
   if (
     await db.run(
-      sql`select from horses h where id = ${horseId} and ${onceSharedHorse(userId, 'h')}`,
+      sql`select from horses h where id = ${horseId}
+        and (${onceSharedHorse(userId, 'h')} or ${onceOwnedHorse(userId, horseId)})`,
     )
   ) {
     return {horseId: null, formerHorseId: horseId};
@@ -101,3 +102,11 @@ export const detachRides = (db, {horseId, userId}) =>
     sql`update rides set horse_id = null, former_horse_id = horse_id
       where horse_id = ${horseId} ${userId ? sql`and user_id = ${userId}` : empty}`,
   );
+
+/** The buyer's own rides on it, as a sharer or an earlier owner, are the only ones that the horse then has. */
+export async function handOverRides(db, {horseId, buyerId}) {
+  await detachRides(db, {horseId});
+  await db.run(sql`
+    update rides set horse_id = former_horse_id, former_horse_id = null
+    where former_horse_id = ${horseId} and user_id = ${buyerId}`);
+}

@@ -21,3 +21,6 @@ export const onceSharedHorse = hasShare('ended');
 /** Look after it: read and write its calendar, save rides to it, and see it while it is private. */
 export const keepsHorse = (viewerId, horse) =>
   sql`(${ownsHorse(viewerId, horse)} or ${sharesHorse(viewerId, horse)})`;
+
+export const onceOwnedHorse = (viewerId, horseId) => sql`
+  exists (select from past_owners where user_id = ${viewerId} and horse_id = ${horseId})`;

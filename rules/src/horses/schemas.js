@@ -100,7 +100,10 @@ const focusSchema = z
   .transform(share => Math.round(share * 1000) / 1000)
   .optional();
 
-export const newHorseSchema = z.object({
+/** What a base entry can fill in for a horse that is linked to it. */
+export const BORROWED_FACTS = ['registeredName', 'breed', 'birthYear'];
+
+const horseFields = z.object({
   name: requiredLine(TEXT_LIMITS.name, 'Enter the horse’s name.'),
   sex: oneOf(SEXES, 'Choose mare, stallion or gelding.'),
   registeredName: optionalLine(TEXT_LIMITS.name),
@@ -142,7 +145,14 @@ export const newHorseSchema = z.object({
     .describe('A base entry to link the horse to; null unlinks it'),
 });
 
-export const horseChangesSchema = newHorseSchema.partial();
+export const newHorseSchema = horseFields.extend({
+  borrowed: z
+    .array(oneOf(BORROWED_FACTS), {error: 'Give a list of field names.'})
+    .optional()
+    .describe('The fields copied from the base entry, which unlinking empties'),
+});
+
+export const horseChangesSchema = horseFields.partial();
 
 export const horseOrderSchema = z.object({
   horseIds: z

@@ -1,3 +1,4 @@
+import {BORROWED_FACTS} from '@equestrian/rules';
 import {useRef} from 'react';
 import {valuesOf} from './useHorseForm';
 
@@ -43,5 +44,10 @@ export function useBorrowedFacts(form, horse) {
       .forEach(({name, own}) => set(name, own));
     borrowed.current = entry ? borrowedFrom(entry, form) : [];
     borrowed.current.forEach(({name, value}) => set(name, value));
+    // Of a saved horse, the server already knows what is its own.
+    if (!horse) {
+      const names = borrowed.current.map(({name}) => name);
+      set('borrowed', BORROWED_FACTS.filter(name => names.includes(name)));
+    }
   };
 }

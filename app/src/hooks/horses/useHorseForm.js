@@ -31,6 +31,7 @@ export const valuesOf = (horse = {}) => ({
   private: horse.private ?? false,
   registeredName: horse.registeredName ?? '',
   pedigreeId: horse.baseEntry?.id ?? null,
+  borrowed: [],
   sireId: horse.sireId ?? null,
   damId: horse.damId ?? null,
   bredByOwner: horse.bredByOwner ?? false,

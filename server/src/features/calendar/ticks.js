@@ -118,7 +118,12 @@ export async function tickVisit(db, userId, {events, ...visit}) {
   const tick = {...visit, doneAt, markId: newMarkId()};
   const names = new Map(events.map(each => [each.horseId, each]));
   const calendars = await lockCalendars(db, userId, [...names.keys()]);
-  for (const batch of inBatches(calendars)) {
+  // The phone may not have heard that a companion was sold or had died by then.
+  const tookPart = ({horseId, stoppedAt}) =>
+    horseId === events[0].horseId ||
+    !stoppedAt ||
+    new Date(doneAt) < new Date(stoppedAt);
+  for (const batch of inBatches(calendars.filter(tookPart))) {
     const named = batch.map(({horseId}) => names.get(horseId));
     await tickHorses(db, userId, tick, named);
   }

@@ -158,3 +158,18 @@ test('a visit’s notes stop growing at their limit', async () => {
   await assertRefused(send({note: 'e'.repeat(2000)}), 409);
   assert.equal((await notesOf(horse))[0].length, 8006);
 });
+
+test('a tick leaves out a companion that had died by then', async () => {
+  const {owner, horses, tick} = await visitFor({}, 'Pip');
+  await owner.patch(`/horses/${horses[1].id}`, {status: 'deceased'});
+  const counts = () =>
+    Promise.all(horses.map(async each => (await each.records()).length));
+
+  await tick();
+  assert.deepEqual(await counts(), [1, 1]);
+  await tick({
+    scheduledAt: '2024-02-20T09:00:00.000Z',
+    doneAt: new Date(Date.now() + 60_000).toISOString(),
+  });
+  assert.deepEqual(await counts(), [2, 1]);
+});

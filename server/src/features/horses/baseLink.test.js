@@ -154,6 +154,25 @@ test('a horse that was added linked has no parents once unlinked', async () => {
   assert.deepEqual([sire, dam], [null, null]);
 });
 
+test('a horse that was added linked gives back only what it borrowed', async () => {
+  const owner = await server.signUp();
+  const {ids} = await importText(server, NAMESAKES);
+  const factsOf = horse => [horse.registeredName, horse.breed, horse.birthYear];
+  const horse = await addHorse(owner, 'Clo', {
+    pedigreeId: ids.Wrong,
+    registeredName: 'Wrong',
+    breed: 'Fell',
+    birthYear: 2007,
+    borrowed: ['registeredName', 'birthYear'],
+  });
+  assert.deepEqual(
+    [...factsOf(horse), horse.sire.name],
+    ['Wrong', 'Fell', 2007, 'Rebel'],
+  );
+  const unlinked = await owner.patch(`/horses/${horse.id}`, {pedigreeId: null});
+  assert.deepEqual(factsOf(unlinked), [null, 'Fell', null]);
+});
+
 test('a linked horse’s own entry goes with the horse or its account', async () => {
   const {ids} = await importText(server, NAMESAKES);
   for (const pathOf of [({id}) => `/horses/${id}`, () => '/users/me']) {

@@ -76,15 +76,30 @@ export async function nextPositionFor(db, ownerId) {
   return position;
 }
 
-export async function createHorse(db, ownerId, sent) {
-  const fields = withYearOfBirth(sent);
+async function insertHorse(db, ownerId, fields) {
   await lockRecordsOf(db, ownerId);
   const position = await nextPositionFor(db, ownerId);
   const pedigreeId = await chooseEntry(db, ownerId, fields);
   const {id} = await db.one(
     sql`insert into horses ${columnsAndValues({...(await columnsFor(db, ownerId, fields)), ownerId, position, pedigreeId})} returning id`,
   );
-  return loadHorse(db, ownerId, id);
+  return id;
+}
+
+export async function createHorse(db, ownerId, {borrowed = [], ...sent}) {
+  const fields = withYearOfBirth(sent);
+  if (!fields.pedigreeId || borrowed.length === 0) {
+    return loadHorse(db, ownerId, await insertHorse(db, ownerId, fields));
+  }
+  // Added with its own facts and then linked, it has those to return to.
+  const linked = ['pedigreeId', 'sireId', 'damId', ...borrowed];
+  const [own, link] = [false, true].map(isLinked =>
+    Object.fromEntries(
+      Object.entries(fields).filter(([name]) => linked.includes(name) === isLinked),
+    ),
+  );
+  const id = await insertHorse(db, ownerId, withYearOfBirth(own));
+  return updateHorse(db, ownerId, id, link);
 }
 
 async function holdOwnHorse(db, ownerId, id) {

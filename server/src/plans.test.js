@@ -4,9 +4,13 @@ import {after, test} from 'node:test';
 import {rowsRead} from '../testing/plans.js';
 import {startTestServer} from '../testing/server.js';
 import {raw, sql} from './db/sql.js';
+import {listCareCards} from './features/careCards/cards.js';
+import {listRecords} from './features/calendar/records.js';
+import {sweepDeletedPosts} from './features/posts/write.js';
 import {loadFeed} from './features/feed/loadFeed.js';
 import {listHorsePosts, listUserPosts} from './features/posts/lists.js';
 import {loadPost} from './features/posts/read.js';
+import {keepsHorse} from './features/visibility/horses.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -41,6 +45,11 @@ for (const statement of [
   `insert into horse_follows (follower_id, horse_id)
     select ${FOLLOWS_HORSES}, id from horses where id between 101 and 100 + ${HORSES_FOLLOWED}
     union all select id, ${BUSY} from users where id > 100`,
+  `insert into horse_sharers (horse_id, user_id, status) select id, 1 + id % ${ACCOUNTS}, 'accepted' from horses`,
+  `insert into care_cards (horse_id, feed, medication, warnings, contacts) select id, '', '', '', '[]' from horses`,
+  `insert into past_owners (horse_id, user_id, owned_from, owned_until) select id, id, now(), now() from horses order by id`,
+  `insert into horse_records (past_owner_id, kind, title, notes, duration_min, done_at)
+    select id, 'vet', 'Teeth', '', 30, now() from past_owners, generate_series(1, 3)`,
   `insert into blocks (blocker_id, blocked_id) select ${BLOCKER}, id from users where id between 101 and 120`,
   `insert into comments (post_id, author_id, text) select ${THREAD}, id, 'Lovely' from users`,
   // Most posts have one comment, so a thread looks cheap to read.
@@ -83,6 +92,18 @@ const CASES = [
     300,
     db => loadPost(db, BLOCKER, THREAD),
   ],
+  [
+    'a keeper’s horses are found without passing others',
+    100,
+    db => db.all(sql`select id from horses h where ${keepsHorse(BLOCKER, 'h')}`),
+  ],
+  [
+    'so are their care cards',
+    100,
+    db => listCareCards(db, BLOCKER),
+  ],
+  ['a seller’s originals are found without passing other records', 300, db => listRecords(db, BLOCKER, BLOCKER)],
+  ['deleted posts are swept without reading other comments', 100, async db => {await db.run(sql`insert into deleted_posts values (${POSTS + 1})`); await sweepDeletedPosts({db});}],
   [
     'a common later word is found without passing other names',
     7000,

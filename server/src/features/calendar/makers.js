@@ -18,9 +18,9 @@ export const makerJson = (viewerId, record) => sql`
 /** The Persons, of those that the viewer can see, who made something in the calendar of the horse in `column`. */
 export const makersJson = (viewerId, column) => sql`
   (select coalesce(json_agg(${personJson('maker')} order by maker.id), '[]') from users maker
-    where ${canSeeUser(viewerId, 'maker')} and maker.id = any (array(
+    where ${canSeeUser(viewerId, 'maker')} and maker.id in (
       select added_by from horse_events where horse_id = ${raw(column)}
-      union select ${makerId(viewerId, 'r')} from horse_records r where horse_id = ${raw(column)})))`;
+      union select ${makerId(viewerId, 'r')} from horse_records r where horse_id = ${raw(column)}))`;
 
 export async function forgetMaker(db, userId) {
   await touchCalendarsNaming(db, userId);

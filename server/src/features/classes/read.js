@@ -121,11 +121,11 @@ export async function listDiaryClasses(db, viewerId, cursor) {
     and (c.start_at, c.id) > (${startAt}::text::timestamptz, ${id}::bigint)`;
   const rows = await db.all(sql`
     ${selectClasses(viewerId)}
-    where c.id = any (array(
+    where c.id in (
       select id from (
         select c.id, c.start_at from classes c where c.trainer_id = ${viewerId} and ${isInRange}
         union ${ownSeats(viewerId, isInRange)}
-      ) candidates order by start_at, id limit ${raw(String(DIARY_PAGE + 1))}))
+      ) candidates order by start_at, id limit ${raw(String(DIARY_PAGE + 1))})
     order by start_at, id`);
   return toPage(rows.map(toClass), row => [row.startAt, row.id], DIARY_PAGE);
 }

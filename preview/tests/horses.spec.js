@@ -198,6 +198,12 @@ test('links a horse to a generated base entry, which says so wherever it shows',
   await expect(visibleText(page, /not a real horse$/)).toBeVisible();
   await expect(button(page, 'Edit')).toHaveCount(0);
   await screenshot(page, 'horses-generated-entry');
+
+  expect((await horsesOf(owner))[0].unlinked).toMatchObject({
+    registeredName: null,
+    breed: null,
+    birthYear: null,
+  });
 });
 
 test('drags the first of 40 horses to the end, scrolling on the way', async ({

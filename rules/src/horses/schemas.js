@@ -103,6 +103,8 @@ const focusSchema = z
 /** What a base entry can fill in for a horse that is linked to it. */
 export const BORROWED_FACTS = ['registeredName', 'breed', 'birthYear'];
 
+const BORROWED_RULE = `List any of ${BORROWED_FACTS.join(', ')}.`;
+
 const horseFields = z.object({
   name: requiredLine(TEXT_LIMITS.name, 'Enter the horse’s name.'),
   sex: oneOf(SEXES, 'Choose mare, stallion or gelding.'),
@@ -147,7 +149,7 @@ const horseFields = z.object({
 
 export const newHorseSchema = horseFields.extend({
   borrowed: z
-    .array(oneOf(BORROWED_FACTS), {error: 'Give a list of field names.'})
+    .array(z.enum(BORROWED_FACTS, BORROWED_RULE), BORROWED_RULE)
     .optional()
     .describe('The fields copied from the base entry, which unlinking empties'),
 });

@@ -165,6 +165,20 @@ module.exports = {
       rules: {'import/no-restricted-paths': ['error', {zones: layerZones}]},
     },
     {
+      files: ['app/src/**'],
+      excludedFiles: ['app/src/{cache,storage}/**', ...tests],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector:
+              'MemberExpression[property.name=/^(invalidateQueries|[gs]etQueriesData|pageParams)$/]',
+            message: 'Use cache/records.js: see docs/app.md.',
+          },
+        ],
+      },
+    },
+    {
       files: ['server/**'],
       excludedFiles: ['server/src/rules.js'],
       rules: mayNotImport(['app', 'preview', 'rules']),

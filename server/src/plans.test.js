@@ -95,15 +95,23 @@ const CASES = [
   [
     'a keeper’s horses are found without passing others',
     100,
-    db => db.all(sql`select id from horses h where ${keepsHorse(BLOCKER, 'h')}`),
+    db =>
+      db.all(sql`select id from horses h where ${keepsHorse(BLOCKER, 'h')}`),
+  ],
+  ['so are their care cards', 100, db => listCareCards(db, BLOCKER)],
+  [
+    'a seller’s originals are found without passing other records',
+    300,
+    db => listRecords(db, BLOCKER, BLOCKER),
   ],
   [
-    'so are their care cards',
+    'deleted posts are swept without reading other comments',
     100,
-    db => listCareCards(db, BLOCKER),
+    async db => {
+      await db.run(sql`insert into deleted_posts values (${POSTS + 1})`);
+      await sweepDeletedPosts({db});
+    },
   ],
-  ['a seller’s originals are found without passing other records', 300, db => listRecords(db, BLOCKER, BLOCKER)],
-  ['deleted posts are swept without reading other comments', 100, async db => {await db.run(sql`insert into deleted_posts values (${POSTS + 1})`); await sweepDeletedPosts({db});}],
   [
     'a common later word is found without passing other names',
     7000,

@@ -110,6 +110,10 @@ export function refresh(queryClient, ...keys) {
   );
 }
 
+/** Leaves the queries under a key as they are until they are next opened. */
+export const refreshLater = (queryClient, queryKey) =>
+  queryClient.invalidateQueries({queryKey, refetchType: 'none'});
+
 /** Reloads the records of these types, and of every type that shows one. */
 export function refreshWhereShown(queryClient, ...types) {
   const showing = new Set([...types, ...types.flatMap(typesShowing)]);

@@ -1,5 +1,6 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
+import {refresh} from '../cache/records';
 import {useSession} from '../contexts/SessionContext';
 import {createAttempt} from '../logic/attempts';
 
@@ -14,7 +15,8 @@ export function useAttempt(match) {
   const [attempt] = useState(() =>
     createAttempt(storage?.kept, {
       match,
-      onEarlierTry: () => queryClient.invalidateQueries(),
+      // The earlier try may have been another form's, so what it made is unknown.
+      onEarlierTry: () => refresh(queryClient, []),
     }),
   );
   return attempt;

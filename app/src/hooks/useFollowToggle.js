@@ -1,6 +1,6 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {api} from '../api';
-import {changeRecord} from '../cache/records';
+import {changeRecord, refreshLater} from '../cache/records';
 import {haptics, useToast} from '../components/base';
 import {useOptimisticToggle} from './useOptimisticToggle';
 
@@ -39,7 +39,7 @@ export function useFollowToggle({
     onSettled: on => {
       onSettled(on);
       // An open list keeps its rows, so that a slip of the thumb can be undone.
-      queryClient.invalidateQueries({queryKey: listsKey, refetchType: 'none'});
+      refreshLater(queryClient, listsKey);
     },
     onError: toast.error,
   });

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {activityKeys} from '../../cache/activity';
+import {refresh} from '../../cache/records';
 import {onlyFirstPage} from '../../cache/shapes';
 import {pagedQuery, usePagedQuery} from '../usePagedQuery';
 import {useMarkRead, useUnreadCount} from './useUnread';
@@ -15,7 +16,7 @@ const notices = {
 export function reloadNotices(queryClient) {
   const {queryKey} = notices;
   return queryClient.getQueryCache().find({queryKey})?.isActive()
-    ? queryClient.invalidateQueries({queryKey})
+    ? refresh(queryClient, queryKey)
     : queryClient
         .cancelQueries({queryKey})
         .then(() =>

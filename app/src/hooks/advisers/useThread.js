@@ -1,6 +1,7 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 import {api} from '../../api';
+import {refresh, rewrite} from '../../cache/records';
 import {useSession} from '../../contexts/SessionContext';
 import {THREAD_LISTS} from './useThreads';
 
@@ -25,13 +26,11 @@ function withMessage(messages, message) {
 /** Shows a message at once, then reads the thread, since events can cross. */
 export function receiveMessage(queryClient, message) {
   const queryKey = threadKey(message.threadId);
-  queryClient.setQueryData(
-    queryKey,
-    thread =>
-      thread && {...thread, messages: withMessage(thread.messages, message)},
-  );
-  queryClient.invalidateQueries({queryKey});
-  queryClient.invalidateQueries({queryKey: THREAD_LISTS});
+  rewrite(queryClient, queryKey, thread => ({
+    ...thread,
+    messages: withMessage(thread.messages, message),
+  }));
+  refresh(queryClient, queryKey, THREAD_LISTS);
 }
 
 /** A thread, kept current by the socket or, when that fails, by polling. */
@@ -47,7 +46,7 @@ export function useThread(id) {
     return socket.subscribe(({type, message}) => {
       setLive(type !== 'closed');
       if (type === 'ready') {
-        queryClient.invalidateQueries({queryKey: threadKey(id)});
+        refresh(queryClient, threadKey(id));
       } else if (message) {
         receiveMessage(queryClient, message);
       }

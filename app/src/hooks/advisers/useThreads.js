@@ -1,6 +1,6 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
-import {recordsUnder} from '../../cache/records';
+import {recordsUnder, refresh} from '../../cache/records';
 import {usePagedQuery} from '../usePagedQuery';
 
 export const THREAD_LISTS = ['advisers', 'threads'];
@@ -22,6 +22,6 @@ export function useDeleteThread() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: id => api.delete(`/ai/threads/${id}`),
-    onSuccess: () => queryClient.invalidateQueries({queryKey: THREAD_LISTS}),
+    onSuccess: () => refresh(queryClient, THREAD_LISTS),
   });
 }

@@ -5,6 +5,7 @@ import {useOwnHorses} from '../horses/useHorses';
 
 import {useSharedHorses} from '../sharers/useSharedHorses';
 import {calendarKeys} from '../../cache/calendar';
+import {refresh} from '../../cache/records';
 import {forgetKeptHorses} from '../../cache/sharers';
 import {emptyCalendar, fetchCalendars} from './useCalendar';
 import {careQuery} from './useNextCare';
@@ -66,7 +67,7 @@ export function useCalendarSync() {
   const lastRoll = useRef(roll);
   useEffect(() => {
     if (lastRoll.current !== undefined && lastRoll.current !== roll) {
-      queryClient.invalidateQueries({queryKey: calendarKeys.care});
+      refresh(queryClient, calendarKeys.care);
     }
     lastRoll.current = roll;
   }, [queryClient, roll]);

@@ -47,7 +47,10 @@ export function useBorrowedFacts(form, horse) {
     // Of a saved horse, the server already knows what is its own.
     if (!horse) {
       const names = borrowed.current.map(({name}) => name);
-      set('borrowed', BORROWED_FACTS.filter(name => names.includes(name)));
+      set(
+        'borrowed',
+        BORROWED_FACTS.filter(name => names.includes(name)),
+      );
     }
   };
 }

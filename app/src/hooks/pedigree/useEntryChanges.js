@@ -3,6 +3,7 @@ import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import {api} from '../../api';
 import {horseKeys} from '../../cache/horses';
+import {refresh} from '../../cache/records';
 import {useApiForm} from '../useApiForm';
 import {useChanges} from '../useChanges';
 import {useRecordSaver} from '../useRecordSaver';
@@ -12,8 +13,7 @@ import {pedigreeKeys} from './usePedigree';
 function useRefreshAncestry() {
   const queryClient = useQueryClient();
   return () => {
-    queryClient.invalidateQueries({queryKey: pedigreeKeys.all});
-    queryClient.invalidateQueries({queryKey: horseKeys.all});
+    refresh(queryClient, pedigreeKeys.all, horseKeys.all);
   };
 }
 
@@ -32,7 +32,7 @@ const parentSchema = (role, foal) =>
  */
 export function useEntryForm({entry, role, foal, onSaved}) {
   const save = useRecordSaver('/pedigree', entry?.id);
-  const refresh = useRefreshAncestry();
+  const refreshAncestry = useRefreshAncestry();
   const [defaultValues] = useState({
     name: entry?.name ?? '',
     sex: entry?.sex ?? (role === 'dam' ? 'mare' : 'stallion'),
@@ -51,7 +51,7 @@ export function useEntryForm({entry, role, foal, onSaved}) {
       const saved = await save(
         entry ? changesIn(values, form.getValues()) : values,
       );
-      refresh();
+      refreshAncestry();
       // The refusal of a link names the foal's field, which is not this form's.
       await onSaved(saved).catch(({message}) =>
         Promise.reject(new Error(message)),

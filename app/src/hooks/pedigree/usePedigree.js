@@ -7,6 +7,7 @@ import {
 import {api} from '../../api';
 import {useSession} from '../../contexts/SessionContext';
 import {horseKeys} from '../../cache/horses';
+import {recordsUnder} from '../../cache/records';
 import {useDebounced} from '../useDebounced';
 import {usePagedQuery} from '../usePagedQuery';
 
@@ -34,9 +35,8 @@ export function useEntry(pedigreeId) {
   const queryClient = useQueryClient();
   return (
     usePedigree(pedigreeId).data ??
-    queryClient
-      .getQueriesData({queryKey: pedigreeKeys.trees})
-      .flatMap(([, tree]) => (tree ? ancestorSlots(tree) : []))
+    recordsUnder(queryClient, pedigreeKeys.trees)
+      .flatMap(tree => ancestorSlots(tree))
       .find(({entry}) => entry.id === pedigreeId)?.entry
   );
 }

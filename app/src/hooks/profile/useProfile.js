@@ -2,6 +2,7 @@ import {canTeach} from '@equestrian/rules';
 import {useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import {classKeys} from '../../cache/classes';
+import {refresh} from '../../cache/records';
 import {useClasses} from '../classes/useClasses';
 import {useUserPosts} from '../feed/usePosts';
 import {useFormerHorses} from '../handover/useFormerHorses';
@@ -24,10 +25,10 @@ export function useProfile(userId) {
   const mayTeach = !user.data || canTeach(user.data);
   const classes = useClasses({trainerId: userId, enabled: mayTeach});
 
-  const refresh = () =>
+  const reload = () =>
     Promise.all([
       ...[user, horses, formerHorses, posts].map(query => query.refetch()),
-      queryClient.invalidateQueries({queryKey: classKeys.byTrainer(userId)}),
+      refresh(queryClient, classKeys.byTrainer(userId)),
     ]);
 
   return {
@@ -35,9 +36,9 @@ export function useProfile(userId) {
     horses,
     classes: classes.items,
     // The grid's Retry stands for the whole screen, so one failure is said once.
-    posts: {...posts, refetch: refresh},
+    posts: {...posts, refetch: reload},
     partlyFailed: !posts.isError && [user, horses].some(hasFailed),
-    refresh,
+    refresh: reload,
     filterHorse,
     filterBy: setChosenId,
   };

@@ -24,6 +24,7 @@ import {HorseFilters} from '../../components/horses/HorseFilters';
 import {HorseRow} from '../../components/horses/HorseRow';
 import {NextSteps} from '../../components/horses/NextSteps';
 import {calendarKeys} from '../../cache/calendar';
+import {refresh} from '../../cache/records';
 import {useOwnFormerHorses} from '../../hooks/handover/useFormerHorses';
 import {useHorseList} from '../../hooks/horses/useHorseList';
 import {useOwnHorses} from '../../hooks/horses/useHorses';
@@ -51,12 +52,12 @@ export const HorsesScreen = ({navigation, route}) => {
   const onlyRow = kept.length === 1 && list.count === 1 && list.rows[0];
 
   const add = () => navigation.push('HorseEditor', {});
-  const refresh = () =>
+  const reload = () =>
     Promise.all([
       query.refetch(),
       former.refetch(),
       shared.refetch(),
-      queryClient.invalidateQueries({queryKey: calendarKeys.care}),
+      refresh(queryClient, calendarKeys.care),
     ]);
   const showAll = () => {
     list.setTyped('');
@@ -128,7 +129,7 @@ export const HorsesScreen = ({navigation, route}) => {
           renderItem={renderRow}
           getItemType={typeOf}
           gap={0}
-          onRefresh={refresh}
+          onRefresh={reload}
           keyboardDismissMode="on-drag"
           header={
             <>

@@ -95,7 +95,9 @@ export async function createHorse(db, ownerId, {borrowed = [], ...sent}) {
   const linked = ['pedigreeId', 'sireId', 'damId', ...borrowed];
   const [own, link] = [false, true].map(isLinked =>
     Object.fromEntries(
-      Object.entries(fields).filter(([name]) => linked.includes(name) === isLinked),
+      Object.entries(fields).filter(
+        ([name]) => linked.includes(name) === isLinked,
+      ),
     ),
   );
   const id = await insertHorse(db, ownerId, withYearOfBirth(own));

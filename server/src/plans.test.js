@@ -102,7 +102,7 @@ const CASES = [
   [
     'a seller’s originals are found without passing other records',
     300,
-    db => listRecords(db, BLOCKER, BLOCKER),
+    db => listRecords(db, BLOCKER, BLOCKER, {}),
   ],
   [
     'deleted posts are swept without reading other comments',

@@ -14,3 +14,4 @@ export * from './moderation/index.js';
 export * from './pedigree/index.js';
 export * from './posts/index.js';
 export * from './rides/index.js';
+export * from './shares/index.js';

@@ -83,6 +83,17 @@ const schemaFor = mode =>
           'names a file that does not exist',
         ),
       CONTACT: z.string(),
+      ANDROID_CERT_SHA256: z
+        .string()
+        .transform(value => value.toUpperCase().split(/\s*,\s*/))
+        .refine(
+          list =>
+            list.every(each => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(each)),
+          'must list SHA-256 fingerprints, each 32 pairs such as 14:6D:E9:…',
+        ),
+      APPLE_TEAM_ID: z
+        .string()
+        .regex(/^[\dA-Z]{10}$/, 'must be 10 capital letters and digits'),
       S3_ENDPOINT: webAddress,
       S3_REGION: z.string(),
       S3_BUCKET: z.string(),

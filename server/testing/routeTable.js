@@ -159,6 +159,14 @@ export const ROUTE_TABLE = [
   ['GET /reports', MODERATORS],
   ['POST /reports/{report}/resolve', MODERATORS, {hide: true}],
 
+  ['POST /shares', UNLESS_BLOCKED, {postId: '{post}'}],
+  ['GET /shares', SIGNED_IN],
+  ['DELETE /shares/{link}', PRIVATE],
+  ['GET {visitorsLink.pathname}', ANYONE],
+  ['GET {visitorsLink.pathname}/target', UNLESS_BLOCKED],
+  ['GET /.well-known/assetlinks.json', ANYONE],
+  ['GET /.well-known/apple-app-site-association', ANYONE],
+
   [
     'POST /horses',
     SIGNED_IN,

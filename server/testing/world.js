@@ -210,6 +210,10 @@ const RECORDS = {
   },
   calendarLink: async ({owner}) =>
     new URL((await owner.put('/users/me/calendar-link')).url),
+  link: async ({owner}, the) =>
+    owner.post('/shares', {horseId: (await the.horse()).id}),
+  visitorsLink: async ({follower, owner}) =>
+    new URL((await follower.post('/shares', {userId: owner.id})).url),
   owner: ({owner}) => owner,
   group: ({group}) => group,
   newcomer: (_cast, _the, server) => server.signUp(),

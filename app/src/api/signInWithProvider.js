@@ -1,10 +1,11 @@
+import {APP_ID} from '@equestrian/rules';
 import {authorize} from 'react-native-app-auth';
 import {i18n} from '../i18n';
 import {signIn} from './session';
 import {sendJson} from './transport';
 
-// The scheme is the app's identifier, as registered in android/ and ios/.
-const REDIRECT_URL = 'social.equestrian.app:/oauthredirect';
+// As registered in android/ and ios/.
+const REDIRECT_URL = `${APP_ID}:/oauthredirect`;
 
 // The library has no code for this: iOS says "error -3", Android "cancelled".
 const wasCancelled = error => /cancel|error -3\b/i.test(error.message);

@@ -34,6 +34,8 @@ export async function addDemo(server) {
   );
   const thread = await startChat(rider, 'coach', horse);
   await ask(rider, thread, 'Plan the next four weeks');
+  await rider.post('/shares', {horseId: horse.id});
+  await rider.post('/shares', {postId: post.id});
   await rider.put(`/users/${blocked.id}/block`);
   await rider.post('/reports', {postId: post.id, reason: 'spam'});
 

@@ -206,6 +206,13 @@ export const SCREENS = [
   {name: 'Settings', shows: 'Delete account', local: true},
   {name: 'CalendarLink', shows: 'Make a link'},
   {name: 'Blocked', shows: 'Jonas Lindqvist'},
+  {name: 'SharedLinks', shows: 'On the web'},
+  {
+    name: 'OpenLink',
+    params: () => ({shareKey: '0'.repeat(32)}),
+    shows: 'This link is not available.',
+    local: true,
+  },
   {name: 'Terms', shows: 'Post only what is yours'},
   {name: 'Reports', as: 'moderator', shows: 'Reported by @demo_lena'},
 
@@ -371,6 +378,7 @@ export const EMPTY_SCREENS = [
     shows: 'No followers to invite',
   },
   {name: 'CreditSales', as: 'newCentre', shows: 'No packs sold yet'},
+  {name: 'SharedLinks', shows: 'No links yet'},
   {
     name: 'Group',
     as: 'newCentre',

@@ -22,6 +22,7 @@ import {people} from './people/index.js';
 import {posts} from './posts/index.js';
 import {rides} from './rides/index.js';
 import {sharers} from './sharers/index.js';
+import {shares} from './shares/index.js';
 
 // Routes match, and a deleted account is cleared, in this order. Classes come
 // before credits, which they refund, records before the past owners who kept
@@ -47,6 +48,7 @@ export const features = [
   careCards,
   calendarLink,
   horseFollows,
+  shares,
   handovers,
   declines,
   horses,

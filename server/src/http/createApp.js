@@ -47,6 +47,7 @@ export function createApp(services, {preview}) {
   const {settings, log} = services;
   const app = express();
   app.disable('etag').disable('x-powered-by');
+  app.locals.hasPreview = Boolean(preview);
   trustProxies(app, services);
 
   app.use(logRequests(log));

@@ -43,6 +43,22 @@ li + li { margin-top: 0.25rem; }
 a { color: ${colors.brand}; }
 img { display: block; max-width: 100%; height: auto; border-radius: 0.75rem; }
 .muted { color: ${colors.muted}; }
+.unseen { position: absolute; clip-path: inset(50%); width: 1px; height: 1px; overflow: hidden; }
+.writing { white-space: pre-line; }
+main img { margin-top: 0.75rem; }
+h1:has(+ .muted) { margin-bottom: 0; }
+.avatar { width: 6rem; height: 6rem; border-radius: 50%; object-fit: cover; }
+.row { display: flex; align-items: center; gap: 0.75rem; }
+.row + .row { margin-top: 0.75rem; }
+.row img { flex: none; width: 3rem; height: 3rem; margin: 0; border-radius: 50%; object-fit: cover; }
+dl { display: grid; grid-template-columns: max-content 1fr; gap: 0.25rem 1rem; margin: 0; }
+dd { margin: 0; }
+.tree { margin: 0.25rem 0; padding: 0; list-style: none; }
+.tree .tree { margin-bottom: 0.5rem; padding-left: 0.75rem; border-left: 2px solid ${colors.line}; }
+nav { position: sticky; bottom: 0; padding: 1rem 0; background: ${colors.page}; text-align: center; }
+nav a { display: block; padding: 0.8rem; font-weight: 700; }
+.button { border-radius: 2rem; background: ${colors.brand}; color: ${colors.card}; text-decoration: none; }
+.button:active { opacity: 0.7; }
 `;
 
 const STYLE_ELEMENT = new Markup(`<style>${STYLE}</style>`);

@@ -61,6 +61,7 @@ async function answer(route, services, request, response) {
     viewer,
     address: route.access === 'anyone' ? request.ip : undefined,
     host: request.headers.host,
+    hasPreview: request.app.locals.hasPreview,
     params: checkParams(route, request.params),
     query: route.query && parse(route.query, request.query),
     body: route.body && (await readBody(route, request, response)),

@@ -1,35 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import ShareIcon from 'lucide-react-native/icons/share';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet, View} from 'react-native';
-import Share from 'react-native-share';
-import {Icon, IconButton, Text, Touchable, useToast} from '../base';
-import {absoluteUrl} from '../../api';
+import {Icon, Text, Touchable} from '../base';
+import {ShareButton} from '../shares/ShareButton';
 import {useLike} from '../../hooks/feed/useLike';
 import {formatCount} from '../../i18n';
 import {sizes, spacing} from '../../theme';
 
 export const PostActions = ({post, onComment}) => {
   const {t} = useTranslation();
-  const toast = useToast();
   const {commentCount} = post;
-
-  // A post has no page on the web, so its words and addresses are what travel.
-  const share = () =>
-    Share.open({
-      message: [
-        post.text,
-        post.externalLink,
-        absoluteUrl(post.mediaUrls[0]),
-        t('feed.post.shareCredit', post.author),
-      ]
-        .filter(Boolean)
-        .join('\n\n'),
-      failOnCancel: false,
-    }).catch(() => toast.error(t('feed.post.shareFailed')));
 
   return (
     <View style={styles.actions}>
@@ -43,12 +26,11 @@ export const PostActions = ({post, onComment}) => {
           <Text variant="label">{formatCount(commentCount)}</Text>
         )}
       </Touchable>
-      {!post.groupId && (
-        <IconButton
+      {!post.groupId && !post.hidden && (
+        <ShareButton
           variant="plain"
-          icon={ShareIcon}
+          target={{postId: post.id}}
           label={t('common.share')}
-          onPress={share}
           style={styles.share}
         />
       )}

@@ -4,10 +4,14 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import ShareIcon from 'lucide-react-native/icons/share';
 import {useTranslation} from 'react-i18next';
 import {IconButton, ScreenHeader, Text, useActionMenu} from '../base';
 import {useReport} from '../moderation/useReport';
+import {ShareButton} from '../shares/ShareButton';
+import {useSession} from '../../contexts/SessionContext';
 import {useBlock} from '../../hooks/profile/useBlock';
+import {useShare} from '../../hooks/shares/useShares';
 
 /** The fixed bar above a profile. It takes over the name once that has scrolled away. */
 export const ProfileBar = ({user, isOwn, back, showsName}) => (
@@ -25,6 +29,7 @@ export const ProfileBar = ({user, isOwn, back, showsName}) => (
 const OwnActions = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {user} = useSession();
   return (
     <>
       <IconButton
@@ -32,6 +37,7 @@ const OwnActions = () => {
         label={t('profile.findPeople')}
         onPress={() => navigation.push('Search')}
       />
+      <ShareButton target={{userId: user.id}} label={t('shares.profile')} />
       <IconButton
         icon={Settings}
         label={t('profile.settings.title')}
@@ -46,10 +52,12 @@ const VisitorMenu = ({user}) => {
   const showMenu = useActionMenu();
   const report = useReport();
   const block = useBlock();
+  const share = useShare({userId: user.id});
 
   const open = () =>
     showMenu({
       actions: [
+        {label: t('shares.profile'), icon: ShareIcon, onPress: share.start},
         {
           label: t('moderation.report.title.profile'),
           icon: Flag,
@@ -68,7 +76,7 @@ const VisitorMenu = ({user}) => {
     <IconButton
       icon={Ellipsis}
       label={t('profile.menu', {name: user.displayName})}
-      loading={block.isPending}
+      loading={block.isPending || share.isPending}
       onPress={open}
     />
   );

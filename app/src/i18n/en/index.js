@@ -19,6 +19,7 @@ import profile from './profile.json';
 import reminders from './reminders.json';
 import rides from './rides.json';
 import sharers from './sharers.json';
+import shares from './shares.json';
 
 export const en = {
   activity,
@@ -42,4 +43,5 @@ export const en = {
   reminders,
   rides,
   sharers,
+  shares,
 };

@@ -11,6 +11,7 @@ import {moderationRoutes} from './moderation';
 import {profileRoutes} from './profile';
 import {ridesRoutes} from './rides';
 import {sharersRoutes} from './sharers';
+import {sharesRoutes} from './shares';
 
 /** Each is `{name, getComponent, options}`; a screen's code loads when it is first shown. */
 export const routes = [
@@ -27,6 +28,7 @@ export const routes = [
   ...profileRoutes,
   ...ridesRoutes,
   ...sharersRoutes,
+  ...sharesRoutes,
 ];
 
 export const hidesTabBar = name =>

@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
+import Link from 'lucide-react-native/icons/link';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
@@ -64,6 +65,13 @@ export const SettingsScreen = ({navigation}) => {
             title={t('profile.blocked.title')}
             subtitle={t('profile.settings.blockedHint')}
             onPress={() => navigation.push('Blocked')}
+          />
+          <ListRow
+            divided
+            icon={Link}
+            title={t('shares.title')}
+            subtitle={t('shares.hint')}
+            onPress={() => navigation.push('SharedLinks')}
           />
           {user.moderator && (
             <ListRow

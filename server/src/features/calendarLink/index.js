@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {spend} from '../../allowances.js';
+import {publicAddress} from '../../http/publicAddress.js';
 import {sendChunks} from '../../http/sendBytes.js';
 import {writeICalendar} from '../../iCalendar.js';
 import {turnsForEach} from '../../turns.js';
@@ -40,12 +41,10 @@ const routes = [
     summary:
       'Make a secret iCalendar address for your diary, ending any earlier one. It is given only here.',
     response: z.object({url: z.url(), createdAt: z.iso.datetime()}),
-    async handle({db, services, viewer, host}) {
-      const {key, createdAt} = await replaceLink(db, viewer.id);
-      // Only `local` may lack the setting, and it answers no host name but its own.
-      const origin = services.settings.PUBLIC_URL ?? `http://${host}`;
+    async handle(context) {
+      const {key, createdAt} = await replaceLink(context.db, context.viewer.id);
       return {
-        url: origin.replace(/\/$/, '') + DIARY.replace(':key', key),
+        url: publicAddress(context, DIARY.replace(':key', key)),
         createdAt,
       };
     },

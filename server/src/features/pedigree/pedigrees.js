@@ -83,6 +83,23 @@ function nest(entries, id, generations) {
     : null;
 }
 
+/** The four-generation tree alone, which reads no further back than it shows. */
+export async function loadTree(db, viewerId, id) {
+  const entries = [];
+  for (
+    let ids = [id], back = 0;
+    ids.length > 0 && back <= TREE_GENERATIONS;
+    back += 1
+  ) {
+    const generation = await loadEntries(db, viewerId, ids);
+    entries.push(...generation);
+    ids = generation
+      .flatMap(({sireId, damId}) => [sireId, damId])
+      .filter(Boolean);
+  }
+  return found(nest(byId(entries), id, TREE_GENERATIONS), 'pedigree');
+}
+
 /** The four-generation tree, with what every recorded generation says of it. */
 export async function loadPedigree(db, viewerId, id) {
   await requireVisibleEntry(db, viewerId, id);

@@ -44,7 +44,34 @@
         android:screenOrientation="portrait"
         android:theme="@style/LaunchTheme"
         android:windowSoftInputMode="adjustResize"
-        android:exported="false" />
+        android:exported="true">
+        <!-- Shared links: our server's addresses, and our own scheme where those are not verified. -->
+        <intent-filter android:autoVerify="true">
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="https" android:host="${linkHost}" android:pathPrefix="/s/" />
+        </intent-filter>
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="${applicationId}" android:host="s" />
+        </intent-filter>
+      </activity>
+
+      <!-- AppAuth's own filter claims the whole scheme, shared links included. -->
+      <activity
+        android:name="net.openid.appauth.RedirectUriReceiverActivity"
+        android:exported="true">
+        <intent-filter tools:node="removeAll" />
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:scheme="${appAuthRedirectScheme}" android:sspPrefix="/oauthredirect" />
+        </intent-filter>
+      </activity>
 
       <service
         android:name="app.notifee.core.ForegroundService"

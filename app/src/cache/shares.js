@@ -1,0 +1,4 @@
+export const shareKeys = {
+  own: ['shares', 'own'],
+  target: shareKey => ['shareTargets', shareKey],
+};

@@ -19,8 +19,9 @@ async function yard() {
   return {owner, horse, post, share: target => owner.post('/shares', target)};
 }
 
-const press = async name =>
+async function press(name) {
   fireEvent.press((await screen.findAllByRole('button', {name})).at(-1));
+}
 
 const tapLink = url =>
   act(async () =>

@@ -4,6 +4,7 @@ import {idPageQuery, pageOf} from '../../http/paging.js';
 import {publicAddress} from '../../http/publicAddress.js';
 import {newShareSchema, shareKeySchema, sharePath} from '../../rules.js';
 import {appLinkRoutes} from './appLinks.js';
+import {inExport} from './inExport.js';
 import {sharePage} from './page.js';
 import {shareSchema, targetSchema} from './schemas.js';
 import {
@@ -78,6 +79,7 @@ const routes = [
 
 export const shares = {
   routes,
+  inExport,
   onHandedOver: endLinksToHorse,
   onAccountDeleted: endLinksOfAccount,
 };

@@ -66,6 +66,10 @@ test('a shared page is readable in a browser, and asks only our server', async (
   ]) {
     await page.goto((await maker.post('/shares', target)).url);
     await expect(page.getByRole('main')).toContainText(text);
+    await page
+      .getByRole('heading')
+      .last()
+      .evaluate(heading => heading.scrollIntoView());
     await screenshot(page, `shared-${name}`);
     await expectWithinWidth(page);
     await expectAccessible(page);

@@ -50,9 +50,11 @@ h1:has(+ .muted) { margin-bottom: 0; }
 .avatar { width: 6rem; height: 6rem; border-radius: 50%; object-fit: cover; }
 .row { display: flex; align-items: center; gap: 0.75rem; }
 .row + .row { margin-top: 0.75rem; }
-.row img { flex: none; width: 3rem; height: 3rem; margin: 0; border-radius: 50%; object-fit: cover; }
-dl { display: grid; grid-template-columns: max-content 1fr; gap: 0.25rem 1rem; margin: 0; }
-dd { margin: 0; }
+.row img, .initial { flex: none; width: 3rem; height: 3rem; margin: 0; border-radius: 50%; object-fit: cover; }
+.initial { display: grid; place-items: center; background: ${colors.tile}; color: ${colors.muted}; font-weight: 800; }
+dl { margin: 0; }
+dt, .row .muted { font-size: 0.875rem; }
+dd { margin: 0 0 0.5rem; font-weight: 700; }
 .tree { margin: 0.25rem 0; padding: 0; list-style: none; }
 .tree .tree { margin-bottom: 0.5rem; padding-left: 0.75rem; border-left: 2px solid ${colors.line}; }
 nav { position: sticky; bottom: 0; padding: 1rem 0; background: ${colors.page}; text-align: center; }

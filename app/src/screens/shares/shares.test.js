@@ -25,9 +25,7 @@ async function press(name) {
 
 const tapLink = url =>
   act(async () =>
-    Linking.addEventListener.mock.calls.findLast(([type]) => type === 'url')[1](
-      {url},
-    ),
+    Linking.addEventListener.mock.calls.forEach(([, hear]) => hear({url})),
   );
 
 const expectRoute = (name, params) =>

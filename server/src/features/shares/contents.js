@@ -40,9 +40,14 @@ const picture = ({url, width, height}, alt) =>
     height="${height}"
     alt="${alt}" />`;
 
+const thumbnail = (url, [initial]) =>
+  url
+    ? html`<img src="${url}?size=grid" alt="" loading="lazy" />`
+    : html`<span class="initial" aria-hidden="true">${initial}</span>`;
+
 const row = (pictureUrl, name, detail) =>
   html`<div class="row">
-    ${pictureUrl && html`<img src="${pictureUrl}?size=grid" alt="" loading="lazy" />`}
+    ${thumbnail(pictureUrl, name)}
     <div><b>${name}</b><br /><span class="muted">${detail}</span></div>
   </div>`;
 
@@ -86,7 +91,10 @@ async function horseContent(db, id) {
     ['Registered name', horse.registeredName],
     ['Colour', horse.colour],
     ['Height', horse.heightCm && formatHeight(horse.heightCm)],
-    ['Profile', `${owner.displayName} (@${owner.handle})`],
+    [
+      horse.status === 'sold' ? 'Former owner' : 'Owner',
+      `${owner.displayName} (@${owner.handle})`,
+    ],
   ].filter(([, value]) => value);
   return {
     title: name,

@@ -7,3 +7,6 @@ export const MODAL = {
   animation: 'slide_from_bottom',
   gestureEnabled: false,
 };
+
+// The system's swipe back would take the swipe to the previous photo.
+export const VIEWER = {...NO_TAB_BAR, animation: 'fade', gestureEnabled: false};

@@ -6,8 +6,9 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../base';
 import {spacing} from '../../theme';
 import {AddFoalButton} from '../horses/AddFoalButton';
+import {CareCardButton} from '../records/CareCardButton';
 
-/** The way to a horse's page, and what its owner is likely to want next. */
+/** The way to a horse's care card and page, and what its owner is likely to want next. */
 export const HorseShortcuts = ({horse}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -15,6 +16,7 @@ export const HorseShortcuts = ({horse}) => {
 
   return (
     <View style={styles.row}>
+      <CareCardButton horse={horse} variant="quiet" style={styles.button} />
       <Button
         small
         variant="quiet"

@@ -10,6 +10,7 @@ import {useToday} from '../../hooks/calendar/useToday';
 import {useApiForm} from '../../hooks/useApiForm';
 import {errorMessage} from '../../i18n';
 import {spacing} from '../../theme';
+import {PhotosField} from '../records/PhotosField';
 
 function sameTimeOn(day, time) {
   const date = new Date(day);
@@ -26,6 +27,7 @@ export const DoneStep = ({occurrence, actions, onBack, onDirty}) => {
   const wasAsPlanned =
     occurrence.done || (occurrence.kind === 'training' && planned < today);
   const [when, setWhen] = useState(wasAsPlanned ? planned : todayAtTime);
+  const [files, setFiles] = useState([]);
   const form = useApiForm({
     schema: occurrenceChangesSchema,
     defaultValues: {notes: ''},
@@ -33,7 +35,7 @@ export const DoneStep = ({occurrence, actions, onBack, onDirty}) => {
       const time = min([when, Date.now()]).toISOString();
       return occurrence.done
         ? actions.redate(time)
-        : actions.markDone(time, notes);
+        : actions.markDone(time, {note: notes, files});
     },
   });
   const shortcuts = [
@@ -61,7 +63,21 @@ export const DoneStep = ({occurrence, actions, onBack, onDirty}) => {
           ))}
         </ChipRow>
       )}
-      {!occurrence.done && <NotesField form={form} onChange={onDirty} />}
+      {!occurrence.done && (
+        <>
+          <NotesField form={form} onChange={onDirty} />
+          <PhotosField
+            stays
+            horseId={occurrence.horseId}
+            photos={files}
+            onAdd={added => {
+              onDirty();
+              setFiles([...files, ...added]);
+            }}
+            onRemove={file => setFiles(files.filter(each => each !== file))}
+          />
+        </>
+      )}
       <StepButtons
         title={t(occurrence.done ? 'common.save' : 'calendar.actions.done')}
         loading={actions.isPending}

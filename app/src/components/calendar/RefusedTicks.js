@@ -8,11 +8,11 @@ import {spacing} from '../../theme';
 /** Ticks that the server would not take stay here, with their notes, until discarded. */
 export const RefusedTicks = () => {
   const {t} = useTranslation();
-  const {items, retry, discard} = useOutbox('tick');
+  const {items, add, retry, discard} = useOutbox('tick');
 
   return items
     .filter(({error}) => error)
-    .map(({id, error, payload: {title, doneAt, note}}) => (
+    .map(({id, error, payload, payload: {title, doneAt, note, photos = []}}) => (
       <Card key={id} dashed style={styles.card}>
         <Text variant="row">
           {t('calendar.diary.refused', {title, day: formatDay(doneAt)})}
@@ -25,6 +25,14 @@ export const RefusedTicks = () => {
         <Text variant="small" tone="danger">
           {errorMessage(error)}
         </Text>
+        {photos.length > 0 && (
+          <Button
+            small
+            variant="quiet"
+            title={t('records.photos.sendWithout')}
+            onPress={() => add({...payload, photos: []}, id)}
+          />
+        )}
         <View style={styles.actions}>
           <Button
             small

@@ -16,16 +16,14 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Badge, IconButton, Photo, Text} from '../base';
 import {colors, radii, spacing} from '../../theme';
-import {photoLabel} from './photoLabel';
 import {useViewerGestures} from './useViewerGestures';
 import {everyPixel} from './zoom';
 
-/** A post's photos, full screen. Whatever a gesture does, a button does too. */
-export const PhotoViewer = ({post, firstIndex, onClose}) => {
+/** Photos, full screen, named by `labelOf(index)`. Whatever a gesture does, a button does too. */
+export const PhotoViewer = ({photos, labelOf, authorised, firstIndex, onClose}) => {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   const frame = useWindowDimensions();
-  const {photos} = post;
   const [chosen, setChosen] = useState(firstIndex);
   const index = Math.min(chosen, photos.length - 1);
   const {gesture, stripStyle, photoStyle, zoomed, toggleZoom, turn} =
@@ -42,7 +40,7 @@ export const PhotoViewer = ({post, firstIndex, onClose}) => {
               {width: frame.width * photos.length},
               stripStyle,
             ]}>
-            {photos.map((_photo, position) => (
+            {photos.map((photo, position) => (
               <View key={position} style={styles.viewer}>
                 {Math.abs(position - index) <= 1 && (
                   <Animated.View
@@ -51,8 +49,9 @@ export const PhotoViewer = ({post, firstIndex, onClose}) => {
                       position === index ? photoStyle : styles.atRest,
                     ]}>
                     <Page
-                      post={post}
-                      index={position}
+                      photo={photo}
+ label={labelOf(position)}
+ authorised={authorised}
                       isCurrent={position === index}
                     />
                   </Animated.View>
@@ -109,21 +108,17 @@ export const PhotoViewer = ({post, firstIndex, onClose}) => {
 };
 
 // The feed's copy is already on the phone; the full size then covers it.
-const Page = ({post, index, isCurrent}) => {
+const Page = ({photo, label, authorised, isCurrent}) => {
   const frame = useWindowDimensions();
-  const shared = {
-    photo: post.photos[index],
-    fit: 'contain',
-    authorised: Boolean(post.groupId),
-  };
+  const shared = {photo, fit: 'contain', authorised};
   return (
     <>
       <Photo size="feed" style={StyleSheet.absoluteFill} {...shared} />
       {isCurrent && (
         <Photo
           size="full"
-          label={photoLabel(post, index)}
-          style={everyPixel(shared.photo, frame)}
+          label={label}
+          style={everyPixel(photo, frame)}
           {...shared}
         />
       )}

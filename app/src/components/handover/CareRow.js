@@ -5,8 +5,9 @@ import {formatDate} from '../../i18n';
 import {spacing} from '../../theme';
 import {repeatText} from '../calendar/wording';
 import {joinFacts} from '../horses/horseFacts';
+import {PhotoStrip} from '../records/PhotoStrip';
 
-/** A record, or care that is due, with its notes in full. */
+/** A record, or care that is due, with its notes in full and its photos. */
 export const CareRow = ({care, action}) => {
   const {t} = useTranslation();
   const {kind, title, notes, doneAt, startAt, repeatWeeks} = care;
@@ -28,6 +29,7 @@ export const CareRow = ({care, action}) => {
             {notes}
           </Text>
         )}
+        <PhotoStrip photos={care.attachments ?? []} />
       </View>
       {action}
     </View>
@@ -36,5 +38,5 @@ export const CareRow = ({care, action}) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  texts: {flex: 1},
+  texts: {flex: 1, gap: spacing.xs},
 });

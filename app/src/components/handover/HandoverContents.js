@@ -3,18 +3,27 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Button, Card, Overline, Text} from '../base';
 import {spacing} from '../../theme';
+import {CareCard} from '../records/CareCard';
 import {CareRow} from './CareRow';
 
 const SHOWN_AT_FIRST = 8;
 const SHOWN_PER_TAP = 50;
 
-/** The records and due care that go, or could go, with a horse. */
-export const HandoverContents = ({contents: {dueCare, records}}) => {
+/** The care card, records and due care that go, or could go, with a horse. */
+export const HandoverContents = ({contents: {careCard, dueCare, records}}) => {
   const {t} = useTranslation();
-  return dueCare.length + records.length === 0 ? (
+  return !careCard && dueCare.length + records.length === 0 ? (
     <Text tone="muted">{t('handover.contents.none')}</Text>
   ) : (
     <>
+      {careCard && (
+        <Card style={styles.card}>
+          <Text role="heading" variant="row">
+            {t('records.card.title')}
+          </Text>
+          <CareCard card={careCard} />
+        </Card>
+      )}
       <CareList title={t('handover.contents.dueCare')} items={dueCare} />
       <CareList title={t('handover.contents.records')} items={records} />
     </>

@@ -1,6 +1,7 @@
 import {OFFER_DAYS} from '@equestrian/rules';
 import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -15,6 +16,7 @@ import {
 import {useOfferForm} from '../../hooks/handover/useOffer';
 import {ChoiceField} from '../horses/ChoiceField';
 import {BuyerField} from './BuyerField';
+import {ExtrasField, withExtras} from './ExtrasField';
 import {HandoverContents} from './HandoverContents';
 
 export const OfferForm = ({horse, available}) => {
@@ -29,6 +31,7 @@ export const OfferForm = ({horse, available}) => {
     toast.show(t('handover.offer.sent', {handle: buyer.handle}));
   });
   const release = useLeaveGuard(form.formState.isDirty);
+  const choices = useWatch({control: form.control});
   const label = t('handover.offer.records');
 
   return (
@@ -69,7 +72,8 @@ export const OfferForm = ({horse, available}) => {
           />
         )}
       </ChoiceField>
-      <HandoverContents contents={available} />
+      {choices.includeRecords && <ExtrasField control={form.control} available={available} />}
+      <HandoverContents contents={withExtras(available, choices)} />
     </EditorScreen>
   );
 };

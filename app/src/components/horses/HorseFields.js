@@ -7,7 +7,7 @@ import {
   suggestBreeds,
   suggestColours,
 } from '@equestrian/rules';
-import {useController} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -20,6 +20,7 @@ import {
   Text,
 } from '../base';
 import {spacing} from '../../theme';
+import {BirthDateField} from './BirthDateField';
 import {BreedingFields} from './BreedingFields';
 import {ConditionField} from './ConditionField';
 import {BirthYearField, FieldPair, NameField, SexField} from './factFields';
@@ -31,6 +32,7 @@ import {SuggestingField} from './SuggestingField';
 export const HorseFields = ({form, horse, scrollRef}) => {
   const {t} = useTranslation();
   const {control} = form;
+  const hasBirthDate = Boolean(useWatch({control, name: 'birthDate'}));
   const required = t('horses.editor.required');
 
   return (
@@ -56,9 +58,10 @@ export const HorseFields = ({form, horse, scrollRef}) => {
         suggest={suggestColours}
       />
       <FieldPair>
-        <BirthYearField control={control} />
+        <BirthYearField control={control} readOnly={hasBirthDate} hint={hasBirthDate && t('records.birth.setsYear')} />
         <HeightField control={control} />
       </FieldPair>
+      <BirthDateField form={form} />
       <FormField
         multiline
         control={control}

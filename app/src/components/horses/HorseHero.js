@@ -1,8 +1,10 @@
-import {formatHands, horseAge} from '@equestrian/rules';
+import {ageInMonths, formatHands, horseAge} from '@equestrian/rules';
 import {useNavigation} from '@react-navigation/native';
+import {parseISO} from 'date-fns/parseISO';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Badge, DarkPanel, Figure, Icon, Photo, Skeleton, Text} from '../base';
+import {formatDate} from '../../i18n';
 import {HorseIcon} from '../../assets/icons';
 import {colors, radii, spacing} from '../../theme';
 import {Sentence} from '../pedigree/Sentence';
@@ -105,16 +107,19 @@ const Facts = ({horse}) => {
   );
 };
 
-const Age = ({horse: {birthYear, status}}) => {
+const Age = ({horse}) => {
   const {t} = useTranslation();
-  const age = horseAge(birthYear);
+  const {birthYear, birthDate, status} = horse;
+  const months = ageInMonths(horse);
+  const age = months ?? horseAge(birthYear);
+  const unit = months === null ? 'years' : 'months';
   const figure =
     status === 'deceased' || age === 0
       ? {label: t('horses.page.born'), value: birthYear}
       : {
-          label: t('horses.page.age', {year: birthYear}),
+          label: t('horses.page.age', {year: birthDate ? formatDate(parseISO(birthDate)) : birthYear}),
           value: age,
-          unit: t('horses.page.years', {count: age}),
+          unit: t(`horses.page.${unit}`, {count: age}),
         };
   return <Figure {...figure} style={styles.figure} />;
 };

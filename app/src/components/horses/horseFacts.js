@@ -1,9 +1,10 @@
-import {formatHeight, horseAge, relationTerm, sexTerm} from '@equestrian/rules';
+import {ageInMonths, formatHeight, horseAge, relationTerm, sexTerm} from '@equestrian/rules';
 import {i18n} from '../../i18n';
 
 export const joinFacts = facts => facts.filter(Boolean).join(' · ');
 
-function ageFact({birthYear, status}) {
+function ageFact(horse) {
+  const {birthYear, status} = horse;
   if (!birthYear) {
     return null;
   }
@@ -11,8 +12,10 @@ function ageFact({birthYear, status}) {
   if (status === 'deceased') {
     return i18n.t('horses.facts.born', {year: birthYear});
   }
-  const count = horseAge(birthYear);
-  return i18n.t(count ? 'horses.facts.age' : 'horses.facts.foal', {count});
+  const months = ageInMonths(horse);
+  const count = months ?? horseAge(birthYear);
+  const unit = months === null ? 'age' : 'months';
+  return i18n.t(`horses.facts.${count ? unit : 'foal'}`, {count});
 }
 
 /** "Arabian · Gelding · 17 yrs", with `height` added or `breed` left out on request. */

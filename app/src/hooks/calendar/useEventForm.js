@@ -1,11 +1,14 @@
 import {
   EVENT_PRESETS,
+  FOLLOW_UP_DAYS,
   FUTURE_VISIT,
   isInFuture,
   newEventSchema,
 } from '@equestrian/rules';
+import {addDays} from 'date-fns/addDays';
 import {addHours} from 'date-fns/addHours';
 import {isSameDay} from 'date-fns/isSameDay';
+import {max} from 'date-fns/max';
 import {startOfDay} from 'date-fns/startOfDay';
 import {startOfHour} from 'date-fns/startOfHour';
 import {getTimeZone} from 'react-native-localize';
@@ -31,7 +34,15 @@ function suggestedStart(day = Date.now()) {
   return new Date(isLater ? nextHour : morning).toISOString();
 }
 
-const newValues = ({day, preset}) => ({
+/** `followed` is the `{kind, title, startAt}` of a done visit. */
+const followUpValues = ({kind, title, startAt}) => ({
+  ...EVENT_PRESETS.followUp,
+  kind,
+  title: i18n.t('records.followUp.title', {title}),
+  startAt: suggestedStart(max([addDays(startAt, FOLLOW_UP_DAYS), Date.now()])),
+});
+
+const newValues = ({day, preset, followed}) => ({
   kind: 'training',
   title: '',
   startAt: suggestedStart(day),
@@ -41,6 +52,7 @@ const newValues = ({day, preset}) => ({
   withHorseIds: [],
   done: true,
   ...(preset && presetValues(preset)),
+  ...(followed && followUpValues(followed)),
 });
 
 /**

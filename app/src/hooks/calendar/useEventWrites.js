@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import {api, isRefusal} from '../../api';
 import {refresh} from '../../cache/records';
 import {calendarKeys} from '../../cache/calendar';
+import {deleteRecord} from '../feed/deleteRecord';
 
 const mark = ({id, scheduledAt}, changes) =>
   api.patch(`/events/${id}/occurrences/${scheduledAt}`, changes);
@@ -44,6 +45,8 @@ export function useEventWrites() {
       editRecord: ({recordId}, changes) =>
         written(api.patch(`/records/${recordId}`, changes)),
       removeRecord: ({recordId}) => written(api.delete(`/records/${recordId}`)),
+      removePhoto: ({recordId}, {url}) =>
+        written(deleteRecord(`/records/${recordId}/attachments/${url.split('/').at(-1)}`)),
       shift: ({id, scheduledAt}, options) =>
         written(api.post(`/events/${id}/shift`, {scheduledAt, ...options})),
     };

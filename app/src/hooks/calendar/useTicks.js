@@ -1,7 +1,9 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {v4 as uuid} from 'uuid';
 import {occurrenceKey} from '@equestrian/rules';
 import {haptics, useToast} from '../../components/base';
+import {useSession} from '../../contexts/SessionContext';
 import {useOutbox} from '../useOutbox';
 import {namesText} from './names';
 import {useHorseNames} from './useCompanions';
@@ -24,19 +26,26 @@ export function useTicks() {
   const {t} = useTranslation();
   const toast = useToast();
   const namesOf = useHorseNames();
+  const {storage} = useSession();
   const outbox = useOutbox('tick');
   const storing = useRef(new Set());
 
   // It may be on its way already, so the server is told as well.
-  async function takeBack({id, payload: {note, ...visit}}) {
+  async function takeBack({id, payload: {note, photos, ...visit}}) {
     await outbox.add({...visit, undoes: id});
     await outbox.discard(id);
   }
 
-  /** Ticks one visit's occurrences, on the planned day unless `doneAt` says otherwise. */
-  async function tick(occurrences, details = {}) {
-    const payload = tickOf(occurrences, details);
-    const id = await outbox.add(payload);
+  /** Ticks one visit's occurrences, on the planned day unless `doneAt` says otherwise. `files` are picked photos. */
+  async function tick(occurrences, {files = [], ...details} = {}) {
+    const id = uuid();
+    const photos = [];
+    for (const picked of files) {
+      const {width, height} = picked;
+      photos.push({file: await storage.files.keep(picked, id), width, height});
+    }
+    const payload = {...tickOf(occurrences, details), ...(photos.length > 0 && {photos})};
+    await outbox.add(payload, id);
     haptics.success();
     return {id, payload};
   }

@@ -24,7 +24,7 @@ export const useHandover = horseId =>
 export const useOfferForm = (horseId, onSuccess) =>
   useApiForm({
     schema: newOfferSchema,
-    defaultValues: {handle: '', includeRecords: null},
+    defaultValues: {handle: '', includeRecords: null, includeContacts: false, includeAttachments: false},
     send: (values, options) => api.post(pathOf(horseId), values, options),
     onSuccess,
   });

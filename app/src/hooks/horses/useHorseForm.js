@@ -24,6 +24,7 @@ export const valuesOf = (horse = {}) => ({
   sex: horse.sex ?? null,
   breed: horse.breed ?? '',
   birthYear: String(horse.birthYear ?? ''),
+  birthDate: horse.birthDate ?? '',
   heightCm: horse.heightCm ? heightText(horse.heightCm) : '',
   colour: horse.colour ?? '',
   story: horse.story ?? '',

@@ -16,6 +16,7 @@ import network from './network.json';
 import pedigree from './pedigree.json';
 import photos from './photos.json';
 import profile from './profile.json';
+import records from './records.json';
 import reminders from './reminders.json';
 import rides from './rides.json';
 import sharers from './sharers.json';
@@ -40,6 +41,7 @@ export const en = {
   pedigree,
   photos,
   profile,
+  records,
   reminders,
   rides,
   sharers,

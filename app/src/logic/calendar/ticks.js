@@ -1,5 +1,5 @@
-// A tick's payload is the body of `POST /ticks`. With `undoes`, the id of an
-// earlier tick, it takes that one back.
+// A tick's payload is the body of `POST /ticks`, and any `photos` to upload first.
+// With `undoes`, the id of an earlier tick, it takes that one back.
 import {
   changeOccurrence,
   findTicked,

@@ -1,13 +1,17 @@
-import {IMAGE_TOO_LARGE, MAX_IMAGE_BYTES} from '@equestrian/rules';
+import {IMAGE_TOO_LARGE, MAX_IMAGE_BYTES, RECORD_PHOTO_SIDE} from '@equestrian/rules';
 import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {i18n} from '../../i18n';
 
 // 'compatible' makes iOS hand over JPEG in place of HEIC; Android always does.
 const ANY_IMAGE = {mediaType: 'photo', assetRepresentationMode: 'compatible'};
-const PHOTO = {...ANY_IMAGE, maxWidth: 2048, maxHeight: 2048, quality: 0.8};
-// A vet needs every pixel.
-const XRAY = {...ANY_IMAGE, quality: 1};
+const within = side => ({maxWidth: side, maxHeight: side});
+const BY_PURPOSE = {
+  photo: {...within(2048), quality: 0.8},
+  record: {...within(RECORD_PHOTO_SIDE), quality: 0.9},
+  // A vet needs every pixel.
+  xray: {quality: 1},
+};
 
 /** `message` is fit to show. `denied` means that Settings can put it right. */
 class PickError extends Error {
@@ -45,16 +49,17 @@ function problemWith({type, width, fileSize}) {
 /**
  * Opens the 'library' or the 'camera'. Resolves to at most `limit` files
  * `{uri, name, type, width, height}` ready for `uploadImage`, or to none if the
- * user backs out. `purpose: 'xray'` leaves them unresized. Throws `PickError`.
+ * user backs out. `purpose` is the upload's, and sets their size. Throws `PickError`.
  */
 export async function pickPhotos({
   source = 'library',
   limit = 1,
-  purpose,
+  purpose = 'photo',
 } = {}) {
   const launch = source === 'camera' ? launchCamera : launchImageLibrary;
   const {assets = [], errorCode} = await launch({
-    ...(purpose === 'xray' ? XRAY : PHOTO),
+    ...ANY_IMAGE,
+    ...BY_PURPOSE[purpose],
     selectionLimit: limit,
   });
   if (errorCode) {

@@ -1,4 +1,4 @@
-import {NO_TAB_BAR} from '../options';
+import {NO_TAB_BAR, VIEWER} from '../options';
 
 export const feedRoutes = [
   {
@@ -18,7 +18,6 @@ export const feedRoutes = [
     name: 'PhotoViewer',
     getComponent: () =>
       require('../../screens/feed/PhotoViewerScreen').PhotoViewerScreen,
-    // The system's swipe back would take the swipe to the previous photo.
-    options: {...NO_TAB_BAR, animation: 'fade', gestureEnabled: false},
+    options: VIEWER,
   },
 ];

@@ -9,6 +9,7 @@ import {handoverRoutes} from './handover';
 import {horsesRoutes} from './horses';
 import {moderationRoutes} from './moderation';
 import {profileRoutes} from './profile';
+import {recordsRoutes} from './records';
 import {ridesRoutes} from './rides';
 import {sharersRoutes} from './sharers';
 import {sharesRoutes} from './shares';
@@ -26,6 +27,7 @@ export const routes = [
   ...horsesRoutes,
   ...moderationRoutes,
   ...profileRoutes,
+  ...recordsRoutes,
   ...ridesRoutes,
   ...sharersRoutes,
   ...sharesRoutes,

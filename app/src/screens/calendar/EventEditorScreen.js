@@ -10,7 +10,7 @@ import {findEditable, useEventForm} from '../../hooks/calendar/useEventForm';
 import {useOfferReminders} from '../../hooks/reminders/useReminderSettings';
 import {formatDay} from '../../i18n';
 
-/** Params: `horseId`, then `id` and `scheduledAt` to edit, or a `day` or `preset` to start from. */
+/** Params: `horseId`, then `id` and `scheduledAt` to edit, or a `day`, `preset` or `followed` visit to start from. */
 export const EventEditorScreen = ({navigation, route: {params}}) => {
   const {t} = useTranslation();
   const toast = useToast();

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {Screen} from '../../components/base';
+import {photoLabel} from '../../components/feed/photoLabel';
 import {PhotoViewer} from '../../components/feed/PhotoViewer';
 import {usePost} from '../../hooks/feed/usePosts';
 
@@ -18,7 +19,9 @@ export const PhotoViewerScreen = ({navigation, route: {params}}) => {
     <Screen fullBleed surface="dark">
       {hasPhotos && (
         <PhotoViewer
-          post={post}
+          photos={post.photos}
+ labelOf={index => photoLabel(post, index)}
+ authorised={Boolean(post.groupId)}
           firstIndex={params.index}
           onClose={() => navigation.goBack()}
         />

@@ -1,13 +1,24 @@
 import {calendarKeys} from '../../../cache/calendar';
 import {refresh, rewrite} from '../../../cache/records';
 import {withTick} from '../../calendar/ticks';
+import {sendWithPhotos} from '../../photos/sendWithPhotos';
+
+function sendTick(tick, context) {
+  const write = ({photos, ...visit}) =>
+    context.api.post(
+      '/ticks',
+      {...visit, attachmentUrls: photos.map(({url}) => url)},
+      {idempotencyKey: context.id},
+    );
+  return sendWithPhotos({photos: [], ...tick}, {write, purpose: 'record'}, context);
+}
 
 export const tickKind = {
-  async send(tick, {id, api}) {
+  async send(tick, context) {
     const horseIds = tick.events.map(({horseId}) => horseId).join();
     await (tick.undoes
-      ? api.delete('/ticks', {params: {key: tick.undoes, horseIds}})
-      : api.post('/ticks', tick, {idempotencyKey: id}));
+      ? context.api.delete('/ticks', {params: {key: tick.undoes, horseIds}})
+      : sendTick(tick, context));
     return tick;
   },
   // The visit stays ticked even if the signal goes before the calendar reloads.
@@ -19,4 +30,5 @@ export const tickKind = {
     }
     refresh(queryClient, calendarKeys.all);
   },
+  cleanUp: ({photos}, {id, storage}) => photos && storage.files.remove(id),
 };

@@ -1,0 +1,72 @@
+import {BLANK_CARE_CARD, careCardSchema} from '@equestrian/rules';
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {api} from '../../api';
+import {careCardKeys, keepCareCard} from '../../cache/careCards';
+import {withLaterChanges} from '../../cache/records';
+import {useOwnHorses} from '../horses/useHorses';
+import {useApiForm} from '../useApiForm';
+import {useSaved} from '../useSaved';
+
+const pathOf = horseId => `/horses/${horseId}/care-card`;
+
+async function fetchKeptCards(signal) {
+  const cards = {};
+  let cursor;
+  do {
+    const page = await api.get('/care-cards', {params: {cursor}, signal});
+    page.items.forEach(({horseId, ...card}) => (cards[horseId] = card));
+    cursor = page.nextCursor;
+  } while (cursor);
+  return cards;
+}
+
+/** Loaded at the start, so that a card opens offline even if it never has before. */
+export const keptCardsQuery = {
+  queryKey: careCardKeys.kept,
+  queryFn: context =>
+    withLaterChanges(context, () => fetchKeptCards(context.signal)),
+  meta: {persist: true},
+};
+
+/** The card as the server has it now: a dose may have changed a minute ago. */
+export const useLatestCareCard = horseId =>
+  useQuery({
+    queryKey: careCardKeys.one(horseId),
+    async queryFn({client, signal}) {
+      const card = await api.get(pathOf(horseId), {signal});
+      keepCareCard(client, horseId, card);
+      return card;
+    },
+    staleTime: 0,
+    gcTime: 0,
+  });
+
+/** That, with the phone's copy until it comes. */
+export function useCareCard(horseId) {
+  const query = useLatestCareCard(horseId);
+  const [cards] = useSaved(careCardKeys.kept);
+  const saved = cards && (cards[horseId] ?? BLANK_CARE_CARD);
+  return {...query, data: query.data ?? saved};
+}
+
+export function useCareCardForm(horseId, card, onSaved) {
+  const queryClient = useQueryClient();
+  return useApiForm({
+    schema: careCardSchema,
+    defaultValues: card,
+    send: values => api.put(pathOf(horseId), values),
+    onSuccess(saved) {
+      keepCareCard(queryClient, horseId, saved);
+      onSaved();
+    },
+  });
+}
+
+/** Your horses but this one, each with the `contacts` on its card. */
+export function useOthersContacts(horseId) {
+  const horses = useOwnHorses().data ?? [];
+  const [cards] = useSaved(careCardKeys.kept);
+  return horses
+    .filter(({id}) => id !== horseId)
+    .map(({id, name}) => ({name, contacts: cards?.[id]?.contacts ?? []}));
+}

@@ -2,14 +2,13 @@ import {BLANK_CARE_CARD, careCardSchema} from '@equestrian/rules';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
 import {careCardKeys, keepCareCard} from '../../cache/careCards';
-import {withLaterChanges} from '../../cache/records';
 import {useOwnHorses} from '../horses/useHorses';
 import {useApiForm} from '../useApiForm';
 import {useSaved} from '../useSaved';
 
 const pathOf = horseId => `/horses/${horseId}/care-card`;
 
-async function fetchKeptCards(signal) {
+async function fetchKeptCards({signal}) {
   const cards = {};
   let cursor;
   do {
@@ -23,8 +22,7 @@ async function fetchKeptCards(signal) {
 /** Loaded at the start, so that a card opens offline even if it never has before. */
 export const keptCardsQuery = {
   queryKey: careCardKeys.kept,
-  queryFn: context =>
-    withLaterChanges(context, () => fetchKeptCards(context.signal)),
+  queryFn: fetchKeptCards,
   meta: {persist: true},
 };
 

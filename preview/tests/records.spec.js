@@ -16,16 +16,26 @@ import {
 } from './harness/index.js';
 
 const VET = {role: 'Vet', name: 'Ann Hale', phone: '01632 960123'};
-const dentist = {kind: 'vet', title: 'Dentist', startAt: inDays(-2), repeatWeeks: null};
+const dentist = {
+  kind: 'vet',
+  title: 'Dentist',
+  startAt: inDays(-2),
+  repeatWeeks: null,
+};
 
 async function openSterling(openApp, owner) {
   const page = await openApp(owner);
   await openTab(page, 'Horses');
-  await button(page, /Sterling/).first().click();
+  await button(page, /Sterling/)
+    .first()
+    .click();
   return page;
 }
 
-test('a bill is ticked with its visit offline, and read full size once sent', async ({server, openApp}) => {
+test('a bill is ticked with its visit offline, and read full size once sent', async ({
+  server,
+  openApp,
+}) => {
   const {owner, horse} = await yardOn(server);
   await horse.add(dentist);
   const page = await openSterling(openApp, owner);
@@ -42,7 +52,9 @@ test('a bill is ticked with its visit offline, and read full size once sent', as
   await screenshot(page, 'record-ticking');
   await inSheet(page, 'Mark done').click();
   await button(page, /^History and notes/).click();
-  await button(page, /^Dentist.*waiting to sync/).last().click();
+  await button(page, /^Dentist.*waiting to sync/)
+    .last()
+    .click();
   await expect(visibleText(page, 'Waiting')).toBeVisible();
   await screenshot(page, 'record-waiting');
 
@@ -57,7 +69,10 @@ test('a bill is ticked with its visit offline, and read full size once sent', as
   await screenshot(page, 'record-viewer');
 });
 
-test('contacts and photos go with a horse only as the seller ticks them', async ({server, openApp}) => {
+test('contacts and photos go with a horse only as the seller ticks them', async ({
+  server,
+  openApp,
+}) => {
   const {owner, horse} = await yardOn(server);
   const buyer = await server.signUp();
   const cardPath = `/horses/${horse.id}/care-card`;
@@ -82,6 +97,9 @@ test('contacts and photos go with a horse only as the seller ticks them', async 
   await expect(visibleText(page, `Offered to @${buyer.handle}`)).toBeVisible();
 
   await accept(buyer, horse);
-  expect(await buyer.get(cardPath)).toMatchObject({feed: 'Soaked hay', contacts: []});
+  expect(await buyer.get(cardPath)).toMatchObject({
+    feed: 'Soaked hay',
+    contacts: [],
+  });
   expect((await buyer.request('GET', url)).status).toBe(200);
 });

@@ -1,4 +1,5 @@
 import {calendarKeys} from './calendar';
+import {careCardKeys, keepCareCard} from './careCards';
 import {horseKeys} from './horses';
 import {changeQuery, refreshWhereShown} from './records';
 import {rideKeys} from './rides';
@@ -27,6 +28,7 @@ export const shareLeft = (queryClient, horseId) =>
 export function forgetKeptHorses(queryClient, horseIds) {
   const keys = horseIds.flatMap(id => [
     calendarKeys.horse(id),
+    careCardKeys.one(id),
     rideKeys.list(id),
     sharerKeys.ofHorse(id),
   ]);
@@ -35,6 +37,7 @@ export function forgetKeptHorses(queryClient, horseIds) {
     queryClient.resetQueries({queryKey});
   }
   for (const id of horseIds) {
+    keepCareCard(queryClient, id, undefined);
     queryClient.removeQueries({queryKey: horseKeys.one(id), type: 'inactive'});
   }
   refreshWhereShown(queryClient, 'horses');

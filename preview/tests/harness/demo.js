@@ -68,6 +68,11 @@ export async function addDemo(server) {
     post,
     thread,
     bare,
+    record: await first(
+      rider,
+      `/horses/${horse.id}/records`,
+      each => each.title === 'Dentist',
+    ),
     ride: await first(rider, '/rides'),
     group: await first(rider, '/groups'),
     lesson: await first(

@@ -95,7 +95,7 @@ export const SCREENS = [
     name: 'EventEditor',
     from: 'HorseDetail',
     params: horse,
-    shows: 'Routine care',
+    shows: 'Saddle fitter',
     local: true,
   },
   {
@@ -140,7 +140,13 @@ export const SCREENS = [
     shows: 'Who helps with this horse?',
     local: true,
   },
-  {name: 'Handover', params: horse, shows: 'Vet and farrier records'},
+  {name: 'Handover', params: horse, shows: 'Records and care card'},
+  {name: 'CareCardEditor', params: horse, shows: 'Contact 3'},
+  {
+    name: 'RecordPhotos',
+    params: demo => ({photos: demo.record.attachments, index: 0}),
+    local: true,
+  },
   {
     name: 'FormerHorse',
     as: 'trainer',

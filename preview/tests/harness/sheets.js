@@ -78,6 +78,19 @@ export const SHEETS = [
     shows: 'Skip this one',
   },
   {
+    view: 'care-card',
+    sheet: 'CareCardSheet',
+    on: 'HorseDetail',
+    steps: [tap('Care card')],
+    shows: 'Allergic to penicillin',
+  },
+  {
+    view: 'record-photos',
+    on: 'HorseHistory',
+    steps: [tap(/^Dentist, /)],
+    shows: '1 of 6',
+  },
+  {
     view: 'visit-done',
     on: 'HorseDetail',
     steps: [farrierVisit, tap('Mark done')],

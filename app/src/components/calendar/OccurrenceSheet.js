@@ -2,6 +2,7 @@ import {isOpen, mayCorrect, mayPlan} from '@equestrian/rules';
 import {useNavigation} from '@react-navigation/native';
 import {isSameDay} from 'date-fns/isSameDay';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import FastForward from 'lucide-react-native/icons/fast-forward';
@@ -21,6 +22,7 @@ import {formatDay} from '../../i18n';
 import {isWaiting} from '../../logic/calendar/ticks';
 import {sizes, spacing} from '../../theme';
 import {joinFacts} from '../horses/horseFacts';
+import {RecordPhotos} from '../records/RecordPhotos';
 import {AllHorsesChoice} from './AllHorsesChoice';
 import {OccurrenceFacts} from './OccurrenceFacts';
 import {DoneStep, MoveStep, NotesStep} from './OccurrenceSteps';
@@ -75,6 +77,12 @@ export const OccurrenceSheet = ({calendar, opened, nameHorse, onClosed}) => {
   const edit = () => {
     close();
     navigation.push('EventEditor', {horseId, id, scheduledAt, allHorses});
+  };
+
+  const planFollowUp = () => {
+    const {kind, title} = occurrence;
+    close();
+    navigation.push('EventEditor', {horseId, followed: {kind, title, startAt}});
   };
 
   // Care may have been early or late; a past training session seldom was.
@@ -133,6 +141,12 @@ export const OccurrenceSheet = ({calendar, opened, nameHorse, onClosed}) => {
         icon: Pencil,
         title: t('calendar.actions.editNote'),
         onPress: () => setStep('notes'),
+      },
+    done &&
+      occurrence.kind !== 'training' && {
+        icon: CalendarPlus,
+        title: t('records.followUp.plan'),
+        onPress: planFollowUp,
       },
   ];
 
@@ -194,6 +208,7 @@ export const OccurrenceSheet = ({calendar, opened, nameHorse, onClosed}) => {
             occurrence={occurrence}
             companions={companions.onTheDay}
           />
+          {done && <RecordPhotos occurrence={occurrence} onOpen={close} />}
           {horsesChoice}
           <View style={styles.rows}>
             {rows.filter(Boolean).map(row => (

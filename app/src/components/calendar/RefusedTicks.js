@@ -12,44 +12,46 @@ export const RefusedTicks = () => {
 
   return items
     .filter(({error}) => error)
-    .map(({id, error, payload, payload: {title, doneAt, note, photos = []}}) => (
-      <Card key={id} dashed style={styles.card}>
-        <Text variant="row">
-          {t('calendar.diary.refused', {title, day: formatDay(doneAt)})}
-        </Text>
-        {Boolean(note) && (
-          <Text selectable variant="small" tone="long">
-            {note}
+    .map(
+      ({id, error, payload, payload: {title, doneAt, note, photos = []}}) => (
+        <Card key={id} dashed style={styles.card}>
+          <Text variant="row">
+            {t('calendar.diary.refused', {title, day: formatDay(doneAt)})}
           </Text>
-        )}
-        <Text variant="small" tone="danger">
-          {errorMessage(error)}
-        </Text>
-        {photos.length > 0 && (
-          <Button
-            small
-            variant="quiet"
-            title={t('records.photos.sendWithout')}
-            onPress={() => add({...payload, photos: []}, id)}
-          />
-        )}
-        <View style={styles.actions}>
-          <Button
-            small
-            variant="plain"
-            tone="danger"
-            title={t('common.discard')}
-            onPress={() => discard(id)}
-          />
-          <Button
-            small
-            variant="quiet"
-            title={t('common.retry')}
-            onPress={() => retry(id)}
-          />
-        </View>
-      </Card>
-    ));
+          {Boolean(note) && (
+            <Text selectable variant="small" tone="long">
+              {note}
+            </Text>
+          )}
+          <Text variant="small" tone="danger">
+            {errorMessage(error)}
+          </Text>
+          {photos.length > 0 && (
+            <Button
+              small
+              variant="quiet"
+              title={t('records.photos.sendWithout')}
+              onPress={() => add({...payload, photos: []}, id)}
+            />
+          )}
+          <View style={styles.actions}>
+            <Button
+              small
+              variant="plain"
+              tone="danger"
+              title={t('common.discard')}
+              onPress={() => discard(id)}
+            />
+            <Button
+              small
+              variant="quiet"
+              title={t('common.retry')}
+              onPress={() => retry(id)}
+            />
+          </View>
+        </Card>
+      ),
+    );
 };
 
 const styles = StyleSheet.create({

@@ -20,7 +20,8 @@ export const VisitRow = ({entry: {occurrences}, rows, ...dated}) => {
   const {t} = useTranslation();
   const today = useToday();
   const [occurrence] = occurrences;
-  const {kind, startAt, done, skipped, repeatWeeks, notes} = occurrence;
+  const {kind, startAt, done, skipped, repeatWeeks, notes, attachments} =
+    occurrence;
   const isOverdue = rows.isOverdue(occurrence);
   const state = done ? 'done' : skipped ? 'skipped' : isOverdue && 'overdue';
   const isTraining = kind === 'training';
@@ -36,6 +37,9 @@ export const VisitRow = ({entry: {occurrences}, rows, ...dated}) => {
     if (state) {
       return [
         t(`calendar.states.${isWaiting(occurrence) ? 'waiting' : state}`),
+        done &&
+          attachments &&
+          t('records.photos.count', {count: attachments.length}),
       ];
     }
     if (!isTraining && Date.parse(startAt) < today) {

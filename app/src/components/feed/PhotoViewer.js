@@ -20,7 +20,13 @@ import {useViewerGestures} from './useViewerGestures';
 import {everyPixel} from './zoom';
 
 /** Photos, full screen, named by `labelOf(index)`. Whatever a gesture does, a button does too. */
-export const PhotoViewer = ({photos, labelOf, authorised, firstIndex, onClose}) => {
+export const PhotoViewer = ({
+  photos,
+  labelOf,
+  authorised,
+  firstIndex,
+  onClose,
+}) => {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   const frame = useWindowDimensions();
@@ -50,8 +56,8 @@ export const PhotoViewer = ({photos, labelOf, authorised, firstIndex, onClose}) 
                     ]}>
                     <Page
                       photo={photo}
- label={labelOf(position)}
- authorised={authorised}
+                      label={labelOf(position)}
+                      authorised={authorised}
                       isCurrent={position === index}
                     />
                   </Animated.View>

@@ -72,7 +72,9 @@ export const OfferForm = ({horse, available}) => {
           />
         )}
       </ChoiceField>
-      {choices.includeRecords && <ExtrasField control={form.control} available={available} />}
+      {choices.includeRecords && (
+        <ExtrasField control={form.control} available={available} />
+      )}
       <HandoverContents contents={withExtras(available, choices)} />
     </EditorScreen>
   );

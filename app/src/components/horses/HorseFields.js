@@ -58,7 +58,11 @@ export const HorseFields = ({form, horse, scrollRef}) => {
         suggest={suggestColours}
       />
       <FieldPair>
-        <BirthYearField control={control} readOnly={hasBirthDate} hint={hasBirthDate && t('records.birth.setsYear')} />
+        <BirthYearField
+          control={control}
+          readOnly={hasBirthDate}
+          hint={hasBirthDate && t('records.birth.setsYear')}
+        />
         <HeightField control={control} />
       </FieldPair>
       <BirthDateField form={form} />

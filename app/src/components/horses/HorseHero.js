@@ -117,7 +117,9 @@ const Age = ({horse}) => {
     status === 'deceased' || age === 0
       ? {label: t('horses.page.born'), value: birthYear}
       : {
-          label: t('horses.page.age', {year: birthDate ? formatDate(parseISO(birthDate)) : birthYear}),
+          label: t('horses.page.age', {
+            year: birthDate ? formatDate(parseISO(birthDate)) : birthYear,
+          }),
           value: age,
           unit: t(`horses.page.${unit}`, {count: age}),
         };

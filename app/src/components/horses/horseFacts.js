@@ -1,4 +1,10 @@
-import {ageInMonths, formatHeight, horseAge, relationTerm, sexTerm} from '@equestrian/rules';
+import {
+  ageInMonths,
+  formatHeight,
+  horseAge,
+  relationTerm,
+  sexTerm,
+} from '@equestrian/rules';
 import {i18n} from '../../i18n';
 
 export const joinFacts = facts => facts.filter(Boolean).join(' · ');

@@ -116,7 +116,11 @@ const Contact = ({control, index, onRemove}) => {
         {...field('role')}
         placeholder={t('records.contacts.roleExample')}
       />
-      <FormField {...field('name')} autoCapitalize="words" autoCorrect={false} />
+      <FormField
+        {...field('name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       <FormField {...field('phone')} inputMode="tel" />
     </Card>
   );

@@ -5,6 +5,7 @@ import {useOwnHorses} from '../horses/useHorses';
 
 import {useSharedHorses} from '../sharers/useSharedHorses';
 import {calendarKeys} from '../../cache/calendar';
+import {careCardKeys} from '../../cache/careCards';
 import {refresh} from '../../cache/records';
 import {forgetKeptHorses} from '../../cache/sharers';
 import {emptyCalendar, fetchCalendars} from './useCalendar';
@@ -59,7 +60,7 @@ export function useCalendarSync() {
   useForgetWhenUnshared(shared);
   const {data: care, dataUpdatedAt} = useQuery(careQuery);
 
-  // A horse added, deleted, shared or sold changes what is due.
+  // A horse added, deleted, shared or sold changes what is due, and which care cards are yours to read.
   const roll =
     own &&
     shared &&
@@ -67,7 +68,7 @@ export function useCalendarSync() {
   const lastRoll = useRef(roll);
   useEffect(() => {
     if (lastRoll.current !== undefined && lastRoll.current !== roll) {
-      refresh(queryClient, calendarKeys.care);
+      refresh(queryClient, calendarKeys.care, careCardKeys.kept);
     }
     lastRoll.current = roll;
   }, [queryClient, roll]);

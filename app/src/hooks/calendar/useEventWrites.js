@@ -46,7 +46,11 @@ export function useEventWrites() {
         written(api.patch(`/records/${recordId}`, changes)),
       removeRecord: ({recordId}) => written(api.delete(`/records/${recordId}`)),
       removePhoto: ({recordId}, {url}) =>
-        written(deleteRecord(`/records/${recordId}/attachments/${url.split('/').at(-1)}`)),
+        written(
+          deleteRecord(
+            `/records/${recordId}/attachments/${url.split('/').at(-1)}`,
+          ),
+        ),
       shift: ({id, scheduledAt}, options) =>
         written(api.post(`/events/${id}/shift`, {scheduledAt, ...options})),
     };

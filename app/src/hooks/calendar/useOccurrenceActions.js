@@ -95,9 +95,12 @@ export function useOccurrenceActions({
     return isWanted;
   }
 
-  async function markDone(doneAt, note) {
+  async function markDone(doneAt, details) {
     const others = onTheDay.map(each => each.event);
-    const tick = await ticks.tick([occurrence, ...others], {doneAt, note});
+    const tick = await ticks.tick([occurrence, ...others], {
+      doneAt,
+      ...details,
+    });
     // Without a signal, the sheet offers the shift later.
     const offer =
       onlineManager.isOnline() &&
@@ -157,7 +160,7 @@ export function useOccurrenceActions({
   const shiftOffer = !isWaiting(occurrence) && shiftFor({});
   return {
     isPending,
-    markDone: (doneAt, note) => run(() => markDone(doneAt, note)),
+    markDone: (doneAt, details) => run(() => markDone(doneAt, details)),
     redate,
     skip,
     reopen,

@@ -44,7 +44,10 @@ export function useTicks() {
       const {width, height} = picked;
       photos.push({file: await storage.files.keep(picked, id), width, height});
     }
-    const payload = {...tickOf(occurrences, details), ...(photos.length > 0 && {photos})};
+    const payload = {
+      ...tickOf(occurrences, details),
+      ...(photos.length > 0 && {photos}),
+    };
     await outbox.add(payload, id);
     haptics.success();
     return {id, payload};

@@ -24,7 +24,12 @@ export const useHandover = horseId =>
 export const useOfferForm = (horseId, onSuccess) =>
   useApiForm({
     schema: newOfferSchema,
-    defaultValues: {handle: '', includeRecords: null, includeContacts: false, includeAttachments: false},
+    defaultValues: {
+      handle: '',
+      includeRecords: null,
+      includeContacts: false,
+      includeAttachments: false,
+    },
     send: (values, options) => api.post(pathOf(horseId), values, options),
     onSuccess,
   });

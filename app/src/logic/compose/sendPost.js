@@ -21,8 +21,13 @@ async function withOwnHorsesOnly(draft, api) {
 }
 
 // A tagged horse can be deleted or handed over while the post waits.
-const repairFor = ({field}) => field?.startsWith('horseIds') && withOwnHorsesOnly;
+const repairFor = ({field}) =>
+  field?.startsWith('horseIds') && withOwnHorsesOnly;
 
 /** Uploads the draft's photos, then calls `write(body)`. */
 export const sendPost = (draft, write, context) =>
-  sendWithPhotos(draft, {write: uploaded => write(postBody(uploaded)), repairFor}, context);
+  sendWithPhotos(
+    draft,
+    {write: uploaded => write(postBody(uploaded)), repairFor},
+    context,
+  );

@@ -1,4 +1,8 @@
-import {IMAGE_TOO_LARGE, MAX_IMAGE_BYTES, RECORD_PHOTO_SIDE} from '@equestrian/rules';
+import {
+  IMAGE_TOO_LARGE,
+  MAX_IMAGE_BYTES,
+  RECORD_PHOTO_SIDE,
+} from '@equestrian/rules';
 import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {i18n} from '../../i18n';

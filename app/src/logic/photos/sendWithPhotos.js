@@ -11,7 +11,11 @@ const naming = (position, error) =>
       })
     : error;
 
-async function uploadPhotos(draft, purpose, {api, storage, saveProgress, showProgress}) {
+async function uploadPhotos(
+  draft,
+  purpose,
+  {api, storage, saveProgress, showProgress},
+) {
   let {photos} = draft;
   const ownPhotos = photos.filter(photo => photo.file);
   for (const [index, {file, url}] of ownPhotos.entries()) {
@@ -26,7 +30,10 @@ async function uploadPhotos(draft, purpose, {api, storage, saveProgress, showPro
     const uploaded = await api
       .uploadImage(
         {uri: storage.files.uriOf(file)},
-        {purpose, onProgress: part => showProgress((index + part) / ownPhotos.length)},
+        {
+          purpose,
+          onProgress: part => showProgress((index + part) / ownPhotos.length),
+        },
       )
       .catch(error => Promise.reject(naming(position, error)));
     photos = photos.map(photo =>
@@ -50,14 +57,20 @@ const withoutUploads = draft => ({
  * `write(draft)`. `context` is what the outbox gives a kind's `send`. For a refusal,
  * `repairFor(error)` may give `(draft, api) => draft`, which is tried once.
  */
-export async function sendWithPhotos(draft, options, context, repairsMade = []) {
+export async function sendWithPhotos(
+  draft,
+  options,
+  context,
+  repairsMade = [],
+) {
   const {write, purpose, repairFor} = options;
   const uploaded = await uploadPhotos(draft, purpose, context);
   try {
     return await write(uploaded);
   } catch (error) {
     // The server sweeps up uploads that have waited unused.
-    const repair = error.code === 'unknown_upload' ? withoutUploads : repairFor?.(error);
+    const repair =
+      error.code === 'unknown_upload' ? withoutUploads : repairFor?.(error);
     if (!repair || repairsMade.includes(repair)) {
       throw error;
     }

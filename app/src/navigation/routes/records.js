@@ -4,7 +4,8 @@ export const recordsRoutes = [
   {
     name: 'CareCardEditor',
     getComponent: () =>
-      require('../../screens/records/CareCardEditorScreen').CareCardEditorScreen,
+      require('../../screens/records/CareCardEditorScreen')
+        .CareCardEditorScreen,
     options: MODAL,
   },
   {

@@ -20,8 +20,8 @@ export const PhotoViewerScreen = ({navigation, route: {params}}) => {
       {hasPhotos && (
         <PhotoViewer
           photos={post.photos}
- labelOf={index => photoLabel(post, index)}
- authorised={Boolean(post.groupId)}
+          labelOf={index => photoLabel(post, index)}
+          authorised={Boolean(post.groupId)}
           firstIndex={params.index}
           onClose={() => navigation.goBack()}
         />

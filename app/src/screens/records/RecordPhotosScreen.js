@@ -12,7 +12,10 @@ export const RecordPhotosScreen = ({navigation, route}) => {
         authorised
         photos={photos}
         labelOf={position =>
-          t('records.photos.photo', {number: position + 1, total: photos.length})
+          t('records.photos.photo', {
+            number: position + 1,
+            total: photos.length,
+          })
         }
         firstIndex={index}
         onClose={() => navigation.goBack()}

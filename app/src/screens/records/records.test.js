@@ -128,7 +128,8 @@ async function addPhotos(pictures) {
   await press('Choose from library');
 }
 
-const keptFiles = () => [...files.keys()].filter(path => /\/\w{8}-.*\.jpg$/.test(path));
+const keptFiles = () =>
+  [...files.keys()].filter(path => /\/\w{8}-.*\.jpg$/.test(path));
 
 test('photos ticked offline wait through a restart and a lost answer', async () => {
   const {params, expectPhotos} = await openVisit();

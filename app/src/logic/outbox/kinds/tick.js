@@ -10,7 +10,11 @@ function sendTick(tick, context) {
       {...visit, attachmentUrls: photos.map(({url}) => url)},
       {idempotencyKey: context.id},
     );
-  return sendWithPhotos({photos: [], ...tick}, {write, purpose: 'record'}, context);
+  return sendWithPhotos(
+    {photos: [], ...tick},
+    {write, purpose: 'record'},
+    context,
+  );
 }
 
 export const tickKind = {

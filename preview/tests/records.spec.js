@@ -55,7 +55,7 @@ test('a bill is ticked with its visit offline, and read full size once sent', as
   await button(page, /^Dentist.*waiting to sync/)
     .last()
     .click();
-  await expect(visibleText(page, 'Waiting')).toBeVisible();
+  await expect(visibleText(page, /^Waiting$/)).toBeVisible();
   await screenshot(page, 'record-waiting');
 
   await setOffline(page, false);

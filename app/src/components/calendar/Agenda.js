@@ -47,7 +47,12 @@ export const Agenda = ({horse, query, agenda, header, onAdd, onOpen}) => {
             message={t(`calendar.empty.${emptyAs}.message`)}
             style={styles.empty}>
             {!isPast && (
-              <PresetChips wrap onChoose={onAdd} style={styles.presets} />
+              <PresetChips
+                routine
+                wrap
+                onChoose={onAdd}
+                style={styles.presets}
+              />
             )}
           </EmptyState>
         }

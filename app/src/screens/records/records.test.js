@@ -15,8 +15,10 @@ import {
 
 const VET = {role: 'Vet', name: 'Ann Hale', phone: '+44 (0)1632 960123'};
 
-const press = async (name, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, {name})).at(-1));
+// Not awaited: a handler that opens a menu resolves only once that is answered.
+async function press(name) {
+  fireEvent.press((await screen.findAllByRole('button', {name})).at(-1));
+}
 
 const type = async (label, text) =>
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text);

@@ -26,6 +26,7 @@ export function changeOccurrence(event, scheduledAt, changes, offsetAt) {
       ...pick({...event, ...old, ...defined(changes)}, DETAILS),
       recordId: old.recordId,
       madeById: old.madeById,
+      attachments: old.attachments,
       doneAt: changes.startAt ?? old.doneAt ?? plannedAt,
     }),
   });

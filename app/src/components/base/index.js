@@ -32,6 +32,7 @@ export {Overline} from './Overline';
 export {PagedList} from './PagedList';
 export {Photo} from './Photo';
 export {QueryState} from './QueryState';
+export {RemoveCross} from './RemoveCross';
 export {Screen} from './Screen';
 export {ScreenHeader} from './ScreenHeader';
 export {ScrollArea} from './ScrollArea';

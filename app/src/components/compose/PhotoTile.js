@@ -4,9 +4,9 @@ import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
-import {Icon, Text, Touchable, useActionMenu} from '../base';
-import {colors, radii, sizes, spacing} from '../../theme';
+import {AccessibilityInfo, StyleSheet} from 'react-native';
+import {Icon, RemoveCross, Text, Touchable, useActionMenu} from '../base';
+import {radii, spacing} from '../../theme';
 import {DraftPhoto} from './DraftPhoto';
 import {HOLD_MS} from './ReorderGrid';
 
@@ -87,14 +87,10 @@ export const PhotoTile = ({
           {t(`compose.photos.${state}`)}
         </Text>
       </Touchable>
-      <Touchable
+      <RemoveCross
         label={t('compose.photos.remove', {position})}
         onPress={onRemove}
-        style={styles.remove}>
-        <View style={styles.disc}>
-          <Icon icon={X} size={14} strokeWidth={3} tone="inverse" />
-        </View>
-      </Touchable>
+      />
     </>
   );
 };
@@ -109,20 +105,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   caption: {flexShrink: 1},
-  remove: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    width: sizes.touch,
-    alignItems: 'flex-end',
-    justifyContent: 'flex-start',
-  },
-  disc: {
-    margin: -5,
-    padding: 5,
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.black,
-  },
 });

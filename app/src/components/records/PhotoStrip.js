@@ -1,12 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Badge, Icon, Photo, Touchable} from '../base';
-import {colors, radii, sizes, spacing} from '../../theme';
+import {Badge, Photo, RemoveCross, Touchable} from '../base';
+import {colors, radii, spacing} from '../../theme';
 
 const SIDE = 96;
-const CROSS = 24;
 
 /**
  * A record's photos, each of which opens full screen after `onOpen`, unless the strip
@@ -41,14 +39,10 @@ export const PhotoStrip = ({photos, stays, onOpen, onRemove}) => {
                 </View>
               )}
               {onRemove && !photo.waiting && (
-                <Touchable
+                <RemoveCross
                   label={t('records.photos.remove', place)}
                   onPress={() => onRemove(photo)}
-                  style={styles.remove}>
-                  <View style={styles.cross}>
-                    <Icon icon={X} size={14} strokeWidth={3} tone="inverse" />
-                  </View>
-                </Touchable>
+                />
               )}
             </View>
           );
@@ -72,22 +66,5 @@ const styles = StyleSheet.create({
     left: spacing.xs,
     bottom: spacing.xs,
     pointerEvents: 'none',
-  },
-  remove: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    width: sizes.touch,
-    alignItems: 'flex-end',
-    justifyContent: 'flex-start',
-    padding: spacing.xs,
-  },
-  cross: {
-    width: CROSS,
-    height: CROSS,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.photoBadge,
   },
 });

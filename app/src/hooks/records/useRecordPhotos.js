@@ -31,7 +31,7 @@ export function useRecordPhotos(occurrence) {
     const isSure = await confirm({
       title: t('records.photos.removeTitle'),
       message: t('records.photos.removeMessage'),
-      confirmLabel: t('records.photos.removeLabel'),
+      confirmLabel: t('common.remove'),
       destructive: true,
     });
     if (isSure) {

@@ -58,7 +58,7 @@ for (const {as, path, body} of answers) {
   });
 }
 
-test('each picture gives the same bytes at the same address', async () => {
+test('each picture gives the same bytes at the same address, and has the newer sizes', async () => {
   const owner = await signIn('owner');
   const folder = new URL('../testing/formats/1/media/', import.meta.url);
   const stored = readdirSync(folder, {recursive: true}).filter(name =>
@@ -71,6 +71,8 @@ test('each picture gives the same bytes at the same address', async () => {
       await owner.get(`/media/${key}?size=${size}`),
       readFileSync(new URL(name, folder)),
     );
+    const card = await owner.get(`/media/${key}?size=card`);
+    assert.equal(card.toString('ascii', 8, 12), 'WEBP');
   }
 });
 

@@ -69,9 +69,10 @@ export function describeApi(routes) {
     return properties.root;
   }
 
-  const content = (schema, type = 'application/json') => ({
-    [type]: {schema: describe(schema)},
-  });
+  const content = (schema, types = 'application/json') =>
+    Object.fromEntries(
+      [types].flat().map(type => [type, {schema: describe(schema)}]),
+    );
 
   function parameters({path, params, query, creates}) {
     const inPath = [...path.matchAll(/:(\w+)/g)].map(([, name]) => ({

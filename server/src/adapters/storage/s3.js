@@ -32,7 +32,10 @@ function s3Storage(settings) {
 
   return {
     put: (name, Body) =>
-      send(PutObjectCommand, name, {Body, ContentType: 'image/jpeg'}),
+      send(PutObjectCommand, name, {
+        Body,
+        ContentType: name.endsWith('.webp') ? 'image/webp' : 'image/jpeg',
+      }),
     get: name =>
       send(GetObjectCommand, name).then(
         async ({Body}) => Buffer.from(await Body.transformToByteArray()),

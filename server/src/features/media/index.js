@@ -1,18 +1,19 @@
 import {z} from 'zod';
 import {STORED_BYTES, requireRoom, spend} from '../../allowances.js';
 import {sql} from '../../db/sql.js';
-import {found} from '../../errors.js';
 import {sendBytes} from '../../http/sendBytes.js';
 import {oneOf} from '../../rules.js';
 import {turnsForEach} from '../../turns.js';
 import {requireVisiblePicture} from '../visibility/pictures.js';
 import {inExport} from './inExport.js';
 import {findPhoto, keyIn, photoSchema} from './photos.js';
+import {readPicture} from './readPicture.js';
 import {receiveUpload} from './receiveUpload.js';
-import {PICTURES_AT_ONCE, SIZES} from './resize.js';
+import {PICTURES_AT_ONCE} from './resize.js';
 import {
+  SIZE_NAMES,
   emptyTrash,
-  fileName,
+  extensionOf,
   recordPicture,
   storePicture,
   sweepUnusedUploads,
@@ -59,20 +60,23 @@ const routes = [
       'A picture. X-rays and photos of records, groups and private horses need the bearer token.',
     access: 'optional',
     params: {key: z.uuid().lowercase()},
-    query: z.object({size: oneOf(Object.keys(SIZES)).default('full')}),
-    responseType: 'image/jpeg',
+    query: z.object({
+      size: oneOf(SIZE_NAMES)
+        .default('full')
+        .describe(
+          'full, feed and grid are JPEG; card, tile, small and thumb are WebP',
+        ),
+    }),
+    responseType: ['image/jpeg', 'image/webp'],
     response: binary,
     handle: async ({db, services, viewer, params: {key}, query}) => ({
       ...(await requireVisiblePicture(db, viewer, key)),
-      bytes: found(
-        await services.storage.get(fileName(key, query.size)),
-        'picture',
-      ),
+      bytes: await readPicture(services, key, query.size),
     }),
-    send: (response, {isPublic, bytes}) =>
+    send: (response, {isPublic, bytes}, {query}) =>
       sendBytes(
         response
-          .type('jpeg')
+          .type(extensionOf(query.size))
           .set('Cache-Control', isPublic ? KEEP_ON_PHONE : 'private, no-store'),
         bytes,
       ),

@@ -13,7 +13,7 @@ export const photoSchema = z
     url: z
       .string()
       .describe(
-        'Relative to the server. Add ?size=grid or ?size=feed for a smaller picture.',
+        'Relative to the server. Add ?size=card, ?size=tile or ?size=thumb for a smaller picture.',
       ),
     width: z.int(),
     height: z.int(),

@@ -4,8 +4,19 @@ import {invalid, tooLarge} from '../../errors.js';
 import {RECORD_PHOTO_SIDE} from '../../rules.js';
 import {stretchFor} from './xrayLevels.js';
 
-/** The longest side of each size. None is cropped: the app chooses what to show. */
+/** The longest side of each JPEG. None is cropped: the app chooses what to show. */
 export const SIZES = {full: 2048, feed: 1200, grid: 540};
+
+/**
+ * What the app shows, at three pixels to a point: a post's photo, a tile in a grid,
+ * a post's photo kept for offline use on a metered connection, and an avatar or tag.
+ */
+export const WEBP_SIZES = {
+  card: {width: 1000, height: 1250, fit: 'inside'},
+  tile: {width: 540, height: 540, fit: 'inside'},
+  small: {width: 400, height: 400, fit: 'inside'},
+  thumb: {width: 120, height: 120, fit: 'outside'},
+};
 
 const FINISHES = {
   photo: {sizes: SIZES, quality: 80},
@@ -127,3 +138,12 @@ export async function resizePicture(read, purpose) {
   });
   return ordinary ?? heavyTurn(async () => render(await read(), facts));
 }
+
+/** One of `WEBP_SIZES`, from the stored JPEG that `read` gives. */
+export const toWebp = (read, size) =>
+  ordinaryTurn(async () =>
+    sharp(await read())
+      .resize({...WEBP_SIZES[size], withoutEnlargement: true})
+      .webp({quality: 75})
+      .toBuffer(),
+  );

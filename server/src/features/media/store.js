@@ -1,11 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {columnsAndValues, sql} from '../../db/sql.js';
 import {findPhoto} from './photos.js';
-import {SIZES, resizePicture} from './resize.js';
+import {SIZES, WEBP_SIZES, resizePicture} from './resize.js';
 
 const TRASH_BATCH = 50;
 
-export const fileName = (key, size) => `${key}-${size}.jpg`;
+export const SIZE_NAMES = Object.keys({...SIZES, ...WEBP_SIZES});
+
+export const extensionOf = size => (size in WEBP_SIZES ? 'webp' : 'jpg');
+
+export const fileName = (key, size) => `${key}-${size}.${extensionOf(size)}`;
 
 /**
  * Resizes and stores a picture, outside any transaction. Its key starts in the
@@ -45,7 +49,7 @@ export async function emptyTrash({db, storage}) {
     const keys = batch.map(({key}) => key);
     await Promise.all(
       keys.flatMap(key =>
-        Object.keys(SIZES).map(size => storage.remove(fileName(key, size))),
+        SIZE_NAMES.map(size => storage.remove(fileName(key, size))),
       ),
     );
     await db.run(sql`delete from media_trash where key = any(${keys})`);

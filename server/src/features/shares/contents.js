@@ -35,14 +35,14 @@ const writing = text => text && html`<p class="writing">${text}</p>`;
 
 const picture = ({url, width, height}, alt) =>
   html`<img
-    src="${url}?size=feed"
+    src="${url}?size=card"
     width="${width}"
     height="${height}"
     alt="${alt}" />`;
 
 const thumbnail = (url, [initial]) =>
   url
-    ? html`<img src="${url}?size=grid" alt="" loading="lazy" />`
+    ? html`<img src="${url}?size=thumb" alt="" loading="lazy" />`
     : html`<span class="initial" aria-hidden="true">${initial}</span>`;
 
 const row = (pictureUrl, name, detail) =>
@@ -139,7 +139,7 @@ async function profileContent(db, id) {
     title: displayName,
     description: bio || line,
     pictureUrl: avatarUrl ?? horses.find(({photoUrl}) => photoUrl)?.photoUrl,
-    body: html`${avatarUrl && html`<img class="avatar" src="${avatarUrl}?size=grid" alt="" />`}
+    body: html`${avatarUrl && html`<img class="avatar" src="${avatarUrl}?size=tile" alt="" />`}
       <h1>${displayName}</h1>
       <p class="muted">${line}</p>
       ${writing(bio)}

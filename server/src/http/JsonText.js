@@ -1,4 +1,4 @@
-import {sendBytes} from './sendBytes.js';
+import {sendJson} from './sendJson.js';
 
 /** A handler's answer that is JSON already, and is sent as it stands. */
 export class JsonText {
@@ -7,8 +7,7 @@ export class JsonText {
   }
 
   send(response) {
-    response.setHeader('Content-Type', 'application/json; charset=utf-8');
-    return sendBytes(response, this.text);
+    return sendJson(response, this.text);
   }
 }
 

@@ -1,6 +1,8 @@
+import {pipeline} from 'node:stream';
 import {promisify} from 'node:util';
+import {createGunzip} from 'node:zlib';
 import express from 'express';
-import {AppError, invalid, tooLarge} from '../errors.js';
+import {AppError, invalid, tooLarge, wrongFileType} from '../errors.js';
 import {takeHeavyTurn} from './heavyTurn.js';
 import {notJson} from './parse.js';
 import {spoolBody} from './spool.js';
@@ -28,25 +30,45 @@ function refuseOtherTypes(request) {
   }
 }
 
-const parseStandard = promisify(
-  express.json({limit: STANDARD_BYTES, inflate: false}),
-);
+const encodingOf = ({headers}) =>
+  headers['content-encoding']?.toLowerCase() || 'identity';
+
+const isGzipped = request => encodingOf(request) === 'gzip';
+
+function refuseOtherEncodings(request) {
+  if (!['identity', 'gzip'].includes(encodingOf(request))) {
+    throw wrongFileType(
+      'Send the body as it is, or with Content-Encoding: gzip.',
+    );
+  }
+}
+
+const unreadable = error =>
+  error.code?.startsWith('Z_')
+    ? invalid(
+        undefined,
+        'The body is not whole gzip, as its Content-Encoding says.',
+      )
+    : notJson();
+
+// Its limit is on the inflated size.
+const parseStandard = promisify(express.json({limit: STANDARD_BYTES}));
 
 /** The JSON that a route is sent, unless it has a `readBody` of its own. */
 export async function standardJsonBody(request, response) {
   const message = largerThan('256 KB');
   refuseDeclaredOver(request, STANDARD_BYTES, message);
+  refuseOtherEncodings(request);
   await parseStandard(request, response).catch(error => {
-    throw error.status === 413 ? tooLarge(message) : notJson();
+    throw error.status === 413 ? tooLarge(message) : unreadable(error);
   });
   refuseOtherTypes(request);
   return request.body ?? {};
 }
 
-async function* chunksUpTo(request, maxBytes, message) {
+async function* upTo(chunks, maxBytes, message) {
   let received = 0;
-  // The connection must outlive a refusal, to carry it.
-  for await (const chunk of request.iterator({destroyOnReturn: false})) {
+  for await (const chunk of chunks) {
     received += chunk.length;
     if (received > maxBytes) {
       throw tooLarge(message);
@@ -55,18 +77,37 @@ async function* chunksUpTo(request, maxBytes, message) {
   }
 }
 
-export const isSmallBody = request => declaredBytes(request) <= STANDARD_BYTES;
+/** The body, inflated if need be. The limit holds both for what is sent and for what it becomes. */
+function chunksUpTo(request, maxBytes, message) {
+  // The connection must outlive a refusal, to carry it.
+  const sent = upTo(
+    request.iterator({destroyOnReturn: false}),
+    maxBytes,
+    message,
+  );
+  return isGzipped(request)
+    ? upTo(
+        pipeline(sent, createGunzip({chunkSize: 256 * 1024}), () => {}),
+        maxBytes,
+        message,
+      )
+    : sent;
+}
+
+export const isSmallBody = request =>
+  !isGzipped(request) && declaredBytes(request) <= STANDARD_BYTES;
 
 /** The bytes of megabytes of JSON, which wait on disk for a heavy turn. */
 export async function largeJsonBytes(request, response, {maxBytes, limitName}) {
   const message = largerThan(limitName);
   refuseDeclaredOver(request, maxBytes, message);
+  refuseOtherEncodings(request);
   refuseOtherTypes(request);
   const body = await spoolBody(
     response,
     chunksUpTo(request, maxBytes, message),
   ).catch(error => {
-    throw error instanceof AppError ? error : notJson();
+    throw error instanceof AppError ? error : unreadable(error);
   });
   await takeHeavyTurn(response);
   return body.read();

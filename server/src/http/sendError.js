@@ -47,6 +47,8 @@ export const sendError = log => (thrown, request, response, _next) => {
   );
   response.status(STATUS[kind]).type('json').set('Content-Length', body.length);
   response.set('Cache-Control', 'no-store');
+  // Of the answer that this one replaces.
+  ['Content-Encoding', 'ETag'].forEach(name => response.removeHeader(name));
   if (retryAfter) {
     response.set('Retry-After', retryAfter);
   }

@@ -71,6 +71,7 @@ async function answer(route, services, request, response) {
   const result = await (route.inTurn ? route.inTurn(context, run) : run());
 
   response.status(successStatus(route));
+  response.locals.holdsSecret = route.holdsSecret;
   if (route.send) {
     await route.send(response, result, context);
   } else if (result instanceof JsonText) {

@@ -83,6 +83,7 @@ const routes = [
     summary: 'A single-use nonce for an OpenID Connect sign-in',
     access: 'anyone',
     status: 201,
+    holdsSecret: true,
     response: z.object({nonce: z.string()}),
     handle: ({db, address}) => issueNonce(db, address),
   },
@@ -93,6 +94,7 @@ const routes = [
       'Sign in with an ID token, or with the stand-in under `equestrian local`',
     access: 'anyone',
     body: credentials,
+    holdsSecret: true,
     response: tokenPair.extend({user: userSchema.nullable()}),
     handle: ({services, body, address}) => signIn(services, body, address),
   },
@@ -104,6 +106,7 @@ const routes = [
     body: z.object({
       refreshToken: z.string({error: 'Give the refresh token.'}),
     }),
+    holdsSecret: true,
     response: tokenPair,
     handle: ({services, body}) => refresh(services, body.refreshToken),
   },

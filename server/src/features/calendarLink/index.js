@@ -40,6 +40,7 @@ const routes = [
     path: OWN_LINK,
     summary:
       'Make a secret iCalendar address for your diary, ending any earlier one. It is given only here.',
+    holdsSecret: true,
     response: z.object({url: z.url(), createdAt: z.iso.datetime()}),
     async handle(context) {
       const {key, createdAt} = await replaceLink(context.db, context.viewer.id);

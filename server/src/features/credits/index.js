@@ -100,6 +100,7 @@ const routes = [
     path: '/wallets/:trainerId',
     summary: 'Your balance and history with a trainer, and the packs on sale',
     query: idPageQuery,
+    holdsSecret: true,
     response: walletSchema,
     handle: ({services, viewer, params, query}) =>
       loadWallet(services, viewer.id, params.trainerId, query.cursor),
@@ -110,6 +111,7 @@ const routes = [
     summary: 'Buy a pack by card',
     creates: ({db}, id) => loadPurchase(db, id),
     body: newPurchaseSchema,
+    holdsSecret: true,
     response: purchaseSchema,
     prepare: ({services, viewer, params, body}) =>
       startPayment(services, viewer.id, params.trainerId, body),
@@ -120,6 +122,7 @@ const routes = [
     method: 'GET',
     path: '/purchases/:id',
     summary: 'Your purchase, after asking the processor for its outcome',
+    holdsSecret: true,
     response: purchaseSchema,
     handle: ({services, viewer, params}) =>
       checkPurchase(services, viewer.id, params.id),

@@ -1,7 +1,7 @@
 import {createGunzip} from 'node:zlib';
 import {takeHeavyTurn} from '../../http/heavyTurn.js';
 import {jsonObject} from '../../http/JsonText.js';
-import {sendChunks} from '../../http/sendBytes.js';
+import {sendJsonChunks} from '../../http/sendJson.js';
 import {routeOf} from './rides.js';
 
 // The points are megabytes of JSON already, and are never whole in memory.
@@ -21,6 +21,6 @@ export async function sendRide(response, figures, {db, query}) {
   }
   const ride = {...figures, ...(await routeOf(db, figures.id, {withPoints}))};
   await (withPoints
-    ? sendChunks(response.type('json'), jsonWithPoints(ride))
+    ? sendJsonChunks(response, jsonWithPoints(ride))
     : jsonObject(ride).send(response));
 }

@@ -1,3 +1,4 @@
+import {gzipSync} from 'zlib';
 import {act} from '@testing-library/react-native';
 import {setConnected} from './mocks/netInfo';
 
@@ -31,7 +32,10 @@ export async function phoneFetch(url, init = {}) {
   requests.push(request);
   const fault = faults.find(({route}) => matches(route, request));
   faults = faults.filter(other => other !== fault);
-  const send = () => directFetch(url, init);
+  // React Native compresses a body that has this header.
+  const isGzip = request.headers['Content-Encoding'] === 'gzip';
+  const body = isGzip ? gzipSync(init.body) : init.body;
+  const send = () => directFetch(url, {...init, body});
   return fault ? fault.handle(send, init.signal) : send();
 }
 

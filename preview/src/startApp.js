@@ -1,10 +1,10 @@
 import {AppRegistry} from 'react-native';
 import {App} from '../../app/App';
 import {showSystemBars} from './device/systemBars';
-import {acceptFileParts} from './device/uploads';
+import {uploadAsPhonesDo} from './device/uploads';
 
 export function startApp() {
-  acceptFileParts();
+  uploadAsPhonesDo();
   showSystemBars();
   AppRegistry.registerComponent('Equestrian', () => App);
   AppRegistry.runApplication('Equestrian', {

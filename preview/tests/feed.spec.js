@@ -102,7 +102,7 @@ test('a year later with no signal, the newest 50 open with their photos', async 
     .poll(() =>
       page.evaluate(
         async url => Boolean(await caches.match(url, {ignoreVary: true})),
-        `${photo}?size=feed`,
+        `${photo}?size=card`,
       ),
     )
     .toBe(true);
@@ -173,7 +173,7 @@ test('a recycled row shows its own like and its first photo', async ({
     await expect(photo).toBeInViewport({ratio: 0.9});
     await expect(photo).toHaveAttribute(
       'src',
-      new RegExp(`${mediaUrls[number % 3]}\\?size=feed$`),
+      new RegExp(`${mediaUrls[number % 3]}\\?size=card$`),
     );
   }
   await feedList(page).evaluate(list => list.scrollTo(0, 0));

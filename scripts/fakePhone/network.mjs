@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {gzipSync} from 'node:zlib';
 import {WebSocket} from 'ws';
 
 /** React Native's networking modules, over Node's own. Bodies are text. */
@@ -14,7 +15,9 @@ export function networkModules({platform, emit, signal}) {
   }
 
   async function request(id, {url, method, headers, data, responseType}) {
-    const body = data.string ?? blobs.get(data.blob?.blobId);
+    const sent = data.string ?? blobs.get(data.blob?.blobId);
+    const isGzip = new Headers(headers).get('content-encoding') === 'gzip';
+    const body = isGzip ? gzipSync(sent) : sent;
     try {
       const response = await fetch(url, {method, headers, body, signal});
       const text = await response.text();

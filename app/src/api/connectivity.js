@@ -3,6 +3,9 @@ import {focusManager, onlineManager} from '@tanstack/react-query';
 import {AppState} from 'react-native';
 import {absoluteUrl} from './address';
 
+// Between these, any request that goes unanswered starts a probe.
+const PROBE_EVERY_MS = 10 * 60_000;
+
 /**
  * Online means that our own server answers. NetInfo would otherwise ask
  * Google on iOS, and on Android repeat the system's verdict on the internet.
@@ -14,6 +17,7 @@ export function watchConnectivity() {
     useNativeReachability: false,
     reachabilityUrl: absoluteUrl('/health'),
     reachabilityMethod: 'GET',
+    reachabilityLongTimeout: PROBE_EVERY_MS,
     reachabilityShortTimeout: 3000,
     reachabilityRequestTimeout: 10000,
     reachabilityTest: async response => {

@@ -10,6 +10,8 @@ const FILE_STALL_MS = 45000;
 // Nobody waits for it, and what the system has buffered leaves with no sign of progress.
 const LARGE_JSON_STALL_MS = 120000;
 
+const UNCHANGED = 304;
+
 function unanswered(timedOut) {
   doubtConnection();
   return new NetworkError({timedOut});
@@ -32,14 +34,18 @@ function readAnswer(status, text) {
   return body;
 }
 
-const headersFor = ({token, idempotencyKey, idempotencyMatch}) => ({
+const headersFor = ({token, idempotencyKey, idempotencyMatch, held}) => ({
   Accept: 'application/json',
   ...(token && {Authorization: `Bearer ${token}`}),
   ...(idempotencyKey && {'Idempotency-Key': idempotencyKey}),
   ...(idempotencyMatch && {'Idempotency-Match': idempotencyMatch}),
+  ...(held && {'If-None-Match': held.tag}),
 });
 
-/** One JSON request to our server; the path cannot name another host. */
+/**
+ * One JSON request to our server; the path cannot name another host. `onTag`
+ * gets a new answer's ETag. With `held: {tag, body}`, an unchanged answer is that `body`.
+ */
 export async function sendJson(method, path, options = {}) {
   const {body, params, signal} = options;
   const timeoutMs =
@@ -73,6 +79,10 @@ export async function sendJson(method, path, options = {}) {
     clearTimeout(timer);
     signal?.removeEventListener('abort', abort);
   }
+  if (options.held && response.status === UNCHANGED) {
+    return options.held.body;
+  }
+  options.onTag?.(response.headers.get('ETag'));
   return readAnswer(response.status, text);
 }
 
@@ -122,6 +132,7 @@ export async function sendFile(path, file, options) {
 export const sendLargeJson = (path, body, options) =>
   upload(path, JSON.stringify(body), {
     ...options,
-    headers: {'Content-Type': 'application/json'},
+    // Given this header, React Native compresses the text itself, off the JavaScript thread.
+    headers: {'Content-Type': 'application/json', 'Content-Encoding': 'gzip'},
     stallMs: LARGE_JSON_STALL_MS,
   });

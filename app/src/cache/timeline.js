@@ -3,6 +3,7 @@ import {isOlder} from '@equestrian/rules';
 import {replaceEqualDeep} from '@tanstack/react-query';
 
 export const SAVED_POSTS = 50;
+const PAGE_POSTS = 20;
 /** Past this many new posts, the pill stops counting and says "100+". */
 export const MOST_COUNTED = 100;
 const KEPT_BELOW_READER = 20;
@@ -64,6 +65,15 @@ export function mergePage(feed, {after, floor, items: page}) {
     ...feed,
     items: [...above, ...read, ...below],
     hasMore: below.length > 0 ? feed.hasMore : Boolean(floor),
+  };
+}
+
+/** The page from just past `after` (or the top), as the held posts make it. */
+export function heldPage({items, hasMore}, after) {
+  const rest = items.filter(post => !after || isOlder(post, after));
+  return {
+    items: rest.slice(0, PAGE_POSTS),
+    hasMore: rest.length > PAGE_POSTS || hasMore,
   };
 }
 

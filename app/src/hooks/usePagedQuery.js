@@ -1,12 +1,18 @@
 import {useInfiniteQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {api} from '../api';
+import {readIfChanged} from '../cache/readIfChanged';
 import {pagesOf, recordsIn} from '../cache/shapes';
 import {useRefreshOnReturn} from './useRefreshOnReturn';
 
 export const pagedQuery = ({path, params, ...options}) => ({
-  queryFn: ({pageParam, signal}) =>
-    api.get(path, {params: {...params, cursor: pageParam}, signal}),
+  queryFn(context) {
+    const {client, queryKey, meta, pageParam: cursor, signal} = context;
+    const [held] = pagesOf(client.getQueryData(queryKey));
+    return meta?.persist && !cursor
+      ? readIfChanged(context, path, {params, held})
+      : api.get(path, {params: {...params, cursor}, signal});
+  },
   initialPageParam: null,
   getNextPageParam: page => page.nextCursor,
   ...options,

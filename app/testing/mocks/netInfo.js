@@ -2,9 +2,16 @@ const listeners = new Set();
 let configuration;
 let connected = true;
 
+const WIFI = {type: 'wifi', details: {isConnectionExpensive: false}};
+const NONE = {type: 'none', details: null};
+
 function announce() {
   listeners.forEach(listener =>
-    listener({isConnected: connected, isInternetReachable: connected}),
+    listener({
+      ...(connected ? WIFI : NONE),
+      isConnected: connected,
+      isInternetReachable: connected,
+    }),
   );
   if (connected) {
     configuration?.reachabilityTest({ok: true, status: 200});

@@ -1,7 +1,12 @@
 import {readBlob} from './files';
 
-/** Lets XMLHttpRequest send the phone's `{uri, name, type}` as a file. */
-export function acceptFileParts() {
+const gzip = text =>
+  new Response(
+    new Blob([text]).stream().pipeThrough(new CompressionStream('gzip')),
+  ).blob();
+
+/** As on a phone, XMLHttpRequest sends `{uri, name, type}` as a file, and compresses a body that is marked as gzip. */
+export function uploadAsPhonesDo() {
   class PhoneFormData extends FormData {
     fileParts = [];
 
@@ -21,7 +26,15 @@ export function acceptFileParts() {
   }
 
   class PhoneRequest extends XMLHttpRequest {
+    setRequestHeader(name, value) {
+      this.compresses ||= name === 'Content-Encoding' && value === 'gzip';
+      super.setRequestHeader(name, value);
+    }
+
     send(body) {
+      if (this.compresses) {
+        return gzip(body).then(bytes => super.send(bytes));
+      }
       if (!(body instanceof PhoneFormData)) {
         return super.send(body);
       }

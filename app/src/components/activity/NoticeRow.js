@@ -62,6 +62,7 @@ export const NoticeRow = ({notice, isNew}) => {
           <Photo
             authorised={!notice.post?.isPublic}
             photo={photo}
+            size="thumb"
             style={styles.photo}
           />
         )}

@@ -15,6 +15,8 @@ export const Bubble = ({message = {}, children}) => {
         <Photo
           authorised
           photo={{url: imageUrl}}
+          // The JPEG, which keeps an X-ray's fine shades.
+          size="grid"
           fit="contain"
           label={t('advisers.xray.label')}
           style={styles.xray}

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {colors, radii} from '../../theme';
 import {Initial} from './Initial';
-import {Photo} from './Photo';
+import {Photo, sizeToFill} from './Photo';
 
 /** A person's picture, or their initial on blue. `uri` previews a local one. */
 export const Avatar = ({person, uri, size = 40, style}) => (
@@ -10,6 +10,7 @@ export const Avatar = ({person, uri, size = 40, style}) => (
       <Photo
         photo={{url: person?.avatarUrl}}
         uri={uri}
+        size={sizeToFill(size)}
         name={person?.displayName}
         style={StyleSheet.absoluteFill}
       />

@@ -13,7 +13,7 @@ export const DescribeSheet = ({photo, position, onChange, ...sheet}) => {
       title={t('compose.photos.describeLabel', {position})}
       footer={<Button title={t('common.done')} onPress={sheet.onClose} />}
       {...sheet}>
-      <DraftPhoto photo={photo} size="feed" style={styles.photo} />
+      <DraftPhoto photo={photo} size="card" style={styles.photo} />
       <Field
         multiline
         autoFocus

@@ -119,7 +119,12 @@ const Page = ({photo, label, authorised, isCurrent}) => {
   const shared = {photo, fit: 'contain', authorised};
   return (
     <>
-      <Photo size="feed" style={StyleSheet.absoluteFill} {...shared} />
+      <Photo
+        size="card"
+        meanwhile={['small']}
+        style={StyleSheet.absoluteFill}
+        {...shared}
+      />
       {isCurrent && (
         <Photo
           size="full"

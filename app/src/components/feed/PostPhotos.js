@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {createContext, useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Badge, Photo, Touchable} from '../base';
@@ -11,6 +11,9 @@ const WIDEST = 16 / 9;
 const WIDEST_IN_STRIP = 4 / 3;
 // The share of the strip that one photo takes, so that the next peeks in.
 const SLIDE_SHARE = 0.83;
+
+/** True in a row whose photos are not to be loaded yet. */
+export const PhotosWait = createContext(false);
 
 function shapeOf(photos) {
   const widest = photos.length === 1 ? WIDEST : WIDEST_IN_STRIP;
@@ -44,31 +47,49 @@ export const PostPhotos = ({post}) => {
       <View
         onLayout={({nativeEvent: {layout}}) => setStripWidth(layout.width)}
         style={{aspectRatio: shape / SLIDE_SHARE}}>
-        {stripWidth > 0 && (
-          <ScrollView
-            // A recycled row starts again from its first photo.
-            key={post.id}
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            snapToInterval={width + spacing.sm}
-            decelerationRate="fast"
-            disableIntervalMomentum
-            style={StyleSheet.absoluteFill}
-            contentContainerStyle={styles.slides}>
-            {photos.map((_photo, index) => (
-              <Slide key={index} post={post} index={index} style={{width}} />
-            ))}
-          </ScrollView>
-        )}
+        {/* A recycled row starts again from its first photo. */}
+        {stripWidth > 0 && <Strip key={post.id} post={post} width={width} />}
       </View>
     </View>
   );
 };
 
-const Slide = ({post, index, style}) => {
+/** Only the photos that the reader has come to, or that peek in, are loaded. */
+const Strip = ({post, width}) => {
+  const [reached, setReached] = useState(0);
+  const step = width + spacing.sm;
+  const follow = ({nativeEvent: {contentOffset}}) =>
+    setReached(Math.max(reached, Math.ceil(contentOffset.x / step)));
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      snapToInterval={step}
+      decelerationRate="fast"
+      disableIntervalMomentum
+      onScroll={follow}
+      scrollEventThrottle={50}
+      style={StyleSheet.absoluteFill}
+      contentContainerStyle={styles.slides}>
+      {post.photos.map((_photo, index) => (
+        <Slide
+          key={index}
+          post={post}
+          index={index}
+          isFar={index > reached + 1}
+          style={{width}}
+        />
+      ))}
+    </ScrollView>
+  );
+};
+
+const Slide = ({post, index, isFar, style}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const total = post.photos.length;
+  const isWaiting = useContext(PhotosWait) || isFar;
 
   return (
     <Touchable
@@ -77,8 +98,9 @@ const Slide = ({post, index, style}) => {
       onPress={() => navigation.push('PhotoViewer', {postId: post.id, index})}
       style={style}>
       <Photo
-        photo={post.photos[index]}
-        size="feed"
+        photo={isWaiting ? null : post.photos[index]}
+        size="card"
+        meanwhile={['small']}
         authorised={Boolean(post.groupId)}
         style={styles.photo}
       />

@@ -48,7 +48,7 @@ export const FocusPicker = ({photo, onChange, style}) => {
       }
       style={[styles.room, style]}>
       <View style={{width, height}}>
-        <Photo photo={photo} size="feed" style={styles.photo} />
+        <Photo photo={photo} size="card" style={styles.photo} />
         <View
           accessible
           role="img"

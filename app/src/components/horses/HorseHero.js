@@ -25,16 +25,13 @@ export const HorseHero = ({horse, tag, style}) => {
   return (
     <DarkPanel style={[styles.hero, style]}>
       {photo ? (
-        <View style={styles.frame}>
-          {/* The list's small copy is already on the phone, and shows first. */}
-          <Photo photo={photo} style={StyleSheet.absoluteFill} />
-          <Photo
-            photo={photo}
-            size="feed"
-            label={t('horses.page.photo', {name})}
-            style={styles.sharp}
-          />
-        </View>
+        <Photo
+          photo={photo}
+          size="card"
+          meanwhile={['thumb', 'tile']}
+          label={t('horses.page.photo', {name})}
+          style={styles.frame}
+        />
       ) : (
         <View style={styles.blank}>
           <Icon icon={HorseIcon} size={64} tone="muted" />
@@ -149,7 +146,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.hero,
   },
   frame: {aspectRatio: 3 / 2},
-  sharp: {flex: 1, backgroundColor: colors.transparent},
   blank: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -19,7 +19,7 @@ export const OnlyHorseCard = ({horse, onPress}) => {
         <Photo
           photo={horse.photo}
           name={horse.name}
-          size="feed"
+          size="card"
           style={styles.photo}
         />
       )}

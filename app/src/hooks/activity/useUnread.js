@@ -4,11 +4,12 @@ import {useEffect, useEffectEvent} from 'react';
 import {api} from '../../api';
 import {useOnline} from '../../api/useOnline';
 import {activityKeys, noticesRead} from '../../cache/activity';
+import {readIfChanged} from '../../cache/readIfChanged';
 import {refresh} from '../../cache/records';
 
 const unreadQuery = {
   queryKey: activityKeys.unread,
-  queryFn: ({signal}) => api.get('/activity/places', {signal}),
+  queryFn: context => readIfChanged(context, '/activity/places'),
   meta: {persist: true},
   // The socket says when it is out of date.
   refetchOnMount: ({state}) => state.isInvalidated,

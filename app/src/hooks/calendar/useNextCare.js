@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
-import {api} from '../../api';
 import {calendarKeys} from '../../cache/calendar';
+import {readIfChanged} from '../../cache/readIfChanged';
 import {dueCare} from '../../logic/calendar/agenda';
 import {isTickedHere} from '../../logic/calendar/ticks';
 import {useSavedCalendars} from './useCalendar';
@@ -10,8 +10,8 @@ import {useToday} from './useToday';
 /** `{horseId, revision, due}` for each of your horses. */
 export const careQuery = {
   queryKey: calendarKeys.care,
-  queryFn: async ({signal}) =>
-    (await api.get('/calendars/care', {signal})).items,
+  queryFn: context =>
+    readIfChanged(context, '/calendars/care', {keep: ({items}) => items}),
   meta: {persist: true},
 };
 

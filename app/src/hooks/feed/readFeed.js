@@ -1,9 +1,11 @@
 import {cursorAfter, isOlder} from '@equestrian/rules';
 import {api} from '../../api';
 import {isGone} from '../../api/errors';
+import {readIfChanged} from '../../cache/readIfChanged';
 import {withLaterChanges} from '../../cache/records';
 import {
   EMPTY_FEED,
+  heldPage,
   markStale,
   mayBeNew,
   mergeFromTop,
@@ -20,25 +22,22 @@ const heldFeed = ({client, queryKey}) =>
   revealIfBare(client.getQueryData(queryKey) ?? EMPTY_FEED);
 
 // The feed is never gone: a proxy's 404 must not hide the saved posts.
-const get = (path, options) =>
-  api
-    .get(path, options)
-    .catch(error =>
-      Promise.reject(isGone(error) ? new Error(error.message) : error),
-    );
+const neverGone = error =>
+  Promise.reject(isGone(error) ? new Error(error.message) : error);
 
-async function readPage(after, signal) {
-  const {items, nextCursor} = await get('/feed', {
+async function readPage(context, after) {
+  const {items, hasMore} = await readIfChanged(context, '/feed', {
     params: {cursor: after && cursorAfter(after)},
-    signal,
-  });
-  return {after, items, floor: nextCursor && placeOf(items.at(-1))};
+    held: heldPage(heldFeed(context), after),
+    keep: page => ({items: page.items, hasMore: Boolean(page.nextCursor)}),
+  }).catch(neverGone);
+  return {after, items, floor: hasMore ? placeOf(items.at(-1)) : null};
 }
 
 /** Reads from just past `after`, showing each page as it comes, while `needsMore(feed, page)`. */
 async function readOn(context, after, merge, needsMore) {
   const {client, queryKey, signal} = context;
-  const page = await withLaterChanges(context, () => readPage(after, signal));
+  const page = await withLaterChanges(context, () => readPage(context, after));
   if (signal.aborted) {
     throw new Error('A newer read has taken over.');
   }
@@ -94,7 +93,8 @@ async function checkFollowedHorses(context) {
   if (held.length === 0 || isStale || wantsOlder) {
     return;
   }
-  const followed = new Set((await get('/feed/horses', {signal})).horseIds);
+  const {horseIds} = await api.get('/feed/horses', {signal}).catch(neverGone);
+  const followed = new Set(horseIds);
   if (held.some(id => !followed.has(id))) {
     client.setQueryData(queryKey, markStale(heldFeed(context)));
   }

@@ -1,18 +1,28 @@
 import FastImage from '@d11/react-native-fast-image';
 import {useEffect, useRef} from 'react';
-import {photoSource} from '../../components/base/Photo';
+import {useIsMetered} from '../../api/useIsMetered';
 import {useOnline} from '../../api/useOnline';
 import {SAVED_POSTS} from '../../cache/timeline';
+import {afterPhotosLoad} from '../../components/base/loadingPhotos';
+import {photoSource} from '../../components/base/Photo';
 
-const sourcesOf = ({author, photos, horses}) => [
-  photoSource({url: author.avatarUrl}, 'grid'),
-  ...photos.map(photo => photoSource(photo, 'feed')),
-  ...horses.map(horse => photoSource(horse.photo, 'grid')),
+const sourcesOf = ({author, photos, horses}, isMetered) => [
+  photoSource({url: author.avatarUrl}, 'thumb'),
+  ...(isMetered
+    ? [photoSource(photos[0], 'small')]
+    : photos.map(photo => photoSource(photo, 'card'))),
+  ...horses
+    .filter(({photo}) => !photo?.private)
+    .map(({photo}) => photoSource(photo, 'thumb')),
 ];
 
-/** Puts the pictures of the posts that are saved for offline use on the disk too. */
+/**
+ * Puts the pictures of the posts that are saved for offline use on the disk too:
+ * on a metered connection, only a small copy of each post's first.
+ */
 export function useSavedPhotos(posts) {
   const online = useOnline();
+  const isMetered = useIsMetered();
   const requested = useRef(new Set());
 
   useEffect(() => {
@@ -21,19 +31,21 @@ export function useSavedPhotos(posts) {
       requested.current = new Set();
       return;
     }
-    const uris = new Set(
-      posts
-        .slice(0, SAVED_POSTS)
-        .flatMap(sourcesOf)
-        .filter(Boolean)
-        .map(({uri}) => uri),
-    );
-    const missing = [...uris].filter(uri => !requested.current.has(uri));
-    requested.current = uris;
-    if (missing.length > 0) {
-      FastImage.preload(
-        missing.map(uri => ({uri, priority: FastImage.priority.low})),
+    return afterPhotosLoad(() => {
+      const uris = new Set(
+        posts
+          .slice(0, SAVED_POSTS)
+          .flatMap(post => sourcesOf(post, isMetered))
+          .filter(Boolean)
+          .map(({uri}) => uri),
       );
-    }
-  }, [posts, online]);
+      const missing = [...uris].filter(uri => !requested.current.has(uri));
+      requested.current = uris;
+      if (missing.length > 0) {
+        FastImage.preload(
+          missing.map(uri => ({uri, priority: FastImage.priority.low})),
+        );
+      }
+    });
+  }, [posts, online, isMetered]);
 }

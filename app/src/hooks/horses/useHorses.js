@@ -1,7 +1,7 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useMemo} from 'react';
-import {api} from '../../api';
 import {horseKeys} from '../../cache/horses';
+import {readIfChanged} from '../../cache/readIfChanged';
 import {findShown} from '../../cache/records';
 import {useSession} from '../../contexts/SessionContext';
 import {usePagedQuery} from '../usePagedQuery';
@@ -13,10 +13,10 @@ export function useUserHorses(userId) {
   const {user} = useSession();
   const query = useQuery({
     queryKey: horseKeys.ofUser(userId),
-    async queryFn({signal}) {
-      const {items, owner} = await api.get(`/users/${userId}/horses`, {signal});
-      return items.map(horse => ({...horse, owner}));
-    },
+    queryFn: context =>
+      readIfChanged(context, `/users/${userId}/horses`, {
+        keep: ({items, owner}) => items.map(horse => ({...horse, owner})),
+      }),
     meta: {persist: userId === user.id},
   });
   useRefreshOnReturn(query);

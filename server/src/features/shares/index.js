@@ -33,6 +33,7 @@ const routes = [
       return share && withUrl(context, share);
     },
     body: newShareSchema,
+    holdsSecret: true,
     response: shareSchema,
     async handle(context) {
       const {db, viewer, body} = context;
@@ -44,6 +45,7 @@ const routes = [
     path: '/shares',
     summary: 'The links that you have shared, latest first',
     query: idPageQuery,
+    holdsSecret: true,
     response: pageOf(shareSchema),
     async handle(context) {
       const {db, viewer, query} = context;

@@ -1,4 +1,5 @@
 import {WRITES, spend} from '../allowances.js';
+import {shareOf} from '../db/shareOf.js';
 import {notFound} from '../errors.js';
 import {OPEN_ACCESS, authorise, holdAccount} from '../features/auth/access.js';
 import {idSchema} from '../rules.js';
@@ -26,30 +27,29 @@ export const successStatus = ({status, creates, response}) =>
   status ?? (creates ? 201 : response ? 200 : 204);
 
 async function write(route, context, request) {
-  const {viewer, services} = context;
   const attempt = attemptOf(request, route, context);
   // A repeat skips the slow work, and whatever might now refuse it.
   const first =
-    attempt && route.prepare && (await findFirstResult(services.db, attempt));
+    attempt && route.prepare && (await findFirstResult(context.db, attempt));
   if (first) {
     return first;
   }
   const prepared = await route.prepare?.(context);
-  return services.db.transaction(async db => {
+  return context.db.transaction(async db => {
     const handle = () => route.handle({...context, db, prepared});
-    await holdAccount(db, viewer, {alone: route.runsAlone});
+    await holdAccount(db, context.viewer, {alone: route.runsAlone});
     return attempt ? createOnce(db, attempt, handle) : handle();
   });
 }
 
 async function answer(route, services, request, response) {
-  const {db} = services;
   const viewer = await authorise(
     services,
     route.access,
     request.headers.authorization,
   );
   response.locals.userId = viewer?.id;
+  const db = viewer ? shareOf(services.db, viewer.identityId) : services.db;
   const isWrite = route.method !== 'GET' && !OPEN_ACCESS.includes(route.access);
   if (isWrite) {
     await spend(db, WRITES, viewer.identityId);

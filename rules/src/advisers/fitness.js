@@ -103,6 +103,10 @@ function fitnessFrom(mention, answer) {
   return mayBeOver && answer === 'returning' ? 'returning' : 'unwell';
 }
 
+/** Whether `fitnessOf` finds anything to judge in a clause. */
+export const isAboutFitness = clause =>
+  [ANY_AILMENT, TIME_OFF, RECOVERED].some(each => clause.search(each) >= 0);
+
 /** The owner's `answer`, or worse if the message says so. */
 export function fitnessOf(message, answer = 'sound') {
   const found = [

@@ -1,3 +1,4 @@
+export * from './doubt.js';
 export * from './emergency.js';
 export * from './fitness.js';
 export * from './limits.js';

@@ -15,17 +15,20 @@ const REACH = 160;
 
 const wordsOf = text => text.replace(/[^a-z0-9]+/g, ' ').trim();
 
-/**
- * Each match of a global pattern as its `sign`, the words `before` and `after`
- * it in its clause, and what is said `later`. A sign may run across clauses.
- */
-export function mentionsOf(pattern, message) {
-  const clauses = message
+export const clausesOf = message =>
+  message
     .toLowerCase()
     .replace(/['’‘`]/g, '')
     .split(CLAUSE_BREAK)
     .map(wordsOf)
     .filter(Boolean);
+
+/**
+ * Each match of a global pattern as its `sign`, the words `before` and `after`
+ * it in its clause, and what is said `later`. A sign may run across clauses.
+ */
+export function mentionsOf(pattern, message) {
+  const clauses = clausesOf(message);
   const plain = clauses.join(' ');
   const marked = clauses.join('|');
   return [...plain.matchAll(pattern)].map(({0: sign, index}) => {

@@ -40,11 +40,13 @@ function planFormat({limit, days, crowded}) {
   const minutes = MAX_SESSION_MINUTES[limit];
   const rest = limit === 'light' ? 'every session' : 'hard work';
   return {
-    shape: `{"text": string, "sessions": [{"day": integer, "activity": string, "durationMin": integer}]}
+    shape: `{"unwell": boolean, "text": string, "sessions": [{"day": integer, "activity": string, "durationMin": integer}]}
+"unwell" is true if the question suggests that the horse is lame, ill, hurt or in pain now. Trouble that is over does not count.
 "sessions" is a plan of at most ${MAX_PLAN_SESSIONS} sessions, or empty unless a new or changed plan is wanted: a question about an earlier plan needs none. The app lists it, so do not repeat it in "text".
 Day 1 is tomorrow. Use only these days, once each: ${days}. Leave a day's rest after ${rest}.
 Use only these activities, and advise nothing harder: ${activities}. A session lasts ${MIN_SESSION_MINUTES} to ${minutes} minutes.${crowded ? '\nThe calendar is full: say that the app will ask about each clash.' : ''}`,
     fields: {
+      unwell: z.boolean().default(false),
       sessions: z
         .array(
           z.object({

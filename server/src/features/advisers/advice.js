@@ -33,6 +33,8 @@ const AVAILABILITY_UNKNOWN =
 const NO_STALLIONS =
   'The pedigree base holds no stallion of breeding age for this mare, close kin apart.';
 
+const UNFIT = {text: UNFIT_FOR_WORK, standIn: true, fitness: 'unwell'};
+
 async function loadQuestion(db, id) {
   const {timeZone, wishes, ...question} = found(
     await db.one(sql`
@@ -85,6 +87,9 @@ function replyFrom(advice, brief, question) {
 async function consult({db, adviser}, question) {
   const brief = await briefFor(db, question);
   const advice = await adviser.advise(brief);
+  if (advice.unwell) {
+    return UNFIT;
+  }
   const {caution, text, ...cards} = replyFrom(advice, brief, question);
   return {
     ...cards,
@@ -124,7 +129,7 @@ async function replyTo(services, question) {
   const urgent = soundsUrgent(question.text);
   const emergency = {text: CALL_YOUR_VET, standIn: true};
   if (question.fitness === 'unwell') {
-    return urgent ? emergency : {text: UNFIT_FOR_WORK, standIn: true};
+    return urgent ? emergency : UNFIT;
   }
   const reply = await (question.imageKey ? examine : consult)(
     services,
@@ -142,8 +147,8 @@ async function replyTo(services, question) {
 export async function adviceFor(services, questionId) {
   const question = await loadQuestion(services.db, questionId);
   return {
-    ...(await replyTo(services, question)),
     fitness: question.fitness,
+    ...(await replyTo(services, question)),
     ...(question.adviser === 'vet' && {disclaimer: VET_DISCLAIMER}),
   };
 }

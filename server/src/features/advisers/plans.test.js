@@ -99,6 +99,14 @@ test('a plan is not saved once the horse has lost condition, nor a question', as
   assert.deepEqual(await events(), []);
 });
 
+test('words that the stand-in cannot judge get no plan', async () => {
+  const {plan} = await ownerWith();
+  const {text, proposedEvents} = await plan({text: 'Maple is wobbly behind'});
+  assert.equal(proposedEvents, undefined);
+  assert.match(text, /can’t tell .* call your vet/);
+  assert.ok((await plan({text: 'Maple is ten, and keen'})).proposedEvents);
+});
+
 test('a lame or unwell horse gets no plan, and an earlier one is not saved', async () => {
   const {owner, plan} = await ownerWith();
   const earlier = await plan();

@@ -26,7 +26,7 @@ export const ridePointSchema = z.object(
   {error: 'A point is an object with lat, lng and t.'},
 );
 
-const readPoint = ({lat, lng, t, speed, accuracy, segment}) => ({
+export const readPoint = ({lat, lng, t, speed, accuracy, segment}) => ({
   lat,
   lng,
   t: Date.parse(t),

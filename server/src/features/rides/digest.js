@@ -14,6 +14,11 @@ import {
 
 const gzip = promisify(zlib.gzip);
 
+export const linesOf = points => ({
+  outline: encodeTrace(sampleTrace(points, OUTLINE_POINTS)),
+  trace: encodeTrace(sampleTrace(points, TRACE_POINTS)),
+});
+
 /** The columns that follow from a ride's points, and their size as JSON. */
 export async function digestPoints(sentPoints) {
   const points = sentPoints.filter(isAccurate);
@@ -23,8 +28,7 @@ export async function digestPoints(sentPoints) {
     bytes: json.length,
     distanceM,
     movingSec: Math.round(movingSec),
-    outline: encodeTrace(sampleTrace(points, OUTLINE_POINTS)),
-    trace: encodeTrace(sampleTrace(points, TRACE_POINTS)),
+    ...linesOf(points),
     points: await gzip(json, {level: zlib.constants.Z_BEST_SPEED}),
   };
 }

@@ -1,8 +1,9 @@
 // Runs on a thread of its own: the longest ride takes most of a second.
+import {gunzipSync} from 'node:zlib';
 import {AppError, invalid} from '../../errors.js';
 import {notJson} from '../../http/parse.js';
-import {MAX_RIDE_POINTS, TOO_MANY_POINTS} from '../../rules.js';
-import {digestRide} from './digest.js';
+import {MAX_RIDE_POINTS, TOO_MANY_POINTS, readPoint} from '../../rules.js';
+import {digestRide, linesOf} from './digest.js';
 
 // Parsing 16 MB of `{},` would take seconds and hundreds of megabytes. These
 // bound the values in a body, with room for fields that a client adds.
@@ -34,6 +35,9 @@ function readJson(bytes) {
     throw notJson();
   }
 }
+
+export const drawStored = gzipped =>
+  linesOf(JSON.parse(gunzipSync(gzipped)).map(readPoint));
 
 /** Gives `{digest}` or `{refusal}`, since an error loses its fields between threads. */
 export default async function digestBytes({buffer, ...options}) {

@@ -9,6 +9,7 @@ import {newRideSchema, rideChangesSchema} from '../../rules.js';
 import {requireKeptHorse} from '../visibility/horses.js';
 import {inExport} from './inExport.js';
 import {readRideBody} from './readRideBody.js';
+import {redrawRides} from './redraw.js';
 import {
   changeRideHorse,
   createRide,
@@ -107,6 +108,7 @@ const routes = [
 export const rides = {
   routes,
   onHandedOver: handOverRides,
+  chores: [{name: 'outdated ride lines', everySeconds: 10, run: redrawRides}],
   inExport,
   onAccountDeleted: (db, userId) =>
     db.run(sql`delete from rides where user_id = ${userId}`),

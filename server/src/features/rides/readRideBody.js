@@ -1,4 +1,3 @@
-import Tinypool from 'tinypool';
 import {invalid} from '../../errors.js';
 import {
   isSmallBody,
@@ -7,15 +6,7 @@ import {
 } from '../../http/body.js';
 import {MAX_RIDE_BYTES} from '../../rules.js';
 import {digestRide} from './digest.js';
-
-const worker = new Tinypool({
-  filename: new URL('digestWorker.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 60_000,
-  // Far above any ride's needs, but a heap with a limit is collected sooner.
-  resourceLimits: {maxOldGenerationSizeMb: 400, maxYoungGenerationSizeMb: 12},
-});
+import {worker} from './worker.js';
 
 /** A route's `readBody`, which gives what `digestRide` does. */
 export async function readRideBody(request, response) {

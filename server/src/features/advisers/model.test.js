@@ -149,9 +149,14 @@ test('a lame horse gets no plan, and the model is not asked', async () => {
 
 test('a model that finds the horse unwell has its plan dropped', async () => {
   const {owner, chat} = await chatAbout('coach');
-  model.will(says({unwell: true, text: 'Walk.', sessions: sessions(1, 'walk')}));
+  model.will(
+    says({unwell: true, text: 'Walk.', sessions: sessions(1, 'walk')}),
+  );
   const {reply} = await ask(owner, chat, 'She is wobbly behind');
-  assert.deepEqual([reply.proposedEvents, reply.fitness], [undefined, 'unwell']);
+  assert.deepEqual(
+    [reply.proposedEvents, reply.fitness],
+    [undefined, 'unwell'],
+  );
   assert.match(reply.text, /call your vet/);
   const {schema} = model.requests.at(-1).body.response_format.json_schema;
   assert.ok(schema.required.includes('unwell'));

@@ -22,5 +22,8 @@ test('a ride that was drawn with its stray fix is drawn again without it', async
   await runDueChores(server.services);
 
   assert.deepEqual(await rider.get(`/rides/${ride.id}`), ride);
-  assert.equal(await server.db.run(sql`select from rides where lines_outdated`), 0);
+  assert.equal(
+    await server.db.run(sql`select from rides where lines_outdated`),
+    0,
+  );
 });

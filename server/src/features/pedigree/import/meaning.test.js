@@ -68,13 +68,16 @@ test('M is read from the whole column, or refused', async () => {
     ['Foal,,Bea,G', 'mare'],
     ['Foal,Bea,,G', 'stallion'],
     ['Foal,,,F', 'stallion'],
+    ['Foal,,Bea,filly\nRebel,,,colt', 'mare'],
   ]) {
     assert.equal((await treeOf('Ada', `${book}\n${more}`)).sex, sex, more);
   }
-  await assert.rejects(
-    importText(server, book),
-    /Rows 2, 3: the sex M is ambiguous/,
-  );
+  for (const text of [book, `${book}\nFoal,,,filly\nRebel,,,colt`]) {
+    await assert.rejects(
+      importText(server, text),
+      /Rows 2, 3: the sex M is ambiguous/,
+    );
+  }
 });
 
 test('removing a studbook keeps what users rest on, with its ancestors', async () => {

@@ -4,7 +4,9 @@ import {PARENT_FIELDS, keyOf, parentKeys} from './cells.js';
 export function settleM(records, problems) {
   const all = [...records.values()];
   const marked = all.filter(({isMarkedM}) => isMarkedM);
-  if (marked.length === 0 || all.some(({sex}) => sex === 'mare')) {
+  const others = new Set(all.map(({sex, isMarkedM}) => !isMarkedM && sex));
+  // Beside both "colt" and "filly", M is still open.
+  if (marked.length === 0 || (others.has('mare') && !others.has('stallion'))) {
     return;
   }
   const someAre = role => {
@@ -19,7 +21,7 @@ export function settleM(records, problems) {
   }
   if (someAre('dam')) {
     marked.forEach(record => (record.sex = 'mare'));
-  } else if (all.some(({sex, isMarkedM}) => sex && !isMarkedM)) {
+  } else if (others.has('stallion') || others.has('gelding')) {
     problems.add(
       marked.map(({row}) => row),
       'the sex M is ambiguous: it could mean mare or male. Write mare or stallion.',

@@ -262,6 +262,7 @@ export const ROUTE_TABLE = [
   ['GET {recordPhoto.url}', PRIVATE],
   ['GET /horses/{careCard.horseId}/care-card', KEEPERS],
   ['PUT /horses/{horse}/care-card', OWNER, {feed: 'Soaked hay'}],
+  ['GET /horses/{horse}/record.pdf', OWNER],
   ['GET /care-cards', SIGNED_IN],
   ['GET /calendars?horseIds={event.horseId}', SIGNED_IN],
   ['GET /calendars/care', SIGNED_IN],

@@ -20,6 +20,7 @@ import {moderation} from './moderation/index.js';
 import {pedigree} from './pedigree/index.js';
 import {people} from './people/index.js';
 import {posts} from './posts/index.js';
+import {recordPdf} from './recordPdf/index.js';
 import {rides} from './rides/index.js';
 import {sharers} from './sharers/index.js';
 import {shares} from './shares/index.js';
@@ -46,6 +47,7 @@ export const features = [
   rides,
   calendar,
   careCards,
+  recordPdf,
   calendarLink,
   horseFollows,
   shares,

@@ -1,4 +1,5 @@
 import {API_URL, absoluteUrl} from './address';
+import {downloadTo} from './download';
 import {authorised, currentSession} from './session';
 import {sendFile, sendJson, sendLargeJson} from './transport';
 
@@ -25,6 +26,10 @@ function createApi(sessionOf) {
     put: withBody('PUT'),
     patch: withBody('PATCH'),
     delete: (path, options) => request('DELETE', path, options),
+    download: (path, file, options) =>
+      authorised(sessionOf(), token =>
+        downloadTo(path, file, {...options, token}),
+      ),
     /** Resolves to `{url, width, height}`; `onProgress` gets 0 to 1. */
     uploadImage: (file, {purpose, ...options} = {}) =>
       authorised(sessionOf(), token =>

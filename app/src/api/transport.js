@@ -6,18 +6,18 @@ import {ApiError, NetworkError} from './errors';
 const TIMEOUT_MS = 15000;
 // A request is still tried when the last probe failed, but not for long.
 const OFFLINE_TIMEOUT_MS = 4000;
-const FILE_STALL_MS = 45000;
+export const FILE_STALL_MS = 45000;
 // Nobody waits for it, and what the system has buffered leaves with no sign of progress.
 const LARGE_JSON_STALL_MS = 120000;
 
 const UNCHANGED = 304;
 
-function unanswered(timedOut) {
+export function unanswered(timedOut) {
   doubtConnection();
   return new NetworkError({timedOut});
 }
 
-function readAnswer(status, text) {
+export function readAnswer(status, text) {
   const succeeded = status >= 200 && status < 300;
   let body = null;
   try {
@@ -34,7 +34,12 @@ function readAnswer(status, text) {
   return body;
 }
 
-const headersFor = ({token, idempotencyKey, idempotencyMatch, held}) => ({
+export const headersFor = ({
+  token,
+  idempotencyKey,
+  idempotencyMatch,
+  held,
+}) => ({
   Accept: 'application/json',
   ...(token && {Authorization: `Bearer ${token}`}),
   ...(idempotencyKey && {'Idempotency-Key': idempotencyKey}),

@@ -11,6 +11,7 @@ import {
   signOut,
   updateUser,
 } from '../api/session';
+import {removeDownloads} from '../logic/downloads';
 import {removePickedFiles} from '../logic/photos/pickedFiles';
 import {clearReminders} from '../logic/reminders/notifications';
 import {openAccount} from './openAccount';
@@ -100,6 +101,7 @@ function useOpenAccount(session) {
         if (signedOut) {
           opened.storage.cache.clear();
           removePickedFiles();
+          removeDownloads();
           FastImage.clearMemoryCache();
           FastImage.clearDiskCache();
         }

@@ -211,6 +211,8 @@ export const SCREENS = [
   {name: 'EditProfile', from: 'Profile', shows: 'Display name', local: true},
   {name: 'Settings', shows: 'Delete account', local: true},
   {name: 'CalendarLink', shows: 'Make a link'},
+  {name: 'DownloadData', shows: 'Each route as GPX', local: true},
+  {name: 'ShareRecord', params: horse, shows: 'Share PDF'},
   {name: 'Blocked', shows: 'Jonas Lindqvist'},
   {name: 'SharedLinks', shows: 'On the web'},
   {

@@ -2,6 +2,7 @@ import {canBeOffered} from '@equestrian/rules';
 import {useNavigation} from '@react-navigation/native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileText from 'lucide-react-native/icons/file-text';
 import History from 'lucide-react-native/icons/history';
 import Lock from 'lucide-react-native/icons/lock';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -43,6 +44,12 @@ export const HorseHeading = ({horse}) => {
           label: t('calendar.history.title'),
           hint: t('calendar.detail.historyHint'),
           onPress: open('HorseHistory'),
+        },
+        horse.canEdit && {
+          icon: FileText,
+          label: t('takeaway.record.title'),
+          hint: t('takeaway.record.hint'),
+          onPress: open('ShareRecord'),
         },
         {
           icon: Users,

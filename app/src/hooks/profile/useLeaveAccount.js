@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
@@ -23,9 +24,10 @@ export function useSignOut() {
   };
 }
 
-/** `start` asks twice, then deletes the account and all that the phone holds of it. */
+/** `start` offers the account's data and asks twice, then deletes the account and all that the phone holds of it. */
 export function useDeleteAccount() {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {user, forgetAccount} = useSession();
   const confirm = useConfirm();
   const toast = useToast();
@@ -39,19 +41,25 @@ export function useDeleteAccount() {
   });
 
   const ask = async creditWarnings => {
+    const choice = await confirm({
+      title: t('profile.delete.question'),
+      message: [
+        ...creditWarnings,
+        t('profile.delete.message'),
+        user.type !== 'rider' && t(`profile.delete.also.${user.type}`),
+      ]
+        .filter(Boolean)
+        .join('\n\n'),
+      confirmLabel: t('profile.delete.continue'),
+      alternatives: [{label: t('takeaway.data.first'), value: 'download'}],
+      destructive: true,
+    });
+    if (choice === 'download') {
+      navigation.push('DownloadData');
+      return;
+    }
     const confirmed =
-      (await confirm({
-        title: t('profile.delete.question'),
-        message: [
-          ...creditWarnings,
-          t('profile.delete.message'),
-          user.type !== 'rider' && t(`profile.delete.also.${user.type}`),
-        ]
-          .filter(Boolean)
-          .join('\n\n'),
-        confirmLabel: t('profile.delete.continue'),
-        destructive: true,
-      })) &&
+      choice &&
       (await confirm({
         title: t('profile.delete.lastQuestion', {handle: user.handle}),
         message: t('profile.delete.lastMessage'),

@@ -21,6 +21,7 @@ import reminders from './reminders.json';
 import rides from './rides.json';
 import sharers from './sharers.json';
 import shares from './shares.json';
+import takeaway from './takeaway.json';
 
 export const en = {
   activity,
@@ -46,4 +47,5 @@ export const en = {
   rides,
   sharers,
   shares,
+  takeaway,
 };

@@ -13,6 +13,7 @@ import {recordsRoutes} from './records';
 import {ridesRoutes} from './rides';
 import {sharersRoutes} from './sharers';
 import {sharesRoutes} from './shares';
+import {takeawayRoutes} from './takeaway';
 
 /** Each is `{name, getComponent, options}`; a screen's code loads when it is first shown. */
 export const routes = [
@@ -31,6 +32,7 @@ export const routes = [
   ...ridesRoutes,
   ...sharersRoutes,
   ...sharesRoutes,
+  ...takeawayRoutes,
 ];
 
 export const hidesTabBar = name =>

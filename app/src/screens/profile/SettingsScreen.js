@@ -1,6 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import Link from 'lucide-react-native/icons/link';
@@ -92,6 +93,13 @@ export const SettingsScreen = ({navigation}) => {
         </Group>
         <Group title={t('profile.settings.account')}>
           <ListRow
+            icon={Download}
+            title={t('takeaway.data.title')}
+            subtitle={t('takeaway.data.hint')}
+            onPress={() => navigation.push('DownloadData')}
+          />
+          <ListRow
+            divided
             icon={LogOut}
             title={t('profile.signOut.title')}
             chevron={false}

@@ -14,7 +14,11 @@ function generationsOf(entries) {
   return parents.some(Boolean) ? [parents, ...generationsOf(parents)] : [];
 }
 
-function drawSlot({doc, write, heightOf}, entry, {x, y, width, height, isSire}) {
+function drawSlot(
+  {doc, write, heightOf},
+  entry,
+  {x, y, width, height, isSire},
+) {
   doc
     .roundedRect(x, y, width, height, 5)
     .fill(isSire ? colors.brandTint : colors.page);
@@ -22,7 +26,9 @@ function drawSlot({doc, write, heightOf}, entry, {x, y, width, height, isSire}) 
   const [style, name] = entry ? ['cell', entry.name] : ['caption', 'Unknown'];
   const facts =
     height > ROOM_FOR_FACTS &&
-    [entry?.birthYear, entry?.country, entry?.breed].filter(Boolean).join(' · ');
+    [entry?.birthYear, entry?.country, entry?.breed]
+      .filter(Boolean)
+      .join(' · ');
   const lines = height > ROOM_FOR_TWO_LINES ? 2 : 1;
   const nameHeight = Math.min(heightOf(style, name, inside), lines * 10);
   const top = y + (height - nameHeight - (facts ? 9 : 0)) / 2;

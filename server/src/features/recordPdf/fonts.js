@@ -5,7 +5,9 @@ import {create} from 'fontkit';
 const {resolve} = createRequire(import.meta.url);
 
 const inter = weight =>
-  readFileSync(resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`));
+  readFileSync(
+    resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`),
+  );
 
 export const FONTS = {
   regular: inter('400Regular'),

@@ -211,7 +211,7 @@ const RECORDS = {
   calendarLink: async ({owner}) =>
     new URL((await owner.put('/users/me/calendar-link')).url),
   link: async ({owner}, the) =>
-    owner.post('/shares', {horseId: (await the.horse()).id}),
+    owner.post('/shares', {postId: (await the.post()).id}),
   visitorsLink: async ({follower, owner}) =>
     new URL((await follower.post('/shares', {userId: owner.id})).url),
   owner: ({owner}) => owner,

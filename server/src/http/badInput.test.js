@@ -181,7 +181,8 @@ for (const row of ROUTE_TABLE) {
         response.status < 500,
         `${url.href.slice(0, 200)} ${String(body).slice(0, 300)} gave ${response.status}`,
       );
-      if (!response.ok) {
+      // A web page explains itself as a page.
+      if (!response.ok && !answer.startsWith('<!doctype html>')) {
         assert.match(JSON.parse(answer).error.message, /\w/);
       }
     }

@@ -22,7 +22,7 @@ export const ShareRow = ({share}) => {
   const navigation = useNavigation();
   const revoke = useRevokeShare(share);
   const field = targetField(share);
-  const title = share.title || t(`shares.untitled.${field}`);
+  const title = share.title || t('shares.untitled');
   const open = () => navigation.push(...targetScreen(share));
 
   return (
@@ -34,7 +34,7 @@ export const ShareRow = ({share}) => {
         subtitle={t(`shares.reach.${reachOf(share)}`, {
           date: formatDate(share.createdAt),
         })}
-        onPress={share.title === null ? undefined : open}
+        onPress={open}
         action={
           <Button
             small

@@ -43,7 +43,7 @@ const routes = [
   {
     method: 'GET',
     path: '/shares',
-    summary: 'The links that you have shared, latest first',
+    summary: 'Your links to what you can still see, latest first',
     query: idPageQuery,
     holdsSecret: true,
     response: pageOf(shareSchema),

@@ -11,13 +11,8 @@ export const shareSchema = targetSchema
     id: z.string(),
     url: z.url(),
     createdAt: z.iso.datetime(),
-    title: z
-      .string()
-      .nullable()
-      .describe('A name, or a post’s first words; null if you cannot see it'),
-    active: z
-      .boolean()
-      .describe('False while its target is private, hidden or blocked'),
+    title: z.string().describe('A name, or a post’s first words'),
+    active: z.boolean().describe('False while its target is private or hidden'),
     showsContent: z
       .boolean()
       .describe('The target is your own, so the web page shows it'),

@@ -41,7 +41,7 @@ const TITLES = {
 const ownShares = (makerId, condition) => sql`
   select id, key, post_id, horse_id, user_id, created_at, ${ofSharedTarget(makerId, 's', TITLES)} as title,
     ${isLiveShare('s')} as active, ${showsContent('s')} as shows_content
-  from shares s where maker_id = ${makerId} and ${condition}`;
+  from shares s where maker_id = ${makerId} and ${condition} and ${canSeeShared(makerId, 's')}`;
 
 export const findShare = (db, makerId, id) =>
   db.one(ownShares(makerId, sql`id = ${id}`));
@@ -66,7 +66,7 @@ export async function shareTarget(db, makerId, target) {
     on conflict (${column}, maker_id) where ${column} is not null do update set key = shares.key
     returning id`);
   const share = await findShare(db, makerId, row.id);
-  if (!share.active) {
+  if (!share?.active) {
     throw conflict(refusal, {code: 'not_public', field});
   }
   return share;

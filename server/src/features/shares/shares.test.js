@@ -254,10 +254,17 @@ test('a block ends the blocked account’s links, and its way in by the owner’
   for (const share of own) {
     await assertRefused(visitor.request('GET', `${pathOf(share)}/target`), 404);
   }
-  assert.deepEqual(
-    (await visitor.all('/shares')).map(({title, active}) => [title, active]),
-    Array(3).fill([null, false]),
-  );
+  assert.deepEqual(await visitor.all('/shares'), []);
+});
+
+test('a horse that turns private stays in its owner’s list alone', async () => {
+  const {owner, visitor, horse} = await yard();
+  await owner.post('/shares', {horseId: horse.id});
+  await visitor.post('/shares', {horseId: horse.id});
+  await owner.patch(`/horses/${horse.id}`, {private: true});
+  assert.deepEqual(await visitor.all('/shares'), []);
+  const [{title, active}] = await owner.all('/shares');
+  assert.deepEqual({title, active}, {title: 'Maple', active: false});
 });
 
 test('an address that was cut short gets the same page as an ended one', () =>

@@ -7,6 +7,7 @@ export const peopleKeys = {
   lists: ['people', 'list'],
   list: (userId, list) => ['people', 'list', userId, list],
   search: query => ['people', 'list', 'search', query],
+  suggested: ['people', 'list', 'suggested'],
   mentionable: typed => ['people', 'list', 'mentionable', typed],
   likers: postId => ['people', 'list', 'likers', postId],
 };

@@ -1,4 +1,4 @@
-export {colors, tones} from './colors';
+export {avatarColors, colors, tones} from './colors';
 export {maxFontScale, textStyles} from './textStyles';
 
 export const spacing = {

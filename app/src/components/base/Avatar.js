@@ -1,11 +1,16 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, radii} from '../../theme';
+import {avatarColors, colors, radii} from '../../theme';
 import {Initial} from './Initial';
 import {Photo, sizeToFill} from './Photo';
 
-/** A person's picture, or their initial on blue. `uri` previews a local one. */
+function colourOf(handle = '') {
+  const hash = [...handle].reduce((sum, letter) => (sum * 31 + letter.codePointAt(0)) % 1009, 0);
+  return avatarColors[hash % avatarColors.length];
+}
+
+/** A person's picture, or their initial on their handle's colour. `uri` previews a local one. */
 export const Avatar = ({person, uri, size = 40, style}) => (
-  <View aria-hidden style={[styles.circle, {width: size, height: size}, style]}>
+  <View aria-hidden style={[styles.circle, {width: size, height: size, backgroundColor: colourOf(person?.handle)}, style]}>
     {person?.avatarUrl || uri ? (
       <Photo
         photo={{url: person?.avatarUrl}}
@@ -30,6 +35,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.pill,
-    backgroundColor: colors.brand,
   },
 });

@@ -7,7 +7,7 @@ import {usePhotoPicker} from '../../hooks/usePhotoPicker';
 import {spacing} from '../../theme';
 
 /** Bound to a form's saved `avatarUrl` and newly chosen `avatarFile`. */
-export const AvatarField = ({control}) => {
+export const AvatarField = ({control, handle}) => {
   const {t} = useTranslation();
   const pickPhotos = usePhotoPicker();
   const displayName = useWatch({control, name: 'displayName'});
@@ -31,7 +31,7 @@ export const AvatarField = ({control}) => {
       <View style={styles.row}>
         <Avatar
           size={96}
-          person={{displayName, avatarUrl: url.value}}
+          person={{displayName, handle, avatarUrl: url.value}}
           uri={file.value?.uri}
         />
         <View style={styles.actions}>

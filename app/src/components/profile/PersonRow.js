@@ -1,15 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {Avatar, Divider, Text, Touchable, useLargeText} from '../base';
 import {useSession} from '../../contexts/SessionContext';
 import {spacing} from '../../theme';
 import {FollowToggle} from './FollowToggle';
 import {personLine} from './personLine';
 
+const AVATAR_SIZE = 44;
+
 /**
  * Opens the person's profile, unless `onPress` replaces that or is null. Its
  * `action` is by default Follow, when the record says whether you follow.
- * `divided` draws a hairline above.
+ * `divided` draws a hairline above, and `children` go beneath the name.
  */
 export const PersonRow = ({
   person,
@@ -18,6 +20,7 @@ export const PersonRow = ({
   divided,
   onPress,
   style,
+  children,
 }) => {
   const navigation = useNavigation();
   const isOwn = useSession().user.id === person.id;
@@ -28,13 +31,19 @@ export const PersonRow = ({
     label: `${person.displayName}, ${subtitle}`,
     onPress: onPress ?? (() => navigation.push('Profile', {userId: person.id})),
   };
+  // A screen reader gets it as text, since the row above already is the button.
+  const more = children && (
+    <Pressable accessible={false} tabIndex={-1} onPress={target.onPress} style={[styles.more, !stacked && styles.indented]}>
+      {children}
+    </Pressable>
+  );
 
   return (
     <View>
       {divided && <Divider />}
       <View style={[stacked ? styles.stack : styles.row, style]}>
         <Box style={[styles.person, !stacked && styles.fill]} {...target}>
-          <Avatar person={person} size={44} />
+          <Avatar person={person} size={AVATAR_SIZE} />
           <View style={styles.fill}>
             <Text variant="bodyStrong" numberOfLines={2}>
               {person.displayName}
@@ -44,9 +53,11 @@ export const PersonRow = ({
             </Text>
           </View>
         </Box>
+        {stacked && more}
         {action ??
           (canFollow && <FollowToggle person={person} style={styles.follow} />)}
       </View>
+      {!stacked && more}
     </View>
   );
 };
@@ -61,6 +72,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   fill: {flex: 1},
+  more: {gap: spacing.sm, paddingBottom: spacing.md},
+  indented: {paddingLeft: AVATAR_SIZE + spacing.md},
   // As wide for Follow as for Following, so that a tap moves nothing.
   follow: {minWidth: 100, paddingHorizontal: spacing.md},
 });

@@ -4,6 +4,7 @@ import {Avatar, Skeleton, Text, useLargeText} from '../base';
 import {radii, spacing} from '../../theme';
 import {LinkedText} from '../feed/LinkedText';
 import {personLine} from './personLine';
+import {ProfileFacts} from './ProfileFacts';
 
 const AVATAR_SIZE = 72;
 
@@ -48,6 +49,7 @@ export const ProfileIdentity = ({user}) => {
         </View>
       </View>
       {Boolean(user.bio) && <LinkedText text={user.bio} />}
+      <ProfileFacts user={user} />
     </View>
   );
 };

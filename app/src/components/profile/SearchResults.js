@@ -4,44 +4,56 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {EmptyState, Overline, PagedList} from '../base';
 import {useOpenHorse} from '../../hooks/profile/useOpenHorse';
-import {useHorseSearch, usePeopleSearch} from '../../hooks/profile/useSearch';
+import {useHorseSearch, usePeopleSearch, useSuggestedPeople} from '../../hooks/profile/useSearch';
 import {spacing} from '../../theme';
 import {horseFacts} from '../horses/horseFacts';
 import {HorseRow} from '../horses/HorseRow';
+import {FoundPersonRow} from './FoundPersonRow';
 import {PeopleList} from './PeopleList';
 
-/** With nothing typed, the newest accounts: somewhere for a newcomer to start. */
-export const PeopleResults = ({query}) => {
+const renderPerson = ({item, index}) => (
+  <FoundPersonRow person={item} divided={index > 0} />
+);
+
+const FoundPeople = props => (
+  <PeopleList renderItem={renderPerson} keyboardDismissMode="on-drag" {...props} />
+);
+
+export const SuggestedPeople = () => {
   const {t} = useTranslation();
-  const people = usePeopleSearch(query);
+  const people = useSuggestedPeople();
   return (
-    <PeopleList
-      // Each search starts from the top.
-      key={query}
+    <FoundPeople
       query={people}
-      keyboardDismissMode="on-drag"
       header={
-        !query &&
         people.items.length > 0 && (
-          <Overline style={styles.heading}>
-            {t('profile.search.newest')}
-          </Overline>
+          <Overline style={styles.heading}>{t('profile.search.suggested')}</Overline>
         )
       }
       empty={
-        query ? (
-          <EmptyState
-            icon={SearchX}
-            title={t('profile.search.noPeople', {query})}
-            message={t('profile.search.noPeopleMessage')}
-          />
-        ) : (
-          <EmptyState
-            icon={Users}
-            title={t('profile.search.aloneTitle')}
-            message={t('profile.search.aloneMessage')}
-          />
-        )
+        <EmptyState
+          icon={Users}
+          title={t('profile.search.aloneTitle')}
+          message={t('profile.search.aloneMessage')}
+        />
+      }
+    />
+  );
+};
+
+export const PeopleResults = ({query}) => {
+  const {t} = useTranslation();
+  return (
+    <FoundPeople
+      // Each search starts from the top.
+      key={query}
+      query={usePeopleSearch(query)}
+      empty={
+        <EmptyState
+          icon={SearchX}
+          title={t('profile.search.noPeople', {query})}
+          message={t('profile.search.noPeopleMessage')}
+        />
       }
     />
   );

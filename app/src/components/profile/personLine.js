@@ -6,3 +6,6 @@ export const personLine = ({handle, type, demo}) =>
     handle,
     type: i18n.t(`auth.types.${type}.title`),
   });
+
+export const disciplineName = discipline =>
+  i18n.t(`profile.disciplines.${discipline}`);

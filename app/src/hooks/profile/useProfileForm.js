@@ -10,18 +10,26 @@ import {useConfirm} from '../../components/base';
 import {useSession} from '../../contexts/SessionContext';
 import {warningsBeforeRetiring} from '../credits/creditWarnings';
 import {useApiForm} from '../useApiForm';
+import {useChanges} from '../useChanges';
 import {useUploadOnce} from '../useUploadOnce';
 
 // `avatarFile` is a picture chosen on the phone, which is uploaded on saving.
 const schema = profileChangesSchema.extend({avatarFile: z.any()});
+
+const fieldsOf = ({displayName, handle, bio, type, avatarUrl, ...user}) => ({
+  displayName, handle, bio, type, avatarUrl,
+  region: user.region ?? '',
+  disciplines: user.disciplines ?? [],
+  website: user.website ?? '',
+});
 
 export function useProfileForm(user, onSaved) {
   const {t} = useTranslation();
   const confirm = useConfirm();
   const queryClient = useQueryClient();
   const {updateUser} = useSession();
-  const {displayName, handle, bio, type, avatarUrl} = user;
-  const saved = useRef({displayName, handle, bio, type, avatarUrl}).current;
+  const saved = useRef(fieldsOf(user)).current;
+  const changesIn = useChanges(saved);
   const withUpload = useUploadOnce();
 
   async function agreesToRetire() {
@@ -43,19 +51,13 @@ export function useProfileForm(user, onSaved) {
     if (canTeach(saved) && !canTeach(fields) && !(await agreesToRetire())) {
       return null;
     }
-    return withUpload(avatarFile, url =>
-      saveChanges(url ? {...fields, avatarUrl: url} : fields),
-    );
+    return withUpload(avatarFile, url => {
+      const uploaded = url && {avatarUrl: url};
+      return api.patch('/users/me', changesIn({...fields, ...uploaded}, {...form.getValues(), ...uploaded}));
+    });
   }
 
-  function saveChanges(fields) {
-    const changes = Object.entries(fields).filter(
-      ([name, value]) => value !== saved[name],
-    );
-    return api.patch('/users/me', Object.fromEntries(changes));
-  }
-
-  return useApiForm({
+  const form = useApiForm({
     schema,
     defaultValues: {...saved, avatarFile: null},
     send,
@@ -69,4 +71,5 @@ export function useProfileForm(user, onSaved) {
       onSaved();
     },
   });
+  return form;
 }

@@ -16,7 +16,9 @@ function useSearch(path, queryKey, q) {
   });
 }
 
-/** With nothing typed, the newest accounts. */
+export const useSuggestedPeople = () =>
+  usePagedQuery({queryKey: peopleKeys.suggested, path: '/users/suggested'});
+
 export const usePeopleSearch = q =>
   useSearch('/users', peopleKeys.search(q), q);
 

@@ -40,6 +40,21 @@ describe('first login', () => {
     ]);
   });
 
+  test('suggests a free handle from the name, until one is typed', async () => {
+    const {handle} = await createAccount();
+    const expectHandle = value =>
+      waitFor(() => expect(screen.getByLabelText('Handle')).toHaveDisplayValue(value));
+    await fillFirstLogin('');
+
+    type('Display name', handle.toUpperCase());
+    await expectHandle(`${handle}2`);
+    type('Handle', 'my_own');
+    type('Display name', 'Someone Else');
+
+    await waitFor(() => expect(network.requests(/free-handle/).at(-1).url).toMatch(/Someone/));
+    await expectHandle('my_own');
+  });
+
   test('a bad or taken handle is explained, and the rest is kept', async () => {
     const taken = await createAccount();
     await fillFirstLogin('a!');

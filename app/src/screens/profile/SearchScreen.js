@@ -13,13 +13,15 @@ import {
 import {
   HorseResults,
   PeopleResults,
+  SuggestedPeople,
 } from '../../components/profile/SearchResults';
 import {useDebounced} from '../../hooks/useDebounced';
 import {spacing} from '../../theme';
 
 const KINDS = ['people', 'horses'];
 
-export const SearchScreen = () => {
+/** With `browsing`, no keyboard covers the suggestions. */
+export const SearchScreen = ({route}) => {
   const {t} = useTranslation();
   const [typed, setTyped] = useState('');
   const [kind, setKind] = useState('people');
@@ -29,7 +31,7 @@ export const SearchScreen = () => {
     <Screen surface="white">
       <ScreenHeader back>
         <SearchField
-          autoFocus
+          autoFocus={!route.params?.browsing}
           label={t('profile.search.label')}
           placeholder={t(`profile.search.placeholder.${kind}`)}
           maxLength={TEXT_LIMITS.name}
@@ -47,7 +49,7 @@ export const SearchScreen = () => {
         onChange={setKind}
         style={styles.kinds}
       />
-      {kind === 'people' && <PeopleResults query={query} />}
+      {kind === 'people' && (query ? <PeopleResults query={query} /> : <SuggestedPeople />)}
       {kind === 'horses' &&
         (query ? (
           <HorseResults query={query} />

@@ -39,7 +39,9 @@ test('a newcomer reaches a feed with posts within five taps of the form', async 
   });
 
   await button(page, 'Continue').click();
-  await expect(visibleText(page, 'Follow riders to see their posts')).toBeVisible();
+  await expect(
+    visibleText(page, 'Follow riders to see their posts'),
+  ).toBeVisible();
   await expect(button(page, 'Search for people')).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'first-steps');
@@ -47,7 +49,9 @@ test('a newcomer reaches a feed with posts within five taps of the form', async 
   await expect(visibleText(page, /^Posted on /).first()).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'suggestions');
-  await button(page, /^Follow /).first().click();
+  await button(page, /^Follow /)
+    .first()
+    .click();
   await button(page, 'Back').click();
 
   await expect(button(page, /^Like/).first()).toBeVisible();
@@ -56,7 +60,10 @@ test('a newcomer reaches a feed with posts within five taps of the form', async 
   expect(taps).toBeLessThanOrEqual(MOST_TAPS);
 });
 
-test('the words that a newcomer tries find people and horses', async ({server, openApp}) => {
+test('the words that a newcomer tries find people and horses', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp(await server.signUp());
   await button(page, 'Search for people').click();
   for (const [typed, name] of [
@@ -66,7 +73,9 @@ test('the words that a newcomer tries find people and horses', async ({server, o
     ['trainer', /^Wrenfold Icelandics, /],
   ]) {
     await page.getByRole('searchbox').fill(typed);
-    await expect(visibleText(page, 'People to follow', {exact: true})).toBeHidden();
+    await expect(
+      visibleText(page, 'People to follow', {exact: true}),
+    ).toBeHidden();
     await expect(button(page, name)).toBeVisible();
   }
   await screenshot(page, 'found-people');
@@ -83,7 +92,13 @@ test('a region and disciplines show on the profile, and change who is suggested'
   await button(page, 'Add your photo').click();
   await page.getByLabel('Region').fill('Kendal, Cumbria');
   const discipline = name => page.getByRole('checkbox', {name, exact: true});
-  for (const name of ['Driving', 'Polo', 'Reining', 'Vaulting', 'Barrel racing']) {
+  for (const name of [
+    'Driving',
+    'Polo',
+    'Reining',
+    'Vaulting',
+    'Barrel racing',
+  ]) {
     await discipline(name).click();
   }
   await expect(discipline('Hacking')).toBeDisabled();

@@ -8,6 +8,7 @@ import {listCareCards} from './features/careCards/cards.js';
 import {listRecords} from './features/calendar/records.js';
 import {sweepDeletedPosts} from './features/posts/write.js';
 import {loadFeed} from './features/feed/loadFeed.js';
+import {searchPeople} from './features/people/search.js';
 import {listHorsePosts, listUserPosts} from './features/posts/lists.js';
 import {loadPost} from './features/posts/read.js';
 import {keepsHorse} from './features/visibility/horses.js';
@@ -54,6 +55,8 @@ for (const statement of [
   `insert into comments (post_id, author_id, text) select ${THREAD}, id, 'Lovely' from users`,
   // Most posts have one comment, so a thread looks cheap to read.
   `insert into comments (post_id, author_id, text) select n, 1 + n % ${ACCOUNTS}, 'Thanks' from generate_series(1, 30000) n`,
+  `insert into users (handle, display_name, search_name, type, bio_terms)
+    select 'idle' || n, 'Idle', 'idle', 'rider', 'ponies' from generate_series(1, 9000) n`,
   `insert into pedigree_entries (name, search_name, source)
     select name, name, 'base' from generate_series(1, 20000) n,
       concat('horse ', case when n > 14000 then 'von' else 'of' || n % 200 end) name`,
@@ -110,6 +113,15 @@ const CASES = [
     async db => {
       await db.run(sql`insert into deleted_posts values (${POSTS + 1})`);
       await sweepDeletedPosts({db});
+    },
+  ],
+  [
+    'a search for a rare word reads only the newest accounts',
+    3500,
+    async db => {
+      // A search is never prepared, so it is always planned with its values.
+      await db.run(sql`set local plan_cache_mode = force_custom_plan`);
+      await searchPeople(db, BLOCKER, {q: 'xyzzy'});
     },
   ],
   [

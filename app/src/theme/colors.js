@@ -46,7 +46,14 @@ export const colors = {
 
 /** Grounds for a white initial. */
 export const avatarColors = [
-  colors.brand, '#0F766E', '#B4451F', '#6D3FC0', '#3F7218', '#B02A63', '#0B6A9E', '#8A5A14',
+  colors.brand,
+  '#0F766E',
+  '#B4451F',
+  '#6D3FC0',
+  '#3F7218',
+  '#B02A63',
+  '#0B6A9E',
+  '#8A5A14',
 ];
 
 /** What each tone of text or icon looks like on a light and a dark ground. */

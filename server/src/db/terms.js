@@ -1,11 +1,15 @@
-// Conditions on a column that `search_terms` fills. Folding leaves no quote in a term.
-import {Sql} from 'sql-template-tag';
+// Conditions on a column that `search_terms` fills, given as `table.column`.
+// Folding leaves no quote in a term.
+import sql, {Sql, raw} from 'sql-template-tag';
 import {termsIn} from '../rules.js';
 
 /** A condition that `searchByRank` can tell from one on names. */
 export class TermMatch extends Sql {
-  constructor(column, query) {
+  constructor(tableAndColumn, query) {
+    const [table, column] = tableAndColumn.split('.');
     super([`${column} @@ `, '::text::tsquery'], [query]);
+    /** Every id that matches, through the index: the planner cannot see into the subquery, so takes it for rare. */
+    this.allIds = sql`select id from ${raw(table)} where ${raw(column)} @@ (select ${query}::text::tsquery)`;
   }
 }
 

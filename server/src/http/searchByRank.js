@@ -15,17 +15,21 @@ const firstMatches = (rows, isMatch) =>
 
 /**
  * The planner takes any rare term for a fairly common one, and reads back through
- * the whole table. So only the newest rows are read back, and `+ 0` leaves the rest to the index.
+ * the whole table. So only the newest rows are read back, and `+ 0` leaves the rest
+ * to the index. Its matches are sorted first, so that only a page of them is checked.
  */
-const firstMatchesOfTerms = (rows, isMatch) => sql`
-  with newest as materialized (${firstMatches(
-    sql`${rows} and id > (${rows} order by id desc limit 1) - ${NEWEST_ROWS}`,
-    isMatch,
-  )})
-  select id from newest
-  union (${rows} and ${isMatch} and (select count(*) from newest) < ${PAGE_ROWS}
-    order by id + 0 desc limit ${PAGE_ROWS})
-  order by id desc`;
+function firstMatchesOfTerms(rows, isMatch, terms) {
+  const newest = sql`${rows} and id > (${rows} order by id desc limit 1) - ${NEWEST_ROWS}`;
+  return sql`
+    with newest as materialized (${firstMatches(newest, isMatch)})
+    select id from newest
+    union (
+      select found_id from (select id + 0 as found_id from (${terms.allIds}) ids order by 1 desc) found,
+        lateral (${rows} and id = found_id and ${isMatch} limit 1) checked
+      where (select count(*) from newest) < ${PAGE_ROWS}
+      order by found_id desc limit ${PAGE_ROWS})
+    order by id desc`;
+}
 
 /**
  * A page of the ids in `visible`, a `select id … where …`, that meet one of
@@ -51,6 +55,7 @@ export async function searchByRank(db, visible, matches, cursor = [0]) {
         select(
           sql`${visible} and ${idBelow(rank === firstRank ? lastId : [], 'id')}`,
           join(conditions, ' and '),
+          matches[rank],
         ),
       ),
     );

@@ -4,13 +4,22 @@ import {Initial} from './Initial';
 import {Photo, sizeToFill} from './Photo';
 
 function colourOf(handle = '') {
-  const hash = [...handle].reduce((sum, letter) => (sum * 31 + letter.codePointAt(0)) % 1009, 0);
+  const hash = [...handle].reduce(
+    (sum, letter) => (sum * 31 + letter.codePointAt(0)) % 1009,
+    0,
+  );
   return avatarColors[hash % avatarColors.length];
 }
 
 /** A person's picture, or their initial on their handle's colour. `uri` previews a local one. */
 export const Avatar = ({person, uri, size = 40, style}) => (
-  <View aria-hidden style={[styles.circle, {width: size, height: size, backgroundColor: colourOf(person?.handle)}, style]}>
+  <View
+    aria-hidden
+    style={[
+      styles.circle,
+      {width: size, height: size, backgroundColor: colourOf(person?.handle)},
+      style,
+    ]}>
     {person?.avatarUrl || uri ? (
       <Photo
         photo={{url: person?.avatarUrl}}

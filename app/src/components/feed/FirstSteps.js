@@ -13,8 +13,16 @@ export const FirstSteps = ({user, followsAnyone}) => {
   const navigation = useNavigation();
   const steps = [
     !user.avatarUrl && {name: 'photo', icon: Camera, to: ['EditProfile']},
-    user.horseCount === 0 && {name: 'horse', icon: HorseIcon, to: ['HorseEditor', {}]},
-    !followsAnyone && {name: 'people', icon: Users, to: ['Search', {browsing: true}]},
+    user.horseCount === 0 && {
+      name: 'horse',
+      icon: HorseIcon,
+      to: ['HorseEditor', {}],
+    },
+    !followsAnyone && {
+      name: 'people',
+      icon: Users,
+      to: ['Search', {browsing: true}],
+    },
   ].filter(Boolean);
 
   if (steps.length === 0) {

@@ -14,7 +14,10 @@ export const DisciplinesField = ({control}) => {
   return (
     <FieldFrame
       label={label}
-      aside={t('profile.edit.chosen', {chosen: chosen.length, most: MAX_DISCIPLINES})}
+      aside={t('profile.edit.chosen', {
+        chosen: chosen.length,
+        most: MAX_DISCIPLINES,
+      })}
       error={fieldState.error}>
       <ChipRow wrap role="group" aria-label={label}>
         {DISCIPLINES.map(discipline => {
@@ -28,7 +31,9 @@ export const DisciplinesField = ({control}) => {
               disabled={!selected && chosen.length === MAX_DISCIPLINES}
               onPress={() =>
                 field.onChange(
-                  selected ? chosen.filter(each => each !== discipline) : [...chosen, discipline],
+                  selected
+                    ? chosen.filter(each => each !== discipline)
+                    : [...chosen, discipline],
                 )
               }
             />

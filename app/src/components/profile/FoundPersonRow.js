@@ -25,34 +25,46 @@ export const FoundPersonRow = ({person, divided}) => {
   const horseNames = horses.map(({name}) => name).join(', ');
   const why =
     reason &&
-    t(`profile.search.reason.${reason.kind}`, REASON_WORDS[reason.kind](reason));
+    t(
+      `profile.search.reason.${reason.kind}`,
+      REASON_WORDS[reason.kind](reason),
+    );
 
   return (
-    <PersonRow
-      person={person}
-      divided={divided}>
-{Boolean(facts || horseNames || why) && (<>
-      {Boolean(facts) && (
-        <Text variant="small" numberOfLines={2}>
-          {facts}
-        </Text>
+    <PersonRow person={person} divided={divided}>
+      {Boolean(facts || horseNames || why) && (
+        <>
+          {Boolean(facts) && (
+            <Text variant="small" numberOfLines={2}>
+              {facts}
+            </Text>
+          )}
+          {horses.length > 0 && (
+            <View style={styles.horses}>
+              {horses.map(horse => (
+                <HorsePhoto
+                  key={horse.id}
+                  horse={horse}
+                  size={36}
+                  radius={radii.row}
+                />
+              ))}
+              <Text
+                variant="caption"
+                tone="muted"
+                numberOfLines={2}
+                style={styles.names}>
+                {horseNames}
+              </Text>
+            </View>
+          )}
+          {why && (
+            <Text variant="captionStrong" tone="muted" numberOfLines={2}>
+              {why}
+            </Text>
+          )}
+        </>
       )}
-      {horses.length > 0 && (
-        <View style={styles.horses}>
-          {horses.map(horse => (
-            <HorsePhoto key={horse.id} horse={horse} size={36} radius={radii.row} />
-          ))}
-          <Text variant="caption" tone="muted" numberOfLines={2} style={styles.names}>
-            {horseNames}
-          </Text>
-        </View>
-      )}
-      {why && (
-        <Text variant="captionStrong" tone="muted" numberOfLines={2}>
-          {why}
-        </Text>
-      )}
-</>)}
     </PersonRow>
   );
 };

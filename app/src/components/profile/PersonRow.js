@@ -33,7 +33,11 @@ export const PersonRow = ({
   };
   // A screen reader gets it as text, since the row above already is the button.
   const more = children && (
-    <Pressable accessible={false} tabIndex={-1} onPress={target.onPress} style={[styles.more, !stacked && styles.indented]}>
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={target.onPress}
+      style={[styles.more, !stacked && styles.indented]}>
       {children}
     </Pressable>
   );

@@ -4,7 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {EmptyState, Overline, PagedList} from '../base';
 import {useOpenHorse} from '../../hooks/profile/useOpenHorse';
-import {useHorseSearch, usePeopleSearch, useSuggestedPeople} from '../../hooks/profile/useSearch';
+import {
+  useHorseSearch,
+  usePeopleSearch,
+  useSuggestedPeople,
+} from '../../hooks/profile/useSearch';
 import {spacing} from '../../theme';
 import {horseFacts} from '../horses/horseFacts';
 import {HorseRow} from '../horses/HorseRow';
@@ -16,7 +20,11 @@ const renderPerson = ({item, index}) => (
 );
 
 const FoundPeople = props => (
-  <PeopleList renderItem={renderPerson} keyboardDismissMode="on-drag" {...props} />
+  <PeopleList
+    renderItem={renderPerson}
+    keyboardDismissMode="on-drag"
+    {...props}
+  />
 );
 
 export const SuggestedPeople = () => {
@@ -27,7 +35,9 @@ export const SuggestedPeople = () => {
       query={people}
       header={
         people.items.length > 0 && (
-          <Overline style={styles.heading}>{t('profile.search.suggested')}</Overline>
+          <Overline style={styles.heading}>
+            {t('profile.search.suggested')}
+          </Overline>
         )
       }
       empty={

@@ -24,7 +24,8 @@ function useHandleFor(name) {
   const settled = useDebounced(name);
   const {data} = useQuery({
     queryKey: ['auth', 'freeHandle', settled],
-    queryFn: ({signal}) => api.get('/users/free-handle', {params: {name: settled}, signal}),
+    queryFn: ({signal}) =>
+      api.get('/users/free-handle', {params: {name: settled}, signal}),
     enabled: Boolean(settled),
   });
   return name && (settled === name && data ? data.handle : handleFrom(name));
@@ -32,7 +33,9 @@ function useHandleFor(name) {
 
 /** Keeps the form's handle in step with its name, until the user types their own. */
 function useSuggestedHandle({control, getValues, setValue, clearErrors}) {
-  const suggestion = useHandleFor(useWatch({control, name: 'displayName'}).trim());
+  const suggestion = useHandleFor(
+    useWatch({control, name: 'displayName'}).trim(),
+  );
   const lastSuggestion = useRef('');
   useEffect(() => {
     if (['', lastSuggestion.current].includes(getValues('handle'))) {

@@ -17,7 +17,11 @@ import {useUploadOnce} from '../useUploadOnce';
 const schema = profileChangesSchema.extend({avatarFile: z.any()});
 
 const fieldsOf = ({displayName, handle, bio, type, avatarUrl, ...user}) => ({
-  displayName, handle, bio, type, avatarUrl,
+  displayName,
+  handle,
+  bio,
+  type,
+  avatarUrl,
   region: user.region ?? '',
   disciplines: user.disciplines ?? [],
   website: user.website ?? '',
@@ -53,7 +57,10 @@ export function useProfileForm(user, onSaved) {
     }
     return withUpload(avatarFile, url => {
       const uploaded = url && {avatarUrl: url};
-      return api.patch('/users/me', changesIn({...fields, ...uploaded}, {...form.getValues(), ...uploaded}));
+      return api.patch(
+        '/users/me',
+        changesIn({...fields, ...uploaded}, {...form.getValues(), ...uploaded}),
+      );
     });
   }
 

@@ -43,7 +43,9 @@ describe('first login', () => {
   test('suggests a free handle from the name, until one is typed', async () => {
     const {handle} = await createAccount();
     const expectHandle = value =>
-      waitFor(() => expect(screen.getByLabelText('Handle')).toHaveDisplayValue(value));
+      waitFor(() =>
+        expect(screen.getByLabelText('Handle')).toHaveDisplayValue(value),
+      );
     await fillFirstLogin('');
 
     type('Display name', handle.toUpperCase());
@@ -51,7 +53,9 @@ describe('first login', () => {
     type('Handle', 'my_own');
     type('Display name', 'Someone Else');
 
-    await waitFor(() => expect(network.requests(/free-handle/).at(-1).url).toMatch(/Someone/));
+    await waitFor(() =>
+      expect(network.requests(/free-handle/).at(-1).url).toMatch(/Someone/),
+    );
     await expectHandle('my_own');
   });
 

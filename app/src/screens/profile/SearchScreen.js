@@ -49,7 +49,8 @@ export const SearchScreen = ({route}) => {
         onChange={setKind}
         style={styles.kinds}
       />
-      {kind === 'people' && (query ? <PeopleResults query={query} /> : <SuggestedPeople />)}
+      {kind === 'people' &&
+        (query ? <PeopleResults query={query} /> : <SuggestedPeople />)}
       {kind === 'horses' &&
         (query ? (
           <HorseResults query={query} />

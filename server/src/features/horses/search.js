@@ -19,7 +19,7 @@ const matchesFor = ({phrase: name, words}) => [
   sql`search_name like ${`${name}%`}`,
   sql`search_name like ${`% ${name}%`}`,
   hasEveryWord('search_name', words),
-  hasEveryTerm('search_facts', words),
+  hasEveryTerm('horses.search_facts', words),
 ];
 
 /** Horses whose name or registered name matches `q`, then those whose breed does. */

@@ -33,7 +33,7 @@ export function matchesFor(typed) {
 function detailMatchesFor(typed) {
   const {words} = readSearch(typed);
   return words.length > 0
-    ? ['search_facts', 'search_profile'].map(column =>
+    ? ['users.search_facts', 'users.search_profile'].map(column =>
         hasEveryTerm(column, words, tagsMeantBy),
       )
     : [];

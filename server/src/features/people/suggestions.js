@@ -9,7 +9,7 @@ import {isFollowing} from './relations.js';
 import {foundColumns} from './search.js';
 
 const FOLLOWS_READ = raw('50');
-const POSTS_READ = raw('500');
+const POSTS_READ = raw('300');
 
 const isSuggestible = viewerId => sql`
   u.id <> ${viewerId} and ${canSeeUser(viewerId, 'u')} and not ${isFollowing(viewerId, 'u.id')}`;
@@ -17,9 +17,9 @@ const isSuggestible = viewerId => sql`
 /** Whom the viewer's latest follows followed last, the most followed first, with two names each. */
 const followedByFollowed = (db, viewerId) =>
   db.all(sql`
-    select u.id, array(select display_name from users where id = any (shared.ids[:2]) order by id) as by
+    select u.id, array(select display_name from users where id in (shared.one, shared.another) order by id) as by
     from (
-      select theirs.followee_id as id, array_agg(mine.followee_id) as ids
+      select theirs.followee_id as id, count(*), min(mine.followee_id) as one, max(mine.followee_id) as another
       from (
         select followee_id from follows where follower_id = ${viewerId} and ${notBlocked(viewerId, 'followee_id')}
         order by created_at desc, followee_id desc limit ${FOLLOWS_READ}) mine,
@@ -28,7 +28,7 @@ const followedByFollowed = (db, viewerId) =>
         order by created_at desc, followee_id desc limit ${FOLLOWS_READ}) theirs
       group by theirs.followee_id order by count(*) desc, id desc) shared
     join users u using (id) where ${isSuggestible(viewerId)}
-    order by cardinality(shared.ids) desc, u.id desc limit ${PAGE_ROWS}`);
+    order by shared.count desc, shared.id desc limit ${PAGE_ROWS}`);
 
 /** The authors of the latest posts, latest first. `id > 0` admits the index `posts_by_time`. */
 const recentAuthors = db =>
@@ -45,7 +45,7 @@ function likenesses({places, disciplines}) {
   const tags = disciplines.map(tagTerm);
   return [[placeTerms, tags], [placeTerms], [tags]]
     .filter(lists => lists.every(terms => terms.length > 0))
-    .map(lists => hasOneOfEach('search_facts', ...lists));
+    .map(lists => hasOneOfEach('users.search_facts', ...lists));
 }
 
 function reasonFor(person, viewer, {followed, active}) {

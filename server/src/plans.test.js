@@ -1,9 +1,11 @@
 // What the busiest statements read, on data skewed to tempt the planner.
 import assert from 'node:assert/strict';
+import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
-import {rowsRead} from '../testing/plans.js';
+import {rowsRead, settlesOnPlans} from '../testing/plans.js';
 import {startTestServer} from '../testing/server.js';
 import {raw, sql} from './db/sql.js';
+import {createViewerLoader} from './features/auth/access.js';
 import {listCareCards} from './features/careCards/cards.js';
 import {listRecords} from './features/calendar/records.js';
 import {sweepDeletedPosts} from './features/posts/write.js';
@@ -32,6 +34,8 @@ const THREAD = '100';
 for (const statement of [
   `insert into users (handle, display_name, search_name, type)
     select 'rider' || n, 'Rider', 'rider', 'rider' from generate_series(1, ${ACCOUNTS}) n`,
+  `insert into identities (issuer, subject, user_id) select 'local', id, id from users`,
+  'insert into sessions (identity_id) select id from identities',
   `insert into pedigree_entries (name, search_name, sex, source, creator_id)
     select 'Pip', 'pip', 'mare', 'user', id from users order by id`,
   `insert into horses (owner_id, pedigree_id, name, search_name, sex)
@@ -43,6 +47,8 @@ for (const statement of [
   `insert into follows (follower_id, followee_id)
     select ${FOLLOWS_QUIET}, ${QUIET}
     union all select ${FOLLOWS_MANY}, id from users where id <= 500 and id <> ${FOLLOWS_MANY}`,
+  `insert into follows (follower_id, followee_id)
+    select id, id + n from users, generate_series(1, 500) n where id between 101 and 150`,
   `insert into horse_follows (follower_id, horse_id)
     select ${FOLLOWS_HORSES}, id from horses where id between 101 and 100 + ${HORSES_FOLLOWED}
     union all select id, ${BUSY} from users where id > 100`,
@@ -146,3 +152,12 @@ for (const upkeep of ['analyze', 'vacuum']) {
     }
   });
 }
+
+test('what every feed request asks is not planned anew each time', async () => {
+  for (const work of [
+    db => createViewerLoader(db).load(randomUUID()),
+    db => loadFeed(db, FOLLOWS_QUIET, {}),
+  ]) {
+    assert.equal(await settlesOnPlans(server.db, work), true, `${work}`);
+  }
+});

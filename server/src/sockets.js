@@ -29,7 +29,7 @@ export const announce = (db, userId, type, id) =>
 /** SQL that announces each of `users` to its own sockets, if it has any. */
 export const announcement = (type, users) => sql`
   select pg_notify('socket_event', json_build_object('userId', user_id::text, 'type', ${type}::text, 'id', user_id::text)::text)
-  from sockets where user_id = any (array(${users}))`;
+  from sockets where user_id in (${users})`;
 
 const register = (database, id, viewer) =>
   database.transaction(async db => {

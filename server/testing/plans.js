@@ -27,3 +27,20 @@ export const rowsRead = async (database, work) =>
     await rowsReadWith(database, 'force_custom_plan', work),
     await rowsReadWith(database, 'force_generic_plan', work),
   );
+
+const RUNS = 12;
+
+/** Whether every statement of `work(db)` stops being planned once it has run a few times. */
+export const settlesOnPlans = (database, work) =>
+  database.transaction(async db => {
+    const plansSoFar = () =>
+      db.one(sql`
+        select sum(custom_plans)::int as plans from pg_prepared_statements
+        where statement not like '%pg_prepared_statements%'`);
+    for (let run = 0; run < RUNS; run += 1) {
+      await work(db);
+    }
+    const before = await plansSoFar();
+    await work(db);
+    return (await plansSoFar()).plans === before.plans;
+  });

@@ -12,11 +12,13 @@ export const HandoverScreen = ({route}) => {
   const horse = useHorse(horseId);
   const handover = useHandover(horseId);
 
+  const refetch = () => [horse, handover].forEach(query => query.refetch());
+
   if (!horse.data || !handover.data) {
     return (
       <WaitingEditor
         title={t('handover.title')}
-        query={horse.data ? handover : horse}
+        query={{...(horse.data ? handover : horse), refetch}}
       />
     );
   }

@@ -11,6 +11,7 @@ export const OPEN_ACCESS = ['anyone', 'optional'];
  */
 export function createViewerLoader(db) {
   async function load(sessionIds) {
+    // Shown how few the ids are, the planner would plan every request anew.
     const viewers = await db.all(sql`
       select u.id, u.type, u.moderator, s.id as session_id, s.identity_id
       from sessions s

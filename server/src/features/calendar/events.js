@@ -111,9 +111,7 @@ export async function addCoachEvents(db, userId, horseId, proposed) {
 
 /** Locks the event and gives it, followed if `allHorses` by those of its visit whose horses the user keeps. */
 async function openEvents(db, userId, id, allHorses) {
-  const inVisit = sql`e.id = any(array(
-    select id from horse_events where visit_id = (select visit_id from horse_events where id = ${id})
-  ) || ${id}::bigint)`;
+  const inVisit = sql`(e.id = ${id} or e.visit_id = (select visit_id from horse_events where id = ${id}))`;
   const everyone = await db.all(
     sql`select id, horse_id, bytes from horse_events e where ${inVisit}`,
   );

@@ -85,14 +85,14 @@ async function pageOfClasses(
     where c.trainer_id = trainers.trainer_id and ${isInRange} ${order}`;
   const rows = await db.all(sql`
     ${selectClasses(viewerId)}
-    where c.id = any (array(
+    where c.id in (
       select id from (
         select taught.* from (
           select trainer_id from (${trainers}) trainers (trainer_id), lateral (${nextOfTrainer} limit 1) nearest
           where ${notBlocked(viewerId, 'trainer_id')} ${order} limit ${PAGE_ROWS}
         ) trainers, lateral (${nextOfTrainer} limit ${PAGE_ROWS}) taught
         union ${ownSeats(viewerId, sql`${withOwnSeats} and ${isInRange}`)}
-      ) candidates ${order} limit ${PAGE_ROWS}))
+      ) candidates ${order} limit ${PAGE_ROWS})
     ${order}`);
   return toPage(rows.map(toClass), row => [row.startAt, row.id]);
 }

@@ -20,7 +20,7 @@ const pageWith = byHorses => sql`
 
 /** For a page that spans few posts: reads every tag within it. An empty page stays empty. */
 export function addTagsWithin(viewerId, cursor, byAuthors) {
-  const isWanted = sql`horse_id = any (array(${followedHorses(viewerId)}))
+  const isWanted = sql`horse_id in (${followedHorses(viewerId)})
     and created_at >= (select min(created_at) from by_authors) and ${canSeeHorseId(viewerId, sql`horse_id`)}`;
   return sql`with by_authors as (${byAuthors}) ${pageWith(tagsWhere(viewerId, cursor, isWanted))}`;
 }

@@ -49,12 +49,12 @@ export async function loadFeed(db, viewerId, {cursor}) {
   const reader = sql`(select ${viewerId}::bigint)`;
   const followed = sql`
     select followee_id from follows
-    where follower_id = ${reader} and ${notBlocked(viewerId, 'followee_id')}`;
+    where follower_id = ${reader} and ${notBlocked(reader, 'followee_id')}`;
   const isCandidate = sql`${isPublicPost('p')} and ${olderThan(cursor, 'p.created_at, p.id')}`;
   const read = (findAuthors, addHorses) =>
     selectPostRows(
       db,
-      viewerId,
+      reader,
       addHorses(reader, cursor, findAuthors(followed, isCandidate)),
     );
 

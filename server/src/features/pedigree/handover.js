@@ -27,8 +27,8 @@ export async function handOverEntries(db, {horseId, sellerId, buyerId}) {
     where id = (select pedigree_id from horses where id = ${horseId}) and source = 'user'`);
   const ancestors = await db.run(sql`
     update pedigree_entries set creator_id = ${buyerId}
-    where creator_id = ${sellerId} and not private and id = any (array(
-      (${usersEntriesOf(sql`h.id = ${horseId}`)}) except (${usersEntriesOf(ownsHorse(sellerId, 'h'))})))`);
+    where creator_id = ${sellerId} and not private and id in (
+      (${usersEntriesOf(sql`h.id = ${horseId}`)}) except (${usersEntriesOf(ownsHorse(sellerId, 'h'))}))`);
   if (ancestors && (await countTypedEntries(db, buyerId)) > MAX_TYPED_ENTRIES) {
     throw overLimit(
       `With this horse’s ancestors you would have more than ${MAX_TYPED_ENTRIES.toLocaleString('en')} typed pedigree entries. Delete some first.`,

@@ -80,7 +80,7 @@ export function refuseIfHidden({hidden}) {
 export const selectPostRows = (db, viewerId, choice) =>
   db.all(sql`
     select p.id, ${isoTime('p.created_at')} as created_at, ${postJson(viewerId)}::text as json
-    from posts p where p.id = any (array(${choice}))
+    from posts p where p.id in (${choice})
     order by p.created_at desc, p.id desc`);
 
 /** The JSON stays text: parsing it to write it again takes a quarter of the server's time. */

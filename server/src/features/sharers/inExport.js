@@ -11,7 +11,7 @@ export const inExport = [
       select s.horse_id, s.user_id, ${visiblePersonJson(userId, 's.user_id')} as person, s.status, s.since
       from horse_sharers s
       where s.user_id = ${userId}
-        or s.status <> 'ended' and s.horse_id = any (array(select id from horses h where ${ownsHorse(userId, 'h')}))`,
+        or s.status <> 'ended' and s.horse_id in (select id from horses h where ${ownsHorse(userId, 'h')})`,
     by: ['horse_id', 'user_id'],
   }),
 ];

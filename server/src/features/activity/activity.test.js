@@ -125,7 +125,7 @@ test('a member gets a group’s news only while a member', async () => {
   await centre.delete(`/posts/${news.id}`);
   await sees(1);
   await tell('Open again');
-  await centre.delete(`/groups/${groupId}/members/${member.id}`);
+  await member.delete(`/groups/${groupId}/members/${member.id}`);
   await sees(0);
   await centre.post(`/groups/${groupId}/invitations`, {userIds: [member.id]});
   await sees(1);

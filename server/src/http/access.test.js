@@ -3,6 +3,7 @@ import {after, test} from 'node:test';
 import {ROUTE_TABLE, requestOf} from '../../testing/routeTable.js';
 import {routeFor, startTestServer} from '../../testing/server.js';
 import {MARKS, createCast, recordsOf} from '../../testing/world.js';
+import {sql} from '../db/sql.js';
 import {routes} from '../features/index.js';
 
 const server = await startTestServer();
@@ -33,6 +34,8 @@ for (const make of Object.values(everything)) {
 for (const row of ROUTE_TABLE) {
   const [line, expected, , changesCast] = row;
   test(`who may ${line}`, async () => {
+    // The whole table is more than one account may write in a minute.
+    await server.db.run(sql`delete from allowances`);
     const cast = changesCast
       ? await createCast(server, 'Another Yard')
       : sharedCast;

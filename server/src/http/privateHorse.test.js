@@ -76,6 +76,8 @@ for (const make of Object.values(everything)) {
 for (const row of ROUTE_TABLE) {
   const [line, , , changesCast] = row;
   test(`with a private horse, who may ${line}`, async () => {
+    // The whole table is more than one account may write in a minute.
+    await server.db.run(sql`delete from allowances`);
     const cast = changesCast
       ? await createCast(server, 'Another Yard')
       : sharedCast;

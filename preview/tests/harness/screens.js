@@ -49,7 +49,7 @@ export const SCREENS = [
   },
   {name: 'Activity', shows: '3 credits refunded', saved: true, rounds: 3},
   {name: 'NoticeSettings', shows: 'New followers'},
-  {name: 'Search', shows: 'Kwame Boateng'},
+  {name: 'Search', shows: 'Morgan Hale'},
   {
     name: 'Search',
     view: 'horses',

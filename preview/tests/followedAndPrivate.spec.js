@@ -1,4 +1,5 @@
 import {insertPosts, tagPosts} from '../../server/testing/posts.js';
+import {share} from '../../server/testing/sharers.js';
 import {
   button,
   expect,
@@ -173,4 +174,27 @@ test('an owner makes a mare private: she keeps the photo, and a visitor finds "P
   await expectText(visitor, 'Its owner keeps this horse private.');
   await screenshot(visitor, 'tree-private');
   await expect(visibleText(visitor, /Acorn/)).toHaveCount(0);
+});
+
+test('a private horse’s photo opens offline, and leaves the phone with the horse', async ({
+  server,
+  openApp,
+}) => {
+  const {owner, fan, horse} = await studWithAcorn(server, {private: true});
+  await share(owner, fan, horse);
+  const page = await openApp(fan);
+  const photo = button(page, /^Acorn/).locator('img');
+  await openTab(page, 'Horses');
+  await expect(photo).toBeVisible();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await setOffline(page);
+  await page.reload();
+  await openTab(page, 'Horses');
+  await expect(photo).toBeVisible();
+
+  await owner.delete(`/horses/${horse.id}/sharers/${fan.id}`);
+  await setOffline(page, false);
+  const isKept = async url =>
+    Boolean(await caches.match(url, {ignoreSearch: true, ignoreVary: true}));
+  await expect.poll(() => page.evaluate(isKept, horse.photoUrl)).toBe(false);
 });

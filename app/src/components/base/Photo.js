@@ -30,9 +30,11 @@ export function photoSource(photo, size, authorised) {
   const uri = absoluteUrl(
     size === 'full' ? photo.url : `${photo.url}?size=${size}`,
   );
-  return authorised || photo.private
-    ? {uri, headers: authHeaders(uri), cache: NOT_KEPT}
-    : {uri, cache: KEPT};
+  return {
+    uri,
+    cache: authorised ? NOT_KEPT : KEPT,
+    ...((authorised || photo.private) && {headers: authHeaders(uri)}),
+  };
 }
 
 /**

@@ -1,6 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import {useCalendarSync} from '../../hooks/calendar/useCalendarSync';
 import {diaryClassesQuery} from '../../hooks/calendar/useDiary';
+import {useForgetPrivatePhotos} from '../../hooks/horses/useForgetPrivatePhotos';
 import {keptCardsQuery} from '../../hooks/records/useCareCard';
 import {useRides} from '../../hooks/rides/useRides';
 
@@ -13,5 +14,6 @@ export const CalendarSync = () => {
   useQuery(diaryClassesQuery);
   useQuery(keptCardsQuery);
   useRides();
+  useForgetPrivatePhotos();
   return null;
 };

@@ -36,7 +36,8 @@ export function useSavedPhotos(posts) {
         posts
           .slice(0, SAVED_POSTS)
           .flatMap(post => sourcesOf(post, isMetered))
-          .filter(Boolean)
+          // On iOS a preload's headers would stay on every later request.
+          .filter(source => source && !('headers' in source))
           .map(({uri}) => uri),
       );
       const missing = [...uris].filter(uri => !requested.current.has(uri));

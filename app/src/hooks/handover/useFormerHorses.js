@@ -62,10 +62,11 @@ export function useHideName(horseId, onError) {
   });
 }
 
-export const useKeptRecords = horseId =>
+export const useKeptRecords = (horseId, planned) =>
   usePagedQuery({
-    queryKey: ['keptRecords', horseId],
+    queryKey: ['keptRecords', horseId, planned],
     path: `/horses/${horseId}/records`,
+    params: {planned},
     staleTime: 0,
   });
 

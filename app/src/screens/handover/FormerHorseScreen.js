@@ -1,4 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -9,6 +10,7 @@ import {
   Screen,
   ScreenHeader,
   SectionTitle,
+  Segments,
   Text,
   useConfirm,
   useToast,
@@ -23,7 +25,7 @@ import {
 import {formatDate} from '../../i18n';
 import {spacing} from '../../theme';
 
-/** A horse that you handed over, and the records that you kept of it. */
+/** A horse that you handed over, and the records and plans that you kept of it. */
 export const FormerHorseScreen = ({route}) => {
   const {t} = useTranslation();
   const {horseId} = route.params;
@@ -31,7 +33,8 @@ export const FormerHorseScreen = ({route}) => {
   const toast = useToast();
   const former = useOwnFormerHorses();
   const horse = former.horses.find(({id}) => id === horseId);
-  const records = useKeptRecords(horseId);
+  const [list, setList] = useState('done');
+  const records = useKeptRecords(horseId, list === 'planned');
   const deletion = useDeleteKeptRecord(error => toast.error(error));
 
   const remove = async ({id}) => {
@@ -88,16 +91,26 @@ export const FormerHorseScreen = ({route}) => {
               title={t('handover.former.records')}
               style={styles.title}
             />
-            <Text variant="small" tone="muted" style={styles.hint}>
+            <Text variant="small" tone="muted" style={styles.spaced}>
               {t('handover.former.recordsHint')}
             </Text>
+            <Segments
+              label={t('handover.former.records')}
+              options={['done', 'planned'].map(value => ({
+                value,
+                label: t(`handover.former.${value}.title`),
+              }))}
+              value={list}
+              onChange={setList}
+              style={styles.spaced}
+            />
           </>
         }
         empty={
           <EmptyState
             compact
-            title={t('handover.former.noRecords')}
-            message={t('handover.former.noRecordsHint')}
+            title={t(`handover.former.${list}.none`)}
+            message={t(`handover.former.${list}.noneHint`)}
           />
         }
       />
@@ -107,5 +120,5 @@ export const FormerHorseScreen = ({route}) => {
 
 const styles = StyleSheet.create({
   title: {marginTop: spacing.md},
-  hint: {marginBottom: spacing.md},
+  spaced: {marginBottom: spacing.md},
 });

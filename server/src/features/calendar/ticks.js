@@ -21,10 +21,8 @@ import {
 import {changesByTick} from './tickChanges.js';
 import {offsetAt} from './zones.js';
 
-const containing = fields => JSON.stringify([fields]);
-
 const holding = fields =>
-  sql`e.exceptions @> ${containing(fields)}::text::jsonb`;
+  sql`e.exceptions @> ${JSON.stringify([fields])}::text::jsonb`;
 
 const idsOf = (items, key) => sql`${items.map(each => each[key])}::bigint[]`;
 
@@ -35,12 +33,14 @@ async function findInPlans(db, tick, names) {
     select id, horse_id from horse_records
     where scheduled_at = ${scheduledAt} and (event_id, horse_id) in (
       select * from unnest(${idsOf(names, 'eventId')}, ${idsOf(names, 'horseId')}))`);
-  const pointers = earlier.map(({id}) => containing({recordId: id}));
+  const pointers = Object.fromEntries(
+    earlier.map(({id, horseId}) => [horseId, [{recordId: id}]]),
+  );
   const events = await loadEvents(
     db,
     sql`e.horse_id = any(${idsOf(names, 'horseId')}) and (e.id = any(${idsOf(names, 'eventId')})
       or (e.start_at <= ${scheduledAt} and e.repeat_until > ${scheduledAt} and e.kind = ${kind} and e.title = ${title})
-      or e.exceptions @> any(${pointers}::text[]::jsonb[]))`,
+      or e.exceptions @> (${JSON.stringify(pointers)}::text::jsonb -> e.horse_id::text))`,
     {plansOnly: true},
   );
   return mapInTurns(names, ({horseId, eventId}) => {

@@ -157,6 +157,7 @@ async function deleteHorses(db, condition) {
 
 export async function deleteHorse(db, ownerId, id) {
   await holdOwnHorse(db, ownerId, id);
+  await recountReaders(db, {horseId: id});
   await deleteHorses(db, sql`h.id = ${id}`);
 }
 

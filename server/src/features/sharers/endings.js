@@ -83,6 +83,10 @@ export async function endSharesAtHandover(db, {horseId, sellerId, buyerId}) {
     sellerId,
     ended.filter(({userId}) => userId !== buyerId),
   );
+  // These open the list of sharers, which is no longer hers to read.
+  for (const kind of ['sharerAccepted', 'sharerDeclined', 'sharerLeft']) {
+    await retract(db, kind, {horseId});
+  }
 }
 
 export async function endSharesBetween(db, oneId, otherId) {

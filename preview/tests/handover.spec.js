@@ -8,6 +8,7 @@ import {
   inSheet,
   openTab,
   screenshot,
+  setOffline,
   test,
   topSheet,
   visibleText,
@@ -193,4 +194,30 @@ test('“Add foal” starts from the dam, says colt and filly, and offers your o
       sireId: sire.pedigreeId,
       bredByOwner: true,
     });
+});
+
+test('a seller who was offline finds her tick and her plan under Past horses', async ({
+  server,
+  openApp,
+}) => {
+  const {seller, buyer, horse} = await saleOn(server);
+  await horse.add({title: 'Trim', notes: 'Cash only', startAt: inDays(1)});
+  const page = await openApp(seller);
+  await openTab(page, 'Horses');
+  await page.getByRole('tab', {name: 'Diary'}).click();
+  const tick = page.getByRole('checkbox', {name: /Trim/});
+  await expect(tick).toBeVisible();
+  await setOffline(page);
+  await tick.click();
+  await handOver(seller, buyer, horse, false);
+  await setOffline(page, false);
+  await expect.poll(async () => (await horse.records()).length).toBe(2);
+
+  await page.getByRole('tab', {name: 'List'}).click();
+  await button(page, /^Acorn.*Now with/).click();
+  await expect(button(page, 'Delete Trim')).toBeVisible();
+  await page.getByRole('radio', {name: 'Planned'}).click();
+  await expect(visibleText(page, 'Cash only')).toBeVisible();
+  await screenshot(page, 'handover-kept-plans');
+  await expectAccessible(page);
 });

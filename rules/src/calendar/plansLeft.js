@@ -1,6 +1,7 @@
 import {pick} from './objects.js';
 import {
   DETAILS,
+  dueOccurrence,
   eventSpan,
   nextOpenOccurrence,
   occurrenceAt,
@@ -8,7 +9,7 @@ import {
 
 /**
  * All that is written in an event and in none of its records: the plan itself,
- * at its next date or else its first missed one, and each date with a note of its own.
+ * at its due or next date or else a missed one, and each date with a note of its own.
  */
 export function plansLeftIn(plan, now, offsetAt) {
   // A horse is often marked sold first, which only hides its repeats.
@@ -17,6 +18,7 @@ export function plansLeftIn(plan, now, offsetAt) {
   const occurrenceOf = ({scheduledAt}) =>
     occurrenceAt(event, scheduledAt, offsetAt);
   const next =
+    dueOccurrence(event, offsetAt) ??
     nextOpenOccurrence(event, now, offsetAt) ??
     nextOpenOccurrence(event, eventSpan(event).firstAt, offsetAt) ??
     undone.map(occurrenceOf)[0];

@@ -28,8 +28,12 @@ export const Diary = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const query = useQuery({...careQuery, refetchOnMount: false});
   const diary = useDiary();
+  // Each answer about care makes the sync fetch the calendars that are missing.
+  const query = useQuery({
+    ...careQuery,
+    refetchOnMount: !diary.isWhole && 'always',
+  });
   const [chosenId, setChosenId] = useState(null);
   const [opened, setOpened] = useState(null);
   const [isChoosing, setIsChoosing] = useState(false);
@@ -60,7 +64,7 @@ export const Diary = () => {
     <>
       <AgendaList
         nameHorses
-        query={query}
+        query={{...query, refetch: reload}}
         agenda={agenda}
         onOpen={setOpened}
         onRefresh={reload}

@@ -2,7 +2,7 @@ import {isPastHorse} from '@equestrian/rules';
 import {useMemo} from 'react';
 import {api} from '../../api';
 import {classKeys} from '../../cache/classes';
-import {useKeptHorses} from '../horses/useKeptHorses';
+import {useHasKeptHorses, useKeptHorses} from '../horses/useKeptHorses';
 import {useSaved} from '../useSaved';
 import {useSavedCalendars} from './useCalendar';
 
@@ -29,12 +29,14 @@ export const diaryClassesQuery = {
  */
 export function useDiary() {
   const kept = useKeptHorses();
+  const hasHorses = useHasKeptHorses();
   const saved = useSavedCalendars();
   const [classes] = useSaved(classKeys.diary);
   return useMemo(() => {
     const horses = kept.filter(horse => !isPastHorse(horse));
     const calendars = horses.flatMap(({id}) => saved.get(id) ?? []);
-    const isWhole = Boolean(classes) && calendars.length === horses.length;
+    const isWhole =
+      hasHorses && Boolean(classes) && calendars.length === horses.length;
     return {horses, calendars, classes, isWhole};
-  }, [kept, saved, classes]);
+  }, [kept, hasHorses, saved, classes]);
 }

@@ -17,6 +17,7 @@ import {
 } from '../../components/base';
 import {CareRow} from '../../components/handover/CareRow';
 import {FormerHorseHeading} from '../../components/handover/FormerHorseHeading';
+import {useSession} from '../../contexts/SessionContext';
 import {
   useDeleteKeptRecord,
   useKeptRecords,
@@ -29,6 +30,7 @@ import {spacing} from '../../theme';
 export const FormerHorseScreen = ({route}) => {
   const {t} = useTranslation();
   const {horseId} = route.params;
+  const {user} = useSession();
   const confirm = useConfirm();
   const toast = useToast();
   const former = useOwnFormerHorses();
@@ -52,7 +54,7 @@ export const FormerHorseScreen = ({route}) => {
   const renderRecord = ({item}) => (
     <Card>
       <CareRow
-        care={item}
+        care={item.madeBy?.id === user.id ? {...item, madeBy: null} : item}
         action={
           <IconButton
             icon={Trash}

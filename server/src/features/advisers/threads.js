@@ -74,8 +74,8 @@ export async function deleteThread(db, userId, id) {
   );
 }
 
-/** The seller keeps her chats, which no longer read the horse's record. Anyone may ask about a pedigree. */
-export const detachThreads = (db, {horseId}) =>
+/** The seller keeps her chats, which no longer read the horse's record. Nothing that the buyer does then hides or deletes them. */
+export const detachThreads = (db, {horseId, sellerId}) =>
   db.run(
-    sql`update ai_threads set horse_id = null where horse_id = ${horseId} and adviser <> 'pedigree'`,
+    sql`update ai_threads set horse_id = null where horse_id = ${horseId} and user_id = ${sellerId}`,
   );

@@ -164,6 +164,7 @@ test('rides and chats stay hers, and no longer reach the horse', async () => {
   );
   const chat = await startChat(seller, 'coach', horse);
   const {reply} = await ask(seller, chat, 'Plan his month.');
+  const aboutPedigree = await startChat(seller, 'pedigree', horse);
   await handOver(seller, buyer, horse, true);
   assert.deepEqual(await buyer.all(`/horses/${horse.id}/rides`), []);
   const nameOnRide = async () =>
@@ -180,6 +181,7 @@ test('rides and chats stay hers, and no longer reach the horse', async () => {
   await buyer.delete(`/horses/${horse.id}`);
   const {horseId, messages} = await seller.get(`/ai/threads/${chat.id}`);
   assert.deepEqual([horseId, messages.length], [null, 2]);
+  await seller.get(`/ai/threads/${aboutPedigree.id}`);
 });
 
 test('she keeps her plans and their notes, apart from what was done', async () => {
@@ -252,6 +254,11 @@ test('a ride that waited through the handover is saved unlinked, and a sharer wh
   assert.deepEqual(
     (await buyer.all(`/horses/${horse.id}/rides`)).map(({id}) => id),
     [hers.id],
+  );
+  const notices = await seller.all('/activity');
+  assert.deepEqual(
+    notices.map(({kind}) => kind),
+    ['offerAccepted'],
   );
 });
 

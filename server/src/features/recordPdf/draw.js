@@ -8,6 +8,7 @@ import {capitalised, counted, dateIn} from './wording.js';
 const KIND_X = LEFT + 78;
 const TEXT = {x: LEFT + 128, width: WIDTH - 128};
 const ROW_GAP = 6;
+const DUE_ROW_HEIGHT = 40;
 // Notes longer than this may begin on one page and end on the next.
 const KEPT_TOGETHER = 70;
 
@@ -39,12 +40,13 @@ function drawRest({write}, rows, none, some) {
 }
 
 function drawDue(paper, {due, now}, formatDate) {
-  paper.section('What is due');
+  paper.section('What is due', Math.min(due.length || 1, 12) * DUE_ROW_HEIGHT);
   for (const {dueAt, repeatWeeks, ...visit} of due) {
     const date = formatDate(dueAt);
     const isOverdue = dueAt < now && date !== formatDate(now);
     const remarks = [
-      isOverdue && 'Overdue',
+      // On every row, so that none on a later page is taken for a visit that was done.
+      isOverdue ? 'Overdue' : 'Due',
       repeatWeeks &&
         `Every ${repeatWeeks === 1 ? 'week' : counted(repeatWeeks, 'week')}`,
     ];

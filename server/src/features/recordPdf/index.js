@@ -45,7 +45,12 @@ const routes = [
     inTurn: ({viewer}, work) => inOwnTurn(viewer.id, work),
     async handle({db, services, viewer, params, query}) {
       await spend(db, PRINTS, viewer.id);
-      const record = await loadRecord(services, viewer.id, params.id, query);
+      const record = await loadRecord(
+        {...services, db},
+        viewer.id,
+        params.id,
+        query,
+      );
       return {name: record.horse.name, bytes: await worker.run(record)};
     },
     send: (response, {name, bytes}) =>

@@ -34,6 +34,12 @@ export function createPaper(title) {
     info: {Title: title, Creator: 'Equestrian'},
   });
   Object.entries(FONTS).forEach(entry => doc.registerFont(...entry));
+  // The library remembers the shape of every word, at 2 KB each, and has no option to bound that.
+  doc.on('pageAdded', () => {
+    for (const font of Object.values(doc._fontFamilies)) {
+      font.layoutCache = Object.create(null);
+    }
+  });
 
   function inStyle(style, {color, lines, ...options}) {
     const {font, size, lineGap = 0, ...usual} = STYLES[style];

@@ -9,7 +9,6 @@ import {inExport} from './inExport.js';
 import {findPhoto, keyIn, photoSchema} from './photos.js';
 import {readPicture} from './readPicture.js';
 import {receiveUpload} from './receiveUpload.js';
-import {PICTURES_AT_ONCE} from './resize.js';
 import {
   SIZE_NAMES,
   emptyTrash,
@@ -23,7 +22,7 @@ import {
 // a hidden or deleted one stops being served.
 const KEEP_ON_PHONE = 'public, max-age=31536000, s-maxage=0, immutable';
 
-const inOwnTurn = turnsForEach(PICTURES_AT_ONCE);
+const inOwnTurn = turnsForEach(1);
 
 const binary = z.unknown().meta({type: 'string', format: 'binary'});
 

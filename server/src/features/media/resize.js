@@ -24,14 +24,13 @@ const FINISHES = {
   record: {sizes: {...SIZES, full: RECORD_PHOTO_SIDE}, quality: 90},
 };
 
-export const PICTURES_AT_ONCE = 3;
-
 const MAX_PIXELS = 100_000_000;
 const MAX_DECODED_BYTES = 300_000_000;
 const HEAVY_DECODED_BYTES = 40_000_000;
 
 // Interlaced files decode whole, so memory is bounded by how many run at once.
-const ordinaryTurn = pLimit(PICTURES_AT_ONCE);
+// Each takes one of Node's four threads, which leaves one for files, tokens and gzip.
+const ordinaryTurn = pLimit(2);
 const heavyTurn = pLimit(1);
 
 sharp.cache(false);
@@ -110,14 +109,14 @@ async function render(source, facts) {
 
   // Going through raw pixels leaves every kind of metadata behind.
   const pixels = () => sharp(data, {raw: {width, height, channels}});
-  const encode = async ([size, side]) => [
-    size,
-    await pixels().resize(within(side)).jpeg({quality}).toBuffer(),
-  ];
-  const [average, ...files] = await Promise.all([
-    pixels().resize(1, 1, {fit: 'fill'}).raw().toBuffer(),
-    ...Object.entries(sizes).map(encode),
-  ]);
+  const average = await pixels().resize(1, 1, {fit: 'fill'}).raw().toBuffer();
+  const files = [];
+  for (const [size, side] of Object.entries(sizes)) {
+    files.push([
+      size,
+      await pixels().resize(within(side)).jpeg({quality}).toBuffer(),
+    ]);
+  }
   return {width, height, colour: `#${average.toString('hex')}`, files};
 }
 

@@ -10,20 +10,24 @@ function measuredPoints(points) {
   if (points.length === 1) {
     return [{point: points[0], distanceM: 0}];
   }
-  const measured = [];
+  const stretches = [];
   let totals = NO_PROGRESS;
   points.forEach((point, index) => {
     const from = points[index - 1];
     const next = addStep(totals, from, point);
     if (next !== totals) {
-      if (measured.at(-1)?.point !== from) {
-        measured.push({point: from, distanceM: totals.distanceM});
+      if (stretches.at(-1)?.at(-1).point !== from) {
+        stretches.push([{point: from, distanceM: totals.distanceM}]);
       }
-      measured.push({point, distanceM: next.distanceM});
+      stretches.at(-1).push({point, distanceM: next.distanceM});
       totals = next;
     }
   });
-  return measured;
+  // A stray fix that is given twice makes a stretch of no length.
+  const ridden = stretches.filter(
+    stretch => stretch.at(-1).distanceM > stretch[0].distanceM,
+  );
+  return (ridden.length > 0 ? ridden : stretches).flat();
 }
 
 // A stroke that stands for many steps may pass over a few that were left out.

@@ -20,7 +20,11 @@ test('two mares of unknown dam are not sisters', async () => {
     ...[
       'Not recorded',
       'Unknown mare',
+      'Unknown TB mare',
+      'Not listed',
       'N.N.',
+      'n.a.',
+      'unbek.',
       'nan',
       'Unbekannt',
       'Mère inconnue',

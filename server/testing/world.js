@@ -160,7 +160,8 @@ const RECORDS = {
       adviser: 'coach',
       horseId: (await the.horse()).id,
     }),
-  question: async ({owner}, the) => ask(owner, await the.thread(), MARKS.owner),
+  question: async ({owner}, the) =>
+    ask(owner, await the.thread(), `Plan for ${MARKS.owner}`),
   plan: async (_cast, the) => (await the.question()).reply,
   lesson: ({owner}) =>
     owner.post('/classes', {

@@ -8,7 +8,7 @@ const HARMLESS = [
   'a|an|the|this|that|these|some|any|each|every|and|or|of|for|to|in|on|at|by|from|with|about|into|over|up|as|per|than|until|before|if|also|only|then|instead',
   'am|is|are|be|been|has|have|do|does|doing|can|could|should|would|will|shall|what|whats|how|which|when|where|why|lets',
   'hi|hello|hey|coach|please|thanks?|yes|ok|okay|very|quite|really|fairly|a bit|a little|too|more|less|most|much|many|few|lots?|new|other|another|different|same',
-  '\\d+[a-z]{0,4}|one|two|three|four|five|six|seven|eight|nine|ten|twelve|fourteen|twenty|first|half|once|twice|times?|km|miles?|cm|hh|hands',
+  '\\d+[a-z]{0,4}|one|two|three|four|five|six|seven|eight|nine|ten|twelve|fourteen|twenty|first|second|third|half|once|twice|times?|km|miles?|cm|hh|hands',
   '(?:minute|hour|day|week|weekday|weekend|fortnight|month|year|season|morning|afternoon|evening)s?|(?:mon|tues|wednes|thurs|fri|satur|sun)days?|daily|weekly|now|today|tomorrow|next|coming|ahead|soon|spring|summer|autumn|winter',
   'january|february|march|april|may|june|july|august|september|october|november|december',
   '(?:want|need|help|suggest|recommend|start|keep|train|work|school|hack|jump|walk|trot|canter|gallop|lung|build|learn|aim|focus|condition|event|show|hunt|enjoy|add)(?:s|ed|ing)?|(?:mak|giv|rid|creat|prepar|improv|exercis|compet|schedul|lung|lik|lov|us|tak|chang|mov|rac)(?:e|es|ed|ing)|get|getting|go|ridden|bring|(?:re)?plan(?:s|ning)?',
@@ -22,7 +22,7 @@ const KNOWN_WORDS = anyOf(HARMLESS, 'g');
 
 // These may name any place or event, as long as they describe no horse.
 const WISH =
-  /^(?:(?:please|can you|could you) )?(?:plan|prepare|get|make|give|build|help|create|suggest|(?:i|we) (?:want|need|would like|ride|can)|id like|(?:im|i am|we are) (?:a|aiming|entered|training))\b/;
+  /^(?:(?:please|can you|could you) )?(?:plan|prepare|get|make|give|build|help|create|suggest|(?:i|we) (?:want|need|would like|ride|can)|id like|(?:im|i am|we are) (?:a|aiming|entered|training))\b|^(?:\w+ ){0,5}(?:plan|programme|program|schedule)(?: please)?$/;
 const DESCRIBES = anyOf([
   'he|hes|she|shes|his|its|who|whos|that|which|is|has|been|keeps|seems|looks|with|while|despite|after|around|since|vet',
   'her (?!for|to|fit|ready|a\\b)\\w+',

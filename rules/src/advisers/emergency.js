@@ -21,7 +21,7 @@ const SIGNS = [
   `${CANNOT} (bear|bearing|put|putting) (any )?weight(?! on( (over|in|despite|this) |$))`,
   'non weight ?bearing|on three legs',
   '(laboured|labored) breathing|breathing (heavily|hard|fast) at rest|gasping',
-  'chok(e|ed|ing)',
+  'chok(e|ed|ing)|stuck in (\\w+ )?(throat|gullet|o?esophagus)',
   '(food|feed) (coming )?(out of|from|down) (\\w+ )?(nose|nostrils?)',
   'collaps(e|ed|es|ing)',
   'seizures?|convuls\\w+|stagger(s|ing)|unconscious',
@@ -41,7 +41,7 @@ const SIGNS = [
   '(high|raging) (fever|temperature)|(watery|bloody) diarrho?ea',
   // From 39.5 °C or 103 °F. Punctuation has become a space by now.
   '(temp|temperature|fever)( \\w+){0,2} (39 [5-9]|4[0-3]|10[3-9])[cf]?',
-  'red bag|retained (placenta|afterbirth)|foal is stuck|dystocia',
+  'red bag|retained (placenta|afterbirth)|foal is stuck|only one (leg|foot) (is )?(showing|out)|dystocia',
   `foal (is )?${CANNOT} (suck|nurs|feed|stand)\\w*`,
 ];
 

@@ -86,6 +86,8 @@ test('an emergency is set aside only when denied, supposed or long over', () => 
     'He had colic last year and it’s back',
     'I don’t know if it is colic',
     'No droppings, colic?',
+    'Food is stuck in his throat',
+    'She is foaling and only one leg is showing',
     'He has colic like last year',
   ]) {
     assert.ok(soundsUrgent(message), message);
@@ -120,6 +122,7 @@ test('words about the horse that are not known to be harmless leave doubt', () =
     [
       'Plan the next four weeks',
       'What should we work on this week?',
+      'A TREC plan please',
       'Maple (IRE) is 6 and green',
       'Get her fit for Badminton grassroots',
       'Plan training based on her condition',

@@ -46,7 +46,7 @@ export const CARE_ANSWERS = [
 
 export const BREEDING_ANSWERS = [
   [
-    /\b(due|gestation|give birth|foaling date|when (will|should|does) \w+( \w+)? foal\b|how long\b.{0,30}\b(pregnan|carr|in foal))/i,
+    /\b(due(?! for| to (?!foal))|gestation|give birth|foaling date|when (will|should|does) \w+( \w+)? foal\b|how long\b.{0,30}\b(pregnan|carr|in foal))/i,
     'A mare carries for about 340 days, and 320 to 365 is usual. For her due date, take the day of her last covering a year on, and go back 25 days.',
   ],
   [

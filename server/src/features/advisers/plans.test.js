@@ -103,7 +103,7 @@ test('words that the stand-in cannot judge get no plan', async () => {
   const {plan} = await ownerWith();
   const {text, proposedEvents} = await plan({text: 'Maple is wobbly behind'});
   assert.equal(proposedEvents, undefined);
-  assert.match(text, /can’t tell .* call your vet/);
+  assert.match(text, /made no plan.* call your vet/);
   assert.ok((await plan({text: 'Maple is ten, and keen'})).proposedEvents);
 });
 

@@ -13,7 +13,11 @@ test('a ride that was drawn with its stray fix is drawn again without it', async
   const points = trotNorth(6);
   points[2].lat = points[3].lat = 51.45;
   const ride = await rider.post('/rides', rideOf(points));
-  assert.ok(decodeTrace(ride.trace).flat().every(([lat]) => lat < 51.1));
+  assert.ok(
+    decodeTrace(ride.trace)
+      .flat()
+      .every(([lat]) => lat < 51.1),
+  );
   const withStray = encodeTrace([points.map(({lat, lng}) => [lat, lng])]);
   assert.notDeepEqual(ride.trace, withStray);
   await server.db.run(

@@ -4,8 +4,7 @@ import {PARENT_FIELDS, groupByKey, keyOf} from './cells.js';
 
 const ROLE =
   '(mare|dam|sire|stallion|horse|parent|father|mother|stute|hengst|vater|mutter|jument|etalon|pere|mere|merrie|vader|moeder)';
-const PHRASE =
-  `unknown( \\w+ ${ROLE})?|unnamed|unrecorded|unregistered|untraced|unspecified|unidentified|no (name|record|data|information|dam|sire)|not (known|recorded|registered|named|given|stated|available|listed)|n ?n|n ?a|unbek|ohne (abstammung|angaben?)|nicht (bekannt|erfasst|eingetragen)|keine angaben?|k ?a|non (connue?|renseignee?|enregistree?)|niet (bekend|geregistreerd)|nvt`;
+const PHRASE = `unknown( \\w+ ${ROLE})?|unnamed|unrecorded|unregistered|untraced|unspecified|unidentified|no (name|record|data|information|dam|sire)|not (known|recorded|registered|named|given|stated|available|listed)|n ?n|n ?a|unbek|ohne (abstammung|angaben?)|nicht (bekannt|erfasst|eingetragen)|keine angaben?|k ?a|non (connue?|renseignee?|enregistree?)|niet (bekend|geregistreerd)|nvt`;
 const WORD = 'unbekannte?r?|inconnue?|onbekende?';
 
 const around = words => new RegExp(`^(${ROLE} )?(${words})( ${ROLE})?$`);

@@ -50,3 +50,24 @@ export async function readIfChanged(
   }
   return data;
 }
+
+/** Every item of a paged list, as `keep` makes them. While they fit one page, it is read only if changed. */
+export async function readAllIfChanged(context, path, keep = items => items) {
+  let page;
+  const whole = await readIfChanged(context, path, {
+    keep(first) {
+      page = first;
+      return first.nextCursor ? null : keep(first.items);
+    },
+  });
+  if (whole) {
+    return whole;
+  }
+  const items = [...page.items];
+  while (page.nextCursor) {
+    const params = {cursor: page.nextCursor};
+    page = await api.get(path, {params, signal: context.signal});
+    items.push(...page.items);
+  }
+  return keep(items);
+}

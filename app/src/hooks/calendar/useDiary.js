@@ -1,7 +1,7 @@
 import {isPastHorse} from '@equestrian/rules';
 import {useMemo} from 'react';
-import {api} from '../../api';
 import {classKeys} from '../../cache/classes';
+import {readAllIfChanged} from '../../cache/readIfChanged';
 import {useHasKeptHorses, useKeptHorses} from '../horses/useKeptHorses';
 import {useSaved} from '../useSaved';
 import {useSavedCalendars} from './useCalendar';
@@ -9,16 +9,7 @@ import {useSavedCalendars} from './useCalendar';
 /** The classes that you teach or have booked. A class's screen starts from these offline. */
 export const diaryClassesQuery = {
   queryKey: classKeys.diary,
-  async queryFn({signal}) {
-    const classes = [];
-    let cursor;
-    do {
-      const page = await api.get('/diary/classes', {params: {cursor}, signal});
-      classes.push(...page.items);
-      cursor = page.nextCursor;
-    } while (cursor);
-    return classes;
-  },
+  queryFn: context => readAllIfChanged(context, '/diary/classes'),
   meta: {persist: true},
 };
 

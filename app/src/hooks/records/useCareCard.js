@@ -2,27 +2,20 @@ import {BLANK_CARE_CARD, careCardSchema} from '@equestrian/rules';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
 import {careCardKeys, keepCareCard} from '../../cache/careCards';
+import {readAllIfChanged} from '../../cache/readIfChanged';
 import {useOwnHorses} from '../horses/useHorses';
 import {useApiForm} from '../useApiForm';
 import {useSaved} from '../useSaved';
 
 const pathOf = horseId => `/horses/${horseId}/care-card`;
 
-async function fetchKeptCards({signal}) {
-  const cards = {};
-  let cursor;
-  do {
-    const page = await api.get('/care-cards', {params: {cursor}, signal});
-    page.items.forEach(({horseId, ...card}) => (cards[horseId] = card));
-    cursor = page.nextCursor;
-  } while (cursor);
-  return cards;
-}
+const byHorse = cards =>
+  Object.fromEntries(cards.map(({horseId, ...card}) => [horseId, card]));
 
 /** Loaded at the start, so that a card opens offline even if it never has before. */
 export const keptCardsQuery = {
   queryKey: careCardKeys.kept,
-  queryFn: fetchKeptCards,
+  queryFn: context => readAllIfChanged(context, '/care-cards', byHorse),
   meta: {persist: true},
 };
 

@@ -143,6 +143,6 @@ export const toWebp = (read, size) =>
   ordinaryTurn(async () =>
     sharp(await read())
       .resize({...WEBP_SIZES[size], withoutEnlargement: true})
-      .webp({quality: 75})
+      .webp({quality: 72, effort: 5})
       .toBuffer(),
   );

@@ -24,6 +24,14 @@ const tap = name =>
     .first()
     .click();
 
+const choose = name => page.getByRole('tab', {name}).first().click();
+
+// A second tap on a tab returns to its first screen.
+async function backToFeed() {
+  await openTab(page, 'Feed');
+  await openTab(page, 'Feed');
+}
+
 async function scrollBy(points) {
   await page.mouse.move(195, 420);
   await page.mouse.wheel(0, points);
@@ -34,13 +42,13 @@ const PICTURES = {
     () => tap(/demo account/).then(() => tap(/Lena/)),
     () => tap(/^Fernhollow Stud/),
     () => tap(/^Juniper/),
-    () => scrollBy(700),
+    () => choose(/^Pedigree/).then(() => scrollBy(480)),
   ],
   'horses-and-more': [
-    () => openTab(page, 'Horses'),
-    () => tap(/^Sterling/),
+    () => openTab(page, 'Horses').then(() => choose(/^Diary/)),
+    () => choose(/^List/).then(() => tap(/^Sterling/)),
     () => openTab(page, 'Ride').then(() => tap(/Sterling/)),
-    () => openTab(page, 'Profile').then(() => tap(/^Classes/)),
+    () => backToFeed().then(() => tap(/^Activity/)),
   ],
 };
 

@@ -216,7 +216,7 @@ test('a seller who was offline finds her tick and her plan under Past horses', a
   await page.getByRole('tab', {name: 'List'}).click();
   await button(page, /^Acorn.*Now with/).click();
   await expect(button(page, 'Delete Trim')).toBeVisible();
-  await page.getByRole('radio', {name: 'Planned'}).click();
+  await page.getByRole('radio', {name: 'Plans and notes'}).click();
   await expect(visibleText(page, 'Cash only')).toBeVisible();
   await screenshot(page, 'handover-kept-plans');
   await expectAccessible(page);

@@ -37,6 +37,12 @@ export async function keepPlans(db, {horseId, pastOwnerId}) {
       kind text, title text, notes text, "durationMin" int, "startAt" timestamptz, "addedById" bigint)`);
 }
 
+/** Keeps any other text of the seller's among her plans. */
+export const keepNote = (db, {pastOwnerId, sellerId}, {title, notes}) =>
+  db.run(sql`
+    insert into horse_records (past_owner_id, planned, kind, title, notes, duration_min, done_at, made_by)
+    values (${pastOwnerId}, true, 'vet', ${title}, ${notes}, 0, now(), ${sellerId})`);
+
 async function addLateRecord(db, userId, pastOwnerId, tick) {
   const {kind, title, durationMin, doneAt, eventId, scheduledAt, markId} = tick;
   const earlier = await db.run(sql`

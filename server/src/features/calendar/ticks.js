@@ -82,6 +82,15 @@ async function tickHorses(db, userId, tick, names) {
   );
   const recordIds = await saveMarks(db, userId, marks, tick.attachmentUrls);
 
+  const joined = marks
+    .map(({before}) => before)
+    .filter(({done, madeById}) => done && madeById !== userId);
+  if (joined.length > 0) {
+    await db.run(
+      sql`update horse_records set seconded = true where id = any(${idsOf(joined, 'recordId')})`,
+    );
+  }
+
   // Another phone knows the visit by the same old name.
   const made = marks
     .filter(({before}) => !before.done)
@@ -133,7 +142,7 @@ export async function tickVisit(db, userId, {events, ...visit}) {
   return {id: tick.markId};
 }
 
-/** Removes the records that a tick made. Their notes go back to the plan. */
+/** Removes the records that a tick made, unless another keeper ticked them too. Their notes go back to the plan. */
 export async function takeBackTick(db, userId, markId, horseIds) {
   for (const {horseId} of await lockCalendars(db, userId, horseIds)) {
     const [event] = await loadEvents(
@@ -142,13 +151,15 @@ export async function takeBackTick(db, userId, markId, horseIds) {
       {plansOnly: true},
     );
     const visit = event?.exceptions.find(each => each.markId === markId);
-    if (!visit) {
+    const record =
+      visit &&
+      (await db.one(
+        sql`select event_id from horse_records where id = ${visit.recordId ?? null} and not seconded`,
+      ));
+    if (!record) {
       continue;
     }
-    const isItsOwnEvent =
-      !event.repeatWeeks &&
-      (await db.run(sql`
-        select from horse_records where id = ${visit.recordId} and event_id <> ${event.id}`));
+    const isItsOwnEvent = !event.repeatWeeks && record.eventId !== event.id;
     await (isItsOwnEvent
       ? deleteRecord(db, userId, visit.recordId)
       : markOccurrences(db, userId, [event], visit.scheduledAt, {done: false}));

@@ -4,6 +4,7 @@ import {after, test} from 'node:test';
 import {occurrencePath, yardOn} from '../../../testing/calendar.js';
 import {assertRefused} from '../../../testing/expect.js';
 import {startTestServer} from '../../../testing/server.js';
+import {share} from '../../../testing/sharers.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -125,6 +126,21 @@ test('taking back a second tick, or one still on its way, removes and makes noth
   await tick({}, 'second');
   await untick('second');
   assert.equal((await horse.records()).length, 1);
+});
+
+test('taking back a tick leaves the record that another keeper has ticked too', async () => {
+  const {owner, horse, visit, tick, untick} = await visitFor();
+  const sharer = await server.signUp();
+  await share(owner, sharer, horse);
+  await tick({}, 'first');
+  await sharer.post('/ticks', {
+    ...visit,
+    events: [{horseId: horse.id, eventId: visit.id}],
+    doneAt: DONE_AT,
+    note: 'I held him',
+  });
+  await untick('first');
+  assert.deepEqual(await notesOf(horse), ['I held him']);
 });
 
 test('marking a coming visit done dates it now, and a future date is refused', async () => {

@@ -72,5 +72,13 @@ for (const [choices, expected] of [
     await accept(buyer, horse);
     assert.deepEqual(await buyer.get(path), expected);
     await assertRefused(owner.request('GET', path), 403);
+    const {items} = await owner.get(`/horses/${horse.id}/records?planned=true`);
+    for (const words of [
+      'Written after the offer',
+      CARD.feed,
+      CARD.contacts[0].phone,
+    ]) {
+      assert.ok(items[0].notes.includes(words), words);
+    }
   });
 }

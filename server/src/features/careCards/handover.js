@@ -1,4 +1,5 @@
 import {BLANK_CARE_CARD, isBlankCareCard} from '../../rules.js';
+import {keepNote} from '../calendar/keptRecords.js';
 import {findCareCard, loadCareCard, saveCareCard} from './cards.js';
 
 async function pack(db, {horseId, includeRecords, includeContacts}) {
@@ -12,5 +13,24 @@ export const goesWithHorse = {
   pack,
 };
 
-export const handOverCareCard = (db, {horseId, contents}) =>
-  saveCareCard(db, horseId, contents.careCard ?? BLANK_CARE_CARD);
+const asText = ({warnings, medication, feed, contacts}) =>
+  [
+    warnings && `Allergies and warnings: ${warnings}`,
+    medication && `Medication: ${medication}`,
+    feed && `Feed: ${feed}`,
+    ...contacts.map(({name, role, phone}) =>
+      [name, role, phone].filter(Boolean).join(', '),
+    ),
+  ]
+    .filter(Boolean)
+    .join('\n');
+
+/** The seller keeps the words of her card, whatever the buyer gets. */
+export async function handOverCareCard(db, handover) {
+  const {horseId, contents} = handover;
+  const hers = await findCareCard(db, horseId);
+  if (hers) {
+    await keepNote(db, handover, {title: 'Care card', notes: asText(hers)});
+  }
+  await saveCareCard(db, horseId, contents.careCard ?? BLANK_CARE_CARD);
+}

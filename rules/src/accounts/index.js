@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {mediaUrlSchema, oneOf} from '../common/fields.js';
 import {foldForSearch} from '../common/search.js';
 import {TEXT_LIMITS, optionalLine, requiredLine, text} from '../common/text.js';
-import {linkSchema} from '../posts/links.js';
+import {linkSchema} from '../posts/schemas.js';
 import {DISCIPLINES, MAX_DISCIPLINES} from './finding.js';
 
 export * from './finding.js';

@@ -1,5 +1,6 @@
 export * from './changes.js';
 export * from './diary.js';
+export * from './limits.js';
 export * from './marks.js';
 export * from './occurrences.js';
 export * from './plansLeft.js';

@@ -7,27 +7,9 @@ import {
   wholeNumber,
 } from '../common/fields.js';
 import {requiredLine, text} from '../common/text.js';
+import {CALENDAR_LIMITS} from './limits.js';
 
 export const EVENT_KINDS = ['training', 'vet', 'farrier'];
-
-export const CALENDAR_LIMITS = {
-  title: 100,
-  notes: 2000,
-  joinedNotes: 10_000,
-  lateTicks: 1000,
-  attachments: 6,
-  durationMin: 24 * 60,
-  repeatWeeks: 52,
-  rangeYears: 5,
-  occurrences: 5000,
-  eventsPerHorse: 5000,
-  exceptionsPerEvent: 1000,
-  calendarMb: 10,
-  answerMb: 10,
-  sharedChangeMb: 6,
-  horsesPerVisit: 50,
-  calendarsPerRequest: 25,
-};
 
 /** Starting points for a new event, with the usual interval of those that repeat. */
 export const EVENT_PRESETS = {

@@ -76,6 +76,21 @@ test('a link that could mislead, or is none, is refused with the reason', () => 
   }
 });
 
+test('the longest label and domain are taken, in any script, and no longer', () => {
+  const longest = `${`${'a'.repeat(63)}.`.repeat(3)}${'b'.repeat(58)}.ie`;
+  assert.equal(readLink(longest).domain, longest);
+  assert.equal(readLink(longest.replaceAll('.', '。')).domain, longest);
+  assert.match(readLink(`${'馬'.repeat(50)}.cn`).domain, /^xn--/);
+  for (const input of [
+    longest.replace('b', 'bb'),
+    `${'a'.repeat(64)}.ie`,
+    `${'馬'.repeat(2000)}.cn`,
+    `a${' '.repeat(2000)}b.ie`,
+  ]) {
+    assert.match(readLink(input).problem, /Enter a link/);
+  }
+});
+
 test('the domain that is shown is the one that a browser opens', () => {
   const piece = fc.constantFrom(
     ...'@/\\?#:.%ü。＠ ',

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {idSchema, mediaUrlSchema} from '../common/fields.js';
 import {TEXT_LIMITS, optionalText, requiredText} from '../common/text.js';
-import {linkSchema} from './links.js';
+import {NOT_A_LINK, readLink} from './links.js';
 
 export const POST_LIMITS = {photos: 6, horses: 20, alt: 500};
 
@@ -9,6 +9,18 @@ export const EMPTY_POST = 'Write something, or add a photo or a link.';
 
 export const hasContent = ({text, mediaUrls, externalLink}) =>
   Boolean(text || mediaUrls?.length || externalLink);
+
+/** A link in the form in which it is stored; blank becomes null. */
+export const linkSchema = z
+  .string({error: NOT_A_LINK})
+  .trim()
+  .transform((input, context) => {
+    const {url = null, problem} = input ? readLink(input) : {};
+    if (problem) {
+      context.addIssue(problem);
+    }
+    return url;
+  });
 
 const listOf = (item, max, error) => z.array(item, {error}).max(max, error);
 

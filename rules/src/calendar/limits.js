@@ -1,0 +1,18 @@
+export const CALENDAR_LIMITS = {
+  title: 100,
+  notes: 2000,
+  joinedNotes: 10_000,
+  lateTicks: 1000,
+  attachments: 6,
+  durationMin: 24 * 60,
+  repeatWeeks: 52,
+  rangeYears: 5,
+  occurrences: 5000,
+  eventsPerHorse: 5000,
+  exceptionsPerEvent: 1000,
+  calendarMb: 10,
+  answerMb: 10,
+  sharedChangeMb: 6,
+  horsesPerVisit: 50,
+  calendarsPerRequest: 25,
+};

@@ -1,5 +1,6 @@
 const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const writeLazyRules = require('./lazyRules.config');
 
 const repository = path.resolve(__dirname, '..');
 
@@ -18,7 +19,11 @@ const fromReactQuery = context => ({
   originModulePath: require.resolve('@tanstack/react-query/package.json'),
 });
 
-const resolveRequest = (context, moduleName, platform) => {
+const resolveWith = lazyRules => (context, moduleName, platform) => {
+  // Not in development, where a rule's new name would need Metro restarted.
+  if (moduleName === '@equestrian/rules' && !context.dev) {
+    return {type: 'sourceFile', filePath: lazyRules};
+  }
   const resolved = context.resolveRequest(
     moduleName === QUERY_CORE ? fromReactQuery(context) : context,
     moduleName,
@@ -30,10 +35,11 @@ const resolveRequest = (context, moduleName, platform) => {
     : resolved;
 };
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  watchFolders: [
-    path.join(repository, 'node_modules'),
-    path.join(repository, 'rules'),
-  ],
-  resolver: {resolveRequest},
-});
+module.exports = async () =>
+  mergeConfig(getDefaultConfig(__dirname), {
+    watchFolders: [
+      path.join(repository, 'node_modules'),
+      path.join(repository, 'rules'),
+    ],
+    resolver: {resolveRequest: resolveWith(await writeLazyRules())},
+  });

@@ -1,8 +1,9 @@
+import assert from 'node:assert/strict';
 import {readFile} from 'node:fs/promises';
 import {fillEmptyDatabase} from '../server/src/demo/index.js';
 import {latitudeAt} from '../server/testing/rides.js';
 import {startTestServer} from '../server/testing/server.js';
-import {startPhone} from './fakePhone/index.mjs';
+import {emptyDisk, startPhone} from './fakePhone/index.mjs';
 
 const {name: appName} = JSON.parse(
   await readFile(new URL('../app/app.json', import.meta.url)),
@@ -45,6 +46,16 @@ async function walk(phone, demo) {
   await see(demo.bio);
 }
 
+/** Only forms need zod, the largest library after React Native. */
+async function checkStart(phone, demo) {
+  await phone.see(demo.newestAuthor);
+  await phone.seeReminder(/Bracken/);
+  assert(
+    !phone.hasLoadedZod(),
+    'The app loads zod as it starts. Move what the start needs out of the modules that make schemas.',
+  );
+}
+
 async function readDemo(server) {
   const {accessToken} = await server.anonymous.post('/auth/session', {
     provider: 'local',
@@ -64,9 +75,17 @@ export async function walkBundles(bundles) {
     await fillEmptyDatabase(server.services, () => {});
     const demo = await readDemo(server);
     for (const [platform, bundle] of Object.entries(bundles)) {
-      const apiUrl = server.url;
-      const phone = await startPhone({bundle, platform, appName, apiUrl});
+      const setUp = {
+        bundle,
+        platform,
+        appName,
+        apiUrl: server.url,
+        disk: emptyDisk(),
+      };
+      const phone = await startPhone(setUp);
       await walk(phone, demo).finally(phone.switchOff);
+      const restarted = await startPhone(setUp);
+      await checkStart(restarted, demo).finally(restarted.switchOff);
       console.log(`${platform} release bundle: signs in and opens every tab`);
     }
   } finally {

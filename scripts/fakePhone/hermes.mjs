@@ -20,6 +20,10 @@ const NOT_IN_HERMES = [
   'WebAssembly',
 ];
 
+// Node reads a context's globals through a slow hook, which would swamp a timing.
+const OFTEN_READ =
+  'Array, Boolean, Date, JSON, Map, Math, Number, Object, Set, String, Symbol';
+
 /** A JavaScript context with Hermes's globals and `globals`, and none of Node's. */
 export function createHermesContext(globals) {
   const context = vm.createContext({
@@ -30,5 +34,6 @@ export function createHermesContext(globals) {
     ...globals,
   });
   NOT_IN_HERMES.forEach(name => vm.runInContext(`delete ${name}`, context));
+  vm.runInContext(`const {${OFTEN_READ}} = globalThis`, context);
   return context;
 }

@@ -10,6 +10,7 @@ import {reactNativeModules} from './reactNative.mjs';
 import {createScreen} from './screen.mjs';
 
 const PATIENCE_MS = 60000;
+const POLL_MS = 5;
 const WARNING_LEVEL = 2;
 const NORMAL_PRIORITY = 3;
 
@@ -60,11 +61,39 @@ function schedulingGlobals({later, guard}) {
   };
 }
 
+/** The process's time on the processor, less what `natively` wraps. */
+function createMeter() {
+  const usedMs = () => {
+    const {user, system} = process.cpuUsage();
+    return (user + system) / 1000;
+  };
+  let nativeMs = 0;
+  const natively =
+    work =>
+    (...args) => {
+      const scriptMs = usedMs() - nativeMs;
+      const result = work(...args);
+      nativeMs = usedMs() - scriptMs;
+      return result;
+    };
+  return {natively, scriptMs: () => usedMs() - nativeMs};
+}
+
+export const emptyDisk = () => ({stored: new Map(), keychain: new Map()});
+
 /**
  * Opens the app. `see` waits for a text, given whole or as a pattern, and `tap`
- * waits for one and taps it. Both throw once the app has warned or thrown.
+ * waits for one and taps it. Both throw once the app has warned or thrown. An
+ * earlier phone's `disk` makes this a restart, and `modules` replace native ones.
  */
-export async function startPhone({bundle, platform, appName, apiUrl}) {
+export async function startPhone({
+  bundle,
+  platform,
+  appName,
+  apiUrl,
+  disk = emptyDisk(),
+  modules: replaced,
+}) {
   const power = new AbortController();
   const {signal} = power;
   const problems = [];
@@ -86,13 +115,15 @@ export async function startPhone({bundle, platform, appName, apiUrl}) {
     callable.RCTDeviceEventEmitter().emit(...event),
   );
 
-  const screen = createScreen(later);
+  const {natively, scriptMs} = createMeter();
+  const screen = createScreen({later, natively});
   const reminders = new Map();
   const phone = {platform, apiUrl, signal, report, guard, later, emit};
   const modules = Object.entries({
     ...reactNativeModules({...phone, dom: screen.dom}),
     ...networkModules(phone),
-    ...libraryModules({...phone, reminders}),
+    ...libraryModules({...phone, reminders, disk}),
+    ...replaced,
   }).map(([name, module]) => [name, withSilentMethods(module)]);
 
   const context = createHermesContext({
@@ -108,9 +139,11 @@ export async function startPhone({bundle, platform, appName, apiUrl}) {
   });
 
   const code = await readFile(bundle, 'utf8');
+  const script = new vm.Script(code, {filename: bundle});
+  const startedAt = scriptMs();
   process.on('unhandledRejection', report);
   guard(() => {
-    vm.runInContext(code, context, {filename: bundle});
+    script.runInContext(context);
     context.RN$AppRegistry.runApplication(appName, {rootTag: 1, fabric: true});
   })();
 
@@ -122,7 +155,7 @@ export async function startPhone({bundle, platform, appName, apiUrl}) {
       if (found) {
         return found;
       }
-      await sleep(20);
+      await sleep(POLL_MS);
     }
     const shown = `The screen shows: ${screen.texts().join(' | ')}`;
     throw new Error(
@@ -137,6 +170,11 @@ export async function startPhone({bundle, platform, appName, apiUrl}) {
     /** Waits for a pending reminder with this title. */
     seeReminder: wanted => see(wanted, () => [...reminders.values()]),
     tap: async wanted => screen.tap(await see(wanted, screen.enabledTexts)),
+    type: screen.type,
+    /** Whether zod has run: it leaves its settings among the globals. */
+    hasLoadedZod: () => '__zod_globalConfig' in context,
+    /** The processor's time since the start, if nothing else runs in this process. */
+    scriptMs: () => scriptMs() - startedAt,
     /** Sends a native module's event. */
     emit,
     switchOff() {

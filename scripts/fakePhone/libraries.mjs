@@ -6,10 +6,7 @@ import {SCREEN} from './screen.mjs';
  * spec gives to TurboModuleRegistry, with the methods whose answers the app
  * needs; any other method does nothing. Native views need no entry.
  */
-export function libraryModules({apiUrl, reminders}) {
-  const stored = new Map();
-  const keychain = new Map();
-
+export function libraryModules({apiUrl, reminders, disk: {stored, keychain}}) {
   return {
     FastImageViewModule: {},
     FileAccess: {

@@ -3,8 +3,13 @@ export const SCREEN = {width: 390, height: 844, scale: 3, fontScale: 1};
 const ROW_HEIGHT = 120;
 const [DEFAULT_EVENT, DISCRETE_EVENT] = [0, 1];
 
-const everyView = (views, childrenOf) =>
-  views.flatMap(view => [view, ...everyView(childrenOf(view), childrenOf)]);
+function everyView(views, childrenOf, found = []) {
+  for (const view of views) {
+    found.push(view);
+    everyView(childrenOf(view), childrenOf, found);
+  }
+  return found;
+}
 
 const textOf = ({props, children}) =>
   props.text ?? children.map(textOf).join('');
@@ -28,8 +33,11 @@ function frameOf({props}) {
 
 const rectOf = view => Object.values(frameOf(view));
 
-/** Fabric's side of React Native: a tree of views that can be read and tapped. */
-export function createScreen(later) {
+/**
+ * Fabric's side of React Native: a tree of views that can be read and tapped.
+ * `natively(work)` wraps what a phone would not do in JavaScript.
+ */
+export function createScreen({later, natively}) {
   const root = {tag: 1, props: {}, children: []};
   const laidOut = new Set();
   let parents = new Map();
@@ -85,7 +93,7 @@ export function createScreen(later) {
     appendChild: (view, child) => view.children.push(child),
     createChildSet: () => [],
     appendChildToSet: (set, view) => set.push(view),
-    completeRoot: commit,
+    completeRoot: natively(commit),
     findShadowNodeByTag_DEPRECATED: find,
     registerEventHandler(handler) {
       deliver = handler;
@@ -106,8 +114,8 @@ export function createScreen(later) {
     getChildNodes: ({tag}) => find(tag)?.children.map(v => v.instance) ?? [],
   };
 
-  const labels = () =>
-    everyView([root], shownChildren).filter(({type}) => type === 'RCTText');
+  const shown = natively(test => everyView([root], shownChildren).filter(test));
+  const labels = () => shown(({type}) => type === 'RCTText');
 
   const isDisabled = view =>
     Boolean(view) &&
@@ -115,9 +123,13 @@ export function createScreen(later) {
       isDisabled(parents.get(view.tag)));
   const enabledLabels = () => labels().filter(label => !isDisabled(label));
 
+  const labelReading = natively(text =>
+    enabledLabels().findLast(label => textOf(label) === text),
+  );
+
   /** Taps the topmost text that reads `text`. */
   function tap(text) {
-    const view = enabledLabels().findLast(label => textOf(label) === text);
+    const view = labelReading(text);
     const timestamp = Date.now();
     const finger = {identifier: 0, pageX: 1, pageY: 1, timestamp};
     const changedTouches = [{...finger, target: view.tag}];
@@ -128,11 +140,26 @@ export function createScreen(later) {
     priority = DEFAULT_EVENT;
   }
 
+  /** Leaves `text` in the field with this label, as one keystroke or paste would. */
+  function type(label, text) {
+    const field = shown(
+      view =>
+        /TextInput/.test(view.type) && view.props.accessibilityLabel === label,
+    ).at(-1);
+    const eventCount = field.props.mostRecentEventCount + 1;
+    const selection = {start: text.length, end: text.length};
+    priority = DISCRETE_EVENT;
+    send(field, 'topChange', {text, eventCount});
+    send(field, 'topSelectionChange', {selection});
+    priority = DEFAULT_EVENT;
+  }
+
   return {
     uiManager,
     dom,
     tap,
-    texts: () => labels().map(textOf),
-    enabledTexts: () => enabledLabels().map(textOf),
+    type,
+    texts: natively(() => labels().map(textOf)),
+    enabledTexts: natively(() => enabledLabels().map(textOf)),
   };
 }

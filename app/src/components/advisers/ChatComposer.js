@@ -7,6 +7,7 @@ import {
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import X from 'lucide-react-native/icons/x';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -41,6 +42,7 @@ export const ChatComposer = ({
   const isVet = adviser === 'vet';
   const readsXrays = useReadsXrays(isVet);
   const lastAsked = messages.findLast(({role}) => role === 'user')?.text ?? '';
+  const wasUrgent = useMemo(() => soundsUrgent(lastAsked), [lastAsked]);
   useLeaveGuard(question.unsent, {
     title: t('advisers.chat.leaveTitle'),
     message: t('advisers.chat.leaveMessage'),
@@ -58,7 +60,7 @@ export const ChatComposer = ({
 
   return (
     <>
-      {[question.text, lastAsked].some(soundsUrgent) && (
+      {(wasUrgent || soundsUrgent(question.text)) && (
         <Banner
           tone="danger"
           icon={PhoneCall}

@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {memo, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ScrollArea} from '../base';
 import {spacing} from '../../theme';
@@ -7,7 +7,7 @@ import {Reply} from './Reply';
 import {Unanswered} from './Unanswered';
 
 /** Each question above its reply. The latest is read from its top, however long. */
-export const Conversation = ({thread: {messages, horseId}}) => {
+export const Conversation = memo(({thread: {messages, horseId}}) => {
   const scroller = useRef(null);
   const questions = messages.filter(({role}) => role === 'user');
   const replies = new Map(messages.map(reply => [reply.questionId, reply]));
@@ -43,7 +43,7 @@ export const Conversation = ({thread: {messages, horseId}}) => {
       ))}
     </ScrollArea>
   );
-};
+});
 
 const styles = StyleSheet.create({
   exchange: {gap: spacing.md, paddingTop: spacing.xs},

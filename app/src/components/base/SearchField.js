@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import {startTransition, useOptimistic} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radii, sizes, spacing} from '../../theme';
@@ -8,8 +9,16 @@ import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Input} from './Input';
 
+/** Shows each key at once. What `onChangeText` draws gives way to the next key. */
 export const SearchField = ({label, value, onChangeText, style, ...props}) => {
   const {t} = useTranslation();
+  const [shown, show] = useOptimistic(value);
+  const change = text =>
+    startTransition(() => {
+      show(text);
+      onChangeText(text);
+    });
+
   return (
     <View style={[fieldStyles.box, styles.pill, style]}>
       <Icon icon={Search} size={18} tone="muted" />
@@ -17,21 +26,21 @@ export const SearchField = ({label, value, onChangeText, style, ...props}) => {
         role="searchbox"
         label={label}
         placeholder={label}
-        value={value}
-        onChangeText={onChangeText}
+        value={shown}
+        onChangeText={change}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.input}
         {...props}
       />
-      {Boolean(value) && (
+      {Boolean(shown) && (
         <IconButton
           variant="plain"
           tone="muted"
           icon={X}
           label={t('common.clear')}
-          onPress={() => onChangeText('')}
+          onPress={() => change('')}
         />
       )}
     </View>

@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button, PagedList} from '../base';
@@ -9,11 +10,14 @@ import {WeekStrip} from './WeekStrip';
 
 // FlashList first fills a whole screen, though the header takes most of it.
 const DRAW_AHEAD = 100;
+const HEADER_ONLY = {data: [], empty: null, footer: null};
 
 /** The week strip over the days of `agenda`, which is `useAgenda`'s result. Other props go to PagedList. */
 export const AgendaList = ({agenda, header, nameHorses, onOpen, ...list}) => {
   const {t} = useTranslation();
   const rows = useAgendaRows({overdue: agenda.overdue, nameHorses, onOpen});
+  // The screen starts to slide in with its header, and the days follow meanwhile.
+  const showsDays = useDeferredValue(true, false);
   const link = (title, onPress) => (
     <Button
       small
@@ -35,7 +39,7 @@ export const AgendaList = ({agenda, header, nameHorses, onOpen, ...list}) => {
         <View style={styles.header}>
           {header}
           <RefusedTicks />
-          {list.query.data && (
+          {showsDays && list.query.data && (
             <WeekStrip
               sources={agenda.sources}
               day={agenda.day}
@@ -43,7 +47,8 @@ export const AgendaList = ({agenda, header, nameHorses, onOpen, ...list}) => {
               onShowDay={agenda.showDay}
             />
           )}
-          {agenda.hasEarlier &&
+          {showsDays &&
+            agenda.hasEarlier &&
             link(t('calendar.showEarlier'), agenda.showEarlier)}
         </View>
       }
@@ -51,6 +56,7 @@ export const AgendaList = ({agenda, header, nameHorses, onOpen, ...list}) => {
         agenda.hasLater && link(t('calendar.showLater'), agenda.showLater)
       }
       {...list}
+      {...(!showsDays && HEADER_ONLY)}
     />
   );
 };

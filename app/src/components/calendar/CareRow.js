@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../base';
@@ -13,7 +14,7 @@ import {countdown, dueWhen, kindName} from './wording';
 const HEADLINE_TITLE_LENGTH = 20;
 
 /** "Farrier in 3 days", or red when overdue. Without an `item`, nothing. */
-export const CareRow = ({item, style}) => {
+export const CareRow = memo(({item, style}) => {
   const {t} = useTranslation();
   const today = useToday();
 
@@ -44,7 +45,7 @@ export const CareRow = ({item, style}) => {
       </View>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   row: {

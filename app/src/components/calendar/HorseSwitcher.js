@@ -10,8 +10,9 @@ import {HorseChip} from '../horses/HorseChip';
 import {HorseFinderSheet} from '../horses/HorseFinderSheet';
 
 const SEARCH_ABOVE = 8;
-// Nobody swipes further than this, and the search reaches the rest.
-const NEIGHBOURS = 12;
+// Nobody swipes through more. A larger yard shows neighbours, and is searched.
+const WHOLE_YARD = 25;
+const NEIGHBOURS = 3;
 // Shows the end of the chip before, so it is clear that there is one.
 const PEEK = 24;
 // Of the screen's width: beside a long name, the next chip must still show.
@@ -32,6 +33,10 @@ export const HorseSwitcher = ({horseId, withAll, onChange}) => {
   );
   const centre = horses.findIndex(({id}) => id === centreId);
   const first = Math.max(0, centre - NEIGHBOURS);
+  const shown =
+    horses.length > WHOLE_YARD
+      ? horses.slice(first, first + 2 * NEIGHBOURS + 1)
+      : horses;
   const hasSearch = all.length > SEARCH_ABOVE;
 
   const reveal = ({nativeEvent: {layout}}) =>
@@ -62,7 +67,7 @@ export const HorseSwitcher = ({horseId, withAll, onChange}) => {
             onPress={() => onChange(null)}
           />
         )}
-        {horses.slice(first, first + 2 * NEIGHBOURS + 1).map(horse => (
+        {shown.map(horse => (
           <HorseChip
             key={horse.id}
             horse={horse}

@@ -1,5 +1,7 @@
 import {TEXT_LIMITS, readLink} from '@equestrian/rules';
 import Link from 'lucide-react-native/icons/link';
+import {memo, useMemo, useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner, Button, FormField, FormScreen, ModalHeader} from '../base';
@@ -19,10 +21,13 @@ export const ComposeForm = ({title, slot, params}) => {
   const {t} = useTranslation();
   const composer = useComposer(slot, params);
   const {form} = composer;
-  const picker = useAddPhotos(form);
+  const [adding, setAdding] = useState(false);
   const mentions = useMentions(form);
   const draft = form.watch();
-  const {domain} = readLink(draft.externalLink.trim());
+  const {domain} = useMemo(
+    () => readLink(draft.externalLink.trim()),
+    [draft.externalLink],
+  );
   const editing = Boolean(params.postId);
 
   return (
@@ -42,7 +47,7 @@ export const ComposeForm = ({title, slot, params}) => {
                 small
                 title={t(editing ? 'common.save' : 'compose.publish')}
                 loading={form.isSubmitting}
-                disabled={isBlank(draft) || picker.adding}
+                disabled={isBlank(draft) || adding}
                 onPress={form.submit}
               />
             }
@@ -84,12 +89,12 @@ export const ComposeForm = ({title, slot, params}) => {
           onSelectionChange={mentions.onSelectionChange}
           autoFocus={isBlank(draft)}
         />
-        <PhotosField
-          photos={draft.photos}
-          adding={picker.adding}
-          error={picker.error}
-          onAdd={picker.add}
-          onChange={photos => form.setValue('photos', photos)}
+        <DraftPhotos
+          control={form.control}
+          getValues={form.getValues}
+          setValue={form.setValue}
+          adding={adding}
+          onAdding={setAdding}
         />
         <HorseTagsField control={form.control} />
         <FormField
@@ -108,6 +113,21 @@ export const ComposeForm = ({title, slot, params}) => {
     </FormScreen>
   );
 };
+
+// Kept apart, so that a keystroke draws no photo again.
+const DraftPhotos = memo(({adding, onAdding, ...form}) => {
+  const photos = useWatch({control: form.control, name: 'photos'});
+  const picker = useAddPhotos(form, onAdding);
+  return (
+    <PhotosField
+      photos={photos}
+      adding={adding}
+      error={picker.error}
+      onAdd={picker.add}
+      onChange={changed => form.setValue('photos', changed)}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   pinned: {marginHorizontal: spacing.formGutter, marginBottom: spacing.sm},

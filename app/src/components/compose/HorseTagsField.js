@@ -1,6 +1,6 @@
 import {POST_LIMITS} from '@equestrian/rules';
 import Search from 'lucide-react-native/icons/search';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow, FieldFrame, QueryState} from '../base';
@@ -11,7 +11,7 @@ import {HorseFinderSheet} from '../horses/HorseFinderSheet';
 const CHIPS_SHOWN = 8;
 
 /** Your first horses and those tagged, as chips; the rest are a search away. */
-export const HorseTagsField = ({control}) => {
+export const HorseTagsField = memo(({control}) => {
   const {t} = useTranslation();
   const query = useOwnHorses();
   const {field, fieldState} = useController({control, name: 'horseIds'});
@@ -79,4 +79,4 @@ export const HorseTagsField = ({control}) => {
       />
     </FieldFrame>
   );
-};
+});

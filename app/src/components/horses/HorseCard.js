@@ -1,5 +1,6 @@
 import {formatHeight} from '@equestrian/rules';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Badge, Card, Icon, Text} from '../base';
@@ -11,7 +12,7 @@ import {HorsePhoto} from './HorsePhoto';
 import {useIsCramped} from './useIsCramped';
 
 /** A horse that you keep, with the care that is `due` next. */
-export const HorseCard = ({horse, due, onPress}) => {
+export const HorseCard = memo(({horse, due, onOpen}) => {
   const {t} = useTranslation();
   const cramped = useIsCramped();
   const more = joinFacts([
@@ -25,7 +26,7 @@ export const HorseCard = ({horse, due, onPress}) => {
   const status = statusWord(horse);
 
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card onPress={() => onOpen(horse.id)} style={styles.card}>
       <View style={styles.row}>
         <HorsePhoto horse={horse} size={cramped ? 72 : 96} />
         <View style={styles.texts}>
@@ -50,7 +51,7 @@ export const HorseCard = ({horse, due, onPress}) => {
       {cramped && <CareRow item={due} style={styles.care} />}
     </Card>
   );
-};
+});
 
 const styles = StyleSheet.create({
   card: {padding: 9},

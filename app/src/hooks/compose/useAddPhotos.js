@@ -5,11 +5,10 @@ import {useSession} from '../../contexts/SessionContext';
 import {usePhotoPicker} from '../usePhotoPicker';
 
 /** Picks photos for the draft in `form`, and keeps them in the draft's folder. */
-export function useAddPhotos({getValues, setValue}) {
+export function useAddPhotos({getValues, setValue}, setAdding) {
   const {t} = useTranslation();
   const {storage} = useSession();
   const pick = usePhotoPicker();
-  const [adding, setAdding] = useState(false);
   const [error, setError] = useState(null);
 
   async function add() {
@@ -27,5 +26,5 @@ export function useAddPhotos({getValues, setValue}) {
     setAdding(false);
   }
 
-  return {add, adding, error};
+  return {add, error};
 }

@@ -1,6 +1,7 @@
 import {mentionAt, withMention} from '@equestrian/rules';
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {api} from '../../api';
 import {peopleKeys} from '../../cache/people';
 import {useDebounced} from '../useDebounced';
@@ -12,7 +13,7 @@ const PAUSE_MS = 150;
  * Give the input `onSelectionChange`.
  */
 export function useMentions(form) {
-  const text = form.watch('text');
+  const text = useWatch({control: form.control, name: 'text'});
   const [caret, setCaret] = useState(Infinity);
   const mention = mentionAt(text, Math.min(caret, text.length));
   const q = useDebounced(mention?.typed, PAUSE_MS);

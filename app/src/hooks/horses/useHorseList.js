@@ -46,28 +46,28 @@ export function useHorseList(horses = NO_HORSES, former = NO_HORSES) {
   const matches = useMatchingHorses(horses, canSearch ? typed : '');
   const formerMatches = useMatchingHorses(former, canSearch ? typed : '');
 
-  const list = useMemo(() => {
+  const {count, filters} = useMemo(() => {
     const current = horses.filter(horse => !isPastHorse(horse));
-    const filters = [
-      {name: 'all', test: () => true},
-      {name: 'overdue', test: ({id}) => Date.parse(care[id]?.startAt) < today},
-      ...SEXES.map(name => ({name, test: ({sex}) => sex === name})),
-    ]
-      .map(filter => ({...filter, count: current.filter(filter.test).length}))
-      .filter(({name, count}) => name === 'all' || (canSearch && count > 0));
-    const filter =
-      filters.find(({name}) => name === chosenFilter) ?? filters[0];
     return {
       count: current.filter(({canEdit}) => canEdit).length,
-      filters,
-      filter: filter.name,
-      rows: toRows(
-        matches.filter(filter.test),
-        formerMatches.filter(filter.test),
-        care,
-      ),
+      filters: [
+        {name: 'all', test: () => true},
+        {
+          name: 'overdue',
+          test: ({id}) => Date.parse(care[id]?.startAt) < today,
+        },
+        ...SEXES.map(name => ({name, test: ({sex}) => sex === name})),
+      ]
+        .map(filter => ({...filter, count: current.filter(filter.test).length}))
+        .filter(each => each.name === 'all' || (canSearch && each.count > 0)),
     };
-  }, [horses, matches, formerMatches, care, today, chosenFilter, canSearch]);
+  }, [horses, care, today, canSearch]);
+  const {name: filter, test} =
+    filters.find(({name}) => name === chosenFilter) ?? filters[0];
+  const rows = useMemo(
+    () => toRows(matches.filter(test), formerMatches.filter(test), care),
+    [matches, formerMatches, test, care],
+  );
 
-  return {...list, canSearch, typed, setTyped, setFilter};
+  return {count, filters, filter, rows, canSearch, typed, setTyped, setFilter};
 }

@@ -7,13 +7,17 @@ import {
 import {useMemo} from 'react';
 import {i18n} from '../../i18n';
 
+// Translating it for every horse was a third of the first keystroke.
+const sexWords = {};
+const sexWord = term => (sexWords[term] ??= i18n.t(`horses.sex.${term}`));
+
 const factsOf = horse => [
   horse.name,
   horse.registeredName,
   horse.breed,
   horse.colour,
   horse.birthYear,
-  i18n.t(`horses.sex.${sexTerm(horse)}`),
+  sexWord(sexTerm(horse)),
   horse.sire?.name,
   horse.dam?.name,
 ];

@@ -1,5 +1,6 @@
 import {isOpen, visitEntries} from '@equestrian/rules';
 import {addDays} from 'date-fns/addDays';
+import {startOfDay} from 'date-fns/startOfDay';
 import {dueCare, entriesIn} from '../calendar/agenda';
 
 export const REMINDER_KINDS = [
@@ -51,6 +52,22 @@ const overdueReminders = calendars =>
     entry,
   }));
 
+// By whole days, so that a return to the app finds today's dates worked out.
+function entriesAhead(diary, now, days) {
+  const today = startOfDay(now);
+  return entriesIn(
+    diary,
+    today,
+    addDays(today, days + 1 + LONGEST_NOTICE_DAYS),
+  );
+}
+
+/** Works out and remembers what `reminderSchedule` will first ask of these calendars. */
+export function prepareSchedule(calendars, now) {
+  calendars.forEach(dueCare);
+  entriesAhead({calendars}, now, DAYS_TO_TRY[0]);
+}
+
 /** Many of one kind at one moment become a single reminder. */
 function gathered(reminders) {
   const moments = new Map();
@@ -78,9 +95,8 @@ export function reminderSchedule({calendars, classes}, {now, off = []}) {
   let reminders;
   for (const days of DAYS_TO_TRY) {
     const until = addDays(now, days).getTime();
-    const lastDay = addDays(until, LONGEST_NOTICE_DAYS);
     reminders = gathered(
-      entriesIn({calendars, classes}, now, lastDay)
+      entriesAhead({calendars, classes}, now, days)
         .flatMap(remindersOf)
         .concat(overdue)
         .filter(({kind, at}) => at > now && at < until && !off.includes(kind)),

@@ -64,27 +64,30 @@ export const HorsesScreen = ({navigation, route}) => {
     list.setFilter('all');
   };
 
+  const open = useCallback(
+    horseId => navigation.push('HorseDetail', {horseId}),
+    [navigation],
+  );
   const renderRow = useCallback(
     ({item: {type, id, horse, due, count, first, last}}) => {
-      const open = () => navigation.push('HorseDetail', {horseId: id});
       if (type === 'heading') {
         return <SectionTitle title={t(`horses.list.${id}`)} count={count} />;
       }
       return type === 'card' ? (
         <View style={styles.spaced}>
-          <HorseCard horse={horse} due={due} onPress={open} />
+          <HorseCard horse={horse} due={due} onOpen={open} />
         </View>
       ) : (
         <CardRow first={first} last={last}>
           {type === 'former' ? (
             <FormerHorseRow horse={horse} />
           ) : (
-            <HorseRow horse={horse} onPress={open} />
+            <HorseRow horse={horse} onPress={() => open(id)} />
           )}
         </CardRow>
       );
     },
-    [navigation, t],
+    [open, t],
   );
 
   return (

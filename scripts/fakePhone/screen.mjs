@@ -141,7 +141,7 @@ export function createScreen({later, natively}) {
   }
 
   /** Leaves `text` in the field with this label, as one keystroke or paste would. */
-  function type(label, text) {
+  function typeInto(label, text) {
     const field = shown(
       view =>
         /TextInput/.test(view.type) && view.props.accessibilityLabel === label,
@@ -158,7 +158,7 @@ export function createScreen({later, natively}) {
     uiManager,
     dom,
     tap,
-    type,
+    type: typeInto,
     texts: natively(() => labels().map(textOf)),
     enabledTexts: natively(() => enabledLabels().map(textOf)),
   };

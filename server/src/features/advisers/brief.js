@@ -3,12 +3,12 @@
 import {sql} from '../../db/sql.js';
 import {
   ancestorSlots,
-  horseAge,
   isInbreedingKnown,
   openDays,
 } from '../../rules.js';
 import {loadHorse} from '../horses/read.js';
 import {loadPedigree} from '../pedigree/pedigrees.js';
+import {yearsLived} from './age.js';
 import {loadCalendar} from './coachCalendar.js';
 import {wantedDays, workLimitOf} from './plans.js';
 import {BREEDING_AGE, rankStallions} from './stallions.js';
@@ -35,7 +35,7 @@ const horseRecord = horse => ({
   name: horse.name,
   breed: horse.breed,
   sex: horse.sex,
-  age: horseAge(horse.birthYear),
+  age: yearsLived(horse),
   colour: horse.colour,
   heightCm: horse.heightCm,
   status: horse.status,
@@ -106,7 +106,7 @@ async function lineageBrief(db, {adviser, userId, pedigreeId}, horse) {
     return {records: {pedigree: pedigreeRecord(tree)}};
   }
   if (
-    (horseAge(horse.birthYear ?? tree.birthYear) ?? Infinity) < BREEDING_AGE
+    (yearsLived(horse) ?? yearsLived(tree) ?? Infinity) < BREEDING_AGE
   ) {
     const noRanking = `${horse.name} is under three, too young to breed, so no stallions are ranked.`;
     return {records: {pedigree: pedigreeRecord(tree, 3), noRanking}};

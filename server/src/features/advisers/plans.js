@@ -4,13 +4,13 @@ import {
   USUAL_SESSION_TIME,
   WEEKDAYS,
   fitPlan,
-  horseAge,
   planDaysOn,
   workLimit,
 } from '../../rules.js';
+import {yearsLived} from './age.js';
 
 export const workLimitOf = (horse, fitness) =>
-  workLimit({...horse, fitness, age: horseAge(horse.birthYear)});
+  workLimit({...horse, fitness, age: yearsLived(horse)});
 
 /** A time of the day that is `day` days after `now`, on the zone's clocks. */
 export function planTime({now, timeZone}, day, clockTime = '00:00') {

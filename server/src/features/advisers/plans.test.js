@@ -99,6 +99,14 @@ test('a plan is not saved once the horse has lost condition, nor a question', as
   assert.deepEqual(await events(), []);
 });
 
+test('a horse is under three until its third birthday', async () => {
+  const bornOn = date => ownerWith({birthDate: date.slice(0, 10)});
+  const young = await bornOn(inDays(-3 * 365 + 3));
+  const older = await bornOn(inDays(-3 * 365 - 3));
+  assert.equal((await young.plan()).workLimit.intensity, 'light');
+  assert.equal((await older.plan()).workLimit.intensity, 'moderate');
+});
+
 test('words that the stand-in cannot judge get no plan', async () => {
   const {plan} = await ownerWith();
   const {text, proposedEvents} = await plan({text: 'Maple is wobbly behind'});

@@ -3,6 +3,7 @@ import {randomBytes} from 'node:crypto';
 import pLimit from 'p-limit';
 import {columnsAndValues, sql} from '../../db/sql.js';
 import {conflict, found, invalid} from '../../errors.js';
+import {findVisiblePerson} from '../accounts/person.js';
 import {holdVisibleUser} from '../people/hold.js';
 import {requireVisibleUser} from '../visibility/policy.js';
 import {creditPack} from './ledger.js';
@@ -122,6 +123,12 @@ async function settle(db, log, purchase, payment) {
     where id = ${purchase.id} and check_at is not null`);
   if (isOpen && status === 'paid') {
     await creditPack(db, purchase);
+    if (!(await findVisiblePerson(db, purchase.userId, purchase.trainerId))) {
+      log.error(
+        {paymentId: purchase.paymentId},
+        'a payment bought credits that can no longer be spent, and may need refunding',
+      );
+    }
   } else if (isOpen && isMispaid) {
     log.error(
       {paymentId: purchase.paymentId},

@@ -133,6 +133,15 @@ test('a buyer who never comes back is credited by the chore', async () => {
   assert.equal(await balance(), 10);
 });
 
+test('a payment that arrives after a block is reported to the operator', async t => {
+  const {trainer, rider, purchase, status} = await checkout();
+  const reports = t.mock.method(server.services.log, 'error').mock;
+  await trainer.put(`/users/${rider.id}/block`);
+  hyperswitch.settle(purchase);
+  assert.equal(await status(), 'paid');
+  assert.match(reports.calls[0].arguments[1], /may need refunding/);
+});
+
 test('a payment seen many times at once credits once', async () => {
   const {purchase, status, balance} = await checkout();
   hyperswitch.settle(purchase);

@@ -7,6 +7,18 @@ const withoutPorts = addresses =>
     .map(address => address.trim().replace(WITH_PORT, '$1$2'))
     .join();
 
+/** Whom a limit counts: an IPv4 address, or the /64 that one IPv6 subscriber is given. */
+export function networkOf(address) {
+  if (!address?.includes(':') || address.includes('.')) {
+    return address;
+  }
+  const [head, tail = []] = address
+    .split('::')
+    .map(groups => groups.split(':').filter(Boolean));
+  const zeros = Array.from({length: 8 - head.length - tail.length}, () => '0');
+  return [...head, ...zeros, ...tail].slice(0, 4).join(':');
+}
+
 /** Makes `request.ip` the caller's address, as the trusted proxies report it. */
 export function trustProxies(app, {settings, log}) {
   let hasWarned = settings.mode === 'local';

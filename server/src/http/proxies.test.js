@@ -3,7 +3,7 @@ import {once} from 'node:events';
 import {test} from 'node:test';
 import express from 'express';
 import {createClient} from '../../testing/client.js';
-import {trustProxies} from './proxies.js';
+import {networkOf, trustProxies} from './proxies.js';
 
 async function behind(t, TRUSTED_PROXIES) {
   const app = express();
@@ -32,6 +32,24 @@ test('a forwarded port is no part of the caller’s address', async t => {
   }
   assert.equal(warnings(), 0);
 });
+
+test('the addresses of one IPv6 subscriber count as one', () =>
+  assert.deepEqual(
+    [
+      '2001:db8::1',
+      '2001:db8:0:0:a::',
+      '2001::7:1:2:3:4',
+      '::ffff:192.0.2.1',
+      '192.0.2.1',
+    ].map(networkOf),
+    [
+      '2001:db8:0:0',
+      '2001:db8:0:0',
+      '2001:0:0:7',
+      '::ffff:192.0.2.1',
+      '192.0.2.1',
+    ],
+  ));
 
 test('a count of proxies believes that many addresses', async t => {
   const {callerOf} = await behind(t, 2);

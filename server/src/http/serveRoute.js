@@ -7,6 +7,7 @@ import {standardJsonBody} from './body.js';
 import {attemptOf, createOnce, findFirstResult} from './idempotency.js';
 import {JsonText} from './JsonText.js';
 import {parse} from './parse.js';
+import {networkOf} from './proxies.js';
 
 // An address with a malformed id names nothing, as one with an unused id does.
 function checkParams({params: schemas}, params) {
@@ -59,7 +60,7 @@ async function answer(route, services, request, response) {
     services,
     db,
     viewer,
-    address: route.access === 'anyone' ? request.ip : undefined,
+    address: route.access === 'anyone' ? networkOf(request.ip) : undefined,
     host: request.headers.host,
     hasPreview: request.app.locals.hasPreview,
     params: checkParams(route, request.params),

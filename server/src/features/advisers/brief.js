@@ -1,11 +1,7 @@
 // What an adviser is told. It is kept small, since a local model may hold only
 // 4,000 tokens and drops the rest without a word.
 import {sql} from '../../db/sql.js';
-import {
-  ancestorSlots,
-  isInbreedingKnown,
-  openDays,
-} from '../../rules.js';
+import {ancestorSlots, isInbreedingKnown, openDays} from '../../rules.js';
 import {loadHorse} from '../horses/read.js';
 import {loadPedigree} from '../pedigree/pedigrees.js';
 import {yearsLived} from './age.js';
@@ -105,9 +101,7 @@ async function lineageBrief(db, {adviser, userId, pedigreeId}, horse) {
   if (adviser === 'pedigree' || horse.sex !== 'mare') {
     return {records: {pedigree: pedigreeRecord(tree)}};
   }
-  if (
-    (yearsLived(horse) ?? yearsLived(tree) ?? Infinity) < BREEDING_AGE
-  ) {
+  if ((yearsLived(horse) ?? yearsLived(tree) ?? Infinity) < BREEDING_AGE) {
     const noRanking = `${horse.name} is under three, too young to breed, so no stallions are ranked.`;
     return {records: {pedigree: pedigreeRecord(tree, 3), noRanking}};
   }

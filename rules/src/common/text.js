@@ -19,8 +19,14 @@ const UNSTORABLE = /\0|\p{Surrogate}/u;
 const VISIBLE =
   /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800\ufff9-\ufffb\u{1d159}]/u;
 
+// Latin, common punctuation and Han: none of these joins its neighbour.
+const MAY_JOIN = /[^\n -\u02ff\u2010-\u2027\u4e00-\u9fff]/;
+
 /** Counts characters as a reader sees them, and stops counting at `stopAt`. */
 export function countCharacters(text, stopAt = Infinity) {
+  if (!MAY_JOIN.test(text)) {
+    return Math.min(text.length, stopAt);
+  }
   const characters = graphemeSegments(text);
   let count = 0;
   while (count < stopAt && !characters.next().done) {

@@ -90,3 +90,19 @@ test('a run of blank lines becomes one', () => {
     'a\n  b\n\nc',
   );
 });
+
+test('the shortcut for plain text counts each character as the segmenter does', () => {
+  const segmenter = new Intl.Segmenter();
+  for (let code = 0; code < 0x2100; code += 1) {
+    const value = `\n${String.fromCharCode(code)}a馬${String.fromCharCode(code, code)}\n`;
+    // The two may know different versions of Unicode, but not for these.
+    if (code < 0x370 || code >= 0x2000) {
+      assert.equal(
+        countCharacters(value),
+        [...segmenter.segment(value)].length,
+        value,
+      );
+    }
+  }
+  assert.equal(countCharacters('a'.repeat(50), 11), 11);
+});

@@ -20,6 +20,7 @@ import {
   Text,
   useLeaveGuard,
 } from '../base';
+import {useTypedQuestion} from '../../hooks/advisers/useQuestion';
 import {useReadsXrays} from '../../hooks/advisers/useReadsXrays';
 import {usePhotoPicker} from '../../hooks/usePhotoPicker';
 import {translateMessage} from '../../i18n';
@@ -32,12 +33,13 @@ const CONTROL = 48;
 /** `question` is what `useQuestion` gives. */
 export const ChatComposer = ({
   adviser,
-  question,
+  question: asked,
   messages = [],
   wishes,
   ready,
 }) => {
   const {t} = useTranslation();
+  const question = useTypedQuestion(asked);
   const pickPhotos = usePhotoPicker();
   const isVet = adviser === 'vet';
   const readsXrays = useReadsXrays(isVet);

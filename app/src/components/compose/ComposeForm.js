@@ -1,6 +1,6 @@
 import {TEXT_LIMITS, readLink} from '@equestrian/rules';
 import Link from 'lucide-react-native/icons/link';
-import {memo, useMemo, useState} from 'react';
+import {memo, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -17,17 +17,15 @@ import {MentionChoices} from './MentionChoices';
 import {PhotosField} from './PhotosField';
 import {ProgressBar} from './ProgressBar';
 
+const domainOf = link => readLink(link.trim()).domain ?? '';
+
 export const ComposeForm = ({title, slot, params}) => {
   const {t} = useTranslation();
   const composer = useComposer(slot, params);
   const {form} = composer;
   const [adding, setAdding] = useState(false);
   const mentions = useMentions(form);
-  const draft = form.watch();
-  const {domain} = useMemo(
-    () => readLink(draft.externalLink.trim()),
-    [draft.externalLink],
-  );
+  const blank = useWatch({control: form.control, compute: isBlank});
   const editing = Boolean(params.postId);
 
   return (
@@ -47,7 +45,7 @@ export const ComposeForm = ({title, slot, params}) => {
                 small
                 title={t(editing ? 'common.save' : 'compose.publish')}
                 loading={form.isSubmitting}
-                disabled={isBlank(draft) || adding}
+                disabled={blank || adding}
                 onPress={form.submit}
               />
             }
@@ -81,13 +79,13 @@ export const ComposeForm = ({title, slot, params}) => {
           name="text"
           label={t('compose.text')}
           placeholder={t(
-            draft.groupId
+            form.getValues('groupId')
               ? 'compose.newsPlaceholder'
               : 'compose.textPlaceholder',
           )}
           limit={TEXT_LIMITS.post}
           onSelectionChange={mentions.onSelectionChange}
-          autoFocus={isBlank(draft)}
+          autoFocus={blank}
         />
         <DraftPhotos
           control={form.control}
@@ -97,24 +95,32 @@ export const ComposeForm = ({title, slot, params}) => {
           onAdding={setAdding}
         />
         <HorseTagsField control={form.control} />
-        <FormField
-          control={form.control}
-          name="externalLink"
-          label={t('compose.link')}
-          aside={t('common.optional')}
-          placeholder={t('compose.linkPlaceholder')}
-          hint={domain && t('compose.linkHint', {domain})}
-          icon={Link}
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        <LinkField control={form.control} />
       </View>
     </FormScreen>
   );
 };
 
-// Kept apart, so that a keystroke draws no photo again.
+const LinkField = ({control}) => {
+  const {t} = useTranslation();
+  const domain = useWatch({control, name: 'externalLink', compute: domainOf});
+  return (
+    <FormField
+      control={control}
+      name="externalLink"
+      label={t('compose.link')}
+      aside={t('common.optional')}
+      placeholder={t('compose.linkPlaceholder')}
+      hint={domain && t('compose.linkHint', {domain})}
+      icon={Link}
+      inputMode="url"
+      autoCapitalize="none"
+      autoCorrect={false}
+    />
+  );
+};
+
+// Kept apart, so that typing a mention draws no photo again.
 const DraftPhotos = memo(({adding, onAdding, ...form}) => {
   const photos = useWatch({control: form.control, name: 'photos'});
   const picker = useAddPhotos(form, onAdding);

@@ -63,29 +63,38 @@ export function useQuestion({threadId, subject, draft = '', wishes, onThread}) {
       setImage(null);
     },
   });
-  const {field, fieldState} = useController({
-    name: 'text',
-    control: form.control,
-  });
-
   const reminder =
     tried && unanswered ? t('advisers.wishes.missing') : undefined;
 
   return {
-    text: field.value,
-    setText: field.onChange,
+    control: form.control,
+    setText: text =>
+      form.setValue('text', text, {shouldDirty: true, shouldValidate: true}),
     image,
     setImage(file) {
       form.clearErrors();
       setImage(file);
     },
     showError: ({message}) => form.setError('root.server', {message}),
-    error: limitReached
-      ? null
-      : (reminder ?? fieldState.error?.message ?? form.formError),
+    reminder,
+    formError: form.formError,
     limitReached,
-    unsent: Boolean(image) || (fieldState.isDirty && field.value.trim() !== ''),
     sending: form.isSubmitting,
     send: unanswered ? () => setTried(true) : form.submit,
+  };
+}
+
+/** A question's text as it is typed. Apart, so that a keystroke draws only the composer. */
+export function useTypedQuestion(question) {
+  const {control, reminder, formError, limitReached, image} = question;
+  const {field, fieldState} = useController({name: 'text', control});
+  return {
+    ...question,
+    text: field.value,
+    setText: field.onChange,
+    error: limitReached
+      ? null
+      : (reminder ?? fieldState.error?.message ?? formError),
+    unsent: Boolean(image) || (fieldState.isDirty && field.value.trim() !== ''),
   };
 }

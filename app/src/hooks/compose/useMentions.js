@@ -1,7 +1,6 @@
 import {mentionAt, withMention} from '@equestrian/rules';
 import {useQuery} from '@tanstack/react-query';
-import {useState} from 'react';
-import {useWatch} from 'react-hook-form';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {api} from '../../api';
 import {peopleKeys} from '../../cache/people';
 import {useDebounced} from '../useDebounced';
@@ -13,9 +12,19 @@ const PAUSE_MS = 150;
  * Give the input `onSelectionChange`.
  */
 export function useMentions(form) {
-  const text = useWatch({control: form.control, name: 'text'});
-  const [caret, setCaret] = useState(Infinity);
-  const mention = mentionAt(text, Math.min(caret, text.length));
+  const {getValues, subscribe} = form;
+  const caret = useRef(Infinity);
+  // Only the mention is state, so that other typing draws nothing here.
+  const [mention, setMention] = useState(null);
+  const look = useCallback(() => {
+    const text = getValues('text');
+    setMention(mentionAt(text, Math.min(caret.current, text.length)));
+  }, [getValues]);
+  useEffect(
+    () => subscribe({formState: {values: true}, callback: look}),
+    [subscribe, look],
+  );
+
   const q = useDebounced(mention?.typed, PAUSE_MS);
   const {data} = useQuery({
     queryKey: peopleKeys.mentionable(q),
@@ -31,11 +40,14 @@ export function useMentions(form) {
 
   return {
     people: (mention && data?.items) ?? [],
-    onSelectionChange: ({nativeEvent}) => setCaret(nativeEvent.selection.end),
+    onSelectionChange({nativeEvent}) {
+      caret.current = nativeEvent.selection.end;
+      look();
+    },
     choose({handle}) {
-      const completed = withMention(text, mention, handle);
+      const completed = withMention(getValues('text'), mention, handle);
+      caret.current = completed.caret;
       form.setValue('text', completed.text, {shouldDirty: true});
-      setCaret(completed.caret);
       form.setFocus('text');
     },
   };

@@ -1,4 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useDeferredValue} from 'react';
 import {ActivitySync} from '../components/activity/ActivitySync';
 import {CalendarSync} from '../components/calendar/CalendarSync';
 import {Reminders} from '../components/reminders/Reminders';
@@ -10,11 +11,19 @@ const Tabs = createBottomTabNavigator();
 
 const renderTabBar = props => <TabBar {...props} />;
 
+/** It starts once the first screen has been drawn. */
+const BackgroundWork = () =>
+  useDeferredValue(true, false) && (
+    <>
+      <ActivitySync />
+      <CalendarSync />
+      <Reminders />
+    </>
+  );
+
 export const SignedInTabs = () => (
   <>
-    <ActivitySync />
-    <CalendarSync />
-    <Reminders />
+    <BackgroundWork />
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       {TABS.map(({name, root}) => (
         <Tabs.Screen key={name} name={name}>

@@ -7,11 +7,12 @@ import {colors, radii, shadows, spacing} from '../../theme';
 /** It sits in the header and never outgrows it, so it covers and moves nothing. */
 export const NewPostsPill = ({count, orMore, onPress}) => {
   const {t} = useTranslation();
-  const title = t(orMore ? 'feed.manyNewPosts' : 'feed.newPosts', {count});
+  const title =
+    count > 0 && t(orMore ? 'feed.manyNewPosts' : 'feed.newPosts', {count});
 
   return (
     <View aria-live="polite" style={styles.room}>
-      {count > 0 && (
+      {title && (
         <Touchable label={title} onPress={onPress} style={styles.target}>
           <View style={styles.pill}>
             <Icon icon={ArrowUp} size={16} strokeWidth={2.5} tone="inverse" />

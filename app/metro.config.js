@@ -10,6 +10,7 @@ const UNUSED = [
   /\/zod\/v4\/locales\/index\.c?js$/,
   /\/zod\/v4\/classic\/from-json-schema\.c?js$/,
   /\/zod\/v4\/core\/(compile|serialize)\.c?js$/,
+  /\/react-native-svg\/src\/(xml\.|elements\/filters\/|fabric\/(Fe[A-Z]|Filter))/,
 ];
 
 // React Query's persisters each pin another patch of its core. One copy will do.
@@ -19,13 +20,19 @@ const fromReactQuery = context => ({
   originModulePath: require.resolve('@tanstack/react-query/package.json'),
 });
 
+// Its resolvers `require` it, which would bring a second build beside ours.
+const FORMS = 'react-hook-form';
+const asImported = context => ({...context, isESMImport: true});
+
+const ONE_COPY = {[QUERY_CORE]: fromReactQuery, [FORMS]: asImported};
+
 const resolveWith = lazyRules => (context, moduleName, platform) => {
   // Not in development, where a rule's new name would need Metro restarted.
   if (moduleName === '@equestrian/rules' && !context.dev) {
     return {type: 'sourceFile', filePath: lazyRules};
   }
   const resolved = context.resolveRequest(
-    moduleName === QUERY_CORE ? fromReactQuery(context) : context,
+    ONE_COPY[moduleName]?.(context) ?? context,
     moduleName,
     platform,
   );

@@ -20,6 +20,7 @@ const LIMB =
 // What an owner sees. Unless the words say otherwise, it is so today.
 const STATES = [
   'lame|unsound|limp(?:s|ed|ing)?|hobbl\\w+|hopping|(?:barely|hardly) (?:walk|stand)|nodding|tender|footy|footsore|pottery|stumbling',
+  'wobbly|ataxic|uncoordinated|staggering|tucked up|out of sorts|on three legs|lying down a lot',
   'sore|swollen|swelling|puffy|in (?:pain|discomfort)|ouchy|blown up|stitches|painful|hurt(?:s|ing)?|injured|bleeding|wounded',
   // "I'll" has lost its apostrophe by now.
   '(?<=(?:is|was|been|s|seems|looks|very|quite|fell|fallen|got|gets|not|or|and) )ill(?! (?:be|have|do|ride|try|start|need|go|take|use|get)\\b)',
@@ -102,10 +103,6 @@ function fitnessFrom(mention, answer) {
   const mayBeOver = CONDITION.test(sign) || LAST_WEEK.test(before + after);
   return mayBeOver && answer === 'returning' ? 'returning' : 'unwell';
 }
-
-/** Whether `fitnessOf` finds anything to judge in a clause. */
-export const isAboutFitness = clause =>
-  [ANY_AILMENT, TIME_OFF, RECOVERED].some(each => clause.search(each) >= 0);
 
 /** The owner's `answer`, or worse if the message says so. */
 export function fitnessOf(message, answer = 'sound') {

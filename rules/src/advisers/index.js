@@ -1,4 +1,3 @@
-export * from './doubt.js';
 export * from './emergency.js';
 export * from './fitness.js';
 export * from './limits.js';

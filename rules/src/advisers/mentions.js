@@ -15,7 +15,7 @@ const REACH = 160;
 
 const wordsOf = text => text.replace(/[^a-z0-9]+/g, ' ').trim();
 
-export const clausesOf = message =>
+const clausesOf = message =>
   message
     .toLowerCase()
     .replace(/['’‘`]/g, '')

@@ -8,7 +8,4 @@ export const NOT_AN_XRAY =
 export const UNFIT_FOR_WORK =
   'A horse that is lame or unwell gets no training plan. Don’t ride, and call your vet. Once your vet agrees to work, ask again for a return to work.';
 
-export const FITNESS_IN_DOUBT =
-  'Without an AI model I can’t answer questions, or tell from your words whether your horse is well, so I have made no plan. If it is lame or unwell, don’t ride, and call your vet. If it is fit to work, send just “Plan the next four weeks”.';
-
 export const paragraphs = (...parts) => parts.filter(Boolean).join('\n\n');

@@ -28,17 +28,20 @@ export async function listPupils(db, viewer, {q, cursor = [false, '', '0']}) {
   requireSeller(viewer);
   const [isAfterNames, name, id] = cursor;
   const rows = await db.all(sql`
-    select w.id, w.user_id, w.balance, w.nameless, w.sort_name,
-      ${visiblePersonJson(viewer.id, 'w.user_id')} as "user", ${WALLET_CLUES},
-      (select coalesce(sum(credits_paid), 0)::int from registrations r join classes c on c.id = r.class_id
-        where r.user_id = w.user_id and c.trainer_id = w.trainer_id and ${IS_UNSPENT}) as booked
-    from (
+    with page as (
       select * from (
         select w.*, u.id is null as nameless, coalesce(u.search_name, '') as sort_name
         from wallets w left join users u on u.id = w.user_id and ${canSeeUser(viewer.id, 'u')}
         where w.trainer_id = ${viewer.id} and ${q ? matches(q) : sql`(u.id is not null or w.balance > 0)`}) listed
       where (nameless, sort_name, id) > (${isAfterNames}, ${name}, ${id})
-      order by nameless, sort_name, id limit ${PAGE_ROWS}) w
+      order by nameless, sort_name, id limit ${PAGE_ROWS}),
+    bookings as (
+      select r.user_id, sum(credits_paid)::int as credits from registrations r join classes c on c.id = r.class_id
+      where r.user_id in (select user_id from page) and c.trainer_id = ${viewer.id} and ${IS_UNSPENT}
+      group by r.user_id)
+    select w.id, w.user_id, w.balance, w.nameless, w.sort_name, coalesce(bookings.credits, 0) as booked,
+      ${visiblePersonJson(viewer.id, 'w.user_id')} as "user", ${WALLET_CLUES}
+    from page w left join bookings using (user_id)
     order by w.nameless, w.sort_name, w.id`);
   const page = toPage(rows, row => [row.nameless, row.sortName, row.id]);
   return {

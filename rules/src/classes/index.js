@@ -78,10 +78,16 @@ export const newClassSchema = classFields.extend({
 
 export const classChangesSchema = classFields.partial();
 
-export const newRegistrationSchema = z.object({
-  priceCredits: priceCredits
+const asShown = field =>
+  field
     .optional()
-    .describe('As shown to the rider; 409 if the class’s is now another'),
+    .describe('As shown to the rider; 409 if the class’s is now another');
+
+export const newRegistrationSchema = z.object({
+  priceCredits: asShown(priceCredits),
+  startAt: asShown(instantSchema),
+  durationMin: asShown(classFields.shape.durationMin),
+  location: asShown(z.string()),
 });
 
 export const attendanceSchema = z.object({

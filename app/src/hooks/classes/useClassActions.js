@@ -6,7 +6,7 @@ import {refresh} from '../../cache/records';
 import {useConfirm, useToast} from '../../components/base';
 import {useOfferReminders} from '../reminders/useReminderSettings';
 import {refreshClassesAndCredits} from '../credits/keys';
-import {followBegan} from '../../cache/posts';
+import {followBegan, showAuthorFollowed} from '../../cache/posts';
 import {peopleKeys} from '../../cache/people';
 
 /** Never optimistic: it is pending until the screen shows what the server holds. */
@@ -24,7 +24,9 @@ function useClassWrite(options) {
   });
 }
 
-export function useRegister({id, trainerId, following, priceCredits}) {
+export function useRegister(lesson) {
+  const {id, trainerId, following} = lesson;
+  const {priceCredits, startAt, durationMin, location} = lesson;
   const {t} = useTranslation();
   const queryClient = useQueryClient();
   const toast = useToast();
@@ -33,10 +35,16 @@ export function useRegister({id, trainerId, following, priceCredits}) {
     mutationFn: async () => {
       if (!following) {
         await api.put(`/users/${trainerId}/follow`);
+        showAuthorFollowed(queryClient, trainerId, true);
         followBegan(queryClient);
         refresh(queryClient, peopleKeys.profiles);
       }
-      return api.post(`/classes/${id}/register`, {priceCredits});
+      return api.post(`/classes/${id}/register`, {
+        priceCredits,
+        startAt,
+        durationMin,
+        location,
+      });
     },
     onSuccess: () => {
       toast.show(t('classes.register.done'));

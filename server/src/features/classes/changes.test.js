@@ -168,6 +168,26 @@ test('a new price is for new bookings, and is never charged unseen', async () =>
   );
 });
 
+test('nobody is booked for a time or place that they have not seen', async () => {
+  const {trainer, lesson, path} = await booked();
+  const later = await signUpPupil(server, trainer);
+  let shown = lesson;
+  for (const change of [
+    {startAt: inHours(3)},
+    {durationMin: 5},
+    {location: 'The far field'},
+  ]) {
+    const changed = await trainer.patch(path, change);
+    await assertRefused(later.request('POST', `${path}/register`, shown), 409, {
+      code: 'class_changed',
+    });
+    shown = changed;
+  }
+  assert.equal(await balanceOf(later, trainer), 5);
+  const startAt = shown.startAt.replace('Z', '+00:00');
+  await later.post(`${path}/register`, {...shown, startAt});
+});
+
 test('capacity stays at or above those booked, and a started or cancelled class is fixed', async () => {
   const {trainer, lesson, path} = await booked();
   await (await signUpPupil(server, trainer)).post(`${path}/register`);

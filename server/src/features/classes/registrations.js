@@ -1,7 +1,7 @@
 import {sql} from '../../db/sql.js';
 import {conflict, forbidden, found} from '../../errors.js';
 import {PAGE_ROWS, toPage} from '../../http/paging.js';
-import {isRefundable, takesAttendance} from '../../rules.js';
+import {TIME_AND_PLACE, isRefundable, takesAttendance} from '../../rules.js';
 import {visiblePersonJson} from '../accounts/person.js';
 import {notify, retract} from '../activity/write.js';
 import {chargeRegistration, refundRegistrations} from '../credits/ledger.js';
@@ -21,7 +21,24 @@ export const loadRegistration = (db, viewerId, id) =>
 const holdsSeat = ({registration}) =>
   registration !== null && registration.status !== 'cancelled';
 
-export async function register(db, userId, classId, {priceCredits}) {
+function refuseUnlessAsShown(lesson, shown) {
+  const actual = {...lesson, startAt: lesson.startAt.toISOString()};
+  const differs = field => field in shown && shown[field] !== actual[field];
+  if (differs('priceCredits')) {
+    throw conflict(
+      'The price of this class has changed, so nothing was booked. Check it, and register again.',
+      {code: 'price_changed'},
+    );
+  }
+  if (TIME_AND_PLACE.some(differs)) {
+    throw conflict(
+      'The time or place of this class has changed, so nothing was booked. Check it, and register again.',
+      {code: 'class_changed'},
+    );
+  }
+}
+
+export async function register(db, userId, classId, shown) {
   const {trainerId} = found(
     await db.one(sql`select trainer_id from classes where id = ${classId}`),
     'class',
@@ -43,12 +60,7 @@ export async function register(db, userId, classId, {priceCredits}) {
     });
   }
   refuseWhen(lesson, ['full', 'past']);
-  if (priceCredits !== undefined && priceCredits !== lesson.priceCredits) {
-    throw conflict(
-      'The price of this class has changed, so nothing was booked. Check it, and register again.',
-      {code: 'price_changed'},
-    );
-  }
+  refuseUnlessAsShown(lesson, shown);
 
   await db.run(
     sql`update classes set seats_taken = seats_taken + 1 where id = ${classId}`,

@@ -2,7 +2,15 @@ import {isBlankCareCard} from '@equestrian/rules';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState, OfflineBanner, QueryState, Sheet} from '../base';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  OfflineBanner,
+  QueryState,
+  Sheet,
+} from '../base';
+import {useOnline} from '../../api/useOnline';
 import {useCareCard} from '../../hooks/records/useCareCard';
 import {CareCard} from './CareCard';
 
@@ -12,6 +20,7 @@ export const CareCardSheet = ({horse, onClosed}) => {
   const navigation = useNavigation();
   const [visible, setVisible] = useState(true);
   const query = useCareCard(horse.id);
+  const online = useOnline();
   const isBlank = query.data && isBlankCareCard(query.data);
   const close = () => setVisible(false);
   const edit = () => {
@@ -39,6 +48,15 @@ export const CareCardSheet = ({horse, onClosed}) => {
         {card => (
           <>
             <OfflineBanner />
+            {online && query.isError && (
+              <Banner
+                message={t('records.card.unchecked')}
+                action={{
+                  title: t('common.retry'),
+                  onPress: () => query.refetch(),
+                }}
+              />
+            )}
             {isBlank ? (
               <EmptyState
                 compact

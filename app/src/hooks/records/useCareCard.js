@@ -1,4 +1,4 @@
-import {BLANK_CARE_CARD, careCardSchema} from '@equestrian/rules';
+import {careCardSchema} from '@equestrian/rules';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {api} from '../../api';
 import {careCardKeys, keepCareCard} from '../../cache/careCards';
@@ -32,12 +32,11 @@ export const useLatestCareCard = horseId =>
     gcTime: 0,
   });
 
-/** That, with the phone's copy until it comes. */
+/** That, with the phone's copy until it comes. Having no copy does not show that there is no card. */
 export function useCareCard(horseId) {
   const query = useLatestCareCard(horseId);
   const [cards] = useSaved(careCardKeys.kept);
-  const saved = cards && (cards[horseId] ?? BLANK_CARE_CARD);
-  return {...query, data: query.data ?? saved};
+  return {...query, data: query.data ?? cards?.[horseId]};
 }
 
 export function useCareCardForm(horseId, card, onSaved) {

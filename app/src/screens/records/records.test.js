@@ -50,6 +50,31 @@ test('a card that was never opened opens offline, and its vet dials', async () =
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+441632960123');
 });
 
+test('a card that could not be checked says so, and one not on the phone is not called empty', async () => {
+  const {owner, horse, horseId} = await yard();
+  await renderApp(owner);
+  await navigate('HorseDetail', {horseId});
+  await isStored('careCards');
+  await owner.put(cardPath(horse), {medication: 'One sachet'});
+  const answer = network.delayAnswer(/care-card$/);
+  await press('Care card');
+  await answer.arrived;
+  expect(screen.queryByText('No care card yet')).toBeNull();
+  answer.release();
+  await isStored('One sachet');
+
+  await owner.put(cardPath(horse), {medication: 'Two sachets'});
+  await restartApp();
+  await navigate('HorseDetail', {horseId});
+  network.failWith(/care-card$/, 429);
+  await press('Care card');
+  await screen.findByText(/may be out of date/);
+  expect(screen.getByText('One sachet')).toBeTruthy();
+  await press('Retry');
+  await screen.findByText('Two sachets');
+  expect(screen.queryByText(/may be out of date/)).toBeNull();
+});
+
 test('a card leaves the phone of a sharer whose share has ended', async () => {
   const {owner, horse, horseId} = await yard();
   const sharer = await createAccount();

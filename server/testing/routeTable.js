@@ -182,6 +182,7 @@ export const ROUTE_TABLE = [
   ['PUT /horses/{horse}/follow', OTHERS],
   ['DELETE /horses/{horse}/follow', UNLESS_BLOCKED],
   ['GET /users/{owner}/followed-horses', UNLESS_BLOCKED],
+  ['GET /users/me/horse-followers', SIGNED_IN],
 
   ['GET /horses/{horse}/sharers', KEEPERS],
   ['POST /horses/{horse}/sharers', OWNER, {handle: '{newcomer.handle}'}],

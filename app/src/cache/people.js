@@ -9,6 +9,7 @@ export const peopleKeys = {
   search: query => ['people', 'list', 'search', query],
   suggested: ['people', 'list', 'suggested'],
   mentionable: typed => ['people', 'list', 'mentionable', typed],
+  horseFollowers: ['people', 'list', 'horseFollowers'],
   likers: postId => ['people', 'list', 'likers', postId],
 };
 

@@ -1,9 +1,8 @@
-import {findPerson, peopleKeys} from './people';
+import {peopleKeys} from './people';
 import {
   changeRecord,
   changeRecords,
   findRecord,
-  recordsUnder,
   refresh,
   removeRecord,
   removeRecords,
@@ -52,11 +51,10 @@ export function postRemoved(queryClient, postId) {
   }
 }
 
-/** Whether the feed, or else a loaded profile or list, shows that you follow this account. */
-export const isKnownFollowed = (queryClient, userId) =>
-  recordsUnder(queryClient, postKeys.feed).some(
-    ({authorId, followed}) => authorId === userId && followed?.author !== false,
-  ) || findPerson(queryClient, userId)?.following === true;
+export const showAuthorFollowed = (queryClient, userId, followsAuthor) =>
+  changeRecords(queryClient, postKeys.all, post =>
+    post.authorId === userId ? {...post, followsAuthor} : post,
+  );
 
 /** Brings the older posts of an account or horse into the feed, at their places. */
 export const followBegan = queryClient => refresh(queryClient, postKeys.feed);

@@ -25,6 +25,7 @@ export function useFollowToggle({
   following,
   path,
   listsKey,
+  onShown,
   onSettled,
 }) {
   const queryClient = useQueryClient();
@@ -33,8 +34,10 @@ export function useFollowToggle({
   const toggle = useOptimisticToggle({
     key: path,
     value: following,
-    show: on =>
-      changeRecord(queryClient, type, id, record => withFollowing(record, on)),
+    show: on => {
+      changeRecord(queryClient, type, id, record => withFollowing(record, on));
+      onShown?.(on);
+    },
     send: on => api[on ? 'put' : 'delete'](path),
     onSettled: on => {
       onSettled(on);

@@ -12,12 +12,12 @@ import {useReport} from '../moderation/useReport';
 import {deleteRecord} from '../../hooks/feed/deleteRecord';
 import {useBlock} from '../../hooks/profile/useBlock';
 import {useFollow} from '../../hooks/profile/useFollow';
-import {isKnownFollowed, postRemoved} from '../../cache/posts';
+import {postRemoved} from '../../cache/posts';
 import {useTagActions} from './useTagActions';
 
 /** Returns the function that offers Edit and Delete on your own post, and Unfollow, Report and Block on another's. */
 export function usePostMenu(post, onDeleted) {
-  const {id, authorId, author, hidden} = post;
+  const {id, authorId, author, followsAuthor, hidden} = post;
   const name = author.displayName;
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -71,7 +71,7 @@ export function usePostMenu(post, onDeleted) {
           ]
         : [
             ...tags.removals(),
-            isKnownFollowed(queryClient, authorId) && {
+            followsAuthor && {
               label: t('feed.post.unfollow', {name}),
               icon: UserMinus,
               onPress: () => {

@@ -7,7 +7,7 @@ import {spacing} from '../../theme';
 import {PersonRow} from './PersonRow';
 
 /** One of your own followers, whom you can remove. */
-export const FollowerRow = ({person}) => {
+const FollowerRow = ({person}) => {
   const {t} = useTranslation();
   const remove = useRemoveFollower();
 
@@ -26,6 +26,8 @@ export const FollowerRow = ({person}) => {
     </View>
   );
 };
+
+export const renderFollower = ({item}) => <FollowerRow person={item} />;
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md},

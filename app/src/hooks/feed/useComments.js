@@ -2,6 +2,7 @@ import {newCommentSchema} from '@equestrian/rules';
 import {useQueryClient} from '@tanstack/react-query';
 import {useMemo, useState} from 'react';
 import {api} from '../../api';
+import {isGone} from '../../api/errors';
 import {changePost, commentKeys, findPost, postKeys} from '../../cache/posts';
 import {refresh} from '../../cache/records';
 import {withoutSent} from '../../logic/compose/withoutSent';
@@ -53,16 +54,25 @@ export function useComments(postId, {at, onAdded}) {
     });
   }, [loaded, added, removedIds, hasEarlier, hasLater]);
 
+  const showWhatHasGone = error => {
+    if (isGone(error)) {
+      refresh(queryClient, queryKey);
+    }
+    throw error;
+  };
+
   const form = useApiForm({
     schema: newCommentSchema,
     defaultValues: {text: ''},
     send: async ({text}, options) => ({
       typed: form.getValues('text'),
-      comment: await api.post(
-        `/posts/${postId}/comments`,
-        {text, replyToId: replyingTo?.id},
-        options,
-      ),
+      comment: await api
+        .post(
+          `/posts/${postId}/comments`,
+          {text, replyToId: replyingTo?.id},
+          options,
+        )
+        .catch(showWhatHasGone),
     }),
     onSuccess: ({comment, typed}) => {
       form.reset({text: withoutSent(form.getValues('text'), typed)});

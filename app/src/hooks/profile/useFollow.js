@@ -1,7 +1,11 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {classKeys} from '../../cache/classes';
 import {peopleKeys} from '../../cache/people';
-import {authorUnfollowed, followBegan} from '../../cache/posts';
+import {
+  authorUnfollowed,
+  followBegan,
+  showAuthorFollowed,
+} from '../../cache/posts';
 import {refresh} from '../../cache/records';
 import {useSession} from '../../contexts/SessionContext';
 import {useFollowToggle} from '../useFollowToggle';
@@ -17,6 +21,7 @@ export function useFollow({id, following}) {
     following,
     path: `/users/${id}/follow`,
     listsKey: peopleKeys.lists,
+    onShown: on => showAuthorFollowed(queryClient, id, on),
     onSettled(on) {
       (on ? followBegan : authorUnfollowed)(queryClient, id);
       refresh(

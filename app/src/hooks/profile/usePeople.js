@@ -10,6 +10,13 @@ export const useFollowList = (userId, list) =>
     staleTime: 0,
   });
 
+export const useHorseFollowers = () =>
+  usePagedQuery({
+    queryKey: peopleKeys.horseFollowers,
+    path: '/users/me/horse-followers',
+    staleTime: 0,
+  });
+
 export const useLikers = postId =>
   usePagedQuery({
     queryKey: peopleKeys.likers(postId),

@@ -31,11 +31,14 @@ export function useRemoveFollower() {
       toast.error(error);
       return;
     }
-    changeRecords(
-      queryClient,
+    for (const list of [
       peopleKeys.list(viewerId, 'followers'),
-      person => (person.id === id ? null : person),
-    );
+      peopleKeys.horseFollowers,
+    ]) {
+      changeRecords(queryClient, list, person =>
+        person.id === id ? null : person,
+      );
+    }
     refresh(queryClient, peopleKeys.all, horseKeys.all);
     toast.show(t('profile.removeFollower.done', {name}));
   };

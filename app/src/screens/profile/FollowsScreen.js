@@ -12,15 +12,14 @@ import {
 } from '../../components/base';
 import {FollowedHorses} from '../../components/horses/FollowedHorses';
 import {followCounts} from '../../components/profile/followCounts';
-import {FollowerRow} from '../../components/profile/FollowerRow';
+import {renderFollower} from '../../components/profile/FollowerRow';
+import {OwnHorseFollowers} from '../../components/profile/OwnHorseFollowers';
 import {PeopleList} from '../../components/profile/PeopleList';
 import {useSession} from '../../contexts/SessionContext';
 import {useFollowList} from '../../hooks/profile/usePeople';
 import {useUser} from '../../hooks/profile/useUser';
 import {formatCount} from '../../i18n';
 import {spacing} from '../../theme';
-
-const renderFollower = ({item}) => <FollowerRow person={item} />;
 
 export const FollowsScreen = ({navigation, route}) => {
   const {t} = useTranslation();
@@ -33,6 +32,10 @@ export const FollowsScreen = ({navigation, route}) => {
 
   const counted = (title, name) =>
     counts[name] > 0 ? `${title} ${formatCount(counts[name])}` : title;
+  const kindTitle = name =>
+    list === 'following'
+      ? counted(t(`horses.follow.kinds.${name}`), name)
+      : t(`profile.follows.followers.kinds.${name}`);
 
   return (
     <Screen surface="white">
@@ -40,32 +43,37 @@ export const FollowsScreen = ({navigation, route}) => {
       <Segments
         label={t('profile.follows.lists')}
         value={list}
-        onChange={chosen => navigation.setParams({list: chosen})}
+        onChange={chosen => {
+          setKind('people');
+          navigation.setParams({list: chosen});
+        }}
         options={['followers', 'following'].map(value => ({
           value,
           label: counted(t(`profile.counts.${value}`), value),
         }))}
         style={styles.lists}
       />
-      {list === 'following' && (
+      {(isOwn || list === 'following') && (
         <ChipRow wrap style={styles.lists}>
           {['people', 'horses'].map(value => (
             <Chip
               key={value}
-              title={counted(t(`horses.follow.kinds.${value}`), value)}
+              title={kindTitle(value)}
               selected={kind === value}
               onPress={() => setKind(value)}
             />
           ))}
         </ChipRow>
       )}
-      {list === 'following' && kind === 'horses' ? (
+      {list === 'followers' && kind === 'horses' && <OwnHorseFollowers />}
+      {list === 'following' && kind === 'horses' && (
         <FollowedHorses
           userId={userId}
           isOwn={isOwn}
           onRefresh={profile.refetch}
         />
-      ) : (
+      )}
+      {kind === 'people' && (
         <PeopleList
           key={list}
           query={people}

@@ -17,6 +17,9 @@ async function readerAndAuthor() {
   return [reader, author];
 }
 
+const asFollowed = (...posts) =>
+  posts.map(post => ({...post, followsAuthor: true}));
+
 const pageAfter = (reader, {nextCursor}) =>
   reader.get(`/feed?cursor=${nextCursor}`);
 
@@ -28,14 +31,17 @@ test('the feed holds followed accounts’ posts, newest first, and nothing else'
   await reader.post('/posts', {text: 'My own'});
   const second = await author.post('/posts', {text: 'Second'});
   assert.deepEqual(await reader.get('/feed?cursor='), {
-    items: [second, first],
+    items: asFollowed(second, first),
     nextCursor: null,
   });
 
   await reader.put(`/users/${stranger.id}/follow`);
-  assert.deepEqual(await reader.all('/feed'), [second, between, first]);
+  assert.deepEqual(
+    await reader.all('/feed'),
+    asFollowed(second, between, first),
+  );
   await reader.delete(`/users/${author.id}/follow`);
-  assert.deepEqual(await reader.all('/feed'), [between]);
+  assert.deepEqual(await reader.all('/feed'), asFollowed(between));
 });
 
 test('45 posts of one moment come as 20, 20 and 5, though another is published meanwhile', async () => {

@@ -4,9 +4,14 @@ import {PAGE_ROWS, olderThan, toPage} from '../../http/paging.js';
 import {notify} from '../activity/write.js';
 import {loadHorses} from '../horses/read.js';
 import {holdBoth} from '../people/hold.js';
+import {listRelated} from '../people/lists.js';
 import {refusePastFollowLimit} from '../people/relations.js';
 import {ownsHorse, requireVisibleHorse} from '../visibility/horses.js';
-import {blockedAccounts, requireVisibleUser} from '../visibility/policy.js';
+import {
+  blockedAccounts,
+  notBlocked,
+  requireVisibleUser,
+} from '../visibility/policy.js';
 import {visibleHorseFollows} from './conditions.js';
 
 export async function followHorse(db, viewerId, horseId) {
@@ -49,10 +54,22 @@ export const listFollowedHorseIds = (db, viewerId) =>
     sql`select array(select horse_id::text from ${visibleHorseFollows(viewerId, viewerId)}) as horse_ids`,
   );
 
+const isOfHorseOf = ownerId =>
+  sql`horse_id in (select id from horses h where ${ownsHorse(ownerId, 'h')})`;
+
+/** Each person once, by their latest follow. Those of a private horse too, since they would come back with it. */
+export function listHorseFollowers(db, ownerId, cursor) {
+  const followers = sql`
+    (select follower_id, max(created_at) as created_at from horse_follows
+      where ${isOfHorseOf(ownerId)} group by follower_id) followers
+    where ${notBlocked(ownerId, 'follower_id')}`;
+  return listRelated(db, ownerId, followers, 'follower_id', cursor);
+}
+
 export const endFollowsOfHorsesOf = (db, ownerId, followerId) =>
-  db.run(sql`
-    delete from horse_follows where follower_id = ${followerId}
-      and horse_id in (select id from horses h where ${ownsHorse(ownerId, 'h')})`);
+  db.run(
+    sql`delete from horse_follows where follower_id = ${followerId} and ${isOfHorseOf(ownerId)}`,
+  );
 
 export async function endFollowsBetween(db, oneId, otherId) {
   await endFollowsOfHorsesOf(db, oneId, otherId);

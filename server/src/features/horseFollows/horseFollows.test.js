@@ -46,13 +46,16 @@ test('following twice counts once, and brings only the posts that tag the horse'
 
   await fan.put(`/users/${owner.id}/follow`);
   assert.deepEqual(await fan.all('/feed'), [
-    untagged,
-    {...post, followed: {horseIds, author: true}},
+    {...untagged, followsAuthor: true},
+    {...post, followsAuthor: true, followed: {horseIds, author: true}},
   ]);
   await fan.delete(`/horses/${horse.id}/follow`);
   await fan.delete(`/horses/${horse.id}/follow`);
   assert.deepEqual(await state(fan), [false, 0]);
-  assert.deepEqual(await fan.all('/feed'), [untagged, post]);
+  assert.deepEqual(
+    await fan.all('/feed'),
+    [untagged, post].map(each => ({...each, followsAuthor: true})),
+  );
 });
 
 test('group news that tags the horse stays out of the feed', async () => {
@@ -135,4 +138,20 @@ test('horses and accounts share the limit on follows', async () => {
   }
   await fan.put(`/horses/${horse.id}/follow`);
   assert.deepEqual(await followedBy(fan), [horse.id]);
+});
+
+test('an owner sees who follows their horses, each once, and can remove them', async () => {
+  const {owner, fan, horse} = await followedHorse();
+  const followersOf = async account =>
+    (await account.all('/users/me/horse-followers')).map(({id}) => id);
+  const second = await owner.post('/horses', {name: 'Pip', sex: 'mare'});
+  const other = await server.signUp();
+  await other.put(`/horses/${horse.id}/follow`);
+  await fan.put(`/horses/${second.id}/follow`);
+  await owner.patch(`/horses/${horse.id}`, {private: true});
+  assert.deepEqual(await followersOf(owner), [fan.id, other.id]);
+  assert.deepEqual(await followersOf(fan), []);
+
+  await owner.delete(`/users/me/followers/${fan.id}`);
+  assert.deepEqual(await followersOf(owner), [other.id]);
 });

@@ -1,11 +1,13 @@
 import {pageOf, timePageQuery} from '../../http/paging.js';
 import {horseSchema} from '../horses/schemas.js';
+import {relatedPeople} from '../people/schemas.js';
 import {
   endFollowsBetween,
   endFollowsBy,
   followHorse,
   handOverFollowers,
   listFollowedHorses,
+  listHorseFollowers,
   unfollowHorse,
 } from './follows.js';
 import {inExport} from './inExport.js';
@@ -31,6 +33,15 @@ const routes = [
     response: pageOf(horseSchema),
     handle: ({db, viewer, params, query}) =>
       listFollowedHorses(db, viewer.id, params.id, query),
+  },
+  {
+    method: 'GET',
+    path: '/users/me/horse-followers',
+    summary: 'Who follows any of your horses, latest first',
+    query: timePageQuery,
+    response: relatedPeople,
+    handle: ({db, viewer, query}) =>
+      listHorseFollowers(db, viewer.id, query.cursor),
   },
 ];
 

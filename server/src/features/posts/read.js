@@ -38,7 +38,7 @@ const postJson = viewerId => sql`(
     (select ${personJson('u')} from users u where u.id = p.author_id) as author,
     ${ofEachPhoto(photoJson('pp.media_key', "'alt', pp.alt"))} as photos,
     ${ofEachPhoto(mediaUrlOf('pp.media_key'))} as "mediaUrls",
-    tags.horses, tags.ids as "horseIds",
+    tags.horses, tags.ids as "horseIds", ${isFollowing(viewerId, 'p.author_id')} as "followsAuthor",
     case when followed_ids is not null and p.author_id <> ${viewerId} then json_build_object(
       'horseIds', followed_ids, 'author', ${isFollowing(viewerId, 'p.author_id')}) end as followed
     from (${tagsOfPost(viewerId)}) tags) post)`;

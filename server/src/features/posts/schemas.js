@@ -28,6 +28,7 @@ export const postSchema = z
       }),
     ),
     horseIds: z.array(z.string()),
+    followsAuthor: z.boolean().describe('Whether you do'),
     followed: z
       .object({horseIds: z.array(z.string()), author: z.boolean()})
       .nullable()

@@ -8,9 +8,6 @@ const GAP = 18;
 const PADDING = 12;
 const COLUMNS = 3;
 
-// The font would otherwise draw the x in 12x34 as a times sign.
-const AS_TYPED = {features: {calt: false}};
-
 function ageOf(horse, now) {
   const months = ageInMonths(horse, now);
   const years = horseAge(horse.birthYear, now);
@@ -56,7 +53,7 @@ function drawPhoto({doc}, bytes, {width, height, focusX, focusY}, x, y) {
 
 function drawFacts({doc, write, heightOf}, facts) {
   const step = (WIDTH - PADDING) / COLUMNS;
-  const cell = {width: step - PADDING, ...AS_TYPED};
+  const cell = {width: step - PADDING};
   const rows = Array.from(
     {length: Math.ceil(facts.length / COLUMNS)},
     (_, row) => facts.slice(row * COLUMNS, (row + 1) * COLUMNS),

@@ -18,7 +18,8 @@ const inOwnTurn = turnsForEach(1);
 const worker = new Tinypool({
   filename: new URL('draw.js', import.meta.url).href,
   minThreads: 0,
-  maxThreads: 1,
+  // An account takes one at a time, so it never makes others wait.
+  maxThreads: 2,
   idleTimeout: 60_000,
   resourceLimits: {maxOldGenerationSizeMb: 200, maxYoungGenerationSizeMb: 12},
 });

@@ -1,7 +1,7 @@
 import {buffer} from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import {colors} from '../../look.js';
-import {FONTS, printable} from './fonts.js';
+import {FONTS, breakable, printable} from './fonts.js';
 
 // A4's width and Letter's height, so that it prints on either without scaling.
 const SIZE = [595, 792];
@@ -22,6 +22,9 @@ const STYLES = {
   caption: {font: 'regular', size: 7.5, color: colors.muted},
 };
 
+const prepared = (style, text) =>
+  style === 'body' ? breakable(printable(text)) : printable(text);
+
 /** A PDF being written, with the app's text styles. `doc.y` is where the next thing goes. */
 export function createPaper(title) {
   const doc = new PDFDocument({
@@ -29,17 +32,13 @@ export function createPaper(title) {
     margins: MARGINS,
     font: FONTS.regular,
     bufferPages: true,
+    // It would keep 2 KB for every different word.
+    fontLayoutCache: false,
     lang: 'en-GB',
     displayTitle: true,
     info: {Title: title, Creator: 'Equestrian'},
   });
   Object.entries(FONTS).forEach(entry => doc.registerFont(...entry));
-  // The library remembers the shape of every word, at 2 KB each, and has no option to bound that.
-  doc.on('pageAdded', () => {
-    for (const font of Object.values(doc._fontFamilies)) {
-      font.layoutCache = Object.create(null);
-    }
-  });
 
   function inStyle(style, {color, lines, ...options}) {
     const {font, size, lineGap = 0, ...usual} = STYLES[style];
@@ -53,7 +52,7 @@ export function createPaper(title) {
 
   /** Runs on to further pages, unless `lines` cuts it short. */
   function write(style, text, {x = LEFT, y = doc.y, ...options} = {}) {
-    doc.text(printable(text), x, y, inStyle(style, options));
+    doc.text(prepared(style, text), x, y, inStyle(style, options));
   }
 
   function needRoom(height) {
@@ -67,7 +66,7 @@ export function createPaper(title) {
     write,
     needRoom,
     heightOf: (style, text, options) =>
-      doc.heightOfString(printable(text), inStyle(style, options)),
+      doc.heightOfString(prepared(style, text), inStyle(style, options)),
     /** A heading, kept with the first `height` of what follows it. */
     section(heading, height = 50) {
       doc.y += 22;

@@ -74,6 +74,20 @@ test('Latin, Greek and Cyrillic are kept, and any other character is a mark', as
   assertHolds((await read(maple)).text, ['Хромота, πέταλα, Łódź, □ and □.']);
 });
 
+test('notes are printed as typed, however long a word is', async () => {
+  const horse = await addHorse();
+  const word = 'abcdefghij'.repeat(150);
+  await addEvent(horse, {
+    title: 'Bute',
+    notes: `2x10 ml -> rest\n${word}`,
+    startAt: inDays(-1),
+    done: true,
+  });
+  const {text} = await read(horse);
+  assertHolds(text, ['2x10 ml -> rest abc']);
+  assert.equal(text.match(/abcdefghij/g).join(''), word);
+});
+
 test('notes and numbers can each be left out', async () => {
   const shown = async query => {
     const {text} = await read(maple, query);

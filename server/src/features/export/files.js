@@ -20,6 +20,15 @@ function indexOf(handle, parts) {
   ].join('\r\n');
 }
 
+const SLICE_BYTES = 128 * 1024;
+
+// Each stream on the way takes in one chunk of any size, so whole pictures would run far ahead of the caller.
+function* inSlices(bytes) {
+  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+    yield bytes.subarray(start, start + SLICE_BYTES);
+  }
+}
+
 async function* pictureFiles({db, services, userId}, parts) {
   const written = new Set();
   for (const {pictures} of parts.filter(part => part.pictures)) {
@@ -33,7 +42,7 @@ async function* pictureFiles({db, services, userId}, parts) {
         (await services.storage.get(fileName(key, 'full')));
       if (bytes) {
         written.add(key);
-        yield {name: `${PICTURES}${key}.jpg`, content: bytes, compress: false};
+        yield {name: `${PICTURES}${key}.jpg`, content: inSlices(bytes), compress: false};
       }
     }
   }

@@ -10,30 +10,41 @@ const EXPORTS = {
   message: 'You can download your data three times a day. Try again tomorrow.',
 };
 
+const TRIES = {
+  ...EXPORTS,
+  name: 'export tries',
+  limit: 20,
+  message: 'Too many downloads were broken off today. Try again tomorrow.',
+};
+
 const CALLER_LEFT = 'ERR_STREAM_PREMATURE_CLOSE';
+
+/** Counted just before the zip's closing directory, so one that is broken off costs nothing. */
+async function* countedOnceSent(context) {
+  yield* exportedFiles(context);
+  await spend(context.db, EXPORTS, context.userId);
+}
 
 const routes = [
   {
     method: 'GET',
     path: '/users/me/export',
     summary:
-      'A zip of everything that your account stored, made as it is sent. At most three a day.',
+      'A zip of everything that your account stored, made as it is sent. At most three whole ones a day.',
     responseType: 'application/zip',
     response: z.unknown().meta({type: 'string', format: 'binary'}),
     async handle({db, services, viewer}) {
-      // Refusals are not counted, so that one given back below is free to use.
       await requireRoom(db, EXPORTS, viewer.id, 1);
-      await spend(db, EXPORTS, viewer.id);
-      return exportedFiles({db, services, userId: viewer.id});
+      await spend(db, TRIES, viewer.id);
+      return countedOnceSent({db, services, userId: viewer.id});
     },
-    async send(response, files, {db, services: {log}, viewer}) {
+    async send(response, files, {services: {log}}) {
       try {
         await writeZip(files, response.attachment('equestrian-data.zip'));
       } catch (error) {
         // The answer has begun, so all that the caller gets is a broken connection.
         if (error.code !== CALLER_LEFT) {
           log.error({err: error.cause ?? error}, 'an export failed');
-          await spend(db, EXPORTS, viewer.id, -1).catch(() => {});
         }
       }
     },

@@ -135,6 +135,9 @@ export const accountStorage = user => ({
   files: accountFiles(accountKey(user)),
 });
 
+/** What the phone stores before anyone is signed in. */
+export const phoneStorage = createArea('phone|');
+
 /** Empties a cache that another release wrote. */
 export async function dropOutdatedCache({cache}) {
   if ((await cache.get('format')) !== CACHE_FORMAT) {

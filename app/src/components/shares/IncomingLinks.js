@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useStore} from 'zustand';
-import {incomingLink} from '../../logic/shares/incoming';
+import {forgetLink, incomingLink} from '../../logic/shares/incoming';
 
 /** Opens a shared link above the screen of the tab in front, so nothing typed there is lost. */
 export const IncomingLinks = ({navigation}) => {
@@ -9,7 +9,7 @@ export const IncomingLinks = ({navigation}) => {
   const isInFront = useIsFocused();
   useEffect(() => {
     if (shareKey && isInFront) {
-      incomingLink.setState({shareKey: null});
+      forgetLink();
       navigation.push('OpenLink', {shareKey});
     }
   }, [shareKey, isInFront, navigation]);

@@ -9,8 +9,10 @@ import {
   network,
   renderApp,
   renderScreen,
+  restartApp,
   switchAccount,
 } from '../../../testing';
+import {incomingLink} from '../../logic/shares/incoming';
 
 async function yard() {
   const owner = await createAccount({displayName: 'Fern'});
@@ -64,6 +66,18 @@ test('a link that starts the app waits for sign-in, and opens once', async () =>
 
   await switchAccount(owner);
   await waitFor(() => expect(currentRoute().name).toBe('Feed'));
+});
+
+test('a link outlives an app that is closed during sign-in', async () => {
+  const {horse, share} = await yard();
+  const {url} = await share({horseId: horse.id});
+  Linking.getInitialURL.mockResolvedValueOnce(url);
+  await renderApp();
+  incomingLink.setState({shareKey: null});
+  await restartApp();
+
+  await switchAccount(await createAccount());
+  await expectRoute('Horse', {horseId: horse.id});
 });
 
 test('a link opens in the tab in front, after a failure too', async () => {

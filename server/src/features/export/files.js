@@ -42,7 +42,11 @@ async function* pictureFiles({db, services, userId}, parts) {
         (await services.storage.get(fileName(key, 'full')));
       if (bytes) {
         written.add(key);
-        yield {name: `${PICTURES}${key}.jpg`, content: inSlices(bytes), compress: false};
+        yield {
+          name: `${PICTURES}${key}.jpg`,
+          content: inSlices(bytes),
+          compress: false,
+        };
       }
     }
   }

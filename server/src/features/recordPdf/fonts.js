@@ -69,6 +69,4 @@ export const printable = text =>
 
 /** Lets a line end at least every 40 characters: the time to wrap a longer word grows with its square. */
 export const breakable = text =>
-  text
-    .replace(/( {40}) +/g, '$1')
-    .replace(/ +|[^ \n]{40}/gu, `$&${MAY_BREAK}`);
+  text.replace(/( {40}) +/g, '$1').replace(/ +|[^ \n]{40}/gu, `$&${MAY_BREAK}`);

@@ -4,13 +4,16 @@ import {horseKeys} from '../../cache/horses';
 import {useSession} from '../../contexts/SessionContext';
 import {useSaved} from '../useSaved';
 
-/** You as the keeper of a horse whose calendar you have, for the rules' `mayPlan` and `mayCorrect`. */
+/**
+ * You as the keeper of a horse, for the rules' `mayPlan` and `mayCorrect`.
+ * You are neither its owner nor a sharer until the phone has that list.
+ */
 export function useKeeper(horseId) {
+  const {id} = useSession().user;
+  const [own = []] = useSaved(horseKeys.ofUser(id));
   const [shared = []] = useSaved(horseKeys.shared);
-  return {
-    id: useSession().user.id,
-    isOwner: !shared.some(({id}) => id === horseId),
-  };
+  const isIn = horses => horses.some(horse => horse.id === horseId);
+  return {id, isOwner: isIn(own), isSharer: isIn(shared) && !isIn(own)};
 }
 
 /** A function that names the maker of something in a calendar. It gives nothing for you. */

@@ -12,6 +12,7 @@ import {
 } from '../../components/base';
 import {RideHorseSheet} from '../../components/rides/RideHorseSheet';
 import {SavedRideCard} from '../../components/rides/SavedRideCard';
+import {useHasKeptHorses} from '../../hooks/horses/useKeptHorses';
 import {useDeleteRide, useRide} from '../../hooks/rides/useRides';
 import {useKeeper} from '../../hooks/sharers/useKeeper';
 
@@ -20,7 +21,8 @@ export const SavedRideScreen = ({navigation, route}) => {
   const confirm = useConfirm();
   const toast = useToast();
   const query = useRide(route.params.rideId);
-  const {isOwner} = useKeeper(query.data?.horseId);
+  const {isSharer} = useKeeper(query.data?.horseId);
+  const knowsWhoSees = useHasKeptHorses();
   const deletion = useDeleteRide();
   const [changingHorse, setChangingHorse] = useState(false);
 
@@ -46,9 +48,11 @@ export const SavedRideScreen = ({navigation, route}) => {
         {ride => (
           <ScrollArea>
             <SavedRideCard ride={ride} />
-            <Text centred variant="small" tone="muted">
-              {t(isOwner ? 'rides.saved.private' : 'rides.saved.shared')}
-            </Text>
+            {knowsWhoSees && (
+              <Text centred variant="small" tone="muted">
+                {t(isSharer ? 'rides.saved.shared' : 'rides.saved.private')}
+              </Text>
+            )}
             <Button
               variant="quiet"
               title={t('rides.saved.changeHorse')}

@@ -72,6 +72,18 @@ test('a sharer can change her own record, and only add a note to the owner’s',
   expect(screen.getByRole('button', {name: /^Delete/})).toBeTruthy();
 });
 
+test('a sharer gets none of the owner’s controls while her shared horses load', async () => {
+  const {owner, sharer, horse, share, add} = await yard();
+  await share();
+  await add(owner, 'Dentist', {done: true});
+  network.delayAnswer('GET /users/me/shared-horses');
+  await renderScreen(sharer, 'HorseHistory', {horseId: horse.id});
+
+  await press(/^Dentist/);
+  await screen.findByText('Add a note');
+  expect(screen.queryByRole('button', {name: /Delete|not done/})).toBeNull();
+});
+
 test('an invitation whose answer is lost shows as sent', async () => {
   const {owner, sharer, horse, path} = await yard();
   await renderScreen(owner, 'InviteSharer', {horseId: horse.id});

@@ -37,7 +37,7 @@ async function openFromSearch(page, name) {
     .first()
     .click();
   await radio(page, 'Horses').click();
-  await page.getByPlaceholder('Horse’s name').fill(name);
+  await page.getByRole('searchbox').fill(name);
   await button(page, new RegExp(name)).click();
 }
 

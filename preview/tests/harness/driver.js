@@ -42,10 +42,15 @@ function installDriver() {
         props => props.route?.name === 'Settings' && props.navigation,
       ).navigation.getState().routeNames,
 
-    /** Goes to Settings, which loads nothing, and empties the cache. */
+    /** Goes to Settings, which loads nothing, and drops what screens have loaded. */
     async forget() {
       await show('ProfileTab', [{name: 'Settings'}]);
-      client.removeQueries({type: 'inactive'});
+      // The app saves every calendar in the background, and the diary asks for none.
+      client.removeQueries({
+        type: 'inactive',
+        predicate: ({queryKey}) =>
+          !queryKey.join().startsWith('calendar,horse,'),
+      });
     },
 
     /** Also drops what the app keeps in view at all times, such as your horses. */

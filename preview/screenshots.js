@@ -42,7 +42,7 @@ const PICTURES = {
     () => tap(/demo account/).then(() => tap(/Lena/)),
     () => tap(/^Fernhollow Stud/),
     () => tap(/^Juniper/),
-    () => choose(/^Pedigree/).then(() => scrollBy(480)),
+    () => choose(/^Pedigree/).then(() => scrollBy(424)),
   ],
   'horses-and-more': [
     () => openTab(page, 'Horses').then(() => choose(/^Diary/)),
@@ -56,9 +56,23 @@ const corners = Buffer.from(
   `<svg width="${WIDTH}" height="${HEIGHT}"><rect width="100%" height="100%" rx="${CORNER}"/></svg>`,
 );
 
+function picturesHaveLoaded() {
+  return [...globalThis.document.images]
+    .filter(image => image.checkVisibility())
+    .filter(image => image.getBoundingClientRect().top < globalThis.innerHeight)
+    .every(image => image.complete);
+}
+
+// The server makes each size of a picture when it is first asked for.
+async function settle() {
+  await page.waitForTimeout(SETTLE_MS);
+  await page.waitForFunction(picturesHaveLoaded);
+  await page.waitForTimeout(SETTLE_MS);
+}
+
 async function screenAfter(step) {
   await step();
-  await page.waitForTimeout(SETTLE_MS);
+  await settle();
   return sharp(await page.screenshot())
     .resize(WIDTH, HEIGHT)
     .ensureAlpha()

@@ -42,7 +42,13 @@ const PICTURES = {
     () => tap(/demo account/).then(() => tap(/Lena/)),
     () => tap(/^Fernhollow Stud/),
     () => tap(/^Juniper/),
-    () => choose(/^Pedigree/).then(() => scrollBy(424)),
+    async () => {
+      await choose(/^Pedigree/);
+      await settle();
+      await scrollBy(1000); // to the end, then back until the figures show
+      await settle();
+      await scrollBy(-54);
+    },
   ],
   'horses-and-more': [
     () => openTab(page, 'Horses').then(() => choose(/^Diary/)),

@@ -151,6 +151,10 @@ test('publishing from far down the feed keeps the reader’s place, and says how
   await insertPosts(server.db, author.id, 30);
   const page = await openApp(reader);
   await scrollToPost(page, 'Post 18');
+  // The floating button comes back on the way up.
+  await page.getByText('Post 18').hover();
+  await page.mouse.wheel(0, -60);
+  await button(page, 'New post').click({trial: true});
   const top = async () =>
     Math.round((await page.getByText('Post 18').boundingBox()).y);
   const place = await top();

@@ -26,6 +26,8 @@ export default defineConfig({
     deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
+    // On a busy machine a sliding sheet can look still, and then move from under a tap.
+    contextOptions: {reducedMotion: 'reduce'},
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {

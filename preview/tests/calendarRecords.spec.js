@@ -53,6 +53,7 @@ test('a shift names the real next date, what it replaces and the other horse', a
 
   await button(page, /^Overdue/).click();
   await inSheet(page, 'Mark done').click();
+  await expect(button(page, /^When was it done\?, date/)).toBeVisible();
   await expect(visibleText(page, 'Also for Pip.')).toBeVisible();
   await inSheet(page, 'Mark done').click();
   await expect(

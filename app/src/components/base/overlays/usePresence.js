@@ -6,6 +6,7 @@ import {
   useState,
 } from 'react';
 import {Animated, Easing, Keyboard} from 'react-native';
+import {motionMs} from '../motion';
 import {useOverlays} from './store';
 
 const ENTER_MS = 240;
@@ -61,7 +62,7 @@ export function usePresence(visible, onClosed) {
     }
     Animated.timing(progress, {
       toValue: visible ? 1 : 0,
-      duration: visible ? ENTER_MS : EXIT_MS,
+      duration: motionMs(visible ? ENTER_MS : EXIT_MS),
       easing: Easing.out(Easing.cubic),
       useNativeDriver: true,
     }).start();

@@ -25,6 +25,7 @@ const PHONES = [
   {width: 430, height: 932},
 ];
 const LONG_MS = 600_000;
+const ROW_MS = 60_000;
 
 const idOf = ({name, view}) => (view ? `${name}-${view}` : name);
 const rowOf = id =>
@@ -54,13 +55,15 @@ const test = base.extend({
     };
 
     await provide(async (rows, visit) => {
+      // The limit is for each row, so that a table can grow.
+      test.setTimeout(LONG_MS + rows.length * ROW_MS);
       const faults = [];
       for (const {as = 'rider', ...row} of rows) {
         const phone = (phones[as] ??= await phoneOf(as));
         await phone.forget();
         // One run reports every screen at fault.
         await test
-          .step(idOf(row), () => visit(row, phone))
+          .step(idOf(row), () => visit(row, phone), {timeout: ROW_MS})
           .catch(error => faults.push(`${idOf(row)}: ${error.message}`));
       }
       expect(faults.length, faults.join('\n\n')).toBe(0);

@@ -63,13 +63,14 @@ test('a card that could not be checked says so, and one not on the phone is not 
   answer.release();
   await isStored('One sachet');
 
-  await owner.put(cardPath(horse), {medication: 'Two sachets'});
   await restartApp();
   await navigate('HorseDetail', {horseId});
   network.failWith(/care-card$/, 429);
   await press('Care card');
   await screen.findByText(/may be out of date/);
   expect(screen.getByText('One sachet')).toBeTruthy();
+  // No sooner: the start refreshes the phone's copy, and would bring this.
+  await owner.put(cardPath(horse), {medication: 'Two sachets'});
   await press('Retry');
   await screen.findByText('Two sachets');
   expect(screen.queryByText(/may be out of date/)).toBeNull();

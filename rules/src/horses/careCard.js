@@ -56,3 +56,34 @@ export const hasCareText = card => CARE_TOPICS.some(name => card[name]);
 
 export const isBlankCareCard = card =>
   !hasCareText(card) && card.contacts.length === 0;
+
+const contactKey = ({role, name, phone}) => JSON.stringify([role, name, phone]);
+
+const isAmong = (contacts, contact) =>
+  contacts.some(each => contactKey(each) === contactKey(contact));
+
+// Nobody but the owner can say which of two doses holds, so both stay whole.
+function mergeText(base, mine, theirs) {
+  if (mine === base || mine === theirs) {
+    return theirs;
+  }
+  return theirs === base ? mine : [theirs, mine].filter(Boolean).join('\n\n');
+}
+
+/** Two edits of the card `base` as one, with all that either wrote. It may be over the limits. */
+export const mergeCareCards = (base, mine, theirs) => ({
+  ...Object.fromEntries(
+    CARE_TOPICS.map(name => [
+      name,
+      mergeText(base[name], mine[name], theirs[name]),
+    ]),
+  ),
+  contacts: [
+    ...theirs.contacts.filter(
+      each => isAmong(mine.contacts, each) || !isAmong(base.contacts, each),
+    ),
+    ...mine.contacts.filter(
+      each => !isAmong([...base.contacts, ...theirs.contacts], each),
+    ),
+  ],
+});

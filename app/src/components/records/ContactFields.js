@@ -62,6 +62,7 @@ export const ContactFields = ({control, horseId}) => {
   return (
     <FieldFrame
       label={t('records.contacts.title')}
+      error={room < 0 ? t('records.contacts.tooMany', {limit}) : undefined}
       aside={t('records.counted', {count: fields.length, limit})}>
       {fields.map(({id}, index) => (
         <Contact

@@ -1,5 +1,7 @@
-import {careCardSchema} from '@equestrian/rules';
+import {careCardSchema, mergeCareCards} from '@equestrian/rules';
 import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
 import {api} from '../../api';
 import {careCardKeys, keepCareCard} from '../../cache/careCards';
 import {readAllIfChanged} from '../../cache/readIfChanged';
@@ -40,16 +42,42 @@ export function useCareCard(horseId) {
 }
 
 export function useCareCardForm(horseId, card, onSaved) {
+  const {t} = useTranslation();
   const queryClient = useQueryClient();
-  return useApiForm({
+  const basedOn = useRef(card);
+
+  async function takeInOtherEdit() {
+    const latest = await api.get(pathOf(horseId));
+    const merged = mergeCareCards(basedOn.current, form.getValues(), latest);
+    Object.entries(merged).forEach(([name, value]) =>
+      form.setValue(name, value, {shouldDirty: true}),
+    );
+    basedOn.current = latest;
+    keepCareCard(queryClient, horseId, latest);
+  }
+
+  async function send(values) {
+    try {
+      return await api.put(pathOf(horseId), {...values, basedOn: basedOn.current});
+    } catch (error) {
+      if (error.code !== 'care_card_changed') {
+        throw error;
+      }
+      await takeInOtherEdit();
+      throw new Error(t('records.card.merged'), {cause: error});
+    }
+  }
+
+  const form = useApiForm({
     schema: careCardSchema,
     defaultValues: card,
-    send: values => api.put(pathOf(horseId), values),
+    send,
     onSuccess(saved) {
       keepCareCard(queryClient, horseId, saved);
       onSaved();
     },
   });
+  return form;
 }
 
 /** Your horses but this one, each with the `contacts` on its card. */

@@ -76,6 +76,26 @@ test('a card that could not be checked says so, and one not on the phone is not 
   expect(screen.queryByText(/may be out of date/)).toBeNull();
 });
 
+test('an edit from another phone joins the form, and neither is lost', async () => {
+  const {owner, horse, horseId} = await yard();
+  await renderScreen(owner, 'CareCardEditor', {horseId});
+  await type('Medication', 'Danilon');
+  await type('Feed', 'Soaked hay');
+  const theirs = {medication: 'Bute', warnings: 'Kicks', contacts: [VET]};
+  await owner.put(cardPath(horse), theirs);
+  await press('Save');
+  await screen.findByText(/changed on another phone/);
+  expect(screen.getByDisplayValue('Ann Hale')).toBeTruthy();
+  expect(await owner.get(cardPath(horse))).toMatchObject(theirs);
+  await press('Save');
+  await screen.findByText('Care card saved');
+  expect(await owner.get(cardPath(horse))).toEqual({
+    ...theirs,
+    medication: 'Bute\n\nDanilon',
+    feed: 'Soaked hay',
+  });
+});
+
 test('a card leaves the phone of a sharer whose share has ended', async () => {
   const {owner, horse, horseId} = await yard();
   const sharer = await createAccount();

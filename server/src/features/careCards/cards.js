@@ -1,4 +1,6 @@
+import {isDeepStrictEqual} from 'node:util';
 import {sql} from '../../db/sql.js';
+import {conflict} from '../../errors.js';
 import {PAGE_ROWS, idBelow, toPage} from '../../http/paging.js';
 import {BLANK_CARE_CARD, isBlankCareCard} from '../../rules.js';
 import {keepsHorse} from '../visibility/horses.js';
@@ -13,6 +15,16 @@ export const findCareCard = async (db, horseId) =>
 
 export const loadCareCard = async (db, horseId) =>
   (await findCareCard(db, horseId)) ?? BLANK_CARE_CARD;
+
+/** Refuses a `card` that would replace an edit made since `basedOn`. Sending it twice is no such edit. */
+export async function requireUnchanged(db, horseId, basedOn, card) {
+  const saved = await loadCareCard(db, horseId);
+  if (![basedOn, card].some(each => isDeepStrictEqual(each, {...saved}))) {
+    throw conflict('This care card has changed since you opened it.', {
+      code: 'care_card_changed',
+    });
+  }
+}
 
 export async function saveCareCard(db, horseId, card) {
   const {feed, medication, warnings, contacts} = card;

@@ -1,11 +1,10 @@
 import {z} from 'zod';
 import {idPageQuery, pageOf} from '../../http/paging.js';
-import {careCardSchema} from '../../rules.js';
 import {requireKeptHorse, requireOwnHorse} from '../visibility/horses.js';
-import {listCareCards, loadCareCard, saveCareCard} from './cards.js';
+import {listCareCards, loadCareCard, requireUnchanged, saveCareCard} from './cards.js';
 import {goesWithHorse, handOverCareCard} from './handover.js';
 import {inExport} from './inExport.js';
-import {savedCardSchema} from './schemas.js';
+import {cardChangeSchema, savedCardSchema} from './schemas.js';
 
 const routes = [
   {
@@ -22,12 +21,15 @@ const routes = [
     method: 'PUT',
     path: '/horses/:id/care-card',
     summary: 'Replace your horse’s care card. What is left out becomes empty.',
-    body: careCardSchema,
+    body: cardChangeSchema,
     response: savedCardSchema,
-    async handle({db, viewer, params, body}) {
-      await requireOwnHorse(db, viewer.id, params.id, {hold: 'use'});
-      await saveCareCard(db, params.id, body);
-      return body;
+    async handle({db, viewer, params, body: {basedOn, ...card}}) {
+      await requireOwnHorse(db, viewer.id, params.id, {hold: 'change'});
+      if (basedOn) {
+        await requireUnchanged(db, params.id, basedOn, card);
+      }
+      await saveCareCard(db, params.id, card);
+      return card;
     },
   },
   {

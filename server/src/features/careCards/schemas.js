@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {careCardSchema} from '../../rules.js';
 
 export const savedCardSchema = z
   .object({
@@ -10,3 +11,12 @@ export const savedCardSchema = z
     ),
   })
   .meta({id: 'CareCard'});
+
+export const cardChangeSchema = careCardSchema.extend({
+  basedOn: z
+    .object(savedCardSchema.shape, {error: 'Give the card as you read it.'})
+    .optional()
+    .describe(
+      'The card as you read it. If it has changed since, the answer is 409 `care_card_changed`',
+    ),
+});

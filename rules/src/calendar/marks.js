@@ -13,6 +13,9 @@ export function changeOccurrence(event, scheduledAt, changes, offsetAt) {
   const done = changes.done ?? (Boolean(old.doneAt) && !changes.skipped);
   const skipped = !done && (changes.skipped ?? old.skipped);
   const isMarkedAnew = done ? !old.doneAt : !old.skipped;
+  // A visit done in spite of a skip remembers it, for Undo.
+  const earlierSkip = old.skipped ? defined({markId: old.markId}) : old.earlierSkip;
+  const mark = (skipped && earlierSkip) || (isMarkedAnew ? changes : old);
   const notes = changes.notes ?? old.notes;
   // Done on another day is not a move, so undoing it restores the planned day.
   const plannedAt = (!done && changes.startAt) || old.movedTo || scheduledAt;
@@ -21,9 +24,10 @@ export function changeOccurrence(event, scheduledAt, changes, offsetAt) {
     movedTo: plannedAt === scheduledAt ? undefined : plannedAt,
     skipped: skipped || undefined,
     notes: notes === event.notes ? undefined : notes,
-    ...((done || skipped) && {markId: (isMarkedAnew ? changes : old).markId}),
+    ...((done || skipped) && {markId: mark.markId}),
     ...(done && {
       ...pick({...event, ...old, ...defined(changes)}, DETAILS),
+      earlierSkip,
       recordId: old.recordId,
       madeById: old.madeById,
       attachments: old.attachments,
@@ -78,3 +82,9 @@ export function undoOf(before, after) {
     ? undefined
     : pick(before, fields);
 }
+
+/** The changes that take back a tick: the visit is open or skipped, as it was. */
+export const untickChanges = (event, scheduledAt) => ({
+  done: false,
+  ...(exceptionAt(event, scheduledAt)?.earlierSkip && {skipped: true}),
+});

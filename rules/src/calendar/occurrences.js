@@ -15,7 +15,7 @@ const startOf = ({doneAt, movedTo, scheduledAt}) =>
   doneAt ?? movedTo ?? scheduledAt;
 
 function toOccurrence({exceptions, stoppedAt, ...event}, exception) {
-  const {doneAt, movedTo, markId, skipped = false, ...own} = exception;
+  const {doneAt, movedTo, markId, earlierSkip, skipped = false, ...own} = exception;
   return {
     ...event,
     ...own,

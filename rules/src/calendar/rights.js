@@ -12,15 +12,15 @@ export const mayCorrect = (keeper, {madeById}) =>
 
 const FIELDS = [...DETAILS, 'startAt', 'done', 'skipped'];
 
-/** Turn one occurrence from `before` into `after`. `plannedAt` is its date in the plan. */
-export function mayMark(keeper, {before, after, plannedAt}) {
+/** Turn one occurrence from `before` into `after`. `plannedAt` is its date in the plan, where it `wasSkipped` or not. */
+export function mayMark(keeper, {before, after, plannedAt, wasSkipped}) {
   if (FIELDS.every(field => before[field] === after[field])) {
     return true;
   }
   if (before.done && !mayCorrect(keeper, before)) {
     return false;
   }
-  const isReopened =
-    before.done && !after.skipped && after.startAt === plannedAt;
-  return after.done || isReopened || mayPlan(keeper, before);
+  const isTakenBack =
+    before.done && (!after.skipped || wasSkipped) && after.startAt === plannedAt;
+  return after.done || isTakenBack || mayPlan(keeper, before);
 }

@@ -5,6 +5,7 @@ import {
   findTicked,
   occurrenceAt,
   tickChanges,
+  untickChanges,
 } from '@equestrian/rules';
 import {offsetsOf} from './agenda';
 
@@ -26,7 +27,7 @@ export function withTick(calendar, tick) {
   }
   const {event, scheduledAt} = place;
   const changes = tick.undoes
-    ? {done: false}
+    ? untickChanges(event, scheduledAt)
     : tickChanges(occurrenceAt(event, scheduledAt, offsetAt), tick);
   const ticked = changeOccurrence(event, scheduledAt, changes, offsetAt);
   return {

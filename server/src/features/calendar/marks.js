@@ -5,7 +5,6 @@ import {
   changeOccurrence,
   exceptionAt,
   isInFuture,
-  mayPlan,
   occurrenceAt,
   undoOf,
 } from '../../rules.js';
@@ -128,12 +127,5 @@ export async function markAsKeeper(db, userId, plans, scheduledAt, changes) {
     scheduledAt,
     changes,
   );
-  const undo = await markOccurrences(db, userId, events, scheduledAt, changes);
-  return undo.map(step => {
-    const event = events.find(({id}) => id === step.id);
-    // A sharer who ticked a skipped visit may open it again, but not skip it.
-    return mayPlan(keeperOf(event), event)
-      ? step
-      : {...step, changes: {...step.changes, skipped: undefined}};
-  });
+  return markOccurrences(db, userId, events, scheduledAt, changes);
 }

@@ -47,6 +47,7 @@ export async function requireCorrectable(db, userId, record) {
 export const markable = (keeperOf, events, scheduledAt, changes) =>
   allowed(keeperOf, events, (keeper, event) => {
     const occurrenceOf = each => occurrenceAt(each, scheduledAt, offsetAt);
+    const exception = exceptionAt(event, scheduledAt);
     return (
       keeper.isOwner ||
       mayMark(keeper, {
@@ -54,7 +55,8 @@ export const markable = (keeperOf, events, scheduledAt, changes) =>
         after: occurrenceOf(
           changeOccurrence(event, scheduledAt, changes, offsetAt),
         ),
-        plannedAt: exceptionAt(event, scheduledAt)?.movedTo ?? scheduledAt,
+        plannedAt: exception?.movedTo ?? scheduledAt,
+wasSkipped: Boolean(exception?.earlierSkip),
       })
     );
   });

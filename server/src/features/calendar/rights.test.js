@@ -64,7 +64,8 @@ test('a sharer can undo her tick of a skipped visit', async () => {
   const path = pathOf(await add(owner));
   await owner.patch(path, {skipped: true});
   const {undo} = await sharer.patch(path, {done: true});
-  assert.equal((await sharer.patch(path, undo[0].changes)).done, false);
+  const {done, skipped} = await sharer.patch(path, undo[0].changes);
+  assert.deepEqual([done, skipped], [false, true]);
 });
 
 test('another’s record is out of a sharer’s reach, even on her own event', async () => {

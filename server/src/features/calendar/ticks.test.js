@@ -128,6 +128,17 @@ test('taking back a second tick, or one still on its way, removes and makes noth
   assert.equal((await horse.records()).length, 1);
 });
 
+test('taking back a tick of a visit that was skipped meanwhile leaves it skipped', async () => {
+  const {owner, horses, mark, visit, tick, untick} = await visitFor({}, 'Pip');
+  await mark(visit, {skipped: true, allHorses: true});
+  const plans = async () =>
+    (await owner.get(`/calendars?horseIds=${horses.map(({id}) => id)}`)).items.map(({events}) => events);
+  const before = await plans();
+  await tick({}, 'late');
+  await untick('late');
+  assert.deepEqual(await plans(), before);
+});
+
 test('taking back a tick leaves the record that another keeper has ticked too', async () => {
   const {owner, horse, visit, tick, untick} = await visitFor();
   const sharer = await server.signUp();

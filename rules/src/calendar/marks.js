@@ -14,7 +14,9 @@ export function changeOccurrence(event, scheduledAt, changes, offsetAt) {
   const skipped = !done && (changes.skipped ?? old.skipped);
   const isMarkedAnew = done ? !old.doneAt : !old.skipped;
   // A visit done in spite of a skip remembers it, for Undo.
-  const earlierSkip = old.skipped ? defined({markId: old.markId}) : old.earlierSkip;
+  const earlierSkip = old.skipped
+    ? defined({markId: old.markId})
+    : old.earlierSkip;
   const mark = (skipped && earlierSkip) || (isMarkedAnew ? changes : old);
   const notes = changes.notes ?? old.notes;
   // Done on another day is not a move, so undoing it restores the planned day.

@@ -15,7 +15,14 @@ const startOf = ({doneAt, movedTo, scheduledAt}) =>
   doneAt ?? movedTo ?? scheduledAt;
 
 function toOccurrence({exceptions, stoppedAt, ...event}, exception) {
-  const {doneAt, movedTo, markId, earlierSkip, skipped = false, ...own} = exception;
+  const {
+    doneAt,
+    movedTo,
+    markId,
+    earlierSkip,
+    skipped = false,
+    ...own
+  } = exception;
   return {
     ...event,
     ...own,

@@ -21,6 +21,8 @@ export function mayMark(keeper, {before, after, plannedAt, wasSkipped}) {
     return false;
   }
   const isTakenBack =
-    before.done && (!after.skipped || wasSkipped) && after.startAt === plannedAt;
+    before.done &&
+    (!after.skipped || wasSkipped) &&
+    after.startAt === plannedAt;
   return after.done || isTakenBack || mayPlan(keeper, before);
 }

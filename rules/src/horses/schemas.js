@@ -152,6 +152,12 @@ export const newHorseSchema = horseFields.extend({
     .array(z.enum(BORROWED_FACTS, BORROWED_RULE), BORROWED_RULE)
     .optional()
     .describe('The fields copied from the base entry, which unlinking empties'),
+  ownParents: z
+    .object(horseFields.pick({sireId: true, damId: true}).shape, {
+      error: 'Give a sireId and a damId.',
+    })
+    .optional()
+    .describe('With `pedigreeId`, the parents that unlinking brings back'),
 });
 
 export const horseChangesSchema = horseFields.partial();

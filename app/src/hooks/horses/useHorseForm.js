@@ -1,6 +1,7 @@
 import {formatHands, newHorseSchema, parseHeight} from '@equestrian/rules';
 import {useQueryClient} from '@tanstack/react-query';
 import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useApiForm} from '../useApiForm';
 import {useChanges} from '../useChanges';
@@ -51,6 +52,7 @@ const foalOf = ({sex, pedigreeId}) => ({
 
 /** The editor's form: for `horse`, or for a new one that may be a foal of `parent`. */
 export function useHorseForm({horse, parent}, onSaved) {
+  const {t} = useTranslation();
   const queryClient = useQueryClient();
   const save = useRecordSaver('/horses', horse?.id);
   const withUpload = useUploadOnce({field: 'photo'});
@@ -73,16 +75,28 @@ export function useHorseForm({horse, parent}, onSaved) {
     const {photo, sireId, damId, ...fields} = horse
       ? fieldsToSend(values)
       : values;
+    const hasHiddenParents = !horse && values.pedigreeId && (sireId || damId);
     return withUpload(!photo?.url && photo, uploadedUrl =>
       save({
         ...fields,
         // A base entry brings its own parents.
         ...(!values.pedigreeId && {sireId, damId}),
+        ...(hasHiddenParents && {ownParents: {sireId, damId}}),
         photoUrl: photo && (photo.url ?? uploadedUrl),
         focusX: photo?.focusX,
         focusY: photo?.focusY,
       }),
-    );
+    ).catch(error => {
+      // The link hides the parents' fields, so it shows their errors.
+      throw hasHiddenParents && ['sireId', 'damId'].includes(error.field)
+        ? {
+            field: 'pedigreeId',
+            message: t('pedigree.link.ownParentRefused', {
+              reason: error.message,
+            }),
+          }
+        : error;
+    });
   };
 
   const form = useApiForm({

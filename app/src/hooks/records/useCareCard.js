@@ -58,7 +58,10 @@ export function useCareCardForm(horseId, card, onSaved) {
 
   async function send(values) {
     try {
-      return await api.put(pathOf(horseId), {...values, basedOn: basedOn.current});
+      return await api.put(pathOf(horseId), {
+        ...values,
+        basedOn: basedOn.current,
+      });
     } catch (error) {
       if (error.code !== 'care_card_changed') {
         throw error;

@@ -56,7 +56,7 @@ export const markable = (keeperOf, events, scheduledAt, changes) =>
           changeOccurrence(event, scheduledAt, changes, offsetAt),
         ),
         plannedAt: exception?.movedTo ?? scheduledAt,
-wasSkipped: Boolean(exception?.earlierSkip),
+        wasSkipped: Boolean(exception?.earlierSkip),
       })
     );
   });

@@ -114,7 +114,10 @@ const exception = details.partial().extend({
   madeById: makerId.optional(),
   ...attached.partial().shape,
   markId: z.string().optional().describe('Shared by those marked together'),
-  earlierSkip: z.object({markId: z.string().optional()}).optional().describe('Of a visit that was skipped before it was done'),
+  earlierSkip: z
+    .object({markId: z.string().optional()})
+    .optional()
+    .describe('Of a visit that was skipped before it was done'),
   movedTo: instant.optional(),
   skipped: z.boolean().optional(),
 });

@@ -1,6 +1,11 @@
 import {sql} from '../../db/sql.js';
 import {found} from '../../errors.js';
-import {CALENDAR_LIMITS, findTicked, occurrenceAt, untickChanges} from '../../rules.js';
+import {
+  CALENDAR_LIMITS,
+  findTicked,
+  occurrenceAt,
+  untickChanges,
+} from '../../rules.js';
 import {newEvent} from './events.js';
 import {keepLateTick, takeBackLateTick} from './keptRecords.js';
 import {
@@ -159,10 +164,17 @@ export async function takeBackTick(db, userId, markId, horseIds) {
     if (!record) {
       continue;
     }
-    const isItsOwnEvent = !event.repeatWeeks && !visit.earlierSkip && record.eventId !== event.id;
+    const isItsOwnEvent =
+      !event.repeatWeeks && !visit.earlierSkip && record.eventId !== event.id;
     await (isItsOwnEvent
       ? deleteRecord(db, userId, visit.recordId)
-      : markOccurrences(db, userId, [event], visit.scheduledAt, untickChanges(event, visit.scheduledAt)));
+      : markOccurrences(
+          db,
+          userId,
+          [event],
+          visit.scheduledAt,
+          untickChanges(event, visit.scheduledAt),
+        ));
   }
   await takeBackLateTick(db, userId, markId);
 }

@@ -132,7 +132,9 @@ test('taking back a tick of a visit that was skipped meanwhile leaves it skipped
   const {owner, horses, mark, visit, tick, untick} = await visitFor({}, 'Pip');
   await mark(visit, {skipped: true, allHorses: true});
   const plans = async () =>
-    (await owner.get(`/calendars?horseIds=${horses.map(({id}) => id)}`)).items.map(({events}) => events);
+    (
+      await owner.get(`/calendars?horseIds=${horses.map(({id}) => id)}`)
+    ).items.map(({events}) => events);
   const before = await plans();
   await tick({}, 'late');
   await untick('late');

@@ -87,7 +87,9 @@ test('of two edits of one card, the second is refused and the first can be sent 
   const {owner, path} = await withCard();
   const edits = ['Bute', 'Danilon'].map(medication => ({...CARD, medication}));
   const send = card => owner.request('PUT', path, {...card, basedOn: CARD});
-  const statuses = (await Promise.all(edits.map(send))).map(each => each.status);
+  const statuses = (await Promise.all(edits.map(send))).map(
+    each => each.status,
+  );
   assert.deepEqual(statuses.toSorted(), [200, 409]);
   const first = edits[statuses.indexOf(200)];
   assert.deepEqual(await owner.get(path), first);

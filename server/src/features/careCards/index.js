@@ -1,7 +1,12 @@
 import {z} from 'zod';
 import {idPageQuery, pageOf} from '../../http/paging.js';
 import {requireKeptHorse, requireOwnHorse} from '../visibility/horses.js';
-import {listCareCards, loadCareCard, requireUnchanged, saveCareCard} from './cards.js';
+import {
+  listCareCards,
+  loadCareCard,
+  requireUnchanged,
+  saveCareCard,
+} from './cards.js';
 import {goesWithHorse, handOverCareCard} from './handover.js';
 import {inExport} from './inExport.js';
 import {cardChangeSchema, savedCardSchema} from './schemas.js';

@@ -154,6 +154,19 @@ test('a horse that was added linked has no parents once unlinked', async () => {
   assert.deepEqual([sire, dam], [null, null]);
 });
 
+test('parents chosen before a new horse was linked return on unlinking', async () => {
+  const owner = await server.signUp();
+  const {ids} = await importText(server, NAMESAKES);
+  const dam = await owner.post('/horses', {name: 'Maple', sex: 'mare'});
+  const horse = await addHorse(owner, 'Clo', {
+    pedigreeId: ids.Wrong,
+    ownParents: {sireId: null, damId: dam.pedigreeId},
+  });
+  assert.equal(horse.sire.name, 'Rebel');
+  const own = await owner.patch(`/horses/${horse.id}`, {pedigreeId: null});
+  assert.deepEqual([own.sire, own.dam.name], [null, 'Maple']);
+});
+
 test('a horse that was added linked gives back only what it borrowed', async () => {
   const owner = await server.signUp();
   const {ids} = await importText(server, NAMESAKES);

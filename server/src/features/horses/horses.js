@@ -86,9 +86,13 @@ async function insertHorse(db, ownerId, fields) {
   return id;
 }
 
-export async function createHorse(db, ownerId, {borrowed = [], ...sent}) {
+export async function createHorse(
+  db,
+  ownerId,
+  {borrowed = [], ownParents, ...sent},
+) {
   const fields = withYearOfBirth(sent);
-  if (!fields.pedigreeId || borrowed.length === 0) {
+  if (!fields.pedigreeId || (borrowed.length === 0 && !ownParents)) {
     return loadHorse(db, ownerId, await insertHorse(db, ownerId, fields));
   }
   // Added with its own facts and then linked, it has those to return to.
@@ -100,7 +104,11 @@ export async function createHorse(db, ownerId, {borrowed = [], ...sent}) {
       ),
     ),
   );
-  const id = await insertHorse(db, ownerId, withYearOfBirth(own));
+  const id = await insertHorse(
+    db,
+    ownerId,
+    withYearOfBirth({...own, ...ownParents}),
+  );
   return updateHorse(db, ownerId, id, link);
 }
 

@@ -32,6 +32,7 @@ export function changeOccurrence(event, scheduledAt, changes, offsetAt) {
       earlierSkip,
       recordId: old.recordId,
       madeById: old.madeById,
+      addedNotes: old.addedNotes,
       attachments: old.attachments,
       doneAt: changes.startAt ?? old.doneAt ?? plannedAt,
     }),
@@ -49,7 +50,7 @@ export function changeOccurrence(event, scheduledAt, changes, offsetAt) {
 /** An exception as a plan stores it: without what belongs to a record. */
 export const planOf = exception =>
   exception.doneAt && exception.kind
-    ? omit(exception, [...DETAILS, 'madeById', 'attachments', 'attachmentUrls'])
+    ? omit(exception, [...DETAILS, 'madeById', 'addedNotes', 'attachments', 'attachmentUrls'])
     : exception;
 
 /**

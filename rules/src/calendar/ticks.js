@@ -44,7 +44,7 @@ export function findTicked(events, tick, offsetAt) {
   );
 }
 
-const PARAGRAPH = '\n\n';
+export const PARAGRAPH = '\n\n';
 
 function joinNotes(notes, note) {
   const paragraphs = text => PARAGRAPH + text + PARAGRAPH;
@@ -58,3 +58,12 @@ export const tickChanges = ({done, notes}, {doneAt, note}) => ({
   notes: joinNotes(notes, note),
   ...(!done && {done: true, startAt: doneAt}),
 });
+
+/** An occurrence's notes, with `sign(text, authorId)` for each paragraph that another keeper added to its record. */
+export function signedNotes({notes, addedNotes = []}, sign) {
+  const paragraphs = notes.split(PARAGRAPH);
+  for (const {paragraph, authorId} of addedNotes) {
+    paragraphs[paragraph] &&= sign(paragraphs[paragraph], authorId);
+  }
+  return paragraphs.join(PARAGRAPH);
+}

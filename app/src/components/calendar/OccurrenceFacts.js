@@ -12,7 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Icon, Text} from '../base';
 import {companionsText} from '../../hooks/calendar/names';
-import {useOtherMaker} from '../../hooks/sharers/useKeeper';
+import {useOtherMaker, useSignedNotes} from '../../hooks/sharers/useKeeper';
 import {formatDay, formatHours, formatDayAndTime, formatTime} from '../../i18n';
 import {isWaiting} from '../../logic/calendar/ticks';
 import {colors, radii, spacing} from '../../theme';
@@ -31,7 +31,8 @@ function timeAtHome(calendar, {startAt, timeZone, repeatWeeks}) {
 
 export const OccurrenceFacts = ({calendar, occurrence, companions}) => {
   const {t} = useTranslation();
-  const {startAt, scheduledAt, repeatWeeks, notes} = occurrence;
+  const {startAt, scheduledAt, repeatWeeks} = occurrence;
+  const notes = useSignedNotes()(calendar, occurrence);
   const homeTime = timeAtHome(calendar, occurrence);
 
   const otherMaker = useOtherMaker();

@@ -20,7 +20,7 @@ export const VisitRow = ({entry: {occurrences}, rows, ...dated}) => {
   const {t} = useTranslation();
   const today = useToday();
   const [occurrence] = occurrences;
-  const {kind, startAt, done, skipped, repeatWeeks, notes, attachments} =
+  const {kind, startAt, done, skipped, repeatWeeks, attachments} =
     occurrence;
   const isOverdue = rows.isOverdue(occurrence);
   const state = done ? 'done' : skipped ? 'skipped' : isOverdue && 'overdue';
@@ -70,7 +70,7 @@ export const VisitRow = ({entry: {occurrences}, rows, ...dated}) => {
         isTraining && durationText(occurrence.durationMin),
         ...remarks(),
       ])}
-      note={(rows.showNotes || done) && notes}
+      note={(rows.showNotes || done) && rows.notesOf(occurrence)}
       color={KIND_COLORS[kind]}
       state={state}
       onPress={() => rows.onOpen(occurrence)}

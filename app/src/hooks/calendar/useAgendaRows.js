@@ -1,6 +1,6 @@
 import {occurrenceKey} from '@equestrian/rules';
 import {useMemo, useRef} from 'react';
-import {useOtherMaker} from '../sharers/useKeeper';
+import {useOtherMaker, useSignedNotes} from '../sharers/useKeeper';
 import {useSavedCalendars} from './useCalendar';
 import {useCompanionsOf, useHorseNames} from './useCompanions';
 import {useTicks} from './useTicks';
@@ -14,6 +14,7 @@ export function useAgendaRows({overdue, nameHorses, showNotes, onOpen}) {
   const companionsOf = useCompanionsOf();
   const calendars = useSavedCalendars();
   const otherMaker = useOtherMaker();
+  const signedNotes = useSignedNotes();
   const ticks = useRef(null);
   ticks.current = useTicks();
 
@@ -28,6 +29,7 @@ export function useAgendaRows({overdue, nameHorses, showNotes, onOpen}) {
       isOverdue,
       otherRecorder: ({horseId, madeById}) =>
         otherMaker(calendars.get(horseId), madeById),
+      notesOf: occurrence => signedNotes(calendars.get(occurrence.horseId), occurrence),
       onOpen,
       // Care that was overdue has only now been done.
       onTick: occurrences =>
@@ -44,6 +46,7 @@ export function useAgendaRows({overdue, nameHorses, showNotes, onOpen}) {
     companionsOf,
     calendars,
     otherMaker,
+    signedNotes,
     onOpen,
   ]);
 }

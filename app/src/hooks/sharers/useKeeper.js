@@ -1,3 +1,4 @@
+import {signedNotes} from '@equestrian/rules';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {horseKeys} from '../../cache/horses';
@@ -27,5 +28,19 @@ export function useOtherMaker() {
         : (calendar?.people?.find(({id}) => id === makerId)?.displayName ??
           t('sharers.someoneElse')),
     [t, user.id],
+  );
+}
+
+/** A function that gives an occurrence's notes, naming whoever added to another's record. */
+export function useSignedNotes() {
+  const {t} = useTranslation();
+  const otherMaker = useOtherMaker();
+  return useCallback(
+    (calendar, occurrence) =>
+      signedNotes(occurrence, (note, authorId) => {
+        const name = otherMaker(calendar, authorId);
+        return `${note} ${name ? t('sharers.noteBy', {name}) : t('sharers.noteByYou')}`;
+      }),
+    [t, otherMaker],
   );
 }

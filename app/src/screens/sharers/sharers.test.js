@@ -72,6 +72,24 @@ test('a sharer can change her own record, and only add a note to the owner’s',
   expect(screen.getByRole('button', {name: /^Delete/})).toBeTruthy();
 });
 
+test('a sharer’s note on the owner’s record is marked as hers', async () => {
+  const {owner, sharer, horse, share, add} = await yard();
+  await share();
+  const visit = await add(owner, 'Dentist', {done: true, notes: 'Rasped'});
+  await sharer.post('/ticks', {
+    ...visit,
+    events: [{horseId: horse.id, eventId: visit.id}],
+    doneAt: visit.startAt,
+    note: 'I held her',
+  });
+  await renderScreen(owner, 'HorseHistory', {horseId: horse.id});
+  await press(/^Dentist/);
+  await screen.findByText('Recorded by you');
+  expect(
+    screen.getAllByText(`Rasped I held her (added by ${sharer.displayName})`, {includeHiddenElements: true}),
+  ).toHaveLength(2);
+});
+
 test('a sharer gets none of the owner’s controls while her shared horses load', async () => {
   const {owner, sharer, horse, share, add} = await yard();
   await share();

@@ -20,7 +20,9 @@ export const makersJson = (viewerId, column) => sql`
   (select coalesce(json_agg(${personJson('maker')} order by maker.id), '[]') from users maker
     where ${canSeeUser(viewerId, 'maker')} and maker.id in (
       select added_by from horse_events where horse_id = ${raw(column)}
-      union select ${makerId(viewerId, 'r')} from horse_records r where horse_id = ${raw(column)}))`;
+      union select ${makerId(viewerId, 'r')} from horse_records r where horse_id = ${raw(column)}
+      union select author_id from horse_records r join note_authors on record_id = r.id
+        where horse_id = ${raw(column)} and r.seconded))`;
 
 export async function forgetMaker(db, userId) {
   await touchCalendarsNaming(db, userId);
@@ -29,5 +31,8 @@ export async function forgetMaker(db, userId) {
   );
   await db.run(
     sql`update horse_records set made_by = null where made_by = ${userId}`,
+  );
+  await db.run(
+    sql`update note_authors set author_id = null where author_id = ${userId}`,
   );
 }

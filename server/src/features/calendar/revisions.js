@@ -22,7 +22,8 @@ export const touchVisitsWith = (db, horseIds) =>
 
 const writtenInBy = userId => sql`
   select horse_id from horse_events where added_by = ${userId}
-  union select horse_id from horse_records where made_by = ${userId}`;
+  union select horse_id from horse_records where made_by = ${userId}
+  union select horse_id from note_authors join horse_records r on r.id = record_id where author_id = ${userId}`;
 
 const touchKeptCalendarsNaming = (db, keeperId, makerId) =>
   touchCalendars(

@@ -19,6 +19,11 @@ const makerId = z
   .nullable()
   .describe('Null once that account is deleted');
 
+const addedNotes = z
+  .array(z.object({paragraph: z.int(), authorId: makerId}))
+  .optional()
+  .describe('The paragraphs of `notes`, from 0, that others added to the record');
+
 const attached = z.object({
   attachments: z
     .array(photoSchema)
@@ -51,6 +56,7 @@ export const occurrenceSchema = event
     scheduledAt: instant.describe('Names this occurrence within its event'),
     recordId: z.string().optional().describe('Of a done occurrence'),
     madeById: makerId.optional().describe('Who made that record'),
+addedNotes,
     ...attached.partial().shape,
     done: z.boolean(),
     skipped: z.boolean(),
@@ -112,6 +118,7 @@ const exception = details.partial().extend({
   doneAt: instant.optional(),
   recordId: z.string().optional(),
   madeById: makerId.optional(),
+addedNotes,
   ...attached.partial().shape,
   markId: z.string().optional().describe('Shared by those marked together'),
   earlierSkip: z

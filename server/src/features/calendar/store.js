@@ -10,6 +10,7 @@ import {givingWay} from '../../turns.js';
 import {holdHorses, keepsHorse} from '../visibility/horses.js';
 import {attachmentsJson} from './attachments.js';
 import {makerId} from './makers.js';
+import {addedNotesJson} from './noteAuthors.js';
 import {offsetAt} from './zones.js';
 
 const otherHorsesKeptBy = viewerId => sql`
@@ -28,6 +29,7 @@ const withRecords = viewerId => sql`
       select jsonb_build_object('kind', r.kind, 'title', r.title, 'durationMin', r.duration_min, 'notes', r.notes,
         'madeById', ${makerId(viewerId, 'r')}::text)
         || coalesce(${attachmentsJson(viewerId, 'r')}, '{}')
+        || coalesce(${addedNotesJson('r')}, '{}')
       from horse_records r where r.id = (exception ->> 'recordId')::bigint), '{}'))
     from jsonb_array_elements(e.exceptions) exception) end`;
 

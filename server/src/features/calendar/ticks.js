@@ -15,6 +15,7 @@ import {
   saveMarks,
   withRecordsAt,
 } from './marks.js';
+import {signAddedNotes} from './noteAuthors.js';
 import {deleteRecord} from './records.js';
 import {
   MB,
@@ -94,6 +95,7 @@ async function tickHorses(db, userId, tick, names) {
     await db.run(
       sql`update horse_records set seconded = true where id = any(${idsOf(joined, 'recordId')})`,
     );
+    await signAddedNotes(db, userId, joined);
   }
 
   // Another phone knows the visit by the same old name.

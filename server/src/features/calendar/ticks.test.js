@@ -156,6 +156,25 @@ test('taking back a tick leaves the record that another keeper has ticked too', 
   assert.deepEqual(await notesOf(horse), ['I held him']);
 });
 
+test('a note on another’s record stays its author’s until it is reworded or she is deleted', async () => {
+  const {owner, horse, visit, tick} = await visitFor();
+  const sharer = await server.signUp();
+  await share(owner, sharer, horse);
+  await tick({note: 'Shod'});
+  await sharer.post('/ticks', {
+    ...visit,
+    events: [{horseId: horse.id, eventId: visit.id}],
+    doneAt: DONE_AT,
+    note: 'I held him\n\nHe was good',
+  });
+  const read = async () => (await horse.list(FIRST, '2024-01-10'))[0];
+  const {recordId, addedNotes} = await read();
+  assert.deepEqual(addedNotes, [1, 2].map(paragraph => ({paragraph, authorId: sharer.id})));
+  await owner.patch(`/records/${recordId}`, {notes: 'I held him\n\nHe was bad'});
+  await sharer.delete('/users/me');
+  assert.deepEqual((await read()).addedNotes, [{paragraph: 0, authorId: null}]);
+});
+
 test('marking a coming visit done dates it now, and a future date is refused', async () => {
   const {owner, horse, mark} = await yardOn(server);
   const visit = await horse.add({startAt: '2099-01-06T09:00:00Z'});

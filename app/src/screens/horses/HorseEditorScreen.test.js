@@ -202,3 +202,23 @@ test('offers Sold in place of deleting, and deletes when asked again', async () 
   await screen.findByText('Add your first horse');
   expect(await saved()).toEqual([]);
 });
+
+test('a new horse that is linked to the base is sent with the parents chosen before', async () => {
+  const {owner, horse} = await openEditor({});
+  // This server has no base, so a typed entry is offered in its place.
+  await owner.post('/pedigree', {name: 'Clover', sex: 'mare'});
+  network.answerWith('GET /pedigree', await owner.get('/pedigree?q=Clover'));
+  await navigate('HorseEditor', {parentId: horse.id});
+  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Clo');
+  await press(/Find this horse$/);
+  await press(/Clover/);
+  await screen.findByText(/come from this entry/);
+  const refusal = {code: 'invalid', field: 'damId', message: 'Too young.'};
+  network.failWith('POST /horses', 400, refusal);
+  await press('Save');
+  await screen.findByText(/^Too young\. Remove the link/);
+  expect(network.requests('POST /horses')[0].body.ownParents).toEqual({
+    sireId: null,
+    damId: horse.pedigreeId,
+  });
+});

@@ -50,7 +50,13 @@ export function changeOccurrence(event, scheduledAt, changes, offsetAt) {
 /** An exception as a plan stores it: without what belongs to a record. */
 export const planOf = exception =>
   exception.doneAt && exception.kind
-    ? omit(exception, [...DETAILS, 'madeById', 'addedNotes', 'attachments', 'attachmentUrls'])
+    ? omit(exception, [
+        ...DETAILS,
+        'madeById',
+        'addedNotes',
+        'attachments',
+        'attachmentUrls',
+      ])
     : exception;
 
 /**

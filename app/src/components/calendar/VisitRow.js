@@ -20,8 +20,7 @@ export const VisitRow = ({entry: {occurrences}, rows, ...dated}) => {
   const {t} = useTranslation();
   const today = useToday();
   const [occurrence] = occurrences;
-  const {kind, startAt, done, skipped, repeatWeeks, attachments} =
-    occurrence;
+  const {kind, startAt, done, skipped, repeatWeeks, attachments} = occurrence;
   const isOverdue = rows.isOverdue(occurrence);
   const state = done ? 'done' : skipped ? 'skipped' : isOverdue && 'overdue';
   const isTraining = kind === 'training';

@@ -29,7 +29,8 @@ export function useAgendaRows({overdue, nameHorses, showNotes, onOpen}) {
       isOverdue,
       otherRecorder: ({horseId, madeById}) =>
         otherMaker(calendars.get(horseId), madeById),
-      notesOf: occurrence => signedNotes(calendars.get(occurrence.horseId), occurrence),
+      notesOf: occurrence =>
+        signedNotes(calendars.get(occurrence.horseId), occurrence),
       onOpen,
       // Care that was overdue has only now been done.
       onTick: occurrences =>

@@ -86,7 +86,9 @@ test('a sharer’s note on the owner’s record is marked as hers', async () => 
   await press(/^Dentist/);
   await screen.findByText('Recorded by you');
   expect(
-    screen.getAllByText(`Rasped I held her (added by ${sharer.displayName})`, {includeHiddenElements: true}),
+    screen.getAllByText(`Rasped I held her (added by ${sharer.displayName})`, {
+      includeHiddenElements: true,
+    }),
   ).toHaveLength(2);
 });
 

@@ -2,7 +2,8 @@
 import {raw, sql} from '../../db/sql.js';
 import {PARAGRAPH} from '../../rules.js';
 
-const paragraphsOf = notes => sql`unnest(string_to_array(${notes}, ${PARAGRAPH}::text))`;
+const paragraphsOf = notes =>
+  sql`unnest(string_to_array(${notes}, ${PARAGRAPH}::text))`;
 
 /** Marks as the user's what these records' notes have gained since each was `{recordId, notes}`. */
 export const signAddedNotes = (db, userId, before) =>

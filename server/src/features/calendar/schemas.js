@@ -22,7 +22,9 @@ const makerId = z
 const addedNotes = z
   .array(z.object({paragraph: z.int(), authorId: makerId}))
   .optional()
-  .describe('The paragraphs of `notes`, from 0, that others added to the record');
+  .describe(
+    'The paragraphs of `notes`, from 0, that others added to the record',
+  );
 
 const attached = z.object({
   attachments: z
@@ -56,7 +58,7 @@ export const occurrenceSchema = event
     scheduledAt: instant.describe('Names this occurrence within its event'),
     recordId: z.string().optional().describe('Of a done occurrence'),
     madeById: makerId.optional().describe('Who made that record'),
-addedNotes,
+    addedNotes,
     ...attached.partial().shape,
     done: z.boolean(),
     skipped: z.boolean(),
@@ -118,7 +120,7 @@ const exception = details.partial().extend({
   doneAt: instant.optional(),
   recordId: z.string().optional(),
   madeById: makerId.optional(),
-addedNotes,
+  addedNotes,
   ...attached.partial().shape,
   markId: z.string().optional().describe('Shared by those marked together'),
   earlierSkip: z

@@ -169,8 +169,13 @@ test('a note on another’s record stays its author’s until it is reworded or 
   });
   const read = async () => (await horse.list(FIRST, '2024-01-10'))[0];
   const {recordId, addedNotes} = await read();
-  assert.deepEqual(addedNotes, [1, 2].map(paragraph => ({paragraph, authorId: sharer.id})));
-  await owner.patch(`/records/${recordId}`, {notes: 'I held him\n\nHe was bad'});
+  assert.deepEqual(
+    addedNotes,
+    [1, 2].map(paragraph => ({paragraph, authorId: sharer.id})),
+  );
+  await owner.patch(`/records/${recordId}`, {
+    notes: 'I held him\n\nHe was bad',
+  });
   await sharer.delete('/users/me');
   assert.deepEqual((await read()).addedNotes, [{paragraph: 0, authorId: null}]);
 });

@@ -8,6 +8,7 @@ import {
 } from '../../../testing/calendar.js';
 import {assertRefused} from '../../../testing/expect.js';
 import {startTestServer} from '../../../testing/server.js';
+import {sql} from '../../db/sql.js';
 import {CALENDAR_LIMITS} from '../../rules.js';
 import {addCoachEvents} from './events.js';
 import {findEvent, saveEvents} from './store.js';
@@ -167,9 +168,9 @@ test('a horse rescheduled on its own leaves the visit', async () => {
 
 test('a sold horse stops repeating and keeps its history', async () => {
   const {owner, horse} = await yard();
-  // By the database's clock.
-  const daysAway = days =>
-    new Date(performance.timeOrigin + days * 864e5).toISOString();
+  // PostgreSQL keeps the real time, and the embedded database this file's.
+  const {now} = await server.db.one(sql`select now()`);
+  const daysAway = days => new Date(Number(now) + days * 864e5).toISOString();
   await horse.add({startAt: daysAway(-10), repeatWeeks: 1, done: true});
   const doneFlags = async () =>
     (await horse.list(daysAway(-30), daysAway(15))).map(({done}) => done);

@@ -1,25 +1,16 @@
 import {fillEmptyDatabase} from '../../server/src/demo/index.js';
-import {startTestServer} from '../../server/testing/server.js';
 import {
   button,
   expect,
   expectAccessible,
   openTab,
   screenshot,
-  test as base,
+  test,
   visibleText,
 } from './harness/index.js';
 
-const test = base.extend({
-  server: [
-    async ({}, provide) => {
-      const server = await startTestServer({preview: true});
-      await fillEmptyDatabase(server.services, () => {});
-      await provide(server);
-      await server.stop();
-    },
-    {scope: 'worker', timeout: 120_000},
-  ],
+test.use({
+  serverSetup: {fill: ({services}) => fillEmptyDatabase(services, () => {})},
 });
 
 const MOST_TAPS = 5;

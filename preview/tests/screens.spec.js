@@ -1,6 +1,5 @@
 import {readdirSync} from 'node:fs';
 import {basename} from 'node:path';
-import {startTestServer} from '../../server/testing/server.js';
 import {addDemo} from './harness/demo.js';
 import {drive} from './harness/driver.js';
 import {
@@ -33,16 +32,6 @@ const rowOf = id =>
 const LOADING = SCREENS.filter(row => !row.local);
 
 const test = base.extend({
-  // A server of its own, since the other tests expect no demo content.
-  server: [
-    async ({}, provide) => {
-      const server = await startTestServer({preview: true});
-      await provide({...server, demo: await addDemo(server)});
-      await server.stop();
-    },
-    {scope: 'worker', timeout: LONG_MS},
-  ],
-
   /** Calls `visit` for each row, with one phone for each account. */
   eachScreen: async ({server: {demo}, openApp}, provide) => {
     const phones = {};
@@ -71,6 +60,7 @@ const test = base.extend({
   },
 });
 
+test.use({serverSetup: {fill: addDemo}});
 test.describe.configure({timeout: LONG_MS});
 
 async function inspect(page, name) {

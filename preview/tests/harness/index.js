@@ -7,13 +7,7 @@ export {jpeg} from '../../../server/testing/pictures.js';
 export * from './actions.js';
 export * from './checks.js';
 
-const SERVER_FIXTURE = {scope: 'worker', timeout: 120_000};
-
-async function provideServer(provide, env) {
-  const server = await startTestServer({preview: true, env});
-  await provide(server);
-  await server.stop();
-}
+const SERVER_START_MS = 300_000;
 
 /** Taps Sign in, with the stand-in provider answering as `account`. */
 export async function signInAs(page, {credential}) {
@@ -36,9 +30,31 @@ export async function signInAs(page, {credential}) {
 }
 
 export const test = base.extend({
-  /** The API tests' server, which here serves the preview too: `server.signUp()`. */
-  // Playwright reads what a fixture needs from its first parameter's pattern.
-  server: [({}, provide) => provideServer(provide), SERVER_FIXTURE],
+  /** `test.use({serverSetup: {env, fill}})`: settings, and a function whose answer is `server.demo`. */
+  serverSetup: [{}, {option: true, scope: 'worker'}],
+
+  // Reports and search span all accounts, so no file may meet another's.
+  serverFor: [
+    async ({serverSetup: {env, fill}}, provide) => {
+      let running;
+      await provide(async file => {
+        if (running?.file !== file) {
+          await running?.stop();
+          running = {...(await startTestServer({preview: true, env})), file};
+          running.demo = await fill?.(running);
+        }
+        return running;
+      });
+      await running?.stop();
+    },
+    {scope: 'worker'},
+  ],
+
+  /** The API tests' server, one for each file, which here serves the preview too: `server.signUp()`. */
+  server: [
+    async ({serverFor}, provide, {file}) => provide(await serverFor(file)),
+    {timeout: SERVER_START_MS},
+  ],
 
   baseURL: ({server}, provide) => provide(server.url),
 
@@ -93,6 +109,7 @@ export const test = base.extend({
 export const testWithMock = startMock =>
   test.extend({
     mock: [
+      // Playwright reads what a fixture needs from its first parameter's pattern.
       async ({}, provide) => {
         const mock = await startMock();
         await provide(mock);
@@ -100,8 +117,8 @@ export const testWithMock = startMock =>
       },
       {scope: 'worker'},
     ],
-    server: [
-      ({mock}, provide) => provideServer(provide, mock.env),
-      SERVER_FIXTURE,
+    serverSetup: [
+      ({mock}, provide) => provide({env: mock.env}),
+      {scope: 'worker'},
     ],
   });

@@ -77,6 +77,11 @@ async function* upTo(chunks, maxBytes, message) {
   }
 }
 
+// Starts only when read: an error that came before its reader would end the process.
+async function* inflated(chunks) {
+  yield* pipeline(chunks, createGunzip({chunkSize: 256 * 1024}), () => {});
+}
+
 /** The body, inflated if need be. The limit holds both for what is sent and for what it becomes. */
 function chunksUpTo(request, maxBytes, message) {
   // The connection must outlive a refusal, to carry it.
@@ -85,13 +90,7 @@ function chunksUpTo(request, maxBytes, message) {
     maxBytes,
     message,
   );
-  return isGzipped(request)
-    ? upTo(
-        pipeline(sent, createGunzip({chunkSize: 256 * 1024}), () => {}),
-        maxBytes,
-        message,
-      )
-    : sent;
+  return isGzipped(request) ? upTo(inflated(sent), maxBytes, message) : sent;
 }
 
 export const isSmallBody = request =>
